@@ -1,0 +1,27 @@
+/**
+ * What can be wrong with a field, in English. The app translates by the same keys, and fills in `{{max}}` and `{{min}}`.
+ */
+export const PROBLEM_MESSAGES = {
+    required: "Required",
+    tooLong: "Use at most {{max}} characters",
+    badCharacters: "Remove the control characters",
+    notText: "Must be text",
+    notChoice: "Choose one of the listed values",
+    notInRange: "Must be a number from {{min}} to {{max}}",
+    notWholeInRange: "Must be a whole number from {{min}} to {{max}}",
+    notBoolean: "Must be true or false",
+    notId: "Must be a UUID",
+    notHttps: "Must be a link that starts with https://",
+    notDate: "Must be a date, as YYYY-MM-DD",
+    notMonth: "Must be a month, as YYYY-MM",
+    notInstant: "Must be an ISO 8601 time",
+    notPhone: "Must be a phone number",
+    labelNeedsOther: "Only the category Other takes a label",
+};
+
+/**
+ * A problem as an English sentence.
+ * @param {{ problem: string, min?: number, max?: number }} problem
+ */
+export const problemMessage = ({ problem, ...values }) =>
+    PROBLEM_MESSAGES[problem].replace(/{{(\w+)}}/g, (_, name) => values[name]);

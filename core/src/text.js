@@ -1,0 +1,21 @@
+const INVISIBLE = /[\u00ad\u200b-\u200f\u2028-\u202e\u2060\ufeff]/g;
+const ACCENTS = /[\u0300-\u036f]/g;
+
+/**
+ * The form in which texts are compared: without case, width, accents or invisible characters, and with 臺 as 台.
+ * @param {string} text
+ */
+export const foldText = (text) =>
+    text.normalize("NFKD").toLowerCase().replace(ACCENTS, "").replace(INVISIBLE, "").replaceAll("臺", "台");
+
+/**
+ * A name or address without the invisible characters and outer spaces that pasting brings along.
+ * @param {string} text
+ */
+export const tidyText = (text) => text.replace(INVISIBLE, "").trim();
+
+/**
+ * Counts characters, so that 𩵚 is one and not two.
+ * @param {string} text
+ */
+export const characterCount = (text) => Array.from(text).length;
