@@ -1,0 +1,12 @@
+/** The console's part of the linking config. It stands alone so that the first load can have it without the console. */
+export const CONSOLE_LINKING = {
+    path: "console",
+    initialRouteName: "ConsoleHome",
+    screens: {
+        ConsoleHome: "",
+        ConsoleNeedsHours: "needs-hours",
+        ConsoleImport: "import",
+        ConsoleList: ":kind",
+        ConsoleForm: ":kind/:id",
+    },
+};
