@@ -16,6 +16,7 @@ export const PROBLEM_MESSAGES = {
     notMonth: "Must be a month, as YYYY-MM",
     notInstant: "Must be an ISO 8601 time",
     notPhone: "Must be a phone number",
+    notCoordinates: "Must be a latitude and longitude in Taiwan, such as 25.0330, 121.5654",
     labelNeedsOther: "Only the category Other takes a label",
 };
 
