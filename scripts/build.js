@@ -1,4 +1,5 @@
-import { cp, mkdir, mkdtemp, rm } from "node:fs/promises";
+import { cp, mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
 import path from "node:path";
 import { parseArgs } from "node:util";
 import { precompress } from "./precompress.js";
@@ -7,9 +8,8 @@ import { APP, EXPO, EXPO_ENV, fail, runNode } from "./run.js";
 const { values } = parseArgs({ options: { out: { type: "string", default: path.join(APP, "dist") } } });
 const out = path.resolve(values.out);
 
-// Expo writes only inside the app's folder, and a failed build must leave the last one in place.
-await mkdir(path.join(APP, ".expo"), { recursive: true });
-const staging = await mkdtemp(path.join(APP, ".expo/web-"));
+// A failed build must leave the last one in place.
+const staging = await mkdtemp(path.join(tmpdir(), "foodmap-web-"));
 const exported = runNode([EXPO, "export", "--platform", "web", "--output-dir", staging], { cwd: APP, env: EXPO_ENV });
 if (exported) {
     await precompress(staging);
