@@ -1,0 +1,105 @@
+import { AWARD_CATEGORIES, CHAINS, COUNTIES, CUISINES, PRICE_LEVELS } from "@foodmap/core/enums";
+import { alongCurve } from "./curve.js";
+import { recordsById, recordsByRestaurant } from "./guide.js";
+import { untilChanged } from "./memo.js";
+import { newestFirst } from "./order.js";
+import { compareNames } from "./sorting.js";
+
+/**
+ * What one tab can show. An item's row is its position in `items`.
+ * @typedef {object} Source
+ * @property {object[]} items Restaurants in curve order, or products from the newest
+ * @property {string[]} groups The filter groups, in the order that they are shown
+ * @property {Record<string, Facet>} facets By group
+ *
+ * @typedef {object} Facet
+ * @property {(item: object, add: (value: string | number) => void) => void} read Reports each value that an item has
+ * @property {(a: any, b: any) => number} compare The order in which values are shown
+ */
+
+const CUSTOM_PREFIX = "label:";
+
+/**
+ * An award entry's value in the category filter. Each label that a curator defines is a value of its own.
+ * @param {{ category: string, categoryLabel?: string | null }} entry
+ */
+export const categoryOf = ({ category, categoryLabel }) => (categoryLabel ? CUSTOM_PREFIX + categoryLabel : category);
+
+/**
+ * The curator's label in a category value, or undefined for a built-in category.
+ * @param {string} value
+ */
+export const customLabelOf = (value) =>
+    value.startsWith(CUSTOM_PREFIX) ? value.slice(CUSTOM_PREFIX.length) : undefined;
+
+const asListed = (values) => (a, b) => values.indexOf(a) - values.indexOf(b);
+
+const fieldFacet = (field, compare) => ({ read: (item, add) => add(item[field]), compare });
+
+const byChannelName = (channels) => {
+    const nameOf = (id) => recordsById(channels).get(id)?.name ?? "";
+    return (a, b) => compareNames(nameOf(a), nameOf(b));
+};
+
+const categoryRank = (value) =>
+    customLabelOf(value) ? AWARD_CATEGORIES.indexOf("other") - 0.5 : AWARD_CATEGORIES.indexOf(value);
+
+const byCategory = (a, b) => categoryRank(a) - categoryRank(b) || compareNames(a, b);
+
+const price = fieldFacet("priceLevel", asListed(PRICE_LEVELS));
+const cuisine = fieldFacet("cuisine", asListed(CUISINES));
+const county = fieldFacet("county", asListed(COUNTIES));
+
+const sourceOf = (contents, facets) => ({ ...contents, facets, groups: Object.keys(facets) });
+
+const recommended = untilChanged((restaurants, recommendations, awardEntries, channels) => {
+    const videos = recordsByRestaurant(recommendations);
+    const awards = recordsByRestaurant(awardEntries);
+    const shown = restaurants.filter(({ id }) => videos.has(id) || !awards.has(id));
+    const channel = {
+        read: ({ id }, add) => videos.get(id)?.forEach(({ channelId }) => add(channelId)),
+        compare: byChannelName(channels),
+    };
+    return sourceOf({ ...alongCurve(shown), recommendations, channels }, { price, cuisine, county, channel });
+});
+
+const winners = untilChanged((restaurants, recommendations, awardEntries, channels, editionId) => {
+    const entries = new Map(
+        awardEntries.filter((entry) => entry.editionId === editionId).map((entry) => [entry.restaurantId, entry]),
+    );
+    const shown = restaurants.filter(({ id }) => entries.has(id));
+    const category = { read: ({ id }, add) => add(categoryOf(entries.get(id))), compare: byCategory };
+    return sourceOf({ ...alongCurve(shown), recommendations, channels }, { category, county, price });
+});
+
+const featured = untilChanged((products, channels) =>
+    sourceOf(
+        {
+            items: [...products].sort(
+                (a, b) => newestFirst(a.releaseMonth, b.releaseMonth) || newestFirst(a.updatedAt, b.updatedAt),
+            ),
+        },
+        {
+            chain: fieldFacet("chain", asListed(CHAINS)),
+            month: fieldFacet("releaseMonth", newestFirst),
+            channel: fieldFacet("channelId", byChannelName(channels)),
+        },
+    ),
+);
+
+/**
+ * Every restaurant except those that have an award and no recommendation.
+ * @returns {Source}
+ */
+export const restaurantSource = ({ restaurants, recommendations, awardEntries, channels }) =>
+    recommended(restaurants, recommendations, awardEntries, channels);
+
+/**
+ * The winners of one edition.
+ * @returns {Source}
+ */
+export const awardSource = ({ restaurants, recommendations, awardEntries, channels }, editionId) =>
+    winners(restaurants, recommendations, awardEntries, channels, editionId);
+
+/** @returns {Source} */
+export const productSource = ({ products, channels }) => featured(products, channels);
