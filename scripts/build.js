@@ -1,12 +1,29 @@
-import { cp, mkdtemp, rm } from "node:fs/promises";
+import { existsSync, readdirSync, readFileSync } from "node:fs";
+import { cp, mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { parseArgs } from "node:util";
+import { inputsHash } from "./buildInputs.js";
 import { precompress } from "./precompress.js";
 import { APP, EXPO, EXPO_ENV, fail, runNode } from "./run.js";
 
-const { values } = parseArgs({ options: { out: { type: "string", default: path.join(APP, "dist") } } });
+const { values } = parseArgs({
+    options: {
+        out: { type: "string", default: path.join(APP, "dist") },
+        "if-missing": { type: "boolean" },
+        "if-changed": { type: "boolean" },
+    },
+});
 const out = path.resolve(values.out);
+const stamp = path.join(out, ".inputs");
+const isBuilt = existsSync(path.join(out, "index.html"));
+const hash = inputsHash();
+
+if (values["if-missing"] && isBuilt) process.exit();
+if (values["if-changed"] && existsSync(stamp) && readFileSync(stamp, "utf8") === hash) process.exit();
+if (existsSync(out) && readdirSync(out).length > 0 && !existsSync(path.join(out, "_expo"))) {
+    fail(`${out} holds other files than a web build, and building would delete them. Choose another folder.`);
+}
 
 // A failed build must leave the last one in place.
 const staging = await mkdtemp(path.join(tmpdir(), "foodmap-web-"));
@@ -15,6 +32,7 @@ if (exported) {
     await precompress(staging);
     await rm(out, { recursive: true, force: true });
     await cp(staging, out, { recursive: true });
+    await writeFile(stamp, hash);
 }
 await rm(staging, { recursive: true, force: true });
 if (!exported) fail("The web build failed.");

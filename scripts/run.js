@@ -5,6 +5,7 @@ import { fileURLToPath } from "node:url";
 export const ROOT = fileURLToPath(new URL("..", import.meta.url));
 export const APP = path.join(ROOT, "app");
 export const EXPO = path.join(ROOT, "node_modules/expo/bin/cli");
+export const NPM = process.env.npm_execpath;
 export const FOODMAP = path.join(ROOT, "server/bin/foodmap.js");
 
 /** Keeps Expo's command line from calling its makers' servers. */

@@ -1,0 +1,20 @@
+// Installs the dependencies unless they are there already. It runs on a fresh clone, so it imports only Node's modules.
+import { existsSync, readFileSync } from "node:fs";
+import path from "node:path";
+import { fail, NPM, ROOT, runNode } from "./run.js";
+
+const packagesIn = (lockfile) => {
+    const file = path.join(ROOT, lockfile);
+    return existsSync(file) ? JSON.parse(readFileSync(file, "utf8")).packages : {};
+};
+
+const installed = packagesIn("node_modules/.package-lock.json");
+const isCurrent = Object.entries(packagesIn("package-lock.json")).every(
+    ([location, { version, optional, devOptional }]) =>
+        location === "" || optional || devOptional || installed[location]?.version === version,
+);
+
+if (!isCurrent) {
+    console.log("Installing dependencies. The first time takes a few minutes.");
+    if (!runNode([NPM, "install", "--include=dev", "--no-save"])) fail("The dependencies could not be installed.");
+}
