@@ -1,0 +1,62 @@
+import { EVENT_PROPERTIES } from "@foodmap/core/eventNames";
+import { EVENT_BATCH_SIZE } from "@foodmap/core/limits";
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import debounce from "lodash.debounce";
+import { useEffect } from "react";
+import { Platform } from "react-native";
+import { api } from "./api";
+import { serverNow } from "./clock";
+import { createTurns } from "./turns";
+import { preferences } from "./usePreferences";
+
+const SEND_EVERY_MS = 15_000;
+const MAX_QUEUED = 10 * EVENT_BATCH_SIZE;
+
+// In memory only: a count that is a little low costs less than a record of what someone did on their phone.
+let queue = [];
+const inTurn = createTurns();
+
+const sendQueue = async () => {
+    // The diner may have opted out in another browser tab.
+    await preferences.restore();
+    while (queue.length > 0 && onlineManager.isOnline()) {
+        const events = queue.slice(0, EVENT_BATCH_SIZE);
+        await api.post("/events", { events }).catch((error) => {
+            if (error.kind !== "invalid") throw error;
+        });
+        queue = queue.filter((event) => !events.includes(event));
+    }
+};
+
+// What fails stays queued for the next time.
+const send = () => inTurn(sendQueue).catch(() => {});
+const sendSoon = debounce(send, SEND_EVERY_MS, { maxWait: SEND_EVERY_MS });
+
+/**
+ * Records a usage event, unless the diner has opted out. Only the properties declared for it are kept.
+ * @param {keyof typeof EVENT_PROPERTIES} name
+ * @param {Record<string, string>} [properties]
+ */
+export const track = (name, properties = {}) => {
+    if (!preferences.get().analytics) return;
+    const declared = Object.entries(properties).filter(([key]) => EVENT_PROPERTIES[name]?.includes(key));
+    const event = { name, at: new Date(serverNow()).toISOString(), ...Object.fromEntries(declared) };
+    queue = [...queue, event].slice(-MAX_QUEUED);
+    sendSoon();
+};
+
+/** Counts the launch, sends the queue when the app leaves the foreground or the network returns, and drops it on opt-out. */
+export const useAnalytics = () => {
+    useEffect(() => {
+        track("app_open", { platform: Platform.OS });
+        const subscriptions = [
+            focusManager.subscribe((isFocused) => isFocused || send()),
+            onlineManager.subscribe((isOnline) => isOnline && sendSoon()),
+            preferences.useValue.subscribe(({ analytics }) => {
+                if (!analytics) queue = [];
+            }),
+            sendSoon.cancel,
+        ];
+        return () => subscriptions.forEach((stop) => stop());
+    }, []);
+};

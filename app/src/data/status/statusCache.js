@@ -1,0 +1,85 @@
+import { STATUS_TTL_MS } from "@foodmap/core/limits";
+import { isFresh } from "@foodmap/core/status";
+import { MINUTE_MS } from "@foodmap/core/taipeiTime";
+import debounce from "lodash.debounce";
+import { create } from "zustand";
+import { serverNow } from "../clock";
+import { storage } from "../storage";
+
+const STORAGE_KEY = "statuses";
+const MAX_STORED_CHARACTERS = 500_000;
+const SAVE_EVERY_MS = 1000;
+
+/** `answers` maps a place id to `{ status, answeredAt }`, oldest answer first. Times are by the server's clock. */
+export const useStatusCache = create(() => ({ answers: new Map() }));
+
+// An answer from the future means that the phone's clock has been put back, and its true age is not known.
+const isFromFuture = ({ answeredAt }, now) => answeredAt > now + MINUTE_MS;
+
+/** Whether an answer's status may be shown. */
+export const isUsable = (answer, now) => isFresh(answer.status, now) && !isFromFuture(answer, now);
+
+const staleAt = ({ status }) => Date.parse(status.fetchedAt) + STATUS_TTL_MS;
+
+/** When a place is to be asked about again: once its status is stale, but never within a minute of an answer. */
+const dueAt = (answer) => Math.max(staleAt(answer), answer.answeredAt + MINUTE_MS);
+
+const save = async () => {
+    const texts = [];
+    let room = MAX_STORED_CHARACTERS;
+    for (const answer of Array.from(useStatusCache.getState().answers.values()).reverse()) {
+        const text = JSON.stringify(answer);
+        room -= text.length + 1;
+        if (room < 0) break;
+        texts.push(text);
+    }
+    // If this fails, the next launch just asks again.
+    await storage.setItem(STORAGE_KEY, `[${texts.reverse().join()}]`).catch(() => {});
+};
+
+const saveSoon = debounce(save, SAVE_EVERY_MS, { leading: true, maxWait: SAVE_EVERY_MS });
+
+const addAnswers = (added) => {
+    const now = serverNow();
+    const answers = new Map(useStatusCache.getState().answers);
+    for (const answer of added) {
+        answers.delete(answer.status.placeId);
+        answers.set(answer.status.placeId, answer);
+    }
+    for (const [placeId, answer] of answers) {
+        if (!(now < dueAt(answer)) || isFromFuture(answer, now)) answers.delete(placeId);
+    }
+    useStatusCache.setState({ answers });
+};
+
+/** Reads the statuses that an earlier run kept. Unreadable ones are asked for again. */
+export const restoreStatuses = () =>
+    storage
+        .getItem(STORAGE_KEY)
+        .then((text) => addAnswers(JSON.parse(text) ?? []))
+        .catch(() => {});
+
+/**
+ * Keeps a reply of `POST /status`.
+ * @param {import("@foodmap/core/status").OpenStatus[]} statuses
+ */
+export const rememberStatuses = (statuses) => {
+    const answeredAt = serverNow();
+    addAnswers(statuses.map((status) => ({ status, answeredAt })));
+    saveSoon();
+};
+
+/** Drops the answers that are due to be asked for again, and has screens drop any status that has gone stale. */
+export const expireStatuses = () => addAnswers([]);
+
+/**
+ * The next instant at which one of these places goes stale or falls due; Infinity if none has an answer.
+ * @param {string[]} placeIds
+ */
+export const nextExpiry = (placeIds) => {
+    const [{ answers }, now] = [useStatusCache.getState(), serverNow()];
+    return placeIds.reduce((soonest, placeId) => {
+        const answer = answers.get(placeId);
+        return answer ? Math.min(soonest, isUsable(answer, now) ? staleAt(answer) : dueAt(answer)) : soonest;
+    }, Infinity);
+};

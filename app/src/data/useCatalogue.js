@@ -1,0 +1,55 @@
+import { useQuery } from "@tanstack/react-query";
+import { useCallback, useEffect, useState } from "react";
+import { restoreProducts, syncCatalogue, useCatalogueStore } from "./catalogue/catalogueStore";
+import { queryClient, retryDelay } from "./queryClient";
+import { createTurns } from "./turns";
+import { countingFailures, failuresOf, useHasSyncFailed } from "./useIsDegraded";
+
+const inTurn = createTurns();
+
+const SYNC_QUERY = {
+    queryKey: ["catalogue"],
+    queryFn: () => inTurn(() => countingFailures("catalogue", syncCatalogue)),
+};
+
+/**
+ * Syncs now, and resolves when that has ended, well or not. A sync that is under way may have missed
+ * a change that was just made, so another follows it.
+ */
+export const refreshCatalogue = () => queryClient.refetchQueries({ queryKey: SYNC_QUERY.queryKey });
+
+/** Syncs at launch, on return to the foreground, when the network returns, and again after a failure. */
+export const useCatalogueSync = () => {
+    useQuery({
+        ...SYNC_QUERY,
+        refetchInterval: () => failuresOf("catalogue") > 0 && retryDelay(failuresOf("catalogue")),
+        notifyOnChangeProps: [],
+    });
+};
+
+/**
+ * The device's copy of the catalogue. `phase` is "unavailable" when there is no copy and the sync has failed.
+ * `isRefreshing` is true only during this caller's own `refresh()`.
+ * @param {{ withProducts?: boolean }} [options] `catalogue.products` may be empty until a caller asks for it
+ * @returns {{ catalogue: Record<string, object[]>, phase: "loading" | "ready" | "unavailable", refresh: () => Promise<void>, isRefreshing: boolean }}
+ */
+export const useCatalogue = ({ withProducts = false } = {}) => {
+    const catalogue = useCatalogueStore((state) => state.catalogue);
+    const isReady = useCatalogueStore(({ kinds }) => kinds.includes(withProducts ? "products" : "restaurants"));
+    const isOnDisk = useCatalogueStore(({ version }) => !isReady && version !== null);
+    const hasSyncFailed = useHasSyncFailed();
+    const [isRefreshing, setIsRefreshing] = useState(false);
+
+    useEffect(() => {
+        if (isOnDisk) restoreProducts().then((isRestored) => isRestored || refreshCatalogue());
+    }, [isOnDisk]);
+
+    const refresh = useCallback(async () => {
+        setIsRefreshing(true);
+        await refreshCatalogue();
+        setIsRefreshing(false);
+    }, []);
+
+    const isUnavailable = hasSyncFailed && !isOnDisk && !isRefreshing;
+    return { catalogue, phase: isReady ? "ready" : isUnavailable ? "unavailable" : "loading", refresh, isRefreshing };
+};

@@ -1,0 +1,20 @@
+import { foldText } from "@foodmap/core/text";
+
+const FIRST_NUMBER = /\+?\(?\d[\d\s().\-–—]{4,}/;
+// The shortest whole number, such as 06-222-3333, with or without the country code.
+const WHOLE_NUMBER = /^(0|\+?8860?)[1-9]\d{7,}$/;
+
+/**
+ * What to dial for a phone field, which may also hold an extension, a remark or a second number.
+ * @param {string} phone
+ */
+export const dialNumber = (phone) => {
+    const text = foldText(phone);
+    const groups = (text.match(FIRST_NUMBER)?.[0] ?? text).match(/\+?\d+/g) ?? [];
+    let number = "";
+    for (const group of groups) {
+        if (WHOLE_NUMBER.test(number) && group.length > 1) break;
+        number += group;
+    }
+    return number.replace(/^\+?8860?(?=\d{8})/, "+886");
+};

@@ -1,0 +1,45 @@
+import i18next from "i18next";
+import { showToast } from "../components/molecules/Toast/Toast";
+import { track } from "../data/analytics";
+import { dialNumber } from "../domain/dialNumber";
+import { directionsUrl } from "./directionsUrl";
+import { openOutside } from "./openOutside";
+import { showShareSheet } from "./shareSheet";
+
+// None of these rejects: a hand-off that fails says so in a toast.
+
+const say = (key) => showToast({ message: i18next.t(`settings:links.${key}`) });
+const open = (url) => openOutside(url).catch(() => say("notOpened"));
+
+/**
+ * Opens a web page outside the app. Anything but an https link is refused.
+ * @param {string} url
+ */
+export const openWebPage = async (url) => (/^https:\/\//i.test(url) ? open(url) : say("notOpened"));
+
+/** @param {string} url */
+export const openVideo = (url) => {
+    track("open_video");
+    return openWebPage(url);
+};
+
+/** @param {{ lat: number, lng: number, name: string }} place */
+export const openDirections = (place) => {
+    track("directions");
+    return open(directionsUrl(place));
+};
+
+/** @param {string} phone As the record has it */
+export const callPhone = (phone) => {
+    track("call");
+    return open(`tel:${dialNumber(phone)}`);
+};
+
+/** @param {{ title: string, path: string }} page A path of the web app, such as `/restaurant/ID` */
+export const shareLink = (page) => {
+    track("share");
+    return showShareSheet(page).then(
+        (outcome) => outcome === "copied" && say("copied"),
+        () => say("notShared"),
+    );
+};
