@@ -1,0 +1,33 @@
+# Untried: no container engine has run this file.
+# Put POSTGRES_PASSWORD=... (letters and digits) in a .env file beside it, then: docker compose up --detach
+services:
+  foodmap:
+    build: .
+    restart: unless-stopped
+    environment:
+      DATABASE_URL: postgres://foodmap:${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD in .env}@postgres/foodmap
+    ports:
+      # Loopback only: put an https proxy in front, and set TRUST_PROXY.
+      - 127.0.0.1:3000:3000
+    volumes:
+      - foodmap:/data
+    depends_on:
+      postgres:
+        condition: service_healthy
+
+  postgres:
+    image: postgres:17
+    restart: unless-stopped
+    environment:
+      POSTGRES_USER: foodmap
+      POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD in .env}
+    healthcheck:
+      test: ["CMD", "pg_isready", "--host=127.0.0.1", "--username=foodmap"]
+      interval: 5s
+      retries: 20
+    volumes:
+      - postgres:/var/lib/postgresql/data
+
+volumes:
+  foodmap:
+  postgres:
