@@ -18,6 +18,12 @@ export const PROBLEM_MESSAGES = {
     notPhone: "Must be a phone number",
     notCoordinates: "Must be a latitude and longitude in Taiwan, such as 25.0330, 121.5654",
     labelNeedsOther: "Only the category Other takes a label",
+    notFound: "This record no longer exists",
+    cannotChange: "Cannot be changed",
+    alreadyInEdition: "This restaurant is already in this edition",
+    latestNeeded: "Make another edition the latest instead",
+    latestNeedsPublished: "Only a published edition can be the latest",
+    notImage: "Must be a JPEG, PNG, WebP, GIF or AVIF image",
 };
 
 /**

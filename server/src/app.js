@@ -1,0 +1,73 @@
+import compress from "@fastify/compress";
+import cors from "@fastify/cors";
+import multipart from "@fastify/multipart";
+import rateLimit from "@fastify/rate-limit";
+import swagger from "@fastify/swagger";
+import Fastify, { LogController } from "fastify";
+import { jsonSchemaTransform } from "fastify-type-provider-zod";
+import { versionReader } from "./db/version.js";
+import { notFound, Refusal } from "./errors.js";
+import { requireTokens } from "./http/access.js";
+import { replyWithError } from "./http/errorReplies.js";
+import { MAX_BODY_BYTES, validatorCompiler } from "./http/validation.js";
+import authRoutes from "./routes/auth.js";
+import catalogueRoutes from "./routes/catalogue.js";
+import recordRoutes from "./routes/records.js";
+import serviceRoutes from "./routes/service.js";
+import { VERSION } from "./version.js";
+
+const ROUTES = [serviceRoutes, authRoutes, catalogueRoutes, recordRoutes];
+
+/**
+ * @typedef {object} Context What every route module is given.
+ * @property {import("kysely").Kysely} db
+ * @property {ReturnType<typeof import("./settings.js").readSettings>} settings
+ * @property {() => number} clock Unix milliseconds
+ * @property {() => Promise<import("./db/version.js").Version>} currentVersion
+ * @property {object} [provider] A `PlacesProvider`, in place of the one that the settings name
+ * @property {string} [webRoot] The web build's folder
+ */
+
+/**
+ * The whole API, not yet listening.
+ * @param {Omit<Context, "currentVersion"> & { logStream?: import("node:stream").Writable }} options
+ */
+export const buildApp = async ({ clock = Date.now, logStream, ...options }) => {
+    const { db, settings } = options;
+    const context = { ...options, clock, currentVersion: versionReader(db) };
+    const app = Fastify({
+        logger: { level: settings.logLevel, stream: logStream },
+        logController: new LogController({ disableRequestLogging: true }),
+        trustProxy: settings.trustProxy,
+        bodyLimit: MAX_BODY_BYTES,
+        routerOptions: { maxParamLength: 4096 },
+        frameworkErrors: replyWithError,
+    });
+    app.setValidatorCompiler(validatorCompiler);
+    // Response schemas only describe: checking replies against them costs a quarter of the throughput.
+    app.setSerializerCompiler(() => JSON.stringify);
+    app.setErrorHandler(replyWithError);
+    app.setNotFoundHandler((request, reply) => replyWithError(notFound(), request, reply));
+
+    await app.register(cors, { methods: ["GET", "POST", "PUT", "DELETE"], exposedHeaders: ["Date"], maxAge: 7200 });
+    await app.register(multipart);
+    await app.register(compress, { globalDecompression: false });
+    if (settings.rateLimitPerMinute > 0) {
+        await app.register(rateLimit, {
+            max: settings.rateLimitPerMinute,
+            errorResponseBuilder: () => new Refusal(429, "rate_limited", "Too many requests. Try again in a minute"),
+        });
+    }
+    requireTokens(app, context);
+    await app.register(swagger, {
+        transform: jsonSchemaTransform,
+        openapi: {
+            openapi: "3.1.0",
+            info: { title: "Food Map Guide", version: VERSION },
+            components: { securitySchemes: { curator: { type: "http", scheme: "bearer" } } },
+        },
+    });
+
+    for (const routes of ROUTES) app.register(routes, context);
+    return app;
+};

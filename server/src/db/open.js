@@ -1,0 +1,31 @@
+import { mkdir } from "node:fs/promises";
+import path from "node:path";
+import { Kysely } from "kysely";
+import { migrate } from "./migrate.js";
+import { postgresDialect } from "./postgres.js";
+import { sqliteDialect } from "./sqlite.js";
+
+/** The SQLite file's name in `DATA_DIR`. */
+export const SQLITE_FILE = "foodmap.db";
+
+const dialectOf = async ({ databaseUrl, dataDir }) => {
+    if (databaseUrl) return postgresDialect(databaseUrl);
+    await mkdir(dataDir, { recursive: true, mode: 0o700 });
+    return sqliteDialect(path.join(dataDir, SQLITE_FILE));
+};
+
+/**
+ * Opens the database and brings its tables up to date. Close it with `destroy()`.
+ * @param {{ databaseUrl?: string, dataDir: string }} settings
+ * @returns {Promise<Kysely>}
+ */
+export const openDatabase = async (settings) => {
+    const db = new Kysely({ dialect: await dialectOf(settings) });
+    try {
+        await migrate(db);
+        return db;
+    } catch (error) {
+        await db.destroy();
+        throw error;
+    }
+};

@@ -1,0 +1,17 @@
+const OUTAGE_CODES = new RegExp(
+    [
+        "^(ECONN|ETIMEDOUT|EPIPE|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)",
+        // PostgreSQL: connection, sign-in, resources, shutdown, no such database, closed to connections, a standby.
+        "^((08|28|53|57)[0-9A-Z]{3}|3D000|55000|25006)$",
+        "^SQLITE_(BUSY|IOERR|FULL|CANTOPEN|READONLY)",
+    ].join("|"),
+);
+
+// pg gives these no code.
+const OUTAGE_MESSAGES = /^(Connection terminated|timeout exceeded when|Query read timeout|Client .* not queryable)/;
+
+/**
+ * Whether a query failed because the database cannot be used now, and not through a fault of ours.
+ * @param {Error & { code?: string }} error
+ */
+export const isOutage = (error) => OUTAGE_CODES.test(error.code) || OUTAGE_MESSAGES.test(error.message);

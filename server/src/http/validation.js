@@ -1,0 +1,26 @@
+import { fieldMessages } from "../../../core/src/records.js";
+import { invalid, tooLarge } from "../errors.js";
+
+export const MAX_BODY_BYTES = 256 * 1024;
+export const MAX_JSON_DEPTH = 8;
+const MAX_REPORTED_FIELDS = 20;
+
+const isDeeperThan = (value, depth) =>
+    typeof value === "object" &&
+    value !== null &&
+    (depth === 0 || Object.values(value).some((child) => isDeeperThan(child, depth - 1)));
+
+/** Fastify's validator for a route's Zod schemas. A failure is a 422 with a message for each field. */
+export const validatorCompiler =
+    ({ schema, httpPart }) =>
+    (input) => {
+        if (isDeeperThan(input, MAX_JSON_DEPTH)) {
+            return { error: tooLarge(`JSON may nest at most ${MAX_JSON_DEPTH} levels deep`) };
+        }
+        const { data, error } = schema.safeParse(input);
+        if (!error) return { value: data };
+        const issues = error.issues
+            .slice(0, MAX_REPORTED_FIELDS)
+            .map(({ path, message }) => ({ path: path.length > 0 ? path : [httpPart], message }));
+        return { error: invalid(fieldMessages(issues)) };
+    };

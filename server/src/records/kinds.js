@@ -1,0 +1,68 @@
+import { foldText } from "../../../core/src/text.js";
+import { RECORD_SCHEMAS } from "../../../core/src/records.js";
+
+const FLAGS = new Set(["published", "isLatest", "permanentlyClosed"]);
+const INSTANTS = new Set(["updatedAt", "createdAt", "hoursUpdatedAt"]);
+
+const describe = (kind, { key = "id", serverFields = [], references = {}, shownWith = [], searched }) => ({
+    key,
+    fields: [...Object.keys(RECORD_SCHEMAS[kind].shape), ...serverFields],
+    references,
+    shownWith,
+    searched,
+    isPublishable: "published" in RECORD_SCHEMAS[kind].shape,
+});
+
+/**
+ * How each kind of record is stored, in the table of the same name. `references` maps a field to the kind that it
+ * points at, and diners see a record only while those in `shownWith` point at published ones.
+ */
+export const KINDS = {
+    channels: describe("channels", { serverFields: ["createdAt"], searched: ["name"] }),
+    restaurants: describe("restaurants", { searched: ["name", "address"] }),
+    recommendations: describe("recommendations", {
+        references: { restaurantId: "restaurants", channelId: "channels" },
+        shownWith: ["restaurantId"],
+        searched: ["videoTitle", "dish"],
+    }),
+    editions: describe("editions", { searched: ["year", "title"] }),
+    awardEntries: describe("awardEntries", {
+        references: { editionId: "editions", restaurantId: "restaurants" },
+        shownWith: ["editionId", "restaurantId"],
+        searched: ["categoryLabel", "dish"],
+    }),
+    products: describe("products", { references: { channelId: "channels" }, searched: ["name", "releaseMonth"] }),
+    places: describe("places", {
+        key: "placeId",
+        serverFields: ["hoursUpdatedAt", "correctedFields"],
+        searched: ["name", "address"],
+    }),
+};
+
+const toColumn = (field, value) => {
+    if (FLAGS.has(field)) return Number(value ?? false);
+    if (field === "correctedFields") return JSON.stringify(value ?? []);
+    if (value == null) return null;
+    return INSTANTS.has(field) ? Date.parse(value) : value;
+};
+
+const fromColumn = (field, value) => {
+    if (FLAGS.has(field)) return value === 1;
+    if (field === "correctedFields") return JSON.parse(value);
+    return value !== null && INSTANTS.has(field) ? new Date(value).toISOString() : value;
+};
+
+/** A record as its table holds it. */
+export const toRow = (kind, record) => {
+    const { fields, searched } = KINDS[kind];
+    const row = { searchText: foldText(searched.map((field) => record[field] ?? "").join("\n")) };
+    for (const field of fields) row[field] = toColumn(field, record[field]);
+    return row;
+};
+
+/** A row as the API shows it. */
+export const toRecord = (kind, row) => {
+    const record = {};
+    for (const field of KINDS[kind].fields) record[field] = fromColumn(field, row[field]);
+    return record;
+};

@@ -1,0 +1,22 @@
+import { inBatches } from "../db/batches.js";
+import { allRecords } from "./read.js";
+import { storeRecords } from "./store.js";
+
+const newestFirst = (a, b) => b.year - a.year || b.updatedAt.localeCompare(a.updatedAt);
+
+/**
+ * Makes exactly one published edition the latest: the chosen one, else the one that is, else the newest.
+ * @param {import("./write.js").Writing} writing
+ * @param {string} [chosenId]
+ */
+export const settleLatestEdition = async (writing, chosenId) => {
+    const editions = await allRecords(writing.db, "editions");
+    const published = editions.filter((edition) => edition.published).sort(newestFirst);
+    const latest =
+        published.find(({ id }) => id === chosenId) ?? published.find(({ isLatest }) => isLatest) ?? published[0];
+
+    const flipped = editions
+        .filter((edition) => edition.isLatest !== (edition === latest))
+        .map((edition) => ({ ...edition, isLatest: !edition.isLatest }));
+    for await (const batch of inBatches(flipped)) await storeRecords(writing, "editions", batch);
+};

@@ -1,0 +1,65 @@
+import { randomUUID } from "node:crypto";
+import { inBatches } from "../db/batches.js";
+import { invalidField } from "../errors.js";
+import { KINDS } from "./kinds.js";
+import { settleLatestEdition } from "./latestEdition.js";
+import { findRecords } from "./read.js";
+import { storeRecords } from "./store.js";
+
+const checkReferences = async (db, kind, batch) => {
+    for (const [field, target] of Object.entries(KINDS[kind].references)) {
+        const ids = [...new Set(batch.map((record) => record[field]))];
+        const found = await db.selectFrom(target).select("id").where("id", "in", ids).execute();
+        if (found.length < ids.length) throw invalidField(field, "notFound");
+    }
+};
+
+const checkOncePerEdition = async (db, batch) => {
+    const restaurantIds = batch.map(({ restaurantId }) => restaurantId);
+    const holders = new Map();
+    for (const entry of [...(await findRecords(db, "awardEntries", restaurantIds, "restaurantId")), ...batch]) {
+        const seat = `${entry.editionId} ${entry.restaurantId}`;
+        if ((holders.get(seat) ?? entry.id) !== entry.id) throw invalidField("restaurantId", "alreadyInEdition");
+        holders.set(seat, entry.id);
+    }
+};
+
+const saveEditions = async (writing, batch) => {
+    const ids = batch.map(({ id }) => id);
+    const latestId = (await findRecords(writing.db, "editions", ids)).find(({ isLatest }) => isLatest)?.id;
+    const chosenId = batch.findLast(({ id, isLatest }) => isLatest && id !== latestId)?.id;
+
+    for (const { id, isLatest, published } of batch) {
+        if (id === chosenId && !published) throw invalidField("isLatest", "latestNeedsPublished");
+        if (id === latestId && isLatest === false && published && !chosenId) {
+            throw invalidField("isLatest", "latestNeeded");
+        }
+    }
+
+    const editions = batch.map((edition) => ({ ...edition, isLatest: edition.id === latestId }));
+    await storeRecords(writing, "editions", editions);
+    await settleLatestEdition(writing, chosenId);
+    const saved = await findRecords(writing.db, "editions", ids);
+    return ids.map((id) => saved.find((edition) => edition.id === id));
+};
+
+/**
+ * Creates or replaces any number of records, in time proportional to their number, and gives them back in order with
+ * their `id` and `updatedAt`. Throws a `Refusal` when one breaks a rule between records.
+ * @param {import("./write.js").Writing} writing
+ * @param {keyof typeof KINDS} kind
+ * @param {object[]} records Whole records that passed their schema, no id twice. One without an id is given one
+ */
+export const saveRecords = async (writing, kind, records) => {
+    const { key } = KINDS[kind];
+    const saved = [];
+    for await (const slice of inBatches(records)) {
+        const batch = slice.map((record) => (record[key] ? record : { ...record, [key]: randomUUID() }));
+        await checkReferences(writing.db, kind, batch);
+        if (kind === "awardEntries") await checkOncePerEdition(writing.db, batch);
+        saved.push(
+            ...(await (kind === "editions" ? saveEditions(writing, batch) : storeRecords(writing, kind, batch))),
+        );
+    }
+    return saved;
+};

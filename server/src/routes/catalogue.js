@@ -1,0 +1,37 @@
+import { createGunzip } from "node:zlib";
+import * as z from "zod";
+import { instant } from "../../../core/src/fields.js";
+import { catalogueReplies } from "../catalogue/replies.js";
+import { PUBLIC } from "../http/access.js";
+import { optionalParameter } from "../http/queries.js";
+
+const CATALOGUE = {
+    summary: "The published records, or what changed after the cursor in `since`",
+    querystring: z.object({
+        since: optionalParameter(instant.optional()),
+        epoch: optionalParameter(z.string().optional()),
+    }),
+};
+
+const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
+
+const catalogueRoutes = async (app, context) => {
+    const replyFor = catalogueReplies(context);
+
+    app.get("/catalogue", { config: PUBLIC, schema: CATALOGUE, compress: false }, async (request, reply) => {
+        const { since, epoch } = request.query;
+        const { text, gzipped, etag } = await replyFor({ since: since && Date.parse(since), epoch });
+
+        reply.header("content-type", "application/json; charset=utf-8").header("cache-control", "no-cache");
+        if (text) return text;
+
+        reply.header("vary", "accept-encoding");
+        if (etag) reply.header("etag", etag);
+        if (etag && request.headers["if-none-match"]?.includes(etag)) return reply.code(304).send();
+        if (!ACCEPTS_GZIP.test(request.headers["accept-encoding"] ?? "")) return createGunzip().end(gzipped);
+        reply.header("content-encoding", "gzip");
+        return gzipped;
+    });
+};
+
+export default catalogueRoutes;

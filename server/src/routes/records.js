@@ -1,0 +1,62 @@
+import * as z from "zod";
+import { KIND_PATHS } from "../../../core/src/enums.js";
+import { flag, id } from "../../../core/src/fields.js";
+import { placeId, RECORD_SCHEMAS } from "../../../core/src/records.js";
+import { notFound } from "../errors.js";
+import { LIST_QUERY, optionalParameter } from "../http/queries.js";
+import { createRecord, deleteRecord, existingRecord, publishRecords, updateRecord } from "../records/edits.js";
+import { KINDS } from "../records/kinds.js";
+import { filtersOf, listRecords } from "../records/list.js";
+import { write } from "../records/write.js";
+
+const MAX_PUBLISHED_AT_ONCE = 5000;
+
+const PUBLISH_BODY = z.object({ ids: z.array(id).max(MAX_PUBLISHED_AT_ONCE), published: flag });
+
+const idSchemaOf = (field) => (field === "placeId" ? placeId : id);
+
+const addRoutes = (app, context, kind) => {
+    const url = `/curator/${KIND_PATHS[kind]}`;
+    const body = RECORD_SCHEMAS[kind];
+    const filters = filtersOf(kind).map((field) => [field, optionalParameter(idSchemaOf(field).optional())]);
+    const querystring = LIST_QUERY.extend(Object.fromEntries(filters));
+    const described = (summary, parts) => ({ schema: { tags: [kind], summary, ...parts } });
+
+    const idOf = (request) => {
+        const { data } = idSchemaOf(KINDS[kind].key).safeParse(request.params.id);
+        if (!data) throw notFound("There is no such record");
+        return data;
+    };
+
+    app.get(url, described("List, as {items, total}", { querystring }), (request) =>
+        listRecords(context.db, kind, request.query),
+    );
+
+    app.post(url, described("Create", { body }), async (request, reply) => {
+        const { record, isNew } = await write(context, (writing) => createRecord(writing, kind, request.body));
+        return reply.code(isNew ? 201 : 200).send(record);
+    });
+
+    app.get(`${url}/:id`, described("Read"), (request) => existingRecord(context.db, kind, idOf(request)));
+
+    app.put(`${url}/:id`, described("Replace", { body }), (request) =>
+        write(context, (writing) => updateRecord(writing, kind, idOf(request), request.body)),
+    );
+
+    app.delete(`${url}/:id`, described("Delete"), async (request, reply) => {
+        await write(context, (writing) => deleteRecord(writing, kind, idOf(request)));
+        return reply.code(204).send();
+    });
+
+    if (!KINDS[kind].isPublishable) return;
+    app.post(`${url}/publish`, described("Publish or unpublish many", { body: PUBLISH_BODY }), async (request) => {
+        const { ids, published } = request.body;
+        return { updated: await write(context, (writing) => publishRecords(writing, kind, ids, published)) };
+    });
+};
+
+const recordRoutes = async (app, context) => {
+    for (const kind of Object.keys(KINDS)) addRoutes(app, context, kind);
+};
+
+export default recordRoutes;

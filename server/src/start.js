@@ -1,0 +1,22 @@
+import { buildApp } from "./app.js";
+import { openDatabase } from "./db/open.js";
+
+/**
+ * Opens the database and listens. SIGTERM or SIGINT lets the requests in flight finish, then closes both.
+ * @param {Omit<Parameters<typeof buildApp>[0], "db">} options
+ * @returns {Promise<{ app: import("fastify").FastifyInstance, db: import("kysely").Kysely, url: string }>}
+ */
+export const startServer = async (options) => {
+    const { host, port } = options.settings;
+    const db = await openDatabase(options.settings);
+    try {
+        const app = await buildApp({ ...options, db });
+        app.addHook("onClose", () => db.destroy());
+        const url = await app.listen({ host, port });
+        for (const signal of ["SIGTERM", "SIGINT"]) process.once(signal, () => app.close());
+        return { app, db, url };
+    } catch (error) {
+        await db.destroy();
+        throw error;
+    }
+};
