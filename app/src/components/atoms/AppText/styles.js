@@ -1,0 +1,36 @@
+import { StyleSheet } from "react-native";
+import { fontFamily } from "../../../theme/fonts";
+import { scaleText } from "../../../theme/scaleText";
+import { colors, fontSizes } from "../../../theme/theme";
+
+// Tall enough that Chinese characters are not clipped.
+const LINE_HEIGHT = 1.4;
+
+const type = (size, fontWeight) => ({
+    color: colors.text,
+    fontFamily,
+    fontSize: scaleText(size),
+    fontWeight,
+    lineHeight: scaleText(Math.round(size * LINE_HEIGHT)),
+});
+
+export const styles = StyleSheet.create({
+    display: type(fontSizes.display, "700"),
+    title: type(fontSizes.title, "700"),
+    subtitle: type(fontSizes.subtitle, "700"),
+    heading: { ...type(fontSizes.label, "700"), color: colors.heading, textTransform: "uppercase" },
+    body: type(fontSizes.body, "400"),
+    small: type(fontSizes.label, "400"),
+    caption: type(fontSizes.caption, "400"),
+    tag: type(fontSizes.tag, "600"),
+});
+
+export const weightStyles = StyleSheet.create({
+    regular: { fontWeight: "400" },
+    semibold: { fontWeight: "600" },
+    bold: { fontWeight: "700" },
+});
+
+export const colorStyles = StyleSheet.create(
+    Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

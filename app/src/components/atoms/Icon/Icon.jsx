@@ -1,0 +1,18 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { colors, sizes } from "../../../theme/theme";
+
+/** The character that draws an icon in the icon font. */
+export const glyphOf = (name) => String.fromCodePoint(Ionicons.glyphMap[name]);
+
+/**
+ * An Ionicon. Screen readers skip it, so whatever holds it carries the label.
+ * @param {object} props
+ * @param {string} props.name
+ * @param {number} [props.size] One of the theme's `sizes`
+ * @param {string} [props.color] A key of the theme's `colors`
+ */
+const Icon = ({ name, size = sizes.icon, color = "muted", style }) => (
+    <Ionicons aria-hidden name={name} size={size} color={colors[color]} style={style} />
+);
+
+export default Icon;

@@ -1,0 +1,22 @@
+import { TextInput } from "react-native";
+import { colors } from "../../../theme/theme";
+import { styles } from "./styles";
+
+/**
+ * A text box. Other props, `ref` among them, go to `TextInput`.
+ * @param {object} props
+ * @param {string} props.label What a screen reader says
+ * @param {boolean} [props.isInvalid]
+ */
+const Input = ({ label, isInvalid = false, multiline, style, ...rest }) => (
+    <TextInput
+        aria-label={label}
+        aria-invalid={isInvalid}
+        multiline={multiline}
+        placeholderTextColor={colors.muted}
+        style={[styles.input, multiline && styles.multiline, isInvalid && styles.invalid, style]}
+        {...rest}
+    />
+);
+
+export default Input;

@@ -1,0 +1,12 @@
+import { StyleSheet } from "react-native";
+import { colors, radii, spacing } from "../../../theme/theme";
+
+export const styles = StyleSheet.create({
+    banner: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingHorizontal: spacing.lg },
+    inset: { borderRadius: radii.input },
+    info: { backgroundColor: colors.selectionTint },
+    warning: { backgroundColor: colors.warningTint },
+    danger: { backgroundColor: colors.dangerTint },
+    message: { flex: 1, paddingVertical: spacing.sm },
+    action: { maxWidth: "45%" },
+});

@@ -1,0 +1,50 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import AppText from "../../atoms/AppText/AppText";
+import Gradient from "../../atoms/Gradient/Gradient";
+import IconButton from "../../atoms/IconButton/IconButton";
+import { styles } from "./styles";
+
+/**
+ * The gradient band at the top of every screen.
+ * @param {object} props
+ * @param {string} props.title
+ * @param {React.ReactNode} [props.center] Shown in place of the title, such as a search box
+ * @param {() => void} [props.onBack] Shows the back button
+ * @param {React.ReactNode} [props.actions] `IconButton`s of the `header` variant
+ * @param {boolean} [props.hasSettings] Shows the gear after the actions
+ * @param {React.ReactNode} [props.children] A full-width row under the title, for pills
+ */
+const Header = ({ title, center, onBack, actions, hasSettings = false, children }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { top, left, right } = useSafeAreaInsets();
+    return (
+        <Gradient style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+            <View style={styles.row}>
+                {onBack && <IconButton variant="header" icon="arrow-back" label={t("back")} onPress={onBack} />}
+                <View style={styles.title}>
+                    {center ?? (
+                        <AppText role="heading" variant="title" color="onAction" numberOfLines={2}>
+                            {title}
+                        </AppText>
+                    )}
+                </View>
+                {actions}
+                {hasSettings && (
+                    <IconButton
+                        variant="header"
+                        icon="settings-outline"
+                        label={t("settings")}
+                        onPress={() => navigation.navigate("Settings")}
+                    />
+                )}
+            </View>
+            {children}
+        </Gradient>
+    );
+};
+
+export default Header;

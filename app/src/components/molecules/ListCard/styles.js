@@ -1,0 +1,35 @@
+import { StyleSheet } from "react-native";
+import { colors, radii, shadows, sizes, spacing } from "../../../theme/theme";
+
+export const styles = StyleSheet.create({
+    card: {
+        flexDirection: "row",
+        alignItems: "center",
+        overflow: "hidden",
+        borderRadius: radii.card,
+        backgroundColor: colors.surface,
+        ...shadows.card,
+    },
+    selected: { backgroundColor: colors.selectionTint },
+    stripe: { width: sizes.stripe, alignSelf: "stretch" },
+    body: {
+        flex: 1,
+        alignSelf: "stretch",
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.md,
+        padding: spacing.xl,
+        borderRadius: radii.card,
+        // The card clips, so the keyboard's focus ring is drawn inside it.
+        outlineOffset: -spacing.xxs,
+    },
+    avatar: {
+        width: sizes.avatar,
+        height: sizes.avatar,
+        alignItems: "center",
+        justifyContent: "center",
+        borderRadius: radii.round,
+        backgroundColor: colors.selectionTint,
+    },
+    lines: { flex: 1, gap: spacing.xxs },
+});

@@ -1,0 +1,118 @@
+import { useCallback, useEffect, useImperativeHandle, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import MapView, { Marker } from "react-native-maps";
+import halo from "../../../../assets/pins/halo.png";
+import { cameraFor, regionOf, viewOfRegion } from "./camera";
+import { pinLookOf, testIdOf } from "./markerLooks";
+import PhoneMarker, { CENTRED } from "./PhoneMarker";
+import { styles } from "./styles";
+import { useLatest } from "./useLatest";
+
+const MOVE_MS = 300;
+
+// Google's own shops would be mistaken for our pins.
+const WITHOUT_SHOPS = [{ featureType: "poi.business", stylers: [{ visibility: "off" }] }];
+
+/**
+ * The map itself: it draws markers and reports what is in view. Its ref has `moveTo(camera)` and `fitBounds(bounds)`.
+ * @param {object} props
+ * @param {{ key: string, lat: number, lng: number, count: number, label?: string, state?: string,
+ *     closingSoon?: boolean }[]} props.markers One with a `count` over 1 is a cluster
+ * @param {"restaurant" | "award"} [props.glyph]
+ * @param {string} [props.selectedKey]
+ * @param {{ lat: number, lng: number }} [props.userLocation]
+ * @param {{ lat: number, lng: number, zoom: number } | { bounds: object }} props.initialView
+ * @param {(view: { lat: number, lng: number, zoom: number, bounds: object }) => void} [props.onViewChange]
+ * @param {(marker: object) => void} [props.onMarkerPress]
+ * @param {(point: { lat: number, lng: number }) => void} [props.onMapPress]
+ */
+const MapCanvas = ({ ref, style, ...props }) => {
+    const { markers, glyph = "restaurant", selectedKey, userLocation, initialView, onMapPress } = props;
+    const { t } = useTranslation();
+    const latest = useLatest(props);
+    const map = useRef(null);
+    const [size, setSize] = useState(null);
+    const [isReady, setReady] = useState(false);
+    // A move asked for before the map is ready would be dropped, so it waits here.
+    const [target, setTarget] = useState(null);
+    const latestSize = useLatest(size);
+
+    useImperativeHandle(
+        ref,
+        () => ({ moveTo: (camera) => setTarget({ ...camera }), fitBounds: (bounds) => setTarget({ bounds }) }),
+        [],
+    );
+
+    useEffect(() => {
+        if (!isReady || !target) return;
+        map.current.animateToRegion(regionOf(cameraFor(target, latestSize.current), latestSize.current), MOVE_MS);
+    }, [isReady, target, latestSize]);
+
+    const pressMarker = useCallback(
+        (key) => {
+            const marker = latest.current.markers.find((candidate) => candidate.key === key);
+            if (marker) latest.current.onMarkerPress?.(marker);
+        },
+        [latest],
+    );
+
+    const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setSize(layout);
+    const report = (region) => props.onViewChange?.(viewOfRegion(region, size));
+    const initialRegion = size && regionOf(cameraFor(initialView, size), size);
+    const selected = markers.find(({ key }) => key === selectedKey);
+
+    return (
+        <View testID="map" style={[styles.canvas, style]} onLayout={measure}>
+            {size && (
+                <MapView
+                    ref={map}
+                    style={StyleSheet.absoluteFill}
+                    initialRegion={initialRegion}
+                    userInterfaceStyle="light"
+                    customMapStyle={WITHOUT_SHOPS}
+                    showsPointsOfInterests={false}
+                    showsUserLocation={Boolean(userLocation)}
+                    showsMyLocationButton={false}
+                    toolbarEnabled={false}
+                    moveOnMarkerPress={false}
+                    rotateEnabled={false}
+                    pitchEnabled={false}
+                    onMapReady={() => {
+                        setReady(true);
+                        report(initialRegion);
+                    }}
+                    onRegionChangeComplete={report}
+                    onPress={({ nativeEvent: { coordinate } }) =>
+                        onMapPress?.({ lat: coordinate.latitude, lng: coordinate.longitude })
+                    }
+                >
+                    {selected && (
+                        <Marker
+                            coordinate={{ latitude: selected.lat, longitude: selected.lng }}
+                            image={halo}
+                            anchor={CENTRED}
+                            tracksViewChanges={false}
+                            stopPropagation
+                        />
+                    )}
+                    {markers.map((marker) => (
+                        <PhoneMarker
+                            key={marker.key}
+                            markerKey={marker.key}
+                            lat={marker.lat}
+                            lng={marker.lng}
+                            count={marker.count}
+                            look={pinLookOf(marker, glyph)}
+                            label={marker.label ?? t("canvas.cluster", { count: marker.count })}
+                            testID={testIdOf(marker)}
+                            onPress={pressMarker}
+                        />
+                    ))}
+                </MapView>
+            )}
+        </View>
+    );
+};
+
+export default MapCanvas;

@@ -1,0 +1,41 @@
+// Node reads this file too, to draw the phone's pin images, so its import has an extension.
+import { colors, fontSizes, sizes } from "../../../theme/theme.js";
+
+const solid = (fill, icon) => ({ fill, icon, ink: colors.onAction, border: colors.surface });
+const hollow = (icon) => ({ fill: colors.surface, icon, ink: colors.muted, border: colors.muted });
+
+/** Every kind of pin. Each state differs from the others in shape or glyph as well as in colour. */
+export const PIN_LOOKS = {
+    restaurantOpen: solid(colors.open, "restaurant"),
+    restaurantClosing: { ...solid(colors.open, "restaurant"), dot: colors.warningDot },
+    restaurantUnknown: hollow("restaurant-outline"),
+    awardOpen: solid(colors.open, "trophy"),
+    awardClosing: { ...solid(colors.open, "trophy"), dot: colors.warningDot },
+    awardUnknown: hollow("trophy-outline"),
+    closed: solid(colors.muted, "moon"),
+    gone: solid(colors.muted, "close"),
+};
+
+/**
+ * The key in `PIN_LOOKS` for a pin.
+ * @param {{ state?: string, closingSoon?: boolean }} marker
+ * @param {"restaurant" | "award"} glyph
+ */
+export const pinLookOf = ({ state, closingSoon }, glyph) => {
+    if (state === "closed") return "closed";
+    if (state === "permanently_closed") return "gone";
+    if (state === "open") return `${glyph}${closingSoon ? "Closing" : "Open"}`;
+    return `${glyph}Unknown`;
+};
+
+/**
+ * A cluster's diameter, and the size of its count.
+ * @param {number} count
+ */
+export const clusterLookOf = (count) => ({
+    diameter: count < 100 ? sizes.cluster : sizes.largeCluster,
+    fontSize: count < 1000 ? fontSizes.label : fontSizes.tag,
+});
+
+/** @param {{ count: number, state?: string }} marker */
+export const testIdOf = ({ count, state = "unknown" }) => (count > 1 ? "cluster" : `pin-${state}`);

@@ -1,0 +1,22 @@
+import { StyleSheet } from "react-native";
+import { colors, radii, sizes, spacing } from "../../../theme/theme";
+
+export const styles = StyleSheet.create({
+    row: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.lg,
+        paddingHorizontal: spacing.xxl,
+        paddingVertical: spacing.lg,
+        outlineOffset: -spacing.xxs,
+    },
+    tile: {
+        width: sizes.iconTile,
+        height: sizes.iconTile,
+        alignItems: "center",
+        justifyContent: "center",
+        borderRadius: radii.tag,
+        backgroundColor: colors.actionTint,
+    },
+    lines: { flex: 1 },
+});

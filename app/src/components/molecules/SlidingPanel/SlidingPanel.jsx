@@ -1,0 +1,42 @@
+import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
+import { View } from "react-native";
+import { HANDLE_HEIGHT, styles } from "./styles";
+
+const QUICKLY = { duration: 200 };
+
+// The library's own handle and background announce themselves as sliders, in English.
+const Handle = () => (
+    <View style={styles.handle}>
+        <View style={styles.grip} />
+    </View>
+);
+
+/**
+ * A panel as tall as its content, which slides up from the bottom of its parent and can be dragged away.
+ * @param {object} props
+ * @param {() => void} props.onClose
+ * @param {boolean} [props.isDraggedByContent] Otherwise only by its handle, so that the content can scroll
+ * @param {(height: number) => void} [props.onHeight]
+ */
+const SlidingPanel = ({ onClose, isDraggedByContent = true, onHeight, children, ...rest }) => (
+    <BottomSheet
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        animationConfigs={QUICKLY}
+        backgroundComponent={null}
+        handleComponent={Handle}
+        enablePanDownToClose
+        enableContentPanningGesture={isDraggedByContent}
+        onClose={onClose}
+        style={styles.panel}
+    >
+        <BottomSheetView>
+            <View onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height + HANDLE_HEIGHT)} {...rest}>
+                {children}
+            </View>
+        </BottomSheetView>
+    </BottomSheet>
+);
+
+export default SlidingPanel;

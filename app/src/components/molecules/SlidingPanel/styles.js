@@ -1,0 +1,15 @@
+import { StyleSheet } from "react-native";
+import { colors, radii, shadows, sizes, spacing } from "../../../theme/theme";
+
+export const HANDLE_HEIGHT = spacing.xxxl;
+
+export const styles = StyleSheet.create({
+    panel: {
+        borderTopLeftRadius: radii.pill,
+        borderTopRightRadius: radii.pill,
+        backgroundColor: colors.surface,
+        ...shadows.floating,
+    },
+    handle: { height: HANDLE_HEIGHT, alignItems: "center", justifyContent: "center" },
+    grip: { width: sizes.avatar, height: spacing.xxs, borderRadius: radii.round, backgroundColor: colors.divider },
+});

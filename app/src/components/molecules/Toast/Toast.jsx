@@ -1,0 +1,56 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { create } from "zustand";
+import AppText from "../../atoms/AppText/AppText";
+import Touchable from "../../atoms/Touchable/Touchable";
+import { styles } from "./styles";
+
+const SHOWN_MS = 3000;
+const SHOWN_WITH_ACTION_MS = 8000;
+
+const useToast = create(() => ({ toast: null }));
+const hideToast = () => useToast.setState({ toast: null });
+
+/**
+ * Says something briefly at the bottom of the screen.
+ * @param {{ message: string, action?: { title: string, onPress: () => void } }} toast
+ */
+export const showToast = (toast) => useToast.setState({ toast });
+
+/** Draws the current toast. The app mounts it once. */
+const Toast = () => {
+    const { toast } = useToast();
+    const { bottom } = useSafeAreaInsets();
+
+    useEffect(() => {
+        if (!toast) return;
+        AccessibilityInfo.announceForAccessibility(toast.message);
+        const timer = setTimeout(hideToast, toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+        return () => clearTimeout(timer);
+    }, [toast]);
+
+    if (!toast) return null;
+    const act = () => {
+        hideToast();
+        toast.action.onPress();
+    };
+    return (
+        <View style={[styles.place, { marginBottom: bottom }]}>
+            <View role="alert" style={styles.toast}>
+                <AppText color="onAction" style={styles.message}>
+                    {toast.message}
+                </AppText>
+                {toast.action && (
+                    <Touchable onPress={act}>
+                        <AppText weight="bold" color="toastAction">
+                            {toast.action.title}
+                        </AppText>
+                    </Touchable>
+                )}
+            </View>
+        </View>
+    );
+};
+
+export default Toast;

@@ -1,0 +1,24 @@
+import { StyleSheet } from "react-native";
+import { colors, radii, shadows, sizes, spacing } from "../../../theme/theme";
+
+export const styles = StyleSheet.create({
+    place: {
+        position: "absolute",
+        left: spacing.lg,
+        right: spacing.lg,
+        bottom: sizes.tabBar + spacing.lg,
+        alignItems: "center",
+        pointerEvents: "box-none",
+    },
+    toast: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.xxl,
+        maxWidth: "100%",
+        paddingHorizontal: spacing.xxl,
+        borderRadius: radii.button,
+        backgroundColor: colors.text,
+        ...shadows.floating,
+    },
+    message: { flexShrink: 1, paddingVertical: spacing.lg },
+});

@@ -1,0 +1,10 @@
+import common from "./en/common";
+import filters from "./en/filters";
+import map from "./en/map";
+import products from "./en/products";
+import restaurant from "./en/restaurant";
+import saved from "./en/saved";
+import settings from "./en/settings";
+import status from "./en/status";
+
+export default { common, filters, map, products, restaurant, saved, settings, status };

@@ -1,0 +1,10 @@
+import common from "./zh/common";
+import filters from "./zh/filters";
+import map from "./zh/map";
+import products from "./zh/products";
+import restaurant from "./zh/restaurant";
+import saved from "./zh/saved";
+import settings from "./zh/settings";
+import status from "./zh/status";
+
+export default { common, filters, map, products, restaurant, saved, settings, status };

@@ -1,0 +1,65 @@
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { hide as hideSplash } from "expo-splash-screen";
+import { lazy, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { track } from "../data/analytics";
+import { useAppLanguage } from "../i18n/useAppLanguage";
+import ProductDetail from "../screens/ProductDetail";
+import RestaurantDetail from "../screens/RestaurantDetail";
+import Search from "../screens/Search";
+import Settings from "../screens/Settings";
+import { colors } from "../theme/theme";
+import { linking } from "./linking";
+import ScreenBoundary from "./ScreenBoundary";
+import Tabs from "./Tabs";
+
+// Diners never download the console, nor the schemas that it brings.
+const Console = lazy(() => import("../screens/Console"));
+
+const Stack = createNativeStackNavigator();
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, primary: colors.action, background: colors.page } };
+
+const screenLayout = ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>;
+
+/** Every screen, and the links that lead to them. */
+const Navigation = () => {
+    useAppLanguage();
+    const { t } = useTranslation();
+    const formatter = (options) => [options?.title, t("appName")].filter(Boolean).join(" · ");
+    const container = useNavigationContainerRef();
+    const lastScreen = useRef(null);
+
+    const trackScreen = () => {
+        const screen = container.getCurrentRoute().name;
+        if (screen !== lastScreen.current) track("screen_view", { screen });
+        lastScreen.current = screen;
+    };
+    const start = () => {
+        hideSplash();
+        trackScreen();
+    };
+
+    return (
+        <NavigationContainer
+            ref={container}
+            linking={linking}
+            theme={THEME}
+            documentTitle={{ formatter }}
+            onReady={start}
+            onStateChange={trackScreen}
+        >
+            <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="Tabs" component={Tabs} />
+                <Stack.Screen name="RestaurantDetail" component={RestaurantDetail} />
+                <Stack.Screen name="ProductDetail" component={ProductDetail} />
+                <Stack.Screen name="Search" component={Search} options={{ animation: "fade" }} />
+                <Stack.Screen name="Settings" component={Settings} options={{ title: t("settings") }} />
+                <Stack.Screen name="Console" component={Console} />
+            </Stack.Navigator>
+        </NavigationContainer>
+    );
+};
+
+export default Navigation;

@@ -1,0 +1,20 @@
+import { createURL } from "expo-linking";
+import { CONSOLE_LINKING } from "../console/paths";
+import { API_URL } from "../data/api";
+
+/** The app's paths, which are the web's addresses and the phone's links alike. */
+export const linking = {
+    prefixes: [createURL("/"), API_URL].filter(Boolean),
+    config: {
+        // Puts the map under whatever a link opens, so that Back has somewhere to go.
+        initialRouteName: "Tabs",
+        screens: {
+            Tabs: { screens: { Restaurants: "", Awards: "awards", Products: "products", Saved: "saved" } },
+            RestaurantDetail: "restaurant/:id",
+            ProductDetail: "product/:id",
+            Search: "search",
+            Settings: "settings",
+            Console: CONSOLE_LINKING,
+        },
+    },
+};

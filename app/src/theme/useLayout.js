@@ -1,0 +1,9 @@
+import { useWindowDimensions } from "react-native";
+import { sizes } from "./theme";
+
+/** The window's size and what follows from it, kept current through rotation and resizing. */
+export const useLayout = () => {
+    const { width, height } = useWindowDimensions();
+    const isWide = width >= sizes.wideFrom;
+    return { width, height, isWide, columns: isWide ? 2 : 1 };
+};
