@@ -53,6 +53,8 @@ export const sizes = {
     pill: 34,
     avatar: 38,
     iconTile: 32,
+    thumbnail: 72,
+    picture: 240,
     stripe: 5,
     border: 1,
     iconSmall: 14,
