@@ -12,11 +12,16 @@ import { replyWithError } from "./http/errorReplies.js";
 import { MAX_BODY_BYTES, validatorCompiler } from "./http/validation.js";
 import authRoutes from "./routes/auth.js";
 import catalogueRoutes from "./routes/catalogue.js";
+import eventRoutes from "./routes/events.js";
+import imageRoutes from "./routes/images.js";
 import recordRoutes from "./routes/records.js";
 import serviceRoutes from "./routes/service.js";
+import webRoutes from "./routes/web.js";
 import { VERSION } from "./version.js";
 
-const ROUTES = [serviceRoutes, authRoutes, catalogueRoutes, recordRoutes];
+const UPLOAD_TIME_LIMIT_MS = 5 * 60 * 1000;
+
+const ROUTES = [serviceRoutes, authRoutes, catalogueRoutes, recordRoutes, eventRoutes, imageRoutes, webRoutes];
 
 /**
  * @typedef {object} Context What every route module is given.
@@ -41,6 +46,8 @@ export const buildApp = async ({ clock = Date.now, logStream, ...options }) => {
         trustProxy: settings.trustProxy,
         bodyLimit: MAX_BODY_BYTES,
         routerOptions: { maxParamLength: 4096 },
+        requestTimeout: UPLOAD_TIME_LIMIT_MS,
+        return503OnClosing: false,
         frameworkErrors: replyWithError,
     });
     app.setValidatorCompiler(validatorCompiler);
@@ -49,6 +56,10 @@ export const buildApp = async ({ clock = Date.now, logStream, ...options }) => {
     app.setErrorHandler(replyWithError);
     app.setNotFoundHandler((request, reply) => replyWithError(notFound(), request, reply));
 
+    app.addHook("onRequest", (_request, reply, done) => {
+        reply.header("x-content-type-options", "nosniff");
+        done();
+    });
     await app.register(cors, { methods: ["GET", "POST", "PUT", "DELETE"], exposedHeaders: ["Date"], maxAge: 7200 });
     await app.register(multipart);
     await app.register(compress, { globalDecompression: false });

@@ -4,8 +4,9 @@ import { Refusal } from "../errors.js";
 import { VERSION } from "../version.js";
 import addCuratorCommand from "./curator.js";
 import addServeCommand from "./serve.js";
+import addStatsCommand from "./stats.js";
 
-const COMMANDS = [addServeCommand, addCuratorCommand];
+const COMMANDS = [addServeCommand, addCuratorCommand, addStatsCommand];
 
 const explain = (error) => {
     if (error instanceof Refusal) return error.message;

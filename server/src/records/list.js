@@ -25,7 +25,7 @@ const EXTRAS = {
 };
 
 /** The fields by which a kind's list can be narrowed. */
-export const filtersOf = (kind) => KINDS[kind].fields.filter((field) => field.endsWith("Id"));
+export const filtersOf = (kind) => KINDS[kind].fields.filter((field) => field.endsWith("Id") || field === "published");
 
 const matchesWord = (kind, word) => (eb) =>
     eb.or([

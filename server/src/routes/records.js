@@ -1,9 +1,10 @@
 import * as z from "zod";
 import { KIND_PATHS } from "../../../core/src/enums.js";
-import { flag, id } from "../../../core/src/fields.js";
+import { failsWith, flag, id, numberIn, optionalText } from "../../../core/src/fields.js";
 import { placeId, RECORD_SCHEMAS } from "../../../core/src/records.js";
 import { notFound } from "../errors.js";
-import { LIST_QUERY, optionalParameter } from "../http/queries.js";
+import { LIST_QUERY, numeric, optionalParameter } from "../http/queries.js";
+import { possibleDuplicates } from "../records/duplicates.js";
 import { createRecord, deleteRecord, existingRecord, publishRecords, updateRecord } from "../records/edits.js";
 import { KINDS } from "../records/kinds.js";
 import { filtersOf, listRecords } from "../records/list.js";
@@ -13,12 +14,26 @@ const MAX_PUBLISHED_AT_ONCE = 5000;
 
 const PUBLISH_BODY = z.object({ ids: z.array(id).max(MAX_PUBLISHED_AT_ONCE), published: flag });
 
+const DUPLICATES = {
+    tags: ["restaurants"],
+    summary: "Restaurants that may be the same as this one, as {items}",
+    querystring: z.object({
+        name: optionalText(200).default(""),
+        lat: numeric(numberIn(-90, 90).optional()),
+        lng: numeric(numberIn(-180, 180).optional()),
+        placeId: optionalParameter(placeId.optional()),
+    }),
+};
+
 const idSchemaOf = (field) => (field === "placeId" ? placeId : id);
+
+const filterSchemaOf = (field) =>
+    field === "published" ? z.stringbool(failsWith("notBoolean")).transform(Number) : idSchemaOf(field);
 
 const addRoutes = (app, context, kind) => {
     const url = `/curator/${KIND_PATHS[kind]}`;
     const body = RECORD_SCHEMAS[kind];
-    const filters = filtersOf(kind).map((field) => [field, optionalParameter(idSchemaOf(field).optional())]);
+    const filters = filtersOf(kind).map((field) => [field, optionalParameter(filterSchemaOf(field).optional())]);
     const querystring = LIST_QUERY.extend(Object.fromEntries(filters));
     const described = (summary, parts) => ({ schema: { tags: [kind], summary, ...parts } });
 
@@ -57,6 +72,10 @@ const addRoutes = (app, context, kind) => {
 
 const recordRoutes = async (app, context) => {
     for (const kind of Object.keys(KINDS)) addRoutes(app, context, kind);
+
+    app.get("/curator/restaurant-duplicates", { schema: DUPLICATES }, async (request) => ({
+        items: await possibleDuplicates(context.db, request.query),
+    }));
 };
 
 export default recordRoutes;

@@ -1,0 +1,53 @@
+import { DAY_MS } from "../../../core/src/taipeiTime.js";
+
+export const RETENTION_DAYS = 90;
+
+const oldestKept = (clock) => clock() - RETENTION_DAYS * DAY_MS;
+
+/** Deletes the events that are past `RETENTION_DAYS`. */
+export const dropOldEvents = ({ db, clock }) => db.deleteFrom("events").where("at", "<", oldestKept(clock)).execute();
+
+/**
+ * Stores events, with nothing about who sent them.
+ * @param {{ db: import("kysely").Kysely, clock: () => number }} context
+ * @param {{ name: string, at: string }[]} events As `eventSchema` gives them
+ */
+export const recordEvents = async ({ db, clock }, events) => {
+    const rows = events
+        // A phone whose clock is ahead must not make an event outlive its days.
+        .map(({ name, at, ...rest }) => ({
+            name,
+            at: Math.min(Date.parse(at), clock()),
+            properties: JSON.stringify(rest),
+        }))
+        .filter(({ at }) => at >= oldestKept(clock));
+    if (rows.length > 0) await db.insertInto("events").values(rows).execute();
+    await dropOldEvents({ db, clock });
+};
+
+/**
+ * Sums the last `days` of events, commonest first.
+ * @returns {Promise<{ name: string, count: number, by: Record<string, Record<string, number>> }[]>} `by` counts each
+ *     value of each property
+ */
+export const sumEvents = async ({ db, clock }, days = RETENTION_DAYS) => {
+    const groups = await db
+        .selectFrom("events")
+        .select(["name", "properties", db.fn.countAll().as("count")])
+        .where("at", ">=", clock() - days * DAY_MS)
+        .groupBy(["name", "properties"])
+        .orderBy("count", "desc")
+        .execute();
+
+    const sums = new Map();
+    for (const { name, properties, count } of groups) {
+        if (!sums.has(name)) sums.set(name, { name, count: 0, by: {} });
+        const sum = sums.get(name);
+        sum.count += count;
+        for (const [property, value] of Object.entries(JSON.parse(properties))) {
+            const counts = (sum.by[property] ??= Object.create(null));
+            counts[value] = (counts[value] ?? 0) + count;
+        }
+    }
+    return [...sums.values()].sort((a, b) => b.count - a.count);
+};

@@ -1,0 +1,46 @@
+import { oneAtATime } from "../db/oneAtATime.js";
+import { invalidField, tooLarge } from "../errors.js";
+
+export const MAX_IMAGE_PIXELS = 40_000_000;
+export const STORED_IMAGE_SIDE = 1200;
+const TIME_LIMIT_SECONDS = 20;
+
+// Photographs only. An SVG is a document that can refer to other files, so it is never parsed.
+const LOADERS = ["Jpeg", "Png", "Webp", "Nsgif", "Heif"].map((format) => `VipsForeignLoad${format}Buffer`);
+
+const loadSharp = async () => {
+    const { default: sharp } = await import("sharp");
+    sharp.cache(false);
+    sharp.block({ operation: ["VipsForeignLoad"] });
+    sharp.unblock({ operation: LOADERS });
+    return sharp;
+};
+
+const notImage = () => {
+    throw invalidField("file", "notImage");
+};
+
+const resize = async (bytes) => {
+    if (bytes.length === 0) notImage();
+    // Loaded at the first upload: most servers never need its memory.
+    const sharp = await loadSharp();
+    const { width, height } = await sharp(bytes, { limitInputPixels: false }).metadata().catch(notImage);
+    if (width * height > MAX_IMAGE_PIXELS) {
+        throw tooLarge(`The image must be at most ${MAX_IMAGE_PIXELS / 1_000_000} megapixels`);
+    }
+    return sharp(bytes, { autoOrient: true, failOn: "error" })
+        .resize(STORED_IMAGE_SIDE, STORED_IMAGE_SIDE, { fit: "inside", withoutEnlargement: true })
+        .webp()
+        .timeout({ seconds: TIME_LIMIT_SECONDS })
+        .toBuffer()
+        .catch(notImage);
+};
+
+const inQueue = oneAtATime();
+
+/**
+ * An uploaded image as an upright WebP with no metadata. One is decoded at a time, which bounds the memory.
+ * @param {Buffer} bytes
+ * @returns {Promise<Buffer>}
+ */
+export const resizeImage = (bytes) => inQueue(() => resize(bytes));
