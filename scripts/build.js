@@ -6,6 +6,7 @@ import { parseArgs } from "node:util";
 import { inputsHash } from "./buildInputs.js";
 import { precompress } from "./precompress.js";
 import { APP, EXPO, EXPO_ENV, fail, runNode } from "./run.js";
+import { writeServiceWorker } from "./serviceWorker.js";
 
 const { values } = parseArgs({
     options: {
@@ -29,6 +30,7 @@ if (existsSync(out) && readdirSync(out).length > 0 && !existsSync(path.join(out,
 const staging = await mkdtemp(path.join(tmpdir(), "foodmap-web-"));
 const exported = runNode([EXPO, "export", "--platform", "web", "--output-dir", staging], { cwd: APP, env: EXPO_ENV });
 if (exported) {
+    await writeServiceWorker(staging);
     await precompress(staging);
     await rm(out, { recursive: true, force: true });
     await cp(staging, out, { recursive: true });
