@@ -6,6 +6,7 @@ import { restoreClock, useClockTicks } from "./clock";
 import { queryClient } from "./queryClient";
 import { restoreStatuses } from "./status/statusCache";
 import { useStatusSync } from "./status/useStatusSync";
+import { useAfterLaunch } from "./useAfterLaunch";
 import { AuthContext, useAuthValue } from "./useAuth";
 import { useCatalogueSync } from "./useCatalogue";
 import { onForeground, useConnectionWatch } from "./useConnection";
@@ -31,6 +32,7 @@ const BackgroundJobs = () => {
     useClockTicks();
     useLocationWatch();
     useAnalytics();
+    useAfterLaunch();
     useEffect(() => onForeground(restoreChoices), []);
     return null;
 };

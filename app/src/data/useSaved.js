@@ -1,5 +1,5 @@
-import i18next from "i18next";
 import { showToast } from "../components/molecules/Toast/Toast";
+import i18n from "../i18n/i18n";
 import { track } from "./analytics";
 import { serverNow } from "./clock";
 import { createDeviceValue } from "./deviceValue";
@@ -20,7 +20,7 @@ const newestFirst = (a, b) => Date.parse(b.savedAt) - Date.parse(a.savedAt);
 
 const change = async (itemsAfter) => {
     const isStored = await savedItems.update(({ items }) => ({ items: itemsAfter(items) }));
-    if (!isStored) showToast({ message: i18next.t("saved:notStored") });
+    if (!isStored) showToast({ message: i18n.t("saved:notStored") });
 };
 
 const put = (item) => change((items) => [item, ...without(items, item)].sort(newestFirst));

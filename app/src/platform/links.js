@@ -1,14 +1,14 @@
-import i18next from "i18next";
 import { showToast } from "../components/molecules/Toast/Toast";
 import { track } from "../data/analytics";
 import { dialNumber } from "../domain/dialNumber";
+import i18n from "../i18n/i18n";
 import { directionsUrl } from "./directionsUrl";
 import { openOutside } from "./openOutside";
 import { showShareSheet } from "./shareSheet";
 
 // None of these rejects: a hand-off that fails says so in a toast.
 
-const say = (key) => showToast({ message: i18next.t(`settings:links.${key}`) });
+const say = (key) => showToast({ message: i18n.t(`settings:links.${key}`) });
 const open = (url) => openOutside(url).catch(() => say("notOpened"));
 
 /**

@@ -1,0 +1,7 @@
+import { StyleSheet } from "react-native";
+import { spacing } from "../../../theme/theme";
+
+export const styles = StyleSheet.create({
+    content: { padding: spacing.xs },
+    cell: { padding: spacing.xs },
+});

@@ -1,0 +1,43 @@
+import { Image } from "expo-image";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { absoluteUrl } from "../../../data/api";
+import { sizes } from "../../../theme/theme";
+import Icon from "../../atoms/Icon/Icon";
+import { styles } from "./styles";
+
+/**
+ * A product's picture, or a placeholder while it has none that loads. The name is always beside it,
+ * so screen readers skip it.
+ * @param {object} props
+ * @param {string | null} props.url
+ * @param {boolean} [props.isLarge]
+ */
+const ProductImage = ({ url, isLarge = false }) => {
+    const [brokenUrl, setBrokenUrl] = useState(null);
+    const hasPicture = Boolean(url) && url !== brokenUrl;
+    return (
+        <View
+            aria-hidden
+            style={[styles.frame, isLarge ? styles.large : styles.small, isLarge && hasPicture && styles.tall]}
+        >
+            {hasPicture ? (
+                <Image
+                    testID="product-image"
+                    source={absoluteUrl(url)}
+                    recyclingKey={url}
+                    accessibilityLabel=""
+                    contentFit={isLarge ? "contain" : "cover"}
+                    onError={() => setBrokenUrl(url)}
+                    style={StyleSheet.absoluteFill}
+                />
+            ) : (
+                <View testID="product-placeholder">
+                    <Icon name="basket-outline" color="selection" size={isLarge ? sizes.iconEmpty : sizes.iconTile} />
+                </View>
+            )}
+        </View>
+    );
+};
+
+export default ProductImage;

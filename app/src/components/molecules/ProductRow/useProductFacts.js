@@ -1,0 +1,14 @@
+import { useTranslation } from "react-i18next";
+import { useFilterLabel, withCommas } from "../../../i18n/useFilterLabel";
+
+/** A product's chain, price (null when it has none), month and channel, in the diner's language. */
+export const useProductFacts = (product) => {
+    const { t } = useTranslation("products");
+    const labelOf = useFilterLabel();
+    return {
+        chain: labelOf("chain", product.chain),
+        price: product.priceTwd == null ? null : t("price", { amount: withCommas(product.priceTwd) }),
+        month: labelOf("month", product.releaseMonth),
+        channel: labelOf("channel", product.channelId),
+    };
+};

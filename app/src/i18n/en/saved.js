@@ -1,0 +1,11 @@
+export default {
+    save: "Save",
+    unsave: "Remove from Saved",
+    empty: "Nothing saved yet",
+    emptyHint: "Tap the heart on a restaurant or a product to keep it here.",
+    browse: "Find a restaurant",
+    withdrawn: "No longer listed",
+    remove: "Remove {{name}}",
+    removed: "Removed {{name}}",
+    notStored: "This change could not be stored. Free some space, or it will be lost when the app closes.",
+};

@@ -1,0 +1,55 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import AppText from "../../components/atoms/AppText/AppText";
+import Button from "../../components/atoms/Button/Button";
+import IconRow from "../../components/atoms/IconRow/IconRow";
+import ProductImage from "../../components/molecules/ProductImage/ProductImage";
+import { useProductFacts } from "../../components/molecules/ProductRow/useProductFacts";
+import SaveButton from "../../components/molecules/SaveButton/SaveButton";
+import SectionCard from "../../components/molecules/SectionCard/SectionCard";
+import { openVideo } from "../../platform/links";
+import { styles } from "./styles";
+
+/**
+ * What the product is, and the host's comment exactly as it was entered.
+ * @param {{ product: object }} props
+ */
+const ProductCards = ({ product }) => {
+    const { t } = useTranslation("products");
+    const { chain, price, month, channel } = useProductFacts(product);
+    return (
+        <View style={styles.cards}>
+            <SectionCard>
+                <ProductImage url={product.imageUrl} isLarge />
+                <AppText variant="display" selectable>
+                    {product.name}
+                </AppText>
+                <IconRow icon="storefront-outline" variant="body" color="text">
+                    {[chain, price].filter(Boolean).join(" · ")}
+                </IconRow>
+                <IconRow icon="calendar-outline" variant="body" color="text">
+                    {t("released", { month })}
+                </IconRow>
+                <View style={styles.actions}>
+                    <Button
+                        icon="play"
+                        title={t("restaurant:openVideo")}
+                        onPress={() => openVideo(product.videoUrl)}
+                        style={styles.mainAction}
+                    />
+                    <SaveButton kind="product" record={product} variant="quiet" />
+                </View>
+            </SectionCard>
+            <SectionCard icon="chatbubble-ellipses" title={t("comment")}>
+                <AppText testID="product-quote" variant="subtitle" weight="regular" selectable>
+                    {product.quote}
+                </AppText>
+                <IconRow icon="play-circle-outline" variant="small">
+                    {channel}
+                </IconRow>
+            </SectionCard>
+        </View>
+    );
+};
+
+export default ProductCards;

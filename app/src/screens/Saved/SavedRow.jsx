@@ -1,0 +1,96 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+import AppText from "../../components/atoms/AppText/AppText";
+import Icon from "../../components/atoms/Icon/Icon";
+import IconButton from "../../components/atoms/IconButton/IconButton";
+import Tag from "../../components/atoms/Tag/Tag";
+import ListCard from "../../components/molecules/ListCard/ListCard";
+import ProductRow from "../../components/molecules/ProductRow/ProductRow";
+import RestaurantRow from "../../components/molecules/RestaurantRow/RestaurantRow";
+import { useNow } from "../../data/clock";
+import { sizes } from "../../theme/theme";
+import { styles } from "./styles";
+
+const KINDS = {
+    restaurant: { screen: "RestaurantDetail", icon: "restaurant" },
+    product: { screen: "ProductDetail", icon: "basket" },
+};
+
+const renderBin = () => (
+    <View style={styles.bin}>
+        <Icon name="trash-outline" size={sizes.iconLarge} color="danger" />
+    </View>
+);
+
+const Card = ({ entry: { item, record, isWithdrawn }, statusOf, ...rest }) => {
+    const { t } = useTranslation("saved");
+    const now = useNow();
+    if (!record) {
+        return (
+            <ListCard icon={KINDS[item.kind].icon} {...rest}>
+                <AppText weight="bold">{item.name}</AppText>
+                {isWithdrawn && <Tag tone="closed" title={t("withdrawn")} />}
+            </ListCard>
+        );
+    }
+    if (item.kind === "product") return <ProductRow product={record} {...rest} />;
+    const { placeId } = record;
+    return (
+        <RestaurantRow
+            restaurant={record}
+            status={statusOf(placeId)}
+            isPending={statusOf.isPending(placeId)}
+            now={now}
+            {...rest}
+        />
+    );
+};
+
+/**
+ * A saved item, removed by a swipe to the left or by its button. Give it its item's `key`,
+ * or the list will reuse it while it is swiped open.
+ * @param {object} props
+ * @param {import("./useSavedEntries").SavedEntry} props.entry
+ * @param {Function} props.statusOf From `useStatuses`
+ * @param {() => void} props.onRemove
+ */
+const SavedRow = ({ entry, statusOf, onRemove }) => {
+    const { t } = useTranslation("saved");
+    const navigation = useNavigation();
+    const [isSwiping, setIsSwiping] = useState(false);
+    const { kind, refId } = entry.item;
+
+    // A swipe made with a mouse ends in a click.
+    const unlessSwiping = (action) => () => isSwiping || action();
+    const removeButton = (
+        <IconButton
+            icon="trash-outline"
+            label={t("remove", { name: entry.name })}
+            onPress={unlessSwiping(onRemove)}
+            style={styles.remove}
+        />
+    );
+
+    return (
+        <Swipeable
+            renderRightActions={renderBin}
+            rightThreshold={sizes.thumbnail}
+            containerStyle={styles.swipeable}
+            onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+            onSwipeableClose={() => setIsSwiping(false)}
+            onSwipeableOpen={onRemove}
+        >
+            <Card
+                entry={entry}
+                statusOf={statusOf}
+                trailing={removeButton}
+                onPress={unlessSwiping(() => navigation.navigate(KINDS[kind].screen, { id: refId }))}
+            />
+        </Swipeable>
+    );
+};
+
+export default SavedRow;

@@ -1,0 +1,67 @@
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import CardList from "../../components/molecules/CardList/CardList";
+import EmptyState from "../../components/molecules/EmptyState/EmptyState";
+import Header from "../../components/molecules/Header/Header";
+import OfflineBanner from "../../components/molecules/OfflineBanner/OfflineBanner";
+import Screen from "../../components/molecules/Screen/Screen";
+import { showToast } from "../../components/molecules/Toast/Toast";
+import { useSaved } from "../../data/useSaved";
+import { useStatuses } from "../../data/useStatuses";
+import SavedRow from "./SavedRow";
+import { useSavedEntries } from "./useSavedEntries";
+
+const keyOf = ({ key }) => key;
+
+/** The restaurants and products that the diner has saved on this device. */
+const Saved = ({ navigation }) => {
+    const { t } = useTranslation("saved");
+    const { remove, put } = useSaved();
+    const entries = useSavedEntries();
+
+    // By position, so that a row which moves up into a removed one's place counts as visible too.
+    const [visibleRows, setVisibleRows] = useState([]);
+    const onViewable = useCallback(({ viewableItems }) => setVisibleRows(viewableItems.map(({ index }) => index)), []);
+    const statusOf = useStatuses(visibleRows.map((row) => entries[row]?.record?.placeId).filter(Boolean));
+
+    const removeWithUndo = ({ item, name }) => {
+        remove(item);
+        showToast({ message: t("removed", { name }), action: { title: t("common:undo"), onPress: () => put(item) } });
+    };
+
+    const header = (
+        <>
+            <Header title={t("common:tabs.saved")} hasSettings />
+            <OfflineBanner />
+        </>
+    );
+
+    return (
+        <Screen layout="list" header={header}>
+            {entries.length === 0 ? (
+                <EmptyState
+                    icon="heart-outline"
+                    message={t("empty")}
+                    hint={t("emptyHint")}
+                    action={{ title: t("browse"), onPress: () => navigation.navigate("Restaurants") }}
+                />
+            ) : (
+                <CardList
+                    data={entries}
+                    keyExtractor={keyOf}
+                    onViewableItemsChanged={onViewable}
+                    renderCard={(entry) => (
+                        <SavedRow
+                            key={entry.key}
+                            entry={entry}
+                            statusOf={statusOf}
+                            onRemove={() => removeWithUndo(entry)}
+                        />
+                    )}
+                />
+            )}
+        </Screen>
+    );
+};
+
+export default Saved;

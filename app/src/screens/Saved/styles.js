@@ -1,0 +1,15 @@
+import { StyleSheet } from "react-native";
+import { colors, radii, shadows, spacing } from "../../theme/theme";
+
+export const styles = StyleSheet.create({
+    // It clips the card, and so has to carry the card's shadow.
+    swipeable: { borderRadius: radii.card, ...shadows.card },
+    bin: {
+        flex: 1,
+        alignItems: "flex-end",
+        justifyContent: "center",
+        paddingHorizontal: spacing.xxxl,
+        backgroundColor: colors.dangerTint,
+    },
+    remove: { marginRight: spacing.xxs },
+});
