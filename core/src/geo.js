@@ -24,3 +24,21 @@ export const metresBetween = (from, to) => {
     const east = (to.lng - from.lng) * Math.cos(((from.lat + to.lat) / 2) * RADIANS);
     return Math.sqrt(north * north + east * east) * RADIANS * EARTH_RADIUS_METRES;
 };
+
+/**
+ * Whether an outline holds a point. A ray from inside crosses its edges an odd number of times, those of holes included.
+ * @param {[number, number][][]} rings Longitude first, as in GeoJSON
+ * @param {{ lat: number, lng: number }} point
+ */
+export const encloses = (rings, { lat, lng }) => {
+    let isInside = false;
+    for (const ring of rings) {
+        for (let index = 1; index < ring.length; index++) {
+            const from = ring[index - 1];
+            const to = ring[index];
+            if (from[1] > lat === to[1] > lat) continue;
+            if (lng < from[0] + ((lat - from[1]) / (to[1] - from[1])) * (to[0] - from[0])) isInside = !isInside;
+        }
+    }
+    return isInside;
+};
