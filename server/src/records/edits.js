@@ -1,4 +1,5 @@
 import { conflict, invalidField, notFound } from "../errors.js";
+import { noteCorrections } from "./corrections.js";
 import { KINDS } from "./kinds.js";
 import { findRecord, findRecords } from "./read.js";
 import { removeRecord } from "./remove.js";
@@ -22,9 +23,16 @@ const withCorrections = (writing, place, stored = BLANK_PLACE) => {
     };
 };
 
+// A blank in a new record is no decision, and neither is a draft: only withdrawing a record is.
+const decidedFields = (input, stored) =>
+    changedFields(stored ?? {}, input).filter((field) =>
+        field === "published" ? stored?.published : stored || (input[field] ?? "") !== "",
+    );
+
 const saveEdit = async (writing, kind, input, stored) => {
     const record = kind === "places" ? withCorrections(writing, input, stored) : input;
     const [saved] = await saveRecords(writing, kind, [{ ...stored, isLatest: undefined, ...record }]);
+    if (kind !== "places") await noteCorrections(writing.db, kind, [saved.id], decidedFields(input, stored));
     return findRecord(writing.db, kind, saved[KINDS[kind].key]);
 };
 
@@ -70,5 +78,7 @@ export const publishRecords = async (writing, kind, ids, published) => {
         kind,
         changed.map((record) => ({ ...record, published })),
     );
+    const withdrawnIds = published ? [] : saved.map(({ id }) => id);
+    await noteCorrections(writing.db, kind, withdrawnIds, ["published"]);
     return saved.length;
 };

@@ -18,7 +18,13 @@ const instant = column("bigint");
 const coordinate = column("double precision");
 
 // `syncedAt` is when diners last had something to fetch, and null while the record is hidden from them.
-const synced = { id: key, searchText: text, updatedAt: instant, syncedAt: optional("bigint") };
+const synced = {
+    id: key,
+    searchText: text,
+    updatedAt: instant,
+    syncedAt: optional("bigint"),
+    correctedFields: column("text", (definition) => definition.notNull().defaultTo("[]")),
+};
 const located = { name: text, address: text, lat: coordinate, lng: coordinate, phone: optional("text") };
 
 const tables = (binary) => ({
@@ -74,7 +80,12 @@ const tables = (binary) => ({
         searchText: text,
         updatedAt: instant,
     },
-    placeSources: { source: text, sourceId: text, placeId: reference("places.placeId", "cascade") },
+    placeSources: {
+        source: text,
+        sourceId: text,
+        placeId: reference("places.placeId", "cascade"),
+        digest: optional("text"),
+    },
     images: { id: key, bytes: column(binary), createdAt: instant },
     curators: { name: key, passwordHash: text, createdAt: instant },
     tokens: { tokenHash: key, curator: reference("curators.name", "cascade"), expiresAt: instant },
