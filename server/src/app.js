@@ -14,6 +14,7 @@ import authRoutes from "./routes/auth.js";
 import catalogueRoutes from "./routes/catalogue.js";
 import eventRoutes from "./routes/events.js";
 import imageRoutes from "./routes/images.js";
+import placeRoutes from "./routes/places.js";
 import recordRoutes from "./routes/records.js";
 import serviceRoutes from "./routes/service.js";
 import webRoutes from "./routes/web.js";
@@ -21,7 +22,16 @@ import { VERSION } from "./version.js";
 
 const UPLOAD_TIME_LIMIT_MS = 5 * 60 * 1000;
 
-const ROUTES = [serviceRoutes, authRoutes, catalogueRoutes, recordRoutes, eventRoutes, imageRoutes, webRoutes];
+const ROUTES = [
+    placeRoutes,
+    serviceRoutes,
+    authRoutes,
+    catalogueRoutes,
+    recordRoutes,
+    eventRoutes,
+    imageRoutes,
+    webRoutes,
+];
 
 /**
  * @typedef {object} Context What every route module is given.

@@ -3,10 +3,11 @@ import { isOutage } from "../db/outage.js";
 import { Refusal } from "../errors.js";
 import { VERSION } from "../version.js";
 import addCuratorCommand from "./curator.js";
+import addDemoCommand from "./demo.js";
 import addServeCommand from "./serve.js";
 import addStatsCommand from "./stats.js";
 
-const COMMANDS = [addServeCommand, addCuratorCommand, addStatsCommand];
+const COMMANDS = [addServeCommand, addDemoCommand, addCuratorCommand, addStatsCommand];
 
 const explain = (error) => {
     if (error instanceof Refusal) return error.message;

@@ -13,6 +13,7 @@ export const wordsOf = (query) => foldText(query).split(/\s+/).filter(Boolean).s
  * The condition that a `searchText` column holds a folded word, with `%` and `_` as plain text.
  * @param {string} column
  * @param {string} word
+ * @param {{ before?: string, after?: string }} [around] The `like` patterns for the rest of the text
  */
-export const holdsWord = (column, word) =>
-    sql`${sql.ref(column)} like ${`%${word.replace(/[%_!]/g, "!$&")}%`} escape '!'`;
+export const holdsWord = (column, word, { before = "%", after = "%" } = {}) =>
+    sql`${sql.ref(column)} like ${before + word.replace(/[%_!]/g, "!$&") + after} escape '!'`;

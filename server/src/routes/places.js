@@ -1,0 +1,76 @@
+import * as z from "zod";
+import { OPEN_STATES } from "../../../core/src/enums.js";
+import { failsWith, instant, optionalText, orNull } from "../../../core/src/fields.js";
+import { MAX_HOURS_LENGTH, STATUS_BATCH_SIZE } from "../../../core/src/limits.js";
+import { statusOf } from "../hours/evaluate.js";
+import { loadCalendar } from "../hours/calendar.js";
+import { parseHours } from "../hours/parse.js";
+import { PUBLIC } from "../http/access.js";
+import { LIST_QUERY } from "../http/queries.js";
+import { openPlaces } from "../places/provider.js";
+import { wordsOf } from "../records/search.js";
+import { needsHoursList } from "../status/needsHours.js";
+import { statusReplies } from "../status/replies.js";
+
+const HOURS = z.object({
+    state: z.enum(OPEN_STATES),
+    todayHours: z.string(),
+    weeklyHours: z.array(z.string()).length(7),
+    changes: z.array(z.tuple([z.int(), z.enum(OPEN_STATES)])).nullable(),
+    note: z.string().nullable(),
+    hoursKind: z.enum(["exact", "caveat"]),
+    holiday: z.boolean(),
+});
+
+const STATUS = {
+    summary: "The open status of some places, in the order asked",
+    body: z.object({
+        placeIds: z
+            .array(z.string(failsWith("notText")), "Must be a list of place ids")
+            .max(STATUS_BATCH_SIZE, `Ask for at most ${STATUS_BATCH_SIZE} places`),
+    }),
+    response: {
+        200: z.array(HOURS.extend({ placeId: z.string(), hoursUpdatedAt: instant.nullable(), fetchedAt: instant })),
+    },
+};
+
+const SEARCH = { summary: "Find a place by name or address", querystring: LIST_QUERY.pick({ q: true }) };
+
+const PREVIEW = {
+    summary: "The status that an hours text gives at an instant, or now",
+    body: z.object({ text: orNull(optionalText(MAX_HOURS_LENGTH)), at: instant.optional() }),
+    response: { 200: HOURS.extend({ understood: z.boolean() }) },
+};
+
+const NEEDS_HOURS = {
+    summary: "Published restaurants whose status is unknown, winners first",
+    querystring: LIST_QUERY,
+};
+
+const placeRoutes = async (app, context) => {
+    const { clock, settings } = context;
+    const calendar = loadCalendar(settings.dataDir);
+    const places = await openPlaces(context, app.log);
+    const replyFor = statusReplies({ ...context, places, calendar });
+    const listNeedingHours = needsHoursList({ ...context, places, calendar });
+
+    app.post("/status", { config: PUBLIC, schema: STATUS }, async (request, reply) => {
+        const body = await replyFor(request.body.placeIds);
+        // The app corrects its clock by this header, so it must agree with `fetchedAt`.
+        reply.header("date", new Date(clock()).toUTCString()).header("content-type", "application/json; charset=utf-8");
+        return body;
+    });
+
+    app.get("/places/search", { schema: SEARCH }, async ({ query: { q } }) =>
+        wordsOf(q).length > 0 ? places.search(q) : [],
+    );
+
+    app.post("/curator/hours-preview", { schema: PREVIEW }, async ({ body: { text, at } }) => {
+        const schedule = parseHours(text);
+        return { ...statusOf(schedule, at ? Date.parse(at) : clock(), calendar), understood: schedule.understood };
+    });
+
+    app.get("/curator/needs-hours", { schema: NEEDS_HOURS }, ({ query }) => listNeedingHours(query));
+};
+
+export default placeRoutes;

@@ -1,0 +1,41 @@
+import { LRUCache } from "lru-cache";
+
+/**
+ * Makes a bounded cache whose misses are loaded together. Callers that want a key while it is loading share that load,
+ * and a failed load is not kept.
+ * @template {{ madeAt: number, expiresAt: number }} Entry
+ * @param {object} options
+ * @param {(keys: string[]) => Promise<Entry[]>} options.load Gives an entry for each key, in order
+ * @param {() => number} options.clock
+ * @param {number} options.maxSize The sum of sizes past which the entries least recently used are dropped
+ * @param {(entry: Entry) => number} [options.sizeOf]
+ * @returns {(keys: string[]) => Promise<Entry[]>}
+ */
+export const batchCache = ({ load, clock, maxSize, sizeOf = () => 1 }) => {
+    const entries = new LRUCache({ maxSize, sizeCalculation: sizeOf });
+    const loading = new Map();
+
+    const startLoading = (keys) => {
+        const batch = load(keys).finally(() => keys.forEach((key) => loading.delete(key)));
+        keys.forEach((key, index) => {
+            const entry = batch.then((loaded) => {
+                entries.set(key, loaded[index]);
+                return loaded[index];
+            });
+            loading.set(key, entry);
+        });
+    };
+
+    return async (keys) => {
+        const now = clock();
+        const found = keys.map((key) => {
+            const entry = entries.get(key);
+            return entry && entry.madeAt <= now && now < entry.expiresAt ? entry : undefined;
+        });
+        if (!found.includes(undefined)) return found;
+
+        const missing = new Set(keys.filter((key, index) => !found[index] && !loading.has(key)));
+        if (missing.size > 0) startLoading([...missing]);
+        return Promise.all(keys.map((key, index) => found[index] ?? loading.get(key)));
+    };
+};
