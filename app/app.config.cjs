@@ -1,3 +1,4 @@
+const path = require("node:path");
 const english = require("./assets/locales/en.json");
 const { colors, gradients } = require("./src/theme/theme.js");
 
@@ -6,7 +7,7 @@ const androidMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
 const interFaces = Object.entries({ 400: "400Regular", 600: "600SemiBold", 700: "700Bold" }).map(([weight, name]) => ({
     weight: Number(weight),
-    path: require.resolve(`@expo-google-fonts/inter/${name}/Inter_${name}.ttf`),
+    path: path.relative(__dirname, require.resolve(`@expo-google-fonts/inter/${name}/Inter_${name}.ttf`)),
 }));
 
 module.exports = {
@@ -20,6 +21,7 @@ module.exports = {
     ios: {
         bundleIdentifier: APP_ID,
         supportsTablet: true,
+        infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
         config: { usesNonExemptEncryption: false },
     },
     android: {
@@ -63,7 +65,7 @@ module.exports = {
         [
             "expo-font",
             {
-                ios: { fonts: interFaces.map(({ path }) => path) },
+                ios: { fonts: interFaces.map((face) => face.path) },
                 android: { fonts: [{ fontFamily: "Inter", fontDefinitions: interFaces }] },
             },
         ],

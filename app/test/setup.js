@@ -45,3 +45,14 @@ jest.mock("expo-constants", () => ({
     ...jest.requireActual("expo-constants"),
     default: { executionEnvironment: "standalone", expoConfig: { extra: { hasAndroidMapsKey: true } } },
 }));
+
+jest.mock("expo-location", () => ({
+    Accuracy: { Balanced: 3 },
+    getForegroundPermissionsAsync: jest.fn(),
+    requestForegroundPermissionsAsync: jest.fn(),
+    getLastKnownPositionAsync: jest.fn(async () => null),
+    getCurrentPositionAsync: jest.fn(),
+}));
+
+// Loaded here for its matchers, which cannot be added once a test is running.
+require("@testing-library/react-native");

@@ -1,0 +1,15 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { characterCount, foldText, tidyText } from "../src/text.js";
+
+test("folding ignores 臺 and 台, width, case, accents and invisible characters", () => {
+    assert.equal(foldText("臺南\u200b ＣＡＦÉ　１號"), "台南 cafe 1號");
+});
+
+test("tidying keeps what is visible as it was typed", () => {
+    assert.equal(tidyText("\ufeff　臺南 Café\u200b "), "臺南 Café");
+});
+
+test("a character outside the basic plane counts once", () => {
+    assert.equal(characterCount("𩵚魠魚"), 3);
+});
