@@ -35,11 +35,14 @@ export const correctClock = (dateHeader) => {
 export const useNow = () => useClock(({ now }) => now);
 
 /** Keeps `useNow` going. */
-export const useClockTicks = () => {
-    const now = useNow();
-    useEffect(() => onForeground(tick), []);
+export const useClockTicks = () =>
     useEffect(() => {
-        const timer = setTimeout(tick, Math.min(MINUTE_MS, now - (now % MINUTE_MS) + MINUTE_MS - serverNow()));
-        return () => clearTimeout(timer);
-    }, [now]);
-};
+        let timer;
+        const awaitNextMinute = () => {
+            clearTimeout(timer);
+            timer = setTimeout(tick, MINUTE_MS - (serverNow() % MINUTE_MS));
+        };
+        awaitNextMinute();
+        const subscriptions = [useClock.subscribe(awaitNextMinute), onForeground(tick), () => clearTimeout(timer)];
+        return () => subscriptions.forEach((stop) => stop());
+    }, []);

@@ -12,10 +12,7 @@ const SYNC_QUERY = {
     queryFn: () => inTurn(() => countingFailures("catalogue", syncCatalogue)),
 };
 
-/**
- * Syncs now, and resolves when that has ended, well or not. A sync that is under way may have missed
- * a change that was just made, so another follows it.
- */
+/** Syncs now, and resolves when that has ended, well or not. */
 export const refreshCatalogue = () => queryClient.refetchQueries({ queryKey: SYNC_QUERY.queryKey });
 
 /** Syncs at launch, on return to the foreground, when the network returns, and again after a failure. */

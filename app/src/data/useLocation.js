@@ -18,7 +18,9 @@ const readPosition = async (mayAsk) => {
     const permission = await (mayAsk
         ? Location.requestForegroundPermissionsAsync()
         : Location.getForegroundPermissionsAsync());
-    if (permission.status !== "granted") return without(permission.status === "denied" ? "denied" : "unasked");
+    if (permission.status === "denied") return without("denied");
+    // A permission given for one time only has lapsed. The position that it gave is still the best that we have.
+    if (permission.status !== "granted") return getState().position ? undefined : without("unasked");
 
     const { coords } =
         (await Location.getLastKnownPositionAsync({ maxAge: MAX_FIX_AGE_MS })) ??

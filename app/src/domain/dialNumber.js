@@ -13,7 +13,7 @@ export const dialNumber = (phone) => {
     const groups = (text.match(FIRST_NUMBER)?.[0] ?? text).match(/\+?\d+/g) ?? [];
     let number = "";
     for (const group of groups) {
-        if (WHOLE_NUMBER.test(number) && group.length > 1) break;
+        if (WHOLE_NUMBER.test(number)) break;
         number += group;
     }
     return number.replace(/^\+?8860?(?=\d{8})/, "+886");

@@ -70,7 +70,11 @@ export const rememberStatuses = (statuses) => {
 };
 
 /** Drops the answers that are due to be asked for again, and has screens drop any status that has gone stale. */
-export const expireStatuses = () => addAnswers([]);
+export const expireStatuses = () => {
+    const now = serverNow();
+    if (!Array.from(useStatusCache.getState().answers.values()).every((answer) => isUsable(answer, now)))
+        addAnswers([]);
+};
 
 /**
  * The next instant at which one of these places goes stale or falls due; Infinity if none has an answer.
