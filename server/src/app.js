@@ -18,7 +18,7 @@ import placeRoutes from "./routes/places.js";
 import recordRoutes from "./routes/records.js";
 import serviceRoutes from "./routes/service.js";
 import webRoutes from "./routes/web.js";
-import { VERSION } from "./version.js";
+import { VERSION } from "./release.js";
 
 const UPLOAD_TIME_LIMIT_MS = 5 * 60 * 1000;
 

@@ -23,7 +23,7 @@ async function* replyText(head, pagesOf, deleted) {
         yield `,"${kind}":[`;
         let separator = "";
         for await (const rows of pagesOf(kind)) {
-            yield separator + membersOf(rows.map((row) => toRecord(kind, row)));
+            yield separator + membersOf(rows.map((row) => toRecord(kind, row, KINDS[kind].apiFields)));
             separator = ",";
         }
         yield "]";
@@ -31,7 +31,7 @@ async function* replyText(head, pagesOf, deleted) {
     yield `,${membersOf({ deleted })}}`;
 }
 
-const selectRecords = (snapshot, kind) => snapshot.selectFrom(kind).select(KINDS[kind].fields);
+const selectRecords = (snapshot, kind) => snapshot.selectFrom(kind).select(KINDS[kind].apiFields);
 
 /**
  * The JSON of everything that diners see, in pieces.

@@ -1,13 +1,14 @@
 import { Command } from "commander";
 import { isOutage } from "../db/outage.js";
 import { Refusal } from "../errors.js";
-import { VERSION } from "../version.js";
+import { VERSION } from "../release.js";
+import addBackupCommands from "./backup.js";
 import addCuratorCommand from "./curator.js";
 import addDemoCommand from "./demo.js";
 import addServeCommand from "./serve.js";
 import addStatsCommand from "./stats.js";
 
-const COMMANDS = [addServeCommand, addDemoCommand, addCuratorCommand, addStatsCommand];
+const COMMANDS = [addServeCommand, addDemoCommand, addCuratorCommand, addBackupCommands, addStatsCommand];
 
 const explain = (error) => {
     if (error instanceof Refusal) return error.message;

@@ -1,38 +1,36 @@
-import { inBatches } from "../db/batches.js";
+import { KINDS } from "./kinds.js";
 
-// Which fields of a catalogue record a curator has set, so that an import leaves them alone. They are kept beside the
-// record and not in it, since diners get the record. A place is never sent to diners, and carries its own.
+const NOT_CONTENT = new Set(["id", "updatedAt", "isLatest"]);
 
-const correctionsIn = async (query) => {
-    const rows = await query.select(["id", "correctedFields"]).where("correctedFields", "!=", "[]").execute();
-    return new Map(rows.map(({ id, correctedFields }) => [id, JSON.parse(correctedFields)]));
-};
+const isFilled = (value) => value !== null && value !== "" && value !== false;
 
-/**
- * The corrected fields of every record of a kind that has any, by id.
- * @param {import("kysely").Kysely} db
- * @param {string} kind One of `CATALOGUE_KINDS`
- * @returns {Promise<Map<string, string[]>>}
- */
-export const allCorrections = (db, kind) => correctionsIn(db.selectFrom(kind));
+/** The fields in which a curator's input differs from the stored record. */
+export const changedFields = (stored, input) =>
+    Object.keys(input).filter((field) => !NOT_CONTENT.has(field) && input[field] !== stored[field]);
 
 /**
- * Adds to the fields that a curator has set on some records.
- * @param {import("kysely").Kysely} db
- * @param {string} kind One of `CATALOGUE_KINDS`
- * @param {string[]} ids
- * @param {string[]} fields
+ * A curator's input with the fields that they have ever set, which an import leaves alone, and for a place the time
+ * when its hours were last confirmed.
+ * @param {import("./write.js").Writing} writing
+ * @param {keyof typeof KINDS} kind
+ * @param {object} input
+ * @param {object} [stored] The record that it replaces
  */
-export const noteCorrections = async (db, kind, ids, fields) => {
-    for await (const batch of inBatches(fields.length > 0 ? ids : [])) {
-        const earlier = await correctionsIn(db.selectFrom(kind).where("id", "in", batch));
-        const idsByValue = new Map();
-        for (const id of batch) {
-            const value = JSON.stringify([...new Set([...(earlier.get(id) ?? []), ...fields])]);
-            idsByValue.set(value, [...(idsByValue.get(value) ?? []), id]);
-        }
-        for (const [correctedFields, alike] of idsByValue) {
-            await db.updateTable(kind).set({ correctedFields }).where("id", "in", alike).execute();
-        }
-    }
+export const withCorrections = (writing, kind, input, stored) => {
+    const { key, fields } = KINDS[kind];
+    if (!fields.includes("correctedFields")) return input;
+
+    const changed = changedFields(stored ?? {}, input).filter((field) => stored || isFilled(input[field]));
+    const corrected = new Set([...(stored?.correctedFields ?? []), ...changed]);
+    corrected.delete(key);
+    // An import never unpublishes, so only a curator's unpublishing needs to be kept from it.
+    if (input.published) corrected.delete("published");
+    const record = { ...input, correctedFields: [...corrected] };
+    if (kind !== "places") return record;
+
+    const confirmsHours = changed.includes("hours") || changed.includes("permanentlyClosed");
+    return {
+        ...record,
+        hoursUpdatedAt: confirmsHours ? new Date(writing.stamp).toISOString() : stored?.hoursUpdatedAt,
+    };
 };

@@ -1,5 +1,6 @@
 import { conflict, invalidField, notFound } from "../errors.js";
 import { noteCorrections } from "./corrections.js";
+import { changedFields, withCorrections } from "./corrections.js";
 import { KINDS } from "./kinds.js";
 import { findRecord, findRecords } from "./read.js";
 import { removeRecord } from "./remove.js";
@@ -7,32 +8,8 @@ import { saveRecords } from "./save.js";
 
 // What a curator does to records. Each `input` has passed its schema.
 
-const BLANK_PLACE = { address: "", phone: null, hours: null, permanentlyClosed: false, correctedFields: [] };
-const NOT_CONTENT = new Set(["id", "updatedAt", "isLatest"]);
-
-const changedFields = (stored, input) =>
-    Object.keys(input).filter((field) => !NOT_CONTENT.has(field) && input[field] !== stored[field]);
-
-const withCorrections = (writing, place, stored = BLANK_PLACE) => {
-    const changed = changedFields(stored, place).filter((field) => field !== "placeId");
-    const confirmsHours = changed.includes("hours") || changed.includes("permanentlyClosed");
-    return {
-        ...place,
-        correctedFields: [...new Set([...stored.correctedFields, ...changed])],
-        hoursUpdatedAt: confirmsHours ? new Date(writing.stamp).toISOString() : (stored.hoursUpdatedAt ?? null),
-    };
-};
-
-// A blank in a new record is no decision, and neither is a draft: only withdrawing a record is.
-const decidedFields = (input, stored) =>
-    changedFields(stored ?? {}, input).filter((field) =>
-        field === "published" ? stored?.published : stored || (input[field] ?? "") !== "",
-    );
-
 const saveEdit = async (writing, kind, input, stored) => {
-    const record = kind === "places" ? withCorrections(writing, input, stored) : input;
-    const [saved] = await saveRecords(writing, kind, [{ ...stored, isLatest: undefined, ...record }]);
-    if (kind !== "places") await noteCorrections(writing.db, kind, [saved.id], decidedFields(input, stored));
+    const [saved] = await saveRecords(writing, kind, [withCorrections(writing, kind, input, stored)]);
     return findRecord(writing.db, kind, saved[KINDS[kind].key]);
 };
 
@@ -76,7 +53,7 @@ export const publishRecords = async (writing, kind, ids, published) => {
     const saved = await saveRecords(
         writing,
         kind,
-        changed.map((record) => ({ ...record, published })),
+        changed.map((record) => withCorrections(writing, kind, { ...record, published }, record)),
     );
     const withdrawnIds = published ? [] : saved.map(({ id }) => id);
     await noteCorrections(writing.db, kind, withdrawnIds, ["published"]);

@@ -4,34 +4,39 @@ import { RECORD_SCHEMAS } from "../../../core/src/records.js";
 const FLAGS = new Set(["published", "isLatest", "permanentlyClosed"]);
 const INSTANTS = new Set(["updatedAt", "createdAt", "hoursUpdatedAt"]);
 
-const describe = (kind, { key = "id", serverFields = [], references = {}, shownWith = [], searched }) => ({
-    key,
-    fields: [...Object.keys(RECORD_SCHEMAS[kind].shape), ...serverFields],
-    references,
-    shownWith,
-    searched,
-    isPublishable: "published" in RECORD_SCHEMAS[kind].shape,
-});
+const describe = (kind, { key = "id", serverFields = [], references = {}, shownWith = [], searched }) => {
+    const { shape } = RECORD_SCHEMAS[kind];
+    const fields = [...Object.keys(shape), ...serverFields];
+    const apiFields = fields.filter((field) => field !== "correctedFields");
+    return { key, fields, apiFields, references, shownWith, searched, isPublishable: "published" in shape };
+};
 
 /**
  * How each kind of record is stored, in the table of the same name. `references` maps a field to the kind that it
  * points at, and diners see a record only while those in `shownWith` point at published ones.
+ * `correctedFields` names what a curator set, which an import leaves alone. The API never shows it.
  */
 export const KINDS = {
     channels: describe("channels", { serverFields: ["createdAt"], searched: ["name"] }),
-    restaurants: describe("restaurants", { searched: ["name", "address"] }),
+    restaurants: describe("restaurants", { serverFields: ["correctedFields"], searched: ["name", "address"] }),
     recommendations: describe("recommendations", {
+        serverFields: ["correctedFields"],
         references: { restaurantId: "restaurants", channelId: "channels" },
         shownWith: ["restaurantId"],
         searched: ["videoTitle", "dish"],
     }),
     editions: describe("editions", { searched: ["year", "title"] }),
     awardEntries: describe("awardEntries", {
+        serverFields: ["correctedFields"],
         references: { editionId: "editions", restaurantId: "restaurants" },
         shownWith: ["editionId", "restaurantId"],
         searched: ["categoryLabel", "dish"],
     }),
-    products: describe("products", { references: { channelId: "channels" }, searched: ["name", "releaseMonth"] }),
+    products: describe("products", {
+        serverFields: ["correctedFields"],
+        references: { channelId: "channels" },
+        searched: ["name", "releaseMonth"],
+    }),
     places: describe("places", {
         key: "placeId",
         serverFields: ["hoursUpdatedAt", "correctedFields"],
@@ -60,9 +65,12 @@ export const toRow = (kind, record) => {
     return row;
 };
 
-/** A row as the API shows it. */
-export const toRecord = (kind, row) => {
+/** A row as a record. */
+export const toRecord = (kind, row, fields = KINDS[kind].fields) => {
     const record = {};
-    for (const field of KINDS[kind].fields) record[field] = fromColumn(field, row[field]);
+    for (const field of fields) record[field] = fromColumn(field, row[field]);
     return record;
 };
+
+/** A record as the API shows it. */
+export const forApi = ({ correctedFields, ...record }) => record;

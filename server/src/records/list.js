@@ -65,5 +65,5 @@ export const listRecords = async (db, kind, { q, limit, offset, ...filters }) =>
         .execute();
 
     const extrasOf = (row) => Object.fromEntries(extras.map(([name]) => [name, row[name]]));
-    return { items: rows.map((row) => ({ ...toRecord(kind, row), ...extrasOf(row) })), total };
+    return { items: rows.map((row) => ({ ...toRecord(kind, row, KINDS[kind].apiFields), ...extrasOf(row) })), total };
 };

@@ -6,7 +6,7 @@ import { notFound } from "../errors.js";
 import { LIST_QUERY, numeric, optionalParameter } from "../http/queries.js";
 import { possibleDuplicates } from "../records/duplicates.js";
 import { createRecord, deleteRecord, existingRecord, publishRecords, updateRecord } from "../records/edits.js";
-import { KINDS } from "../records/kinds.js";
+import { forApi, KINDS } from "../records/kinds.js";
 import { filtersOf, listRecords } from "../records/list.js";
 import { write } from "../records/write.js";
 
@@ -49,13 +49,13 @@ const addRoutes = (app, context, kind) => {
 
     app.post(url, described("Create", { body }), async (request, reply) => {
         const { record, isNew } = await write(context, (writing) => createRecord(writing, kind, request.body));
-        return reply.code(isNew ? 201 : 200).send(record);
+        return reply.code(isNew ? 201 : 200).send(forApi(record));
     });
 
-    app.get(`${url}/:id`, described("Read"), (request) => existingRecord(context.db, kind, idOf(request)));
+    app.get(`${url}/:id`, described("Read"), (request) => existingRecord(context.db, kind, idOf(request)).then(forApi));
 
     app.put(`${url}/:id`, described("Replace", { body }), (request) =>
-        write(context, (writing) => updateRecord(writing, kind, idOf(request), request.body)),
+        write(context, (writing) => updateRecord(writing, kind, idOf(request), request.body)).then(forApi),
     );
 
     app.delete(`${url}/:id`, described("Delete"), async (request, reply) => {
@@ -74,7 +74,7 @@ const recordRoutes = async (app, context) => {
     for (const kind of Object.keys(KINDS)) addRoutes(app, context, kind);
 
     app.get("/curator/restaurant-duplicates", { schema: DUPLICATES }, async (request) => ({
-        items: await possibleDuplicates(context.db, request.query),
+        items: (await possibleDuplicates(context.db, request.query)).map(forApi),
     }));
 };
 

@@ -33,6 +33,7 @@ const tables = (binary) => ({
     channels: { ...synced, name: text, videoPlatformUrl: optional("text"), createdAt: instant },
     restaurants: {
         ...synced,
+        correctedFields: text,
         ...located,
         placeId: text,
         county: text,
@@ -42,6 +43,7 @@ const tables = (binary) => ({
     },
     recommendations: {
         ...synced,
+        correctedFields: text,
         restaurantId: reference("restaurants.id"),
         channelId: reference("channels.id"),
         videoTitle: text,
@@ -52,6 +54,7 @@ const tables = (binary) => ({
     editions: { ...synced, year: integer, title: text, isLatest: flag, published: flag },
     awardEntries: {
         ...synced,
+        correctedFields: text,
         editionId: reference("editions.id"),
         restaurantId: reference("restaurants.id"),
         category: text,
@@ -60,6 +63,7 @@ const tables = (binary) => ({
     },
     products: {
         ...synced,
+        correctedFields: text,
         name: text,
         chain: text,
         priceTwd: optional("integer"),
