@@ -1,5 +1,7 @@
 import { isWithin, metresBetween } from "@foodmap/core/geo";
+import { CELL_PIXELS, codeOf, firstFrom } from "./curve.js";
 import { itemsOf } from "./filters.js";
+import { xOf, yOf } from "./projection.js";
 
 /**
  * @typedef {import("./filters.js").Selection} Selection
@@ -7,10 +9,27 @@ import { itemsOf } from "./filters.js";
  */
 
 /**
+ * The restaurants within some bounds. It looks only at the few stretches of the curve that cover them.
  * @param {Selection} selection
  * @param {Bounds} bounds
  */
-export const itemsIn = (selection, bounds) => itemsOf(selection).filter((item) => isWithin(item, bounds));
+export const itemsIn = ({ source: { items, codes }, rows }, bounds) => {
+    const edges = [xOf(bounds.west), yOf(bounds.north), xOf(bounds.east), yOf(bounds.south)];
+    const [left, top, right, bottom] = edges.map((pixels) => (pixels / CELL_PIXELS) | 0);
+    // Squares of 2^bits cells, so that at most five cover the longer side.
+    const bits = 32 - Math.clz32(Math.max(right - left, bottom - top, 0) >> 2);
+    const codesPerSquare = 4 ** bits;
+    const found = [];
+    for (let line = top >> bits; line <= bottom >> bits; line++) {
+        for (let column = left >> bits; column <= right >> bits; column++) {
+            const firstCode = codeOf(column, line) * codesPerSquare;
+            const start = firstFrom(codes, rows, firstCode, 0, rows.length);
+            const end = firstFrom(codes, rows, firstCode + codesPerSquare, start, rows.length);
+            for (let at = start; at < end; at++) if (isWithin(items[rows[at]], bounds)) found.push(items[rows[at]]);
+        }
+    }
+    return found;
+};
 
 /**
  * @param {Selection} selection

@@ -4,11 +4,23 @@
 export const noRows = (size) => new Int32Array((size + 31) >> 5);
 
 /**
- * @param {Int32Array} set Changed in place
- * @param {number} row
+ * For each value, the set of the rows that have it.
+ * @template Value
+ * @param {Value[]} values
+ * @param {(number | undefined)[]} rows The row that has each of `values`, if any
+ * @param {number} size How many rows the source has
+ * @returns {Map<Value, Int32Array>}
  */
-export const addRow = (set, row) => {
-    set[row >> 5] |= 1 << row;
+export const setsOf = (values, rows, size) => {
+    const sets = new Map();
+    for (let at = 0, { length } = values; at < length; at++) {
+        const row = rows[at];
+        if (row === undefined) continue;
+        let set = sets.get(values[at]);
+        if (set === undefined) sets.set(values[at], (set = noRows(size)));
+        set[row >> 5] |= 1 << row;
+    }
+    return sets;
 };
 
 /**

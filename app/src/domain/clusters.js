@@ -1,4 +1,4 @@
-import { boundsAround } from "./area.js";
+import { boundsAround, itemsIn } from "./area.js";
 import { createLayer } from "./layer.js";
 import { oncePer } from "./memo.js";
 import { pick } from "./order.js";
@@ -31,7 +31,7 @@ const layerAt = (selection, zoom) => {
 
 const markerAt = (selection, { lat, lng }, zoom) => layerAt(selection, zoom).markerAt(xOf(lng), yOf(lat));
 
-const holds = ({ source, rows }, { id }) => rows.some((row) => source.items[row].id === id);
+const itemsAt = (selection, point) => itemsIn(selection, boundsAround([point]));
 
 /**
  * The pins and clusters in a view, and those just past its edge.
@@ -50,27 +50,31 @@ export const markersIn = (selection, { bounds, zoom }) =>
  * @returns {Marker | undefined}
  */
 export const markerOf = (selection, item, zoom) =>
-    holds(selection, item) ? markerAt(selection, item, zoom) : undefined;
+    itemsAt(selection, item).some(({ id }) => id === item.id) ? markerAt(selection, item, zoom) : undefined;
 
 /**
  * The restaurants that a marker stands for.
- * @param {Selection} selection The one that gave the marker
+ * @param {Selection} selection
  * @param {Marker} marker
  */
-export const membersOf = (selection, { item, lat, lng, zoom }) =>
-    item ? [item] : pick(selection.source.items, layerAt(selection, zoom).rowsAt(xOf(lng), yOf(lat)));
+export const membersOf = (selection, marker) => {
+    const { item, lat, lng, zoom } = marker;
+    if (item) return [item];
+    // A tap can land just after a sync or a status has taken the cluster away.
+    if (itemsAt(selection, marker).length === 0) return [];
+    return pick(selection.source.items, layerAt(selection, zoom).rowsAt(xOf(lng), yOf(lat)));
+};
 
 /**
  * What tapping a cluster does: go to the first view in which it splits, or list it when none does.
- * @param {Selection} selection The one that gave the marker
+ * @param {Selection} selection
  * @param {Marker} marker
  * @returns {{ view: View } | { items: object[] }}
  */
 export const expand = (selection, marker) => {
     const items = membersOf(selection, marker);
     for (let zoom = marker.zoom + 1; zoom <= MAX_ZOOM; zoom++) {
-        const first = markerAt(selection, items[0], zoom);
-        if (items.some((item) => markerAt(selection, item, zoom) !== first)) {
+        if (items.some((item) => markerAt(selection, item, zoom) !== markerAt(selection, items[0], zoom))) {
             const { west, south, east, north } = boundsAround(items);
             return { view: { lat: (south + north) / 2, lng: (west + east) / 2, zoom } };
         }

@@ -41,7 +41,7 @@ export const alongCurve = (restaurants) => {
 /**
  * The first place from `low` to `high` in `rows` whose code is at least `code`, else `high`.
  * @param {number[]} codes A source's codes
- * @param {ArrayLike<number>} rows A selection's rows
+ * @param {number[]} rows A selection's rows
  * @param {number} code
  * @param {number} low
  * @param {number} high
@@ -53,4 +53,22 @@ export const firstFrom = (codes, rows, code, low, high) => {
         else high = middle;
     }
     return low;
+};
+
+/**
+ * Like `firstFrom`, but quick when the place is close after `start`, whose own code is lower.
+ * @param {number[]} codes A source's codes
+ * @param {number[]} rows A selection's rows
+ * @param {number} code
+ * @param {number} start
+ */
+export const nextFrom = (codes, rows, code, start) => {
+    const { length } = rows;
+    let low = start + 1;
+    let high = low;
+    while (high < length && codes[rows[high]] < code) {
+        low = high + 1;
+        high += high - start;
+    }
+    return low === high ? low : firstFrom(codes, rows, code, low, high < length ? high : length);
 };

@@ -1,4 +1,4 @@
-import { addRow, both, either, noRows, rowsOf, sizeOf } from "./bits.js";
+import { both, either, noRows, rowsOf, setsOf, sizeOf } from "./bits.js";
 import { oncePer } from "./memo.js";
 import { pick } from "./order.js";
 
@@ -17,18 +17,10 @@ const everything = oncePer((source) =>
     ),
 );
 
-const indexGroup = ({ items, facets }, group) => {
-    const { read } = facets[group];
-    const { length } = items;
-    const sets = new Map();
-    let row = 0;
-    const add = (value) => {
-        let set = sets.get(value);
-        if (set === undefined) sets.set(value, (set = noRows(length)));
-        addRow(set, row);
-    };
-    for (; row < length; row++) read(items[row], add);
-    return sets;
+const indexGroup = (source, group) => {
+    const { items, facets } = source;
+    const { values, rows } = facets[group];
+    return setsOf(values(items), rows?.(items) ?? everything(source).rows, items.length);
 };
 
 const indexedGroups = oncePer(() => ({}));

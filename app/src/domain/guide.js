@@ -1,23 +1,6 @@
+import { recordsById, recordsByRestaurant } from "./lookups.js";
 import { oncePer } from "./memo.js";
 import { newestFirst } from "./order.js";
-
-/** A list's records by their `id`. */
-export const recordsById = oncePer((records) => {
-    const byId = new Map();
-    records.forEach((record) => byId.set(record.id, record));
-    return byId;
-});
-
-/** Recommendations or award entries, by their `restaurantId`. */
-export const recordsByRestaurant = oncePer((records) => {
-    const byRestaurant = new Map();
-    records.forEach((record) => {
-        const siblings = byRestaurant.get(record.restaurantId);
-        if (siblings) siblings.push(record);
-        else byRestaurant.set(record.restaurantId, [record]);
-    });
-    return byRestaurant;
-});
 
 /** Looks up records and what belongs to them. Each index is built when it is first needed. */
 export const guideOf = oncePer(({ channels, restaurants, recommendations, editions, awardEntries, products }) => {

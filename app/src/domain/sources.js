@@ -1,6 +1,6 @@
 import { AWARD_CATEGORIES, CHAINS, COUNTIES, CUISINES, PRICE_LEVELS } from "@foodmap/core/enums";
 import { alongCurve } from "./curve.js";
-import { recordsById, recordsByRestaurant } from "./guide.js";
+import { columnOf, recordsById, rowsById } from "./lookups.js";
 import { untilChanged } from "./memo.js";
 import { newestFirst } from "./order.js";
 import { compareNames } from "./sorting.js";
@@ -13,7 +13,8 @@ import { compareNames } from "./sorting.js";
  * @property {Record<string, Facet>} facets By group
  *
  * @typedef {object} Facet
- * @property {(item: object, add: (value: string | number) => void) => void} read Reports each value that an item has
+ * @property {(items: object[]) => (string | number)[]} values Each item's value
+ * @property {(items: object[]) => (number | undefined)[]} [rows] Whose each value is, when an item can have several
  * @property {(a: any, b: any) => number} compare The order in which values are shown
  */
 
@@ -34,7 +35,7 @@ export const customLabelOf = (value) =>
 
 const asListed = (values) => (a, b) => values.indexOf(a) - values.indexOf(b);
 
-const fieldFacet = (field, compare) => ({ read: (item, add) => add(item[field]), compare });
+const fieldFacet = (field, compare) => ({ values: (items) => columnOf(items, field), compare });
 
 const byChannelName = (channels) => {
     const nameOf = (id) => recordsById(channels).get(id)?.name ?? "";
@@ -53,11 +54,15 @@ const county = fieldFacet("county", asListed(COUNTIES));
 const sourceOf = (contents, facets) => ({ ...contents, facets, groups: Object.keys(facets) });
 
 const recommended = untilChanged((restaurants, recommendations, awardEntries, channels) => {
-    const videos = recordsByRestaurant(recommendations);
-    const awards = recordsByRestaurant(awardEntries);
-    const shown = restaurants.filter(({ id }) => videos.has(id) || !awards.has(id));
+    const awardOnly = new Set(columnOf(awardEntries, "restaurantId"));
+    recommendations.forEach(({ restaurantId }) => awardOnly.delete(restaurantId));
+    const shown = restaurants.filter(({ id }) => !awardOnly.has(id));
     const channel = {
-        read: ({ id }, add) => videos.get(id)?.forEach(({ channelId }) => add(channelId)),
+        values: () => columnOf(recommendations, "channelId"),
+        rows: (items) => {
+            const rows = rowsById(items);
+            return recommendations.map(({ restaurantId }) => rows.get(restaurantId));
+        },
         compare: byChannelName(channels),
     };
     return sourceOf({ ...alongCurve(shown), recommendations, channels }, { price, cuisine, county, channel });
@@ -68,7 +73,7 @@ const winners = untilChanged((restaurants, recommendations, awardEntries, channe
         awardEntries.filter((entry) => entry.editionId === editionId).map((entry) => [entry.restaurantId, entry]),
     );
     const shown = restaurants.filter(({ id }) => entries.has(id));
-    const category = { read: ({ id }, add) => add(categoryOf(entries.get(id))), compare: byCategory };
+    const category = { values: (items) => items.map(({ id }) => categoryOf(entries.get(id))), compare: byCategory };
     return sourceOf({ ...alongCurve(shown), recommendations, channels }, { category, county, price });
 });
 
