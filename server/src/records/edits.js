@@ -1,5 +1,4 @@
 import { conflict, invalidField, notFound } from "../errors.js";
-import { noteCorrections } from "./corrections.js";
 import { changedFields, withCorrections } from "./corrections.js";
 import { KINDS } from "./kinds.js";
 import { findRecord, findRecords } from "./read.js";
@@ -55,7 +54,5 @@ export const publishRecords = async (writing, kind, ids, published) => {
         kind,
         changed.map((record) => withCorrections(writing, kind, { ...record, published }, record)),
     );
-    const withdrawnIds = published ? [] : saved.map(({ id }) => id);
-    await noteCorrections(writing.db, kind, withdrawnIds, ["published"]);
     return saved.length;
 };

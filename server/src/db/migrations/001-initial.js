@@ -33,7 +33,6 @@ const tables = (binary) => ({
     channels: { ...synced, name: text, videoPlatformUrl: optional("text"), createdAt: instant },
     restaurants: {
         ...synced,
-        correctedFields: text,
         ...located,
         placeId: text,
         county: text,
@@ -43,7 +42,6 @@ const tables = (binary) => ({
     },
     recommendations: {
         ...synced,
-        correctedFields: text,
         restaurantId: reference("restaurants.id"),
         channelId: reference("channels.id"),
         videoTitle: text,
@@ -54,7 +52,6 @@ const tables = (binary) => ({
     editions: { ...synced, year: integer, title: text, isLatest: flag, published: flag },
     awardEntries: {
         ...synced,
-        correctedFields: text,
         editionId: reference("editions.id"),
         restaurantId: reference("restaurants.id"),
         category: text,
@@ -63,7 +60,6 @@ const tables = (binary) => ({
     },
     products: {
         ...synced,
-        correctedFields: text,
         name: text,
         chain: text,
         priceTwd: optional("integer"),
