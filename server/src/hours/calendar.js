@@ -48,6 +48,9 @@ const daysIn = (file) =>
 
 const yearOf = (day) => isoDateOf(day).slice(0, 4);
 
+/** Where an operator adds holidays. */
+export const ownHolidaysFile = (dataDir) => join(dataDir, "holidays.csv");
+
 /**
  * Taiwan's public holidays: the shipped table, and the rows of `holidays.csv` in the data folder.
  * Throws an error that names the file and line when a table is malformed.
@@ -55,7 +58,7 @@ const yearOf = (day) => isoDateOf(day).slice(0, 4);
  * @returns {Calendar}
  */
 export const loadCalendar = (dataDir) => {
-    const ownTables = dataDir ? [join(dataDir, "holidays.csv")].filter(existsSync) : [];
+    const ownTables = dataDir ? [ownHolidaysFile(dataDir)].filter(existsSync) : [];
     const holidays = new Set([SHIPPED_TABLE, ...ownTables].flatMap(daysIn));
     const years = [...new Set([...holidays].map(yearOf))].map((year) => ({
         first: dayOfIsoDate(`${year}-01-01`),

@@ -1,5 +1,5 @@
 import { COUNTY_LABELS } from "../../../core/src/labels.js";
-import { townAt } from "../places/towns.js";
+import { townAt } from "./towns.js";
 import { STREETS } from "./words.js";
 
 const KM_PER_DEGREE = 111;

@@ -6,7 +6,7 @@ import { stateAt } from "../../../core/src/status.js";
 import { loadCalendar } from "../../src/hours/calendar.js";
 import { statusOf } from "../../src/hours/evaluate.js";
 import { parseHours } from "../../src/hours/parse.js";
-import { townAt } from "../../src/places/towns.js";
+import { townAt } from "../../src/sample/towns.js";
 import { sampleCatalogue } from "../../src/sample/catalogue.js";
 
 const now = Date.parse("2027-01-11T00:00:00+08:00");

@@ -1,0 +1,71 @@
+import { existsSync, statSync } from "node:fs";
+import path from "node:path";
+import { createInterface } from "node:readline";
+import { backUp } from "../backup/backUp.js";
+import { readHeader } from "../backup/file.js";
+import { checkBackup, holdsData, restore } from "../backup/restore.js";
+import { SQLITE_FILE } from "../db/open.js";
+import { conflict, notFound } from "../errors.js";
+import { readSettings } from "../settings.js";
+import { withDatabase } from "./withDatabase.js";
+
+const contents = (counts) =>
+    Object.entries(counts)
+        .map(([table, count]) => `${table}: ${count}`)
+        .join(", ") || "nothing";
+
+const isConfirmed = async (question) => {
+    process.stderr.write(`${question} [y/N] `);
+    const terminal = createInterface({ input: process.stdin, terminal: false });
+    const { value = "" } = await terminal[Symbol.asyncIterator]().next();
+    terminal.close();
+    return /^y(es)?$/i.test(value.trim());
+};
+
+const checkTarget = async (file) => {
+    if (!existsSync(path.dirname(file))) throw notFound(`There is no folder ${path.dirname(file)}`);
+    if (!existsSync(file)) return;
+    const stats = statSync(file);
+    if (stats.isFile() && stats.size === 0) return;
+    await readHeader(file).catch(() => {
+        throw conflict("file_exists", `${file} exists and is not a foodmap backup. Choose another name`);
+    });
+};
+
+const backupAction = async (file) => {
+    // From the wrong folder, a daily job would otherwise replace a good backup with an empty one.
+    const { databaseUrl, dataDir } = readSettings(process.env);
+    if (!databaseUrl && !existsSync(path.join(dataDir, SQLITE_FILE))) {
+        throw notFound(`There is no database in ${dataDir}. Set DATA_DIR or DATABASE_URL`);
+    }
+    await checkTarget(file);
+    const counts = await withDatabase((context) => backUp(context, file));
+    console.log(`Backed up to ${file} (${contents(counts)})`);
+};
+
+const restoreAction = async (file, { yes }) => {
+    if (!existsSync(file)) throw notFound(`There is no file ${file}`);
+    const { createdAt, counts } = await checkBackup(file);
+    await withDatabase(async (context) => {
+        const question = `Replace everything in the database with the backup of ${createdAt} (${contents(counts)})?`;
+        if (!yes && (await holdsData(context.db)) && !(await isConfirmed(question))) {
+            throw conflict("cancelled", "Nothing was changed. Answer y, or pass --yes, to restore");
+        }
+        await restore(context, file);
+    });
+    console.log(`Restored the backup of ${createdAt} (${contents(counts)}). Curators must sign in again`);
+};
+
+const addBackupCommands = (program) => {
+    program
+        .command("backup <file>")
+        .description("write everything to one file, also while serving")
+        .action(backupAction);
+    program
+        .command("restore <file>")
+        .description("replace everything with a backup, made on either database")
+        .option("--yes", "do not ask first")
+        .action(restoreAction);
+};
+
+export default addBackupCommands;

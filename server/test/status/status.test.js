@@ -1,0 +1,137 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { MINUTE_MS } from "../../../core/src/taipeiTime.js";
+import { testServer } from "../support/server.js";
+
+const seconds = (iso) => Date.parse(iso) / 1000;
+
+const withPlace = async (t, fields, restaurantFields) => {
+    const server = await testServer(t);
+    const place = await server.create("places", fields);
+    const restaurant = await server.create("restaurants", { placeId: place.placeId, ...restaurantFields });
+    const status = async () => (await server.diner.post("/status", { placeIds: [place.placeId] })).body[0];
+    return { ...server, place, restaurant, status };
+};
+
+test("a place's hours give its state, its week and the coming changes", async (t) => {
+    const { status, place } = await withPlace(t, { hours: "11:00-21:00" });
+    const { changes, ...rest } = await status();
+    assert.deepEqual(rest, {
+        placeId: place.placeId,
+        state: "open",
+        todayHours: "11:00–21:00",
+        weeklyHours: Array(7).fill("11:00–21:00"),
+        note: null,
+        hoursKind: "exact",
+        holiday: false,
+        hoursUpdatedAt: place.hoursUpdatedAt,
+        fetchedAt: "2026-03-04T04:00:00.000Z",
+    });
+    assert.deepEqual(changes.slice(0, 2), [
+        [seconds("2026-03-04T21:00+08:00"), "closed"],
+        [seconds("2026-03-05T11:00+08:00"), "open"],
+    ]);
+    assert.equal(changes.length, 14);
+});
+
+test("a cached status turns closed at closing time", async (t) => {
+    const { status, clock } = await withPlace(t, { hours: "11:00-12:05" });
+    assert.equal((await status()).state, "open");
+    clock.advance(5 * MINUTE_MS - 1);
+    assert.equal((await status()).state, "open");
+    clock.advance(1);
+    assert.equal((await status()).state, "closed");
+});
+
+test("a cached status gives the new day's hours after midnight", async (t) => {
+    const { status, clock } = await withPlace(t, { hours: "11:00-21:00，週四公休" });
+    clock.set("2026-03-04T23:59:00+08:00");
+    assert.equal((await status()).todayHours, "11:00–21:00");
+    clock.advance(MINUTE_MS);
+    assert.equal((await status()).todayHours, "closed");
+});
+
+test("a correction takes effect at once", async (t) => {
+    const { status, update, place } = await withPlace(t, { hours: "11:00-21:00" });
+    assert.equal((await status()).state, "open");
+    await update("places", place, { hours: "17:00-21:00" });
+    assert.equal((await status()).state, "closed");
+    await update("places", place, { permanentlyClosed: true });
+    assert.equal((await status()).state, "permanently_closed");
+    await update("places", place, { permanentlyClosed: false, hours: null });
+    assert.equal((await status()).state, "unknown");
+});
+
+test("an unpublished restaurant's place looks like one that does not exist", async (t) => {
+    const { status, update, restaurant, diner, place } = await withPlace(t, { hours: "11:00-21:00" });
+    assert.equal((await status()).state, "open");
+    await update("restaurants", restaurant, { published: false });
+    const { body } = await diner.post("/status", { placeIds: ["nowhere"] });
+    assert.equal(body[0].state, "unknown");
+    assert.deepEqual(await status(), { ...body[0], placeId: place.placeId });
+});
+
+test("every id gets an answer, in the order asked, whatever its text", async (t) => {
+    const { diner, place } = await withPlace(t, { hours: "11:00-21:00" });
+    const placeIds = ["\0", place.placeId, "", '"]', "__proto__", "x".repeat(5000), place.placeId];
+    const { body } = await diner.post("/status", { placeIds });
+    assert.deepEqual(
+        body.map(({ placeId, state }) => [placeId, state]),
+        placeIds.map((placeId) => [placeId, placeId === place.placeId ? "open" : "unknown"]),
+    );
+    assert.deepEqual((await diner.post("/status", { placeIds: [] })).body, []);
+});
+
+test("50 ids are answered, and 51 or a malformed list are refused", async (t) => {
+    const { diner } = await testServer(t);
+    const ids = (length) => Array.from({ length }, (_, index) => `p${index}`);
+    assert.equal((await diner.post("/status", { placeIds: ids(50) })).body.length, 50);
+    assert.deepEqual((await diner.post("/status", { placeIds: ids(51) })).body.fields, {
+        placeIds: "Ask for at most 50 places",
+    });
+    for (const body of [{}, { placeIds: "p1" }, { placeIds: [1] }]) {
+        assert.equal((await diner.post("/status", body)).status, 422);
+    }
+});
+
+test("a reply tells the server's time, also to a page of another origin", async (t) => {
+    const { diner } = await testServer(t);
+    const { headers } = await diner.post("/status", { placeIds: ["p1"] }, { origin: "https://app.example" });
+    assert.equal(headers.date, "Wed, 04 Mar 2026 04:00:00 GMT");
+    assert.match(headers["access-control-expose-headers"], /date/i);
+});
+
+test("the preview reads a text at an instant, or now, and refuses one that is too long", async (t) => {
+    const { curator } = await testServer(t);
+    const preview = (body) => curator.post("/curator/hours-preview", body);
+    assert.equal((await preview({ text: "11:00-14:00" })).body.state, "open");
+    assert.equal((await preview({ text: "11:00-14:00", at: "2026-03-04T06:00:00Z" })).body.state, "closed");
+    assert.equal((await preview({ text: "" })).body.state, "unknown");
+    assert.ok((await preview({ text: "1".repeat(2001) })).body.fields.text);
+    assert.ok((await preview({ text: "11:00-14:00", at: "noon" })).body.fields.at);
+});
+
+test("needs-hours lists published restaurants of unknown status, winners first, until they get hours", async (t) => {
+    const { create, update, curator } = await testServer(t);
+    const add = async (name, placeFields, published = true) => {
+        const place = await create("places", placeFields);
+        return { place, restaurant: await create("restaurants", { name, placeId: place.placeId, published }) };
+    };
+    await add("Known", { hours: "11:00-21:00" });
+    await add("Gone", { hours: null, permanentlyClosed: true });
+    await add("Draft", { hours: null }, false);
+    await add("Blank", { hours: null });
+    await create("restaurants", { name: "Absent from the directory" });
+    const winner = await add("臺南 winner", { hours: "請電洽" });
+    await create("awardEntries", { restaurantId: winner.restaurant.id });
+
+    const list = async (query = "") => {
+        const { items, total } = (await curator.get(`/curator/needs-hours?${query}`)).body;
+        return [total, ...items.map(({ name, isWinner }) => (isWinner ? `${name}!` : name))];
+    };
+    assert.deepEqual(await list(), [3, "臺南 winner!", "Absent from the directory", "Blank"]);
+    assert.deepEqual(await list("limit=1&offset=2"), [3, "Blank"]);
+    assert.deepEqual(await list(`q=${encodeURIComponent("台南")}`), [1, "臺南 winner!"]);
+    await update("places", winner.place, { hours: "11:00-21:00" });
+    assert.deepEqual(await list(), [2, "Absent from the directory", "Blank"]);
+});
