@@ -1,3 +1,4 @@
+import { STATUS_HORIZON_DAYS } from "@foodmap/core/limits";
 import { nextChange, stateAt } from "@foodmap/core/status";
 import { clockText, DAY_MINUTES, DAY_MS, dayOf, MINUTE_MS, minuteOf, weekdayOf } from "@foodmap/core/taipeiTime";
 
@@ -13,6 +14,10 @@ const WEEK_DAYS = 7;
  * @property {boolean} closingSoon
  */
 
+// A provider that gave only "open now" has said nothing about any other time, and changes are listed for a week.
+const reaches = ({ changes, fetchedAt }, ms) =>
+    Boolean(changes) && ms < Date.parse(fetchedAt) + STATUS_HORIZON_DAYS * DAY_MS;
+
 const minutesUntil = (change, ms) => Math.ceil((change.at - ms) / MINUTE_MS);
 
 /**
@@ -23,8 +28,7 @@ const minutesUntil = (change, ms) => Math.ceil((change.at - ms) / MINUTE_MS);
  */
 export const shownState = (status, now, at = null) => {
     if (!status) return "unknown";
-    // A provider that gave only "open now" has said nothing about any other time.
-    if (at !== null && !status.changes && status.state !== "permanently_closed") return "unknown";
+    if (at !== null && status.state !== "permanently_closed" && !reaches(status, at)) return "unknown";
     return stateAt(status, at ?? now);
 };
 
@@ -47,8 +51,8 @@ const openWords = (status, ms, isLive) => {
     if (!status.changes) return { headline, detail: null };
 
     const change = nextChange(status, ms);
-    if (!change || change.at - ms > DAY_MS) return { headline: "allDay", detail: null };
-    if (change.state !== "closed") return { headline, detail: null };
+    if (change ? change.at - ms > DAY_MS : reaches(status, ms + DAY_MS)) return { headline: "allDay", detail: null };
+    if (change?.state !== "closed") return { headline, detail: null };
 
     const minutes = minutesUntil(change, ms);
     if (isLive && minutes < COUNTDOWN_MINUTES) return { headline, detail: { key: "closesIn", minutes } };

@@ -1,3 +1,5 @@
+import { weekdayOf } from "@foodmap/core/taipeiTime";
+
 /**
  * The two parts of a status in the diner's language, such as "Open now" and "until 21:00".
  * @param {import("i18next").TFunction} t
@@ -21,3 +23,15 @@ const DAY_WORDS = { closed: "dayClosed", unknown: "unknown", "": "unknown", "00:
  */
 export const dayHoursText = (t, hours = "") =>
     Object.hasOwn(DAY_WORDS, hours) ? t(`status:${DAY_WORDS[hours]}`) : hours;
+
+/**
+ * A day of the coming week: "Today", "Thu", or "Next Wed" for the one that shares today's name.
+ * @param {import("i18next").TFunction} t
+ * @param {number} day As `dayOf` counts
+ * @param {number} today
+ */
+export const dayName = (t, day, today) => {
+    if (day === today) return t("status:today");
+    const name = t(`status:weekdayShort.${weekdayOf(day)}`);
+    return weekdayOf(day) === weekdayOf(today) ? t("status:next", { day: name }) : name;
+};

@@ -4,7 +4,8 @@ import { useCatalogue } from "../data/useCatalogue";
 import { guideOf } from "../domain/guide";
 import { customLabelOf } from "../domain/sources";
 
-const withCommas = (amount) => String(amount).replace(/\B(?=(\d{3})+$)/g, ",");
+/** 1500 as "1,500". */
+export const withCommas = (amount) => String(amount).replace(/\B(?=(\d{3})+$)/g, ",");
 
 /**
  * `$` to `$$$$`.

@@ -6,6 +6,7 @@ import { isClosingSoon, shownState, statusPhrase } from "../../src/domain/status
 const taipei = (date, time) => Date.parse(`2027-01-${date}T${time}+08:00`);
 const status = (state, ...changes) => ({
     state,
+    fetchedAt: "2027-01-11T01:00:00.000Z",
     changes: changes.map(([date, time, next]) => [taipei(date, time) / 1000, next]),
 });
 const words = (...args) => {
@@ -115,6 +116,12 @@ describe("at a chosen time", () => {
             key: "opens",
             time: "17:00",
         });
+    });
+
+    test("nothing is promised beyond the week that the status covers", () => {
+        const shop = status("closed", [18, "06:00", "open"]);
+        assert.deepEqual(words(shop, now, taipei(18, "08:00")), { headline: "openThen" });
+        assert.equal(shownState(shop, now, taipei(18, "09:00")), "unknown");
     });
 
     test("a status without changes is unknown, unless the place has closed for good", () => {

@@ -1,5 +1,4 @@
 export default {
-    title: { restaurants: "Restaurants", awards: "Awards" },
     empty: { restaurants: "No restaurants yet", awards: "No award winners yet" },
     checkAgain: "Check again",
     list: "List",
@@ -25,19 +24,18 @@ export default {
     },
     open: {
         now: "Open now",
-        at: "Open at…",
         atTime: "Open {{day}} {{time}}",
         tally: "{{open}} open · {{unknown}} with hours unavailable · {{closed}} closed hidden",
+        closer: "Zoom in",
         zoomIn: "Zoom in to see what is open",
         changeTime: "Change time",
-        checkMore: "Check further",
         allClosed: "Every match is closed at this time",
-        showClosed: "Show closed places",
     },
     openAt: {
         title: "Open at",
         day: "Day",
         time: "Time in Taiwan",
+        exactTime: "Exact time",
         timeHelp: "24-hour clock, such as 18:30 or 1830",
         meal: { breakfast: "Breakfast", lunch: "Lunch", tea: "Afternoon", dinner: "Dinner", late: "Late night" },
         notTime: "Enter a time such as 18:30",

@@ -1,5 +1,4 @@
 export default {
-    title: { restaurants: "餐廳", awards: "得獎名單" },
     empty: { restaurants: "還沒有餐廳", awards: "還沒有得獎名單" },
     checkAgain: "重新整理",
     list: "列表",
@@ -25,19 +24,18 @@ export default {
     },
     open: {
         now: "營業中",
-        at: "指定時間…",
         atTime: "{{day}} {{time}} 有營業",
         tally: "{{open}} 家營業 · {{unknown}} 家時間不明 · 已隱藏 {{closed}} 家未營業",
+        closer: "放大",
         zoomIn: "放大地圖即可查看哪些店有營業",
         changeTime: "改時間",
-        checkMore: "繼續查詢",
         allClosed: "符合的店家在這個時間都沒有營業",
-        showClosed: "顯示未營業的店家",
     },
     openAt: {
         title: "指定時間",
         day: "日期",
         time: "台灣時間",
+        exactTime: "確切時間",
         timeHelp: "24 小時制，例如 18:30 或 1830",
         meal: { breakfast: "早餐", lunch: "午餐", tea: "下午茶", dinner: "晚餐", late: "宵夜" },
         notTime: "請輸入時間，例如 18:30",
@@ -52,6 +50,6 @@ export default {
         prompt: "可用店名、地址、料理類型、頻道或影片標題搜尋",
         nothing: "找不到「{{query}}」",
         nothingHint: "試試較少的關鍵字，或店名的一部分。",
-        found_other: "{{count}} 筆結果",
+        found: "{{count}} 筆結果",
     },
 };

@@ -1,0 +1,73 @@
+import { PRICE_LEVELS } from "@foodmap/core/enums";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { toggleValue, valuesOf } from "../../../domain/filters";
+import { priceBand, useFilterLabel } from "../../../i18n/useFilterLabel";
+import { useLayout } from "../../../theme/useLayout";
+import Pill from "../../atoms/Pill/Pill";
+import PillRow from "./PillRow";
+import { styles } from "./styles";
+
+const offeredValues = (source, group) => (group === "price" ? PRICE_LEVELS : valuesOf(source, group));
+
+/**
+ * The pills under a header's title. The first row never shifts; chosen values without a pill come in a second one.
+ * @param {object} props
+ * @param {import("../../../domain/sources").Source} props.source
+ * @param {import("../../../domain/filters").Filters} props.filters
+ * @param {(filters: object) => void} props.onChange
+ * @param {() => void} props.onOpenSheet
+ * @param {string[]} [props.quickGroups] Groups with a one-tap pill for each value. Only the first is in the first row
+ * @param {React.ReactNode} [props.before] Pills after the filter button
+ */
+const FilterBar = ({ source, filters, onChange, onOpenSheet, quickGroups = [], before }) => {
+    const { t } = useTranslation("filters");
+    const { isWide } = useLayout();
+    const labelOf = useFilterLabel();
+    const toggle = (group, value) => () => onChange(toggleValue(filters, group, value));
+
+    const [firstPills, ...otherPills] = quickGroups.map((group) =>
+        offeredValues(source, group).map((value) => (
+            <Pill
+                key={`${group}:${value}`}
+                title={labelOf(group, value)}
+                isOn={filters[group]?.includes(value)}
+                onPress={toggle(group, value)}
+                {...(group === "price" && {
+                    testID: `price-${value}`,
+                    label: `${labelOf(group, value)}, ${priceBand(t, value)}`,
+                })}
+            />
+        )),
+    );
+
+    const chips = source.groups.flatMap((group) =>
+        (filters[group] ?? [])
+            .filter((value) => !(quickGroups.includes(group) && offeredValues(source, group).includes(value)))
+            .map((value) => (
+                <Pill
+                    key={`${group}:${value}`}
+                    isOn
+                    role="button"
+                    title={labelOf(group, value)}
+                    label={t("remove", { name: labelOf(group, value) })}
+                    trailingIcon="close"
+                    onPress={toggle(group, value)}
+                />
+            )),
+    );
+    const secondRow = [...chips, ...otherPills.flat()];
+
+    return (
+        <View style={isWide && styles.wrapping}>
+            <PillRow>
+                <Pill role="button" icon="options-outline" label={t("title")} onPress={onOpenSheet} />
+                {before}
+                {firstPills}
+            </PillRow>
+            {secondRow.length > 0 && <PillRow>{secondRow}</PillRow>}
+        </View>
+    );
+};
+
+export default FilterBar;

@@ -1,0 +1,49 @@
+import { PRICE_LEVELS } from "@foodmap/core/enums";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { priceBand, priceSigns } from "../../../i18n/useFilterLabel";
+import AppText from "../../atoms/AppText/AppText";
+import Touchable from "../../atoms/Touchable/Touchable";
+import { styles } from "./styles";
+
+/**
+ * A tile for each price level, with its band in NT$.
+ * @param {object} props
+ * @param {number[]} props.chosen
+ * @param {Record<number, number>} props.counts
+ * @param {(level: number) => void} props.onToggle
+ */
+const PriceChoices = ({ chosen, counts, onToggle }) => {
+    const { t } = useTranslation();
+    return (
+        <View style={styles.tiles}>
+            {PRICE_LEVELS.map((level) => {
+                const isOn = chosen.includes(level);
+                const quietInk = isOn ? "onAction" : "muted";
+                return (
+                    <Touchable
+                        key={level}
+                        role="checkbox"
+                        aria-checked={isOn}
+                        style={[styles.tile, isOn && styles.tileOn]}
+                        onPress={() => onToggle(level)}
+                    >
+                        <View style={styles.tileWords}>
+                            <AppText weight="bold" color={isOn ? "onAction" : "text"}>
+                                {priceSigns(level)}
+                            </AppText>
+                            <AppText variant="caption" color={quietInk}>
+                                {priceBand(t, level)}
+                            </AppText>
+                        </View>
+                        <AppText variant="caption" color={quietInk}>
+                            {counts[level] ?? 0}
+                        </AppText>
+                    </Touchable>
+                );
+            })}
+        </View>
+    );
+};
+
+export default PriceChoices;

@@ -1,0 +1,7 @@
+import { StyleSheet } from "react-native";
+import { spacing } from "../../../theme/theme";
+
+export const styles = StyleSheet.create({
+    actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+    action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
+});

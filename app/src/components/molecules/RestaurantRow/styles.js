@@ -1,0 +1,7 @@
+import { StyleSheet } from "react-native";
+import { spacing } from "../../../theme/theme";
+
+export const styles = StyleSheet.create({
+    top: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.sm },
+    name: { flexGrow: 1, flexBasis: "55%" },
+});

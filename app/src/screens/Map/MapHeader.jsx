@@ -1,0 +1,95 @@
+import { clockText, dayOf, minuteOf } from "@foodmap/core/taipeiTime";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import AppText from "../../components/atoms/AppText/AppText";
+import IconButton from "../../components/atoms/IconButton/IconButton";
+import Pill from "../../components/atoms/Pill/Pill";
+import FilterBar from "../../components/molecules/FilterBar/FilterBar";
+import Header from "../../components/molecules/Header/Header";
+import { useNow } from "../../data/clock";
+import { withOpen } from "../../domain/openFilter";
+import { dayName } from "../../i18n/statusText";
+import { styles } from "./styles";
+
+const QUICK_GROUPS = { restaurants: ["price"], awards: ["price", "category"] };
+
+/**
+ * The title, the edition, and the one-tap filters.
+ * @param {object} props
+ * @param {import("./mapState").Mode} props.mode
+ * @param {ReturnType<import("./useResults").useResults>} props.results
+ * @param {{ year: number }} [props.edition]
+ * @param {(sheet: "filters" | "edition" | "time") => void} props.onOpenSheet
+ */
+const MapHeader = ({ mode, results: { source, filters, changeFilters, open }, edition, onOpenSheet }) => {
+    const { t } = useTranslation("map");
+    const navigation = useNavigation();
+    const today = dayOf(useNow());
+    const title = t(`common:tabs.${mode}`);
+
+    const titleWithEdition = edition && (
+        <View style={styles.titleRow}>
+            <AppText role="heading" variant="title" color="onAction">
+                {title}
+            </AppText>
+            <Pill
+                isOn
+                role="button"
+                title={String(edition.year)}
+                label={t("edition.pick", { year: edition.year })}
+                trailingIcon="chevron-down"
+                onPress={() => onOpenSheet("edition")}
+            />
+        </View>
+    );
+
+    const openPill =
+        open.at === null ? (
+            <Pill
+                testID="open-now"
+                title={t("open.now")}
+                isOn={open.isOn}
+                onPress={() => changeFilters(withOpen(filters, open.isOn ? null : "now"))}
+            />
+        ) : (
+            <Pill
+                isOn
+                title={t("open.atTime", { day: dayName(t, dayOf(open.at), today), time: clockText(minuteOf(open.at)) })}
+                trailingIcon="close"
+                onPress={() => changeFilters(withOpen(filters, null))}
+            />
+        );
+
+    const actions = (
+        <>
+            <IconButton
+                variant="header"
+                icon="time-outline"
+                label={t("openAt.title")}
+                onPress={() => onOpenSheet("time")}
+            />
+            <IconButton
+                variant="header"
+                icon="search"
+                label={t("search.title")}
+                onPress={() => navigation.navigate("Search", { mode })}
+            />
+        </>
+    );
+
+    return (
+        <Header hasSettings title={title} center={titleWithEdition} actions={actions}>
+            <FilterBar
+                source={source}
+                filters={filters}
+                quickGroups={QUICK_GROUPS[mode]}
+                before={openPill}
+                onChange={changeFilters}
+                onOpenSheet={() => onOpenSheet("filters")}
+            />
+        </Header>
+    );
+};
+
+export default MapHeader;

@@ -1,0 +1,53 @@
+import { create } from "zustand";
+import { guideOf } from "../../domain/guide";
+import { awardSource, restaurantSource } from "../../domain/sources";
+
+const ABOVE_SHEET_PIXELS = 80;
+const TILE_SIZE = 256;
+
+/**
+ * @typedef {"restaurants" | "awards"} Mode
+ *
+ * @typedef {object} MapState What one map shows besides its filters. It lasts until the app closes.
+ * @property {string | null} editionId Null follows the latest edition
+ * @property {string | null} selectedId The restaurant whose sheet is up
+ * @property {boolean} isListShown
+ * @property {{ lat: number, lng: number, zoom: number } | { bounds: object } | null} target Where the map was last sent
+ */
+const UNTOUCHED = { editionId: null, selectedId: null, isListShown: false, target: null };
+
+/** Each mode's `MapState`. It is kept outside the screen so that Search and Detail can show a restaurant on it. */
+export const useMapStore = create(() => ({ restaurants: UNTOUCHED, awards: UNTOUCHED }));
+
+/**
+ * @param {Mode} mode
+ * @param {Partial<MapState>} change
+ */
+export const updateMap = (mode, change) => useMapStore.setState((all) => ({ [mode]: { ...all[mode], ...change } }));
+
+/**
+ * The edition to show: the chosen one while it is published, else the latest.
+ * @param {object} catalogue
+ * @param {string | null} editionId
+ */
+export const editionOf = (catalogue, editionId) => {
+    const { editions, latestEdition } = guideOf(catalogue);
+    return editions.find(({ id }) => id === editionId) ?? latestEdition;
+};
+
+/**
+ * @param {object} catalogue
+ * @param {Mode} mode
+ * @param {string | null} editionId
+ */
+export const sourceFor = (catalogue, mode, editionId) =>
+    mode === "awards" ? awardSource(catalogue, editionOf(catalogue, editionId)?.id) : restaurantSource(catalogue);
+
+/**
+ * A camera that puts a point a little above the middle of the map, clear of the pin's sheet.
+ * @param {{ lat: number, lng: number, zoom: number }} camera
+ */
+export const clearOfSheet = ({ lat, lng, zoom }) => {
+    const degreesPerPixel = (360 * Math.cos((lat * Math.PI) / 180)) / (TILE_SIZE * 2 ** zoom);
+    return { lat: lat - ABOVE_SHEET_PIXELS * degreesPerPixel, lng, zoom };
+};

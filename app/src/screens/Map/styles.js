@@ -1,0 +1,62 @@
+import { StyleSheet } from "react-native";
+import { colors, radii, shadows, sizes, spacing } from "../../theme/theme";
+
+const layer = { position: "absolute", top: 0, bottom: 0, left: 0, right: 0 };
+// Taps between the children of a floating row reach the map.
+const floating = { position: "absolute", left: 0, right: 0, alignItems: "center", pointerEvents: "box-none" };
+
+export const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    grow: { flexGrow: 1 },
+    panes: { flex: 1, flexDirection: "row" },
+    side: { width: "45%", maxWidth: sizes.dialog, borderRightWidth: sizes.border, borderRightColor: colors.divider },
+    stage: { flex: 1, overflow: "hidden" },
+    cover: { ...layer, backgroundColor: colors.page },
+    column: { flex: 1, width: "100%", maxWidth: sizes.content, alignSelf: "center" },
+    listEnd: { paddingBottom: sizes.target + spacing.xxxl },
+
+    titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+
+    hints: { ...floating, top: 0, gap: spacing.sm, padding: spacing.sm },
+    card: {
+        width: "100%",
+        maxWidth: sizes.dialog,
+        borderRadius: radii.card,
+        backgroundColor: colors.surface,
+        ...shadows.floating,
+    },
+    hint: { borderRadius: radii.round, backgroundColor: colors.surface, ...shadows.floating },
+
+    controls: { ...floating, paddingBottom: spacing.lg, paddingHorizontal: sizes.target + spacing.xxl },
+    locate: { position: "absolute", right: spacing.lg, bottom: spacing.lg },
+    total: {
+        paddingHorizontal: spacing.xxl,
+        paddingVertical: spacing.sm,
+        borderRadius: radii.round,
+        backgroundColor: colors.heading,
+    },
+
+    sheetPlace: {
+        position: "absolute",
+        top: 0,
+        bottom: 0,
+        width: "100%",
+        maxWidth: sizes.sheet,
+        alignSelf: "center",
+        pointerEvents: "box-none",
+    },
+    pinSheet: { paddingBottom: spacing.lg },
+    summary: {
+        gap: spacing.xs,
+        paddingHorizontal: spacing.xxl,
+        paddingBottom: spacing.md,
+        outlineOffset: -spacing.xxs,
+    },
+    besideCorner: { marginRight: 2 * sizes.target - spacing.md },
+    corner: { position: "absolute", top: -spacing.md, right: spacing.xxs, flexDirection: "row" },
+    sheetActions: { paddingHorizontal: spacing.xxl },
+
+    edition: { flexDirection: "row", alignItems: "center", gap: spacing.lg, paddingVertical: spacing.sm },
+    chips: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xs },
+    buttons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+});

@@ -1,0 +1,19 @@
+import { useTranslation } from "react-i18next";
+import { showToast } from "../../components/molecules/Toast/Toast";
+import { locate } from "../../data/useLocation";
+import { openLocationSettings } from "../../platform/locationSettings";
+
+/** Gives a function that looks for the diner now, says why when it fails, and resolves to the location. */
+export const useLocate = () => {
+    const { t } = useTranslation("map");
+    return async () => {
+        const location = await locate();
+        if (location.phase === "found") return location;
+
+        const reason = location.phase === "unasked" ? "denied" : location.phase;
+        const canChange = reason === "denied" && openLocationSettings;
+        const action = canChange ? { title: t("common:settings"), onPress: openLocationSettings } : undefined;
+        showToast({ message: t(`locateFailed.${reason}`), action });
+        return location;
+    };
+};

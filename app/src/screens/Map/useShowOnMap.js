@@ -1,0 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
+import { useCallback } from "react";
+import { useTranslation } from "react-i18next";
+import { showToast } from "../../components/molecules/Toast/Toast";
+import { useCatalogue } from "../../data/useCatalogue";
+import { filtersByMode } from "../../data/useFilters";
+import { viewOf } from "../../domain/clusters";
+import { select } from "../../domain/filters";
+import { guideOf } from "../../domain/guide";
+import { filtersShowing } from "../../domain/looserFilters";
+import { clearOfSheet, sourceFor, updateMap, useMapStore } from "./mapState";
+
+const TABS = { restaurants: "Restaurants", awards: "Awards" };
+
+/**
+ * Every map that there is, each with its source: the given mode's own first, and editions from the newest.
+ * @param {object} catalogue
+ * @param {import("./mapState").Mode} firstMode
+ */
+export const everyMap = (catalogue, firstMode) => {
+    const chosenId = useMapStore.getState().awards.editionId;
+    const editionIds = [chosenId, ...guideOf(catalogue).editions.map(({ id }) => id)];
+    const awards = editionIds.map((editionId) => ({ mode: "awards", editionId }));
+    const restaurants = { mode: "restaurants", editionId: null };
+    const maps = firstMode === "awards" ? [...awards, restaurants] : [restaurants, ...awards];
+    return maps.map((map) => ({ ...map, source: sourceFor(catalogue, map.mode, map.editionId) }));
+};
+
+/**
+ * Gives a function that goes to a restaurant's pin and raises its sheet, on whichever map has it.
+ * Filters that would hide it are removed, and the diner can undo that.
+ * @param {import("./mapState").Mode} preferredMode
+ */
+export const useShowOnMap = (preferredMode) => {
+    const { t } = useTranslation("map");
+    const navigation = useNavigation();
+    const { catalogue } = useCatalogue();
+
+    return useCallback(
+        (restaurant) => {
+            const maps = everyMap(catalogue, preferredMode);
+            const { mode, editionId, source } = maps.find((map) => map.source.items.includes(restaurant));
+            const setFilters = (filters) => filtersByMode.update(() => ({ [mode]: filters }));
+            const before = filtersByMode.get()[mode];
+            const filters = filtersShowing(source, before, restaurant);
+            if (filters !== before) {
+                setFilters(filters);
+                const action = { title: t("common:undo"), onPress: () => setFilters(before) };
+                showToast({ message: t("filtersLifted", { name: restaurant.name }), action });
+            }
+            const target = clearOfSheet(viewOf(select(source, filters), restaurant));
+            updateMap(mode, { editionId, target, selectedId: restaurant.id, isListShown: false });
+            navigation.popTo("Tabs", { screen: TABS[mode] });
+        },
+        [catalogue, navigation, preferredMode, t],
+    );
+};

@@ -1,0 +1,33 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import AppText from "../../components/atoms/AppText/AppText";
+import SectionCard from "../../components/molecules/SectionCard/SectionCard";
+import { useCatalogue } from "../../data/useCatalogue";
+import { guideOf } from "../../domain/guide";
+import { categoryOf } from "../../domain/sources";
+import { categoryName } from "../../i18n/useFilterLabel";
+
+/**
+ * The edition behind each badge.
+ * @param {object} props
+ * @param {string} props.restaurantId
+ */
+const AwardsCard = ({ restaurantId }) => {
+    const { t } = useTranslation("restaurant");
+    const awards = guideOf(useCatalogue().catalogue).awardsOf(restaurantId);
+    if (awards.length === 0) return null;
+    return (
+        <SectionCard icon="trophy" title={t("awards")}>
+            {awards.map((award) => (
+                <View key={award.id} accessible>
+                    <AppText weight="bold">{award.edition.title}</AppText>
+                    <AppText variant="small" color="muted">
+                        {`${award.edition.year} · ${categoryName(t, categoryOf(award))}`}
+                    </AppText>
+                </View>
+            ))}
+        </SectionCard>
+    );
+};
+
+export default AwardsCard;

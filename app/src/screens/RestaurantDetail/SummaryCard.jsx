@@ -1,0 +1,93 @@
+import { dayOf, weekdayOf } from "@foodmap/core/taipeiTime";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import AppText from "../../components/atoms/AppText/AppText";
+import Button from "../../components/atoms/Button/Button";
+import IconRow from "../../components/atoms/IconRow/IconRow";
+import AwardBadges from "../../components/molecules/AwardBadges/AwardBadges";
+import { isMapAvailable } from "../../components/molecules/MapCanvas/availability";
+import RestaurantActions from "../../components/molecules/RestaurantActions/RestaurantActions";
+import SaveButton from "../../components/molecules/SaveButton/SaveButton";
+import SectionCard from "../../components/molecules/SectionCard/SectionCard";
+import StatusLine from "../../components/molecules/StatusLine/StatusLine";
+import { useNow } from "../../data/clock";
+import { useCatalogue } from "../../data/useCatalogue";
+import { useStatuses } from "../../data/useStatuses";
+import { guideOf } from "../../domain/guide";
+import { knownHours } from "../../domain/hoursFacts";
+import { dayHoursText } from "../../i18n/statusText";
+import { useDistanceText } from "../../i18n/useDistanceText";
+import { priceBand, priceSigns } from "../../i18n/useFilterLabel";
+import { useShowOnMap } from "../Map/useShowOnMap";
+import HoursWarnings from "./HoursWarnings";
+import { styles } from "./styles";
+
+const FACT = { variant: "body", color: "text", selectable: true };
+
+/**
+ * What a diner decides by, and the ways to act on it.
+ * @param {object} props
+ * @param {object} props.restaurant
+ */
+const SummaryCard = ({ restaurant }) => {
+    const { t } = useTranslation("restaurant");
+    const { id, name, cuisine, priceLevel, placeId, address, county, phone } = restaurant;
+    const guide = guideOf(useCatalogue().catalogue);
+    const now = useNow();
+    const statusOf = useStatuses([placeId]);
+    const distance = useDistanceText(restaurant);
+    const showOnMap = useShowOnMap("restaurants");
+
+    const status = statusOf(placeId);
+    const todayHours = knownHours(status, weekdayOf(dayOf(now)));
+    const facts = [t(`common:cuisine.${cuisine}`), `${priceSigns(priceLevel)} ${priceBand(t, priceLevel)}`, distance];
+    const dishes = new Set([...guide.recommendationsOf(id), ...guide.awardsOf(id)].flatMap(({ dish }) => dish ?? []));
+
+    return (
+        <SectionCard>
+            <View style={styles.nameRow}>
+                <AppText selectable variant="display" style={styles.fill}>
+                    {name}
+                </AppText>
+                <SaveButton kind="restaurant" record={restaurant} variant="quiet" />
+            </View>
+            <AppText variant="small" color="muted">
+                {facts.filter(Boolean).join(" · ")}
+            </AppText>
+            <StatusLine status={status} isPending={statusOf.isPending(placeId)} now={now} />
+            <AwardBadges restaurantId={id} />
+            {todayHours && (
+                <IconRow icon="time-outline" {...FACT}>
+                    {t("todayHours", { hours: dayHoursText(t, todayHours) })}
+                </IconRow>
+            )}
+            {dishes.size > 0 && (
+                <IconRow icon="restaurant-outline" {...FACT}>
+                    {t("dish", { dish: [...dishes].join(t("filters:listSeparator")) })}
+                </IconRow>
+            )}
+            <IconRow icon="location-outline" {...FACT}>
+                {address || t(`common:county.${county}`)}
+            </IconRow>
+            {Boolean(phone) && (
+                <IconRow icon="call-outline" {...FACT}>
+                    {phone}
+                </IconRow>
+            )}
+            {status && <HoursWarnings status={status} now={now} />}
+            <RestaurantActions restaurant={restaurant}>
+                {isMapAvailable && (
+                    <Button
+                        variant="quiet"
+                        icon="map"
+                        title={t("showOnMap")}
+                        style={styles.action}
+                        onPress={() => showOnMap(restaurant)}
+                    />
+                )}
+            </RestaurantActions>
+        </SectionCard>
+    );
+};
+
+export default SummaryCard;

@@ -1,0 +1,59 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import IconButton from "../../components/atoms/IconButton/IconButton";
+import CatalogueWait from "../../components/molecules/CatalogueWait/CatalogueWait";
+import EmptyState from "../../components/molecules/EmptyState/EmptyState";
+import Header from "../../components/molecules/Header/Header";
+import OfflineBanner from "../../components/molecules/OfflineBanner/OfflineBanner";
+import Screen from "../../components/molecules/Screen/Screen";
+import { useRecord } from "../../data/useRecord";
+import { useGoBack } from "../../navigation/useGoBack";
+import { shareLink } from "../../platform/links";
+import AwardsCard from "./AwardsCard";
+import HoursCard from "./HoursCard";
+import RecommendationsCard from "./RecommendationsCard";
+import SummaryCard from "./SummaryCard";
+
+/** Everything about one restaurant. A link may open it before the catalogue has come, or after it was removed. */
+const RestaurantDetail = ({ navigation, route }) => {
+    const { t } = useTranslation("restaurant");
+    const goBack = useGoBack();
+    const { id } = route.params;
+    const { record: restaurant, phase, refresh } = useRecord("restaurants", id);
+    const title = restaurant?.name ?? t("title");
+
+    useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+    if (!restaurant) {
+        const toMap = { title: t("toMap"), onPress: () => navigation.popTo("Tabs") };
+        return (
+            <Screen header={<Header title={title} onBack={goBack} />}>
+                {phase === "removed" ? (
+                    <EmptyState icon="storefront-outline" message={t("removed")} action={toMap} />
+                ) : (
+                    <CatalogueWait phase={phase} onRetry={refresh} />
+                )}
+            </Screen>
+        );
+    }
+
+    const share = () => shareLink({ title, path: `/restaurant/${id}` });
+    const shareButton = <IconButton variant="header" icon="share-social-outline" label={t("share")} onPress={share} />;
+    const header = (
+        <>
+            <Header title={title} onBack={goBack} actions={shareButton} />
+            <OfflineBanner />
+        </>
+    );
+
+    return (
+        <Screen testID="restaurant-detail" header={header}>
+            <SummaryCard restaurant={restaurant} />
+            <RecommendationsCard restaurantId={id} />
+            <HoursCard restaurant={restaurant} />
+            <AwardsCard restaurantId={id} />
+        </Screen>
+    );
+};
+
+export default RestaurantDetail;

@@ -1,0 +1,36 @@
+import debounce from "lodash.debounce";
+import { useEffect, useMemo, useState } from "react";
+import { useCatalogue } from "../../data/useCatalogue";
+import { useLocationStore } from "../../data/useLocation";
+import { search } from "../../domain/search";
+import { everyMap } from "../Map/useShowOnMap";
+
+const PAUSE_MS = 150;
+const TRAILING_ZHUYIN = /[\u3105-\u312fˊˇˋ˙]+$/;
+
+const searchEveryMap = (catalogue, mode, query, position) => {
+    const sources = new Set(everyMap(catalogue, mode).map(({ source }) => source));
+    return [...new Set([...sources].flatMap((source) => search(source, query, { position })))];
+};
+
+/**
+ * Searches both maps once the typing pauses, with the given mode's results first.
+ * Only the query waits: the box keeps its own text, so that an input method is never interrupted.
+ * @param {import("../Map/mapState").Mode} mode
+ */
+export const useSearch = (mode) => {
+    const { catalogue } = useCatalogue();
+    const position = useLocationStore((location) => location.position) ?? undefined;
+    const [typed, setTyped] = useState("");
+    const onChangeText = useMemo(() => debounce(setTyped, PAUSE_MS), []);
+    useEffect(() => onChangeText.cancel, [onChangeText]);
+
+    const { query, found } = useMemo(() => {
+        const outcomeOf = (text) => ({ query: text, found: searchEveryMap(catalogue, mode, text, position) });
+        const whole = outcomeOf(typed.trim());
+        // A few names do end in Zhuyin, but mostly it is a character that has not been chosen yet.
+        return whole.found.length > 0 ? whole : outcomeOf(whole.query.replace(TRAILING_ZHUYIN, ""));
+    }, [catalogue, mode, typed, position]);
+
+    return { hasText: typed !== "", query, found, onChangeText };
+};
