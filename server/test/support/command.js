@@ -5,8 +5,8 @@ import { cleanUp } from "./database.js";
 
 const BIN = fileURLToPath(new URL("../../bin/foodmap.js", import.meta.url));
 
-const spawnCommand = (args, env) => {
-    const child = spawn(process.execPath, [BIN, ...args], { env: { PATH: process.env.PATH, ...env } });
+const spawnCommand = (args, env, bin = BIN) => {
+    const child = spawn(process.execPath, [bin, ...args], { env: { PATH: process.env.PATH, ...env } });
     const output = { stdout: "", stderr: "" };
     for (const name of ["stdout", "stderr"])
         child[name].setEncoding("utf8").on("data", (text) => (output[name] += text));
@@ -23,8 +23,8 @@ export const runCommand = (args, { env, input = "" }) => {
 };
 
 /** Starts `foodmap serve`, and gives `{url, child, output, ended}` once it listens. It is killed after the test. */
-export const spawnServer = async (t, env, args = ["serve"]) => {
-    const { child, output, ended } = spawnCommand(args, env);
+export const spawnServer = async (t, env, args = ["serve"], bin) => {
+    const { child, output, ended } = spawnCommand(args, env, bin);
     cleanUp(t, () => {
         child.kill("SIGKILL");
         return ended;

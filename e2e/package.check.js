@@ -1,0 +1,46 @@
+// Run by `npm run test:package`, apart from the other tests: each install compiles SQLite, which takes minutes.
+import assert from "node:assert/strict";
+import { execFileSync } from "node:child_process";
+import { existsSync, readdirSync, writeFileSync } from "node:fs";
+import path from "node:path";
+import { test } from "node:test";
+import { pathToFileURL } from "node:url";
+import { NPM, ROOT } from "../scripts/run.js";
+import { spawnServer } from "../server/test/support/command.js";
+import { temporaryFolder } from "../server/test/support/database.js";
+import { httpClient } from "../server/test/support/http.js";
+import { openPage } from "./support/app.js";
+
+const SIZE = "300";
+const BUILD_TOOLS = ["expo", "react", "react-native", "metro", "workbox-build", "playwright-core"];
+
+const npm = (cwd, ...args) => execFileSync(process.execPath, [NPM, ...args], { cwd, stdio: "pipe" });
+
+const assertServesTheMap = async (t, source) => {
+    const dir = await temporaryFolder(t);
+    writeFileSync(path.join(dir, "package.json"), "{}");
+    npm(dir, "install", source);
+    const installed = (name) => path.join(dir, "node_modules", name);
+    assert.deepEqual(BUILD_TOOLS.map(installed).filter(existsSync), []);
+
+    const { url } = await spawnServer(t, { PORT: "0" }, ["demo", "--size", SIZE], installed(".bin/foodmap"));
+    const { page, requests } = await openPage(t, url);
+    await page.getByTestId("cluster").first().waitFor();
+    assert.ok(Number(await page.getByTestId("result-count").textContent()) > SIZE * 0.9);
+
+    // npm leaves some paths out of a package, so every file that the page asked for must be there.
+    for (const { path: file } of requests.filter((request) => path.extname(request.path))) {
+        assert.equal((await httpClient(url).get(file)).status, 200, file);
+    }
+};
+
+test("installed from the file that npm pack makes, foodmap demo serves the map", async (t) => {
+    const dir = await temporaryFolder(t);
+    npm(ROOT, "pack", "--pack-destination", dir);
+    const [file, ...others] = readdirSync(dir);
+    assert.deepEqual(others, []);
+    await assertServesTheMap(t, path.join(dir, file));
+});
+
+test("installed from a git URL, foodmap demo serves the map", (t) =>
+    assertServesTheMap(t, `git+${pathToFileURL(path.resolve(ROOT))}`));
