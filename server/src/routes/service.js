@@ -1,18 +1,19 @@
 import { PUBLIC } from "../http/access.js";
 
-const serviceRoutes = async (app, { settings, currentVersion }) => {
-    const get = (url, summary, answer) =>
-        app.get(url, { config: PUBLIC, schema: { summary } }, (_request, reply) => {
-            reply.header("cache-control", "no-cache");
-            return answer();
-        });
+const HEALTH = { summary: "200 while the database answers, else 503" };
+const CONFIG = { summary: "The operator's map tiles for the web app, if any" };
+const OPENAPI = { summary: "This description" };
 
-    get("/health", "200 while the database answers, else 503", async () => {
+const serviceRoutes = async (app, { settings, currentVersion }) => {
+    app.addHook("onRequest", async (_request, reply) => void reply.header("cache-control", "no-cache"));
+
+    // Never limited: a load balancer would take a busy instance for a dead one.
+    app.get("/health", { config: { ...PUBLIC, rateLimit: false }, schema: HEALTH }, async () => {
         await currentVersion();
         return { status: "ok" };
     });
-    get("/config", "The operator's map tiles for the web app, if any", () => ({ tiles: settings.tiles }));
-    get("/openapi.json", "This description", () => app.swagger());
+    app.get("/config", { config: PUBLIC, schema: CONFIG }, () => ({ tiles: settings.tiles }));
+    app.get("/openapi.json", { config: PUBLIC, schema: OPENAPI }, () => app.swagger());
 };
 
 export default serviceRoutes;

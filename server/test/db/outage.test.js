@@ -1,0 +1,66 @@
+import assert from "node:assert/strict";
+import { once } from "node:events";
+import net from "node:net";
+import test from "node:test";
+import { saveRecords } from "../../src/records/save.js";
+import { write } from "../../src/records/write.js";
+import { cleanUp, freshEnvironment, TEST_DATABASE_URL } from "../support/database.js";
+import { testServer } from "../support/server.js";
+
+const skip = !TEST_DATABASE_URL && "SQLite has no server to lose";
+
+/** The app, reaching PostgreSQL through a relay that `cut` takes away and `mend` brings back. */
+const behindRelay = async (t) => {
+    const env = await freshEnvironment(t);
+    const url = new URL(env.DATABASE_URL);
+    const target = { host: url.hostname, port: Number(url.port || 5432) };
+    const sockets = new Set();
+    const relay = net.createServer({ noDelay: true }, (near) => {
+        const far = net.connect({ ...target, noDelay: true });
+        for (const socket of [near, far]) sockets.add(socket.on("error", () => {}));
+        near.pipe(far).pipe(near);
+    });
+    const listen = (port) => once(relay.listen(port, "127.0.0.1"), "listening");
+    const cut = () => {
+        relay.close();
+        for (const socket of sockets) socket.destroy();
+    };
+
+    await listen(0);
+    cleanUp(t, cut);
+    const { port } = relay.address();
+    url.host = `127.0.0.1:${port}`;
+    return { ...(await testServer(t, { env: { ...env, DATABASE_URL: url.href } })), cut, mend: () => listen(port) };
+};
+
+test("while the database is away replies are 503, and they recover without a restart", { skip }, async (t) => {
+    const { diner, curator, create, sync, cut, mend } = await behindRelay(t);
+    const channel = await create("channels");
+    await sync();
+
+    cut();
+    const replies = [
+        await diner.get("/health"),
+        await diner.get("/catalogue"),
+        await diner.post("/auth/login", { username: "tester", password: "any password" }),
+        await curator.post("/curator/channels", { name: "Unsaved" }),
+    ];
+    for (const { status, body } of replies) assert.deepEqual([status, body.code], [503, "unavailable"]);
+
+    await mend();
+    assert.equal((await diner.get("/health")).status, 200);
+    assert.deepEqual((await sync()).channels, [channel]);
+});
+
+test("a write that loses the database half way keeps nothing and holds up no later one", { skip }, async (t) => {
+    const server = await behindRelay(t);
+    const interrupted = write(server, async (writing) => {
+        await saveRecords(writing, "channels", [{ name: "Half written" }]);
+        server.cut();
+    });
+    await assert.rejects(interrupted);
+
+    await server.mend();
+    const channel = await server.create("channels");
+    assert.deepEqual((await server.sync()).channels, [channel]);
+});

@@ -1,0 +1,47 @@
+import assert from "node:assert/strict";
+import test from "node:test";
+import sharp from "sharp";
+import { testServer, upload } from "../support/server.js";
+
+const picture = (width, height) => sharp({ create: { width, height, channels: 3, background: "tomato" } });
+
+test("an upload is turned upright, resized and stripped, and every instance serves it", async (t) => {
+    const { curator, create, env } = await testServer(t);
+    const photo = await picture(2400, 1200)
+        .withMetadata({ orientation: 6 })
+        .withExifMerge({ IFD0: { Artist: "private" }, IFD3: { GPSLatitudeRef: "N" } })
+        .jpeg()
+        .toBuffer();
+    const { status, body } = await curator.post("/curator/images", upload(photo, "photo.jpg"));
+    assert.equal(status, 201);
+    assert.deepEqual((await curator.post("/curator/images", upload(photo, "again.jpg"))).body, body);
+    assert.equal((await create("products", { imageUrl: body.url })).imageUrl, body.url);
+
+    const { raw, headers } = await (await testServer(t, { env })).diner.get(body.url);
+    const { format, width, height, exif, icc, xmp } = await sharp(raw).metadata();
+    assert.deepEqual([headers["content-type"], format, width, height], ["image/webp", "webp", 600, 1200]);
+    assert.deepEqual([exif, icc, xmp], [undefined, undefined, undefined]);
+});
+
+test("each stated format is read, and a small image is not enlarged", async (t) => {
+    const { curator, diner } = await testServer(t);
+    for (const format of ["jpeg", "png", "webp", "gif", "avif"]) {
+        const file = await picture(40, 30).toFormat(format).toBuffer();
+        const { body } = await curator.post("/curator/images", upload(file, "image"));
+        assert.equal((await sharp((await diner.get(body.url)).raw).metadata()).width, 40);
+    }
+});
+
+test("a file that is no photograph is refused under its field", async (t) => {
+    const { curator, diner } = await testServer(t);
+    const cutShort = (await picture(400, 400).png().toBuffer()).subarray(0, 200);
+    const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
+    for (const content of ["", "plain text", svg, cutShort]) {
+        const { status, body } = await curator.post("/curator/images", upload(content, "image.png"));
+        assert.deepEqual([status, body.fields], [422, { file: "Must be a JPEG, PNG, WebP, GIF or AVIF image" }]);
+    }
+    assert.deepEqual((await curator.post("/curator/images", { url: "https://images.example/a.png" })).body.fields, {
+        file: "Required",
+    });
+    assert.equal((await diner.get("/images/missing.webp")).status, 404);
+});
