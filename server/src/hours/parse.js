@@ -1,15 +1,88 @@
-const RANGE = /^(\d\d?):(\d\d) ?[-~–] ?(\d\d?):(\d\d)$/;
+import { MAX_HOURS_LENGTH } from "../../../core/src/limits.js";
+import { characterCount, tidyText } from "../../../core/src/text.js";
+import { foldHours } from "./fold.js";
+import { readBlocks } from "./grammar/blocks.js";
+import { readDates } from "./grammar/dates.js";
+import { readPhrases } from "./grammar/phrases.js";
+import { readStatements } from "./grammar/statements.js";
+import { readTimes } from "./grammar/times.js";
+import { readWeekdays } from "./grammar/weekdays.js";
+import { noteOf } from "./note.js";
+import { readOpenStreetMap } from "./openStreetMap.js";
+import { rulesOf } from "./rules.js";
+import { EVERY_DAY, HOLIDAY, involves, NEW_YEAR } from "./selectors.js";
+import { isSettled, UNKNOWN_DAY } from "./spans.js";
+import { tokenize } from "./tokenize.js";
 
-/** What a name or a text says of a closure: "permanent", "temporary" or null. */
-export const closureOf = (text) => {
-    if (/暫停營業|暫時歇業|搬遷/.test(text)) return "temporary";
-    return /歇業|結束營業/.test(text) ? "permanent" : null;
+/**
+ * @typedef {object} Schedule What an hours text says. It is plain data, and holds for any date.
+ * @property {import("./rules.js").Rule[]} rules
+ * @property {boolean} understood False when the text leaves some ordinary days or hours unknown
+ * @property {"permanent" | "temporary" | null} closure Temporary includes a shop that has moved
+ * @property {string | null} note
+ * @property {"exact" | "caveat"} hoursKind
+ */
+
+const unread = (note, closure = null) => ({
+    rules: [{ when: EVERY_DAY, effect: "replace", hours: UNKNOWN_DAY }],
+    understood: closure !== null,
+    closure,
+    note,
+    hoursKind: "exact",
+});
+
+const isVague = (selector) =>
+    selector !== NEW_YEAR && (selector.kind === "someOf" || [selector.of ?? []].flat().some(isVague));
+
+const leavesHoursUnknown = ({ effect, hours }) => effect === "unknown" || (hours !== undefined && !isSettled(hours));
+const isUnderstood = (rules) => !rules.some((rule) => leavesHoursUnknown(rule) || (!rule.when.mask && isVague(rule.when)));
+
+const isBeyondTheWeek = ({ when }) => involves(when, ({ mask, of }) => !mask && !of);
+
+/** Hours for a season or a date, which this week's table may not show. */
+const isDated = ({ season, days = [] }) => season !== undefined || days.some((selector) => !selector.mask && selector !== HOLIDAY);
+
+const scheduleOfOpenStreetMap = ({ rules, comments }, text) => {
+    const understood = isUnderstood(rules);
+    const note = understood && !rules.some(isBeyondTheWeek) ? comments.join("; ") || null : text;
+    return { rules, understood, closure: null, note, hoursKind: "exact" };
 };
 
-/** Reads an hours text into a schedule. */
-export const parseHours = (text) => {
-    const [, ...parts] = RANGE.exec(text ?? "") ?? [];
-    const [from, to] = [parts[0] * 60 + Number(parts[1]), parts[2] * 60 + Number(parts[3])];
-    const understood = from < to && to < 1440;
-    return { understood, span: understood ? { from, to } : null, closure: closureOf(text ?? ""), text };
+const scheduleOfFreeText = (text) => {
+    const { folded, sourceIndex } = foldHours(text);
+    const tokens = readStatements(readPhrases(readWeekdays(readTimes(readDates(tokenize(folded))))));
+    const statements = tokens.map(({ meaning }) => meaning);
+    const closures = statements.filter(({ kind }) => kind === "gone").map(({ closure }) => closure);
+    if (closures.length > 0) return unread(text, closures.includes("temporary") ? "temporary" : "permanent");
+
+    const { blocks, others } = readBlocks(statements);
+    const rules = rulesOf({ blocks, others });
+    const needsWholeText = rules.some(({ hours }) => hours && !isSettled(hours)) || blocks.some(isDated);
+    return {
+        rules,
+        understood: isUnderstood(rules),
+        closure: null,
+        note: needsWholeText ? text : noteOf(text, tokens, sourceIndex),
+        hoursKind: statements.some(({ isCaveat }) => isCaveat) ? "caveat" : "exact",
+    };
 };
+
+/**
+ * Reads opening hours, as free text or in OpenStreetMap's syntax. It never throws: what it cannot
+ * settle is unknown, and so is a text that is empty or over the length limit.
+ * @param {string | null} [hoursText]
+ * @returns {Schedule}
+ */
+export const parseHours = (hoursText) => {
+    const text = tidyText(hoursText ?? "");
+    if (text === "" || (text.length > MAX_HOURS_LENGTH && characterCount(text) > MAX_HOURS_LENGTH)) return unread(null);
+    const mapped = readOpenStreetMap(text);
+    return mapped ? scheduleOfOpenStreetMap(mapped, text) : scheduleOfFreeText(text);
+};
+
+/**
+ * Whether a text, such as the name 阿明小吃(已歇業), says that the shop is closed for good, or closed for now or moved.
+ * @param {string | null} [text]
+ * @returns {"permanent" | "temporary" | null}
+ */
+export const closureOf = (text) => parseHours(text).closure;

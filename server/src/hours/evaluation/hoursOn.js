@@ -1,0 +1,52 @@
+import { CLOSED_DAY, covers, either, possibly } from "../spans.js";
+import { dateOf } from "./dates.js";
+import { EFFECTS } from "./effects.js";
+import { matches, MAYBE, NO } from "./matches.js";
+
+const SUMMER_MONTHS = [6, 7, 8];
+const WINTER_MONTHS = [12, 1, 2];
+
+const applyRules = (rules, day, world) => {
+    const earlier = { usual: CLOSED_DAY, heading: undefined };
+    let hours = CLOSED_DAY;
+    for (const rule of rules) {
+        const match = matches(rule.when, day, world);
+        if (match === NO) continue;
+        const changed = EFFECTS[rule.effect](hours, rule, earlier);
+        hours = match === MAYBE ? either(hours, changed) : changed;
+        if (rule.effect === "hours") earlier.heading = rule;
+        if (rule.effect !== "closed" && rule.effect !== "reopen") earlier.usual = hours;
+    }
+    return hours;
+};
+
+/** In spring and autumn nobody knows which of 夏季 and 冬季 applies, so both are tried. */
+const inEitherSeason = (rules, day, isHoliday) => {
+    let isInDoubt = false;
+    const assuming = (guess) => (onDay) => {
+        const { month } = dateOf(onDay);
+        if (SUMMER_MONTHS.includes(month) || WINTER_MONTHS.includes(month)) return SUMMER_MONTHS.includes(month);
+        isInDoubt = true;
+        return guess;
+    };
+    const hours = applyRules(rules, day, { isHoliday, isWarm: assuming(true) });
+    return isInDoubt ? either(hours, applyRules(rules, day, { isHoliday, isWarm: assuming(false) })) : hours;
+};
+
+const areSame = (first, second) => covers(first, second) && covers(second, first);
+
+/**
+ * The hours that begin on one day. Past the holiday table, they are unknown if a holiday would change them.
+ * @param {import("../rules.js").Rule[]} rules
+ * @param {number} day As `dayOf` counts
+ * @param {import("../calendar.js").Calendar} calendar
+ * @returns {import("../spans.js").DayHours}
+ */
+export const hoursOn = (rules, day, { isHoliday }) => {
+    if (isHoliday(day) !== null) return inEitherSeason(rules, day, isHoliday);
+    const [ordinary, festive] = [false, true].map((guess) =>
+        inEitherSeason(rules, day, (onDay) => (onDay === day ? guess : isHoliday(onDay))),
+    );
+    const hours = either(ordinary, festive);
+    return areSame(ordinary.open, festive.open) ? hours : possibly(hours.possible);
+};

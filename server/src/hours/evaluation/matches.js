@@ -1,0 +1,80 @@
+import { weekdayOf } from "../../../../core/src/taipeiTime.js";
+import { dateOf, lunarDateOf } from "./dates.js";
+
+// With these three values, "and" is the minimum, "or" the maximum, and "not" the distance from 1.
+export const NO = 0;
+export const MAYBE = 0.5;
+export const YES = 1;
+
+const SATURDAY = 5;
+const LONG_WEEKEND_DAYS = 3;
+
+const answer = (isTrue) => (isTrue ? YES : NO);
+const isOnWeekday = ({ mask }, day) => ((mask >> weekdayOf(day)) & 1) === 1;
+const isWithin = ({ from, to }, value) => (from <= to ? from <= value && value <= to : value >= from || value <= to);
+
+const holiday = (day, { isHoliday }) => {
+    const known = isHoliday(day);
+    return known === null ? MAYBE : answer(known);
+};
+
+const dayOff = (day, world) => (weekdayOf(day) >= SATURDAY ? YES : holiday(day, world));
+
+/** Whether a day is at one of the positions in its month, when the month's first week is `shift` days short. */
+const isAtPosition = (positions, day, shift = 0) => {
+    const { date, monthLength } = dateOf(day);
+    const fromEnd = -Math.ceil((monthLength - date + 1) / 7);
+    return positions.includes(Math.ceil((date + shift) / 7)) || positions.includes(fromEnd);
+};
+
+const MATCHERS = {
+    weekdays: (selector, day) => answer(isOnWeekday(selector, day)),
+    workdays: (selector, day, world) => {
+        if (!isOnWeekday(selector, day)) return NO;
+        return world.isHoliday(day) && weekdayOf(day) < SATURDAY ? MAYBE : YES;
+    },
+    holiday: (_, day, world) => holiday(day, world),
+    longWeekend: (_, day, world) => {
+        const offsets = Array.from({ length: LONG_WEEKEND_DAYS }, (__, offset) => offset);
+        const isOffFrom = (first) => Math.min(...offsets.map((offset) => dayOff(first + offset, world)));
+        return Math.max(...offsets.map((offset) => isOffFrom(day - offset)));
+    },
+    halfYear: ({ isWarm }, day, world) => answer(world.isWarm(day) === isWarm),
+    nthInMonth: ({ positions }, day) => answer(isAtPosition(positions, day)),
+    nthWeek: ({ positions }, day) => {
+        const firstOfMonth = day - dateOf(day).date + 1;
+        const byRows = isAtPosition(positions, day, weekdayOf(firstOfMonth));
+        return isAtPosition(positions, day) === byRows ? answer(byRows) : MAYBE;
+    },
+    monthDays: ({ dates }, day) => {
+        const { date, monthLength } = dateOf(day);
+        return answer(dates.includes(date) || dates.includes(date - monthLength - 1));
+    },
+    lunarDays: ({ dates }, day) => answer(dates.includes(lunarDateOf(day).date)),
+    yearly: (selector, day) => answer(isWithin(selector, dateOf(day).month * 100 + dateOf(day).date)),
+    lunarYearly: (selector, day) => {
+        const { month, date } = lunarDateOf(day);
+        // A feast is not kept again in a leap month, but a season runs through it.
+        if (month < 0 && selector.from === selector.to) return NO;
+        return answer(isWithin(selector, Math.abs(month) * 100 + date));
+    },
+    once: ({ from, to }, day) => answer(from <= day && day <= to),
+    newYearDays: ({ from, to }, day) => answer(from <= lunarDateOf(day).ofNewYear && lunarDateOf(day).ofNewYear <= to),
+    after: ({ of, from, to }, day, world) => {
+        let best = NO;
+        for (let distance = from; distance <= to; distance += 1) best = Math.max(best, matches(of, day - distance, world));
+        return best;
+    },
+    allOf: ({ of }, day, world) => of.reduce((least, one) => least && Math.min(least, matches(one, day, world)), YES),
+    anyOf: ({ of }, day, world) => of.reduce((best, one) => Math.max(best, matches(one, day, world)), NO),
+    not: ({ of }, day, world) => YES - matches(of, day, world),
+    someOf: ({ of }, day, world) => Math.min(MAYBE, matches(of, day, world)),
+};
+
+/**
+ * Whether a selector names a day: YES, NO or MAYBE.
+ * @param {import("../selectors.js").Selector} selector
+ * @param {number} day As `dayOf` counts
+ * @param {{ isHoliday: (day: number) => boolean | null, isWarm: (day: number) => boolean }} world
+ */
+export const matches = (selector, day, world) => MATCHERS[selector.kind](selector, day, world);

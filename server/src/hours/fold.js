@@ -1,0 +1,35 @@
+import { foldText } from "../../../core/src/text.js";
+
+/** Simplified characters, variants and common slips, each followed by the form that the vocabulary uses. */
+const VARIANTS = new Map(
+    `周週 兩二 两二 时時 点點 营營 业業 间間 礼禮 节節 后後 国國 历曆 歷曆 农農 开開 关關 闭閉 无無 号號 个個 过過 暂暫
+    预預 约約 卖賣 为為 爲為 馆館 睌晚 ︰: ∶: ꞉: ’' ､、`
+        .split(/\s+/)
+        .map((pair) => [...pair]),
+);
+const EMOJI_PARTS = /[\ufe0e\ufe0f\u20e3]/;
+const NOT_ASCII = /[^\n -~]/;
+
+const foldCharacter = (character) => {
+    if (character >= "一" && character <= "鿿") return VARIANTS.get(character) ?? character;
+    if (character === "\r" || character === "\u2028") return "\n";
+    return EMOJI_PARTS.test(character) ? "" : (VARIANTS.get(character) ?? foldText(character));
+};
+
+/**
+ * A text in the one spelling that the vocabulary knows.
+ * @param {string} text
+ * @returns {{ folded: string, sourceIndex: (index: number) => number }} `sourceIndex` leads back to the shop's own words
+ */
+export const foldHours = (text) => {
+    if (!NOT_ASCII.test(text)) return { folded: text.toLowerCase(), sourceIndex: (index) => index };
+    const sources = [];
+    let folded = "";
+    let source = 0;
+    for (const character of text) {
+        folded += character >= " " && character <= "@" ? character : foldCharacter(character);
+        while (sources.length < folded.length) sources.push(source);
+        source += character.length;
+    }
+    return { folded, sourceIndex: (index) => sources[index] ?? text.length };
+};

@@ -1,0 +1,99 @@
+import { breadthOf, EVERY_DAY, maskOf, someOf } from "../selectors.js";
+
+/**
+ * @typedef {object} Block The ranges under one heading
+ * @property {import("../selectors.js").Selector[]} [days]
+ * @property {import("../selectors.js").Selector} [season]
+ * @property {object[]} shifts Its `hours` statements
+ * @property {Block} [parent] The block inside which it stands in brackets
+ * @property {number} [position] How many shifts of the parent come before it
+ */
+
+const SOME_DAYS = [someOf(EVERY_DAY)];
+
+/** 11:00-20:00(平日) 10:00-21:00(假日): hours come first and a heading last, so every heading trails its hours. */
+const headingsTrail = (statements, kind) => {
+    const sequence = statements.filter((statement) => statement.kind === kind || statement.kind === "hours");
+    const last = sequence.at(-1);
+    const isWeekly = kind !== "heading" || (last?.kind === kind && maskOf(last.days) !== 0);
+    return sequence[0]?.kind === "hours" && last.kind === kind && isWeekly;
+};
+
+/** Moves each trailing heading in front of the hours that it belongs to. */
+const putHeadingsFirst = (statements, kind) => {
+    if (!headingsTrail(statements, kind)) return statements;
+    const headings = statements.filter((statement) => statement.kind === kind);
+    const runs = [[]];
+    for (const statement of statements) {
+        const run = runs.at(-1);
+        if (statement.kind !== kind || !run.some((earlier) => earlier.kind === "hours")) run.push(statement);
+        else {
+            // A lone 11:00-20:00(週一) is as likely to name the day off.
+            const isLoneDay = kind === "heading" && headings.length === 1 && breadthOf({ mask: maskOf(statement.days) }) < 2;
+            runs[runs.length - 1] = [isLoneDay ? { ...statement, days: SOME_DAYS } : statement, ...run];
+            runs.push([]);
+        }
+    }
+    return runs.flat();
+};
+
+/**
+ * Gives each range the headings that it stands under. A heading in brackets ends with them.
+ * @param {object[]} statements
+ * @returns {{ blocks: Block[], others: object[] }} Each of the other statements knows the `block` before it
+ */
+export const readBlocks = (statements) => {
+    const blocks = [];
+    const others = [];
+    const outer = [];
+    let scope = {};
+
+    const dropUnusedHeading = () => {
+        const { heading, block } = scope;
+        if (heading && !block && heading !== outer.at(-1)?.heading) others.push({ ...heading, kind: "mentioned" });
+    };
+    const addShift = (shift) => {
+        const isAside = scope.block !== undefined && scope.block === outer.at(-1)?.block;
+        // Under 午餐 平日… 假日…, the next meal starts again with no days.
+        if (shift.meal && scope.meal) scope = { season: scope.season };
+        if (!scope.block) {
+            const parent = outer.at(-1)?.block;
+            const { heading, season } = scope;
+            scope.block = { days: heading?.days, season, shifts: [], parent, position: parent?.shifts.length };
+            blocks.push(scope.block);
+        }
+        scope.block.shifts.push({ ...shift, meal: shift.meal ?? scope.meal, isAside });
+    };
+
+    for (const statement of putHeadingsFirst(putHeadingsFirst(statements, "heading"), "seasonHeading")) {
+        const { kind } = statement;
+        if (kind === "hours") addShift(statement);
+        else if (kind === "left") outer.push({ ...scope });
+        else if (kind === "right") {
+            const opened = outer.at(-1);
+            const ownsHours = opened?.block || scope.heading !== opened?.heading;
+            if (ownsHours) dropUnusedHeading();
+            if (outer.pop() && ownsHours) scope = opened;
+        } else if (kind === "heading") {
+            dropUnusedHeading();
+            scope = { season: scope.season, meal: scope.meal, heading: statement };
+        } else if (kind === "seasonHeading") {
+            scope = { heading: scope.block?.season || !scope.block ? scope.heading : undefined, season: statement.days[0] };
+        } else if (kind === "mealHeading") scope = { season: scope.season, meal: statement.meal };
+        else {
+            // Hours right after 週六日限量供應 may be for those days alone.
+            if (kind === "unsettled" && blocks.length === 0 && !scope.heading && maskOf(statement.days) !== 0) {
+                scope.heading = { days: SOME_DAYS, isImplied: true };
+            }
+            const block = blocks.at(-1);
+            others.push({ ...statement, block, position: block?.shifts.length, isAside: outer.length > 0 });
+        }
+    }
+    outer.length = 0;
+    dropUnusedHeading();
+    const seasonsWithHours = new Set(blocks.map(({ season }) => season));
+    for (const { kind, days } of statements) {
+        if (kind === "seasonHeading" && !seasonsWithHours.has(days[0])) others.push({ kind: "mentioned", days });
+    }
+    return { blocks, others: others.filter(({ isImplied }) => !isImplied) };
+};

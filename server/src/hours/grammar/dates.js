@@ -1,0 +1,145 @@
+import { DAY_MS } from "../../../../core/src/taipeiTime.js";
+import {
+    anyOf,
+    lunarDays,
+    lunarYearly,
+    monthDays,
+    newYearDays,
+    nthInMonth,
+    nthWeek,
+    once,
+    someOf,
+    yearly,
+} from "../selectors.js";
+import { allIn, areJoined, firstIn, rewriter } from "./productions.js";
+
+const NUMBERS = ["number", "digit", "numeral"];
+const MID_MONTH = [11, 20];
+const WHOLE_MONTH = [1, 31];
+
+const numbersIn = (tokens) => allIn(tokens, ...NUMBERS).map(({ value }) => value);
+
+/** In 除夕休到初四 the verb sits inside the dates; it is handed on after them. */
+const withVerb = (tokens, kind, selectors) => [{ kind, selectors }, ...allIn(tokens, "closed")];
+
+/** The numbers of a list such as 1、3~5, as [from, to] pairs. */
+const runsIn = (tokens) => {
+    const runs = [];
+    let isRun = false;
+    tokens.forEach(({ kind, meaning }, index) => {
+        const isDayCount = tokens[index - 1]?.kind === "before";
+        if (kind === "dash") isRun = true;
+        else if (isDayCount && NUMBERS.includes(kind)) runs.at(-1)[isRun ? 1 : 0] -= meaning.value;
+        else if (kind === "eve" || NUMBERS.includes(kind)) {
+            runs.push([isRun ? runs.pop()[0] : meaning.value, meaning.value]);
+            isRun = false;
+        }
+    });
+    return runs;
+};
+
+const datesIn = (tokens) =>
+    runsIn(tokens).flatMap(([from, to]) => Array.from({ length: Math.min(to, 31) - from + 1 }, (_, i) => from + i));
+
+/** 初一、十五 comes round every month, and 除夕至初五 once a year. A bare 初一 could be either. */
+const lunarDates = (tokens) => {
+    const dates = datesIn(tokens);
+    const atNewYear = anyOf(...runsIn(tokens).map(([from, to]) => newYearDays(from, to)));
+    const isRun = dates.length > 1 && dates.at(-1) - dates[0] === dates.length - 1;
+    if (firstIn(tokens, "monthly")) return withVerb(tokens, "days", [lunarDays(dates)]);
+    if (isRun || firstIn(tokens, "eve", "newYear", "firstMonth")) return withVerb(tokens, "newYearDays", [atNewYear]);
+    if (dates.length > 1 || firstIn(tokens, "lunar", "every")) return withVerb(tokens, "days", [lunarDays(dates)]);
+    return withVerb(tokens, "newYearDays", [atNewYear, someOf(lunarDays(dates))]);
+};
+
+const daysOfMonth = (tokens, previous) => {
+    const dates = datesIn(tokens);
+    const isAddress = previous?.kind === "other" && areJoined(previous, tokens[0]) && tokens[0].kind === "number";
+    if (isAddress || dates.length === 0 || numbersIn(tokens).some((date) => date > 31)) return null;
+    return { kind: "days", selectors: [(firstIn(tokens, "lunar") ? lunarDays : monthDays)(dates)] };
+};
+
+/** One end of a run of dates: its month, and the earliest and latest date that it can mean. */
+const endOf = (tokens, monthBefore) => {
+    const written = firstIn(tokens, "date");
+    if (written) return { ...written, dates: [written.date, written.date], isDate: true };
+    const numbers = allIn(tokens, "monthName", ...NUMBERS).map(({ value }) => value);
+    const isDateOnly = monthBefore && !firstIn(tokens, "month", "monthName");
+    const [month, date] = isDateOnly ? [monthBefore, ...numbers] : numbers;
+    if (date) return { month, dates: [date, date], isDate: true };
+    return { month, dates: firstIn(tokens, "monthPart", "first")?.value ?? (firstIn(tokens, "period") && MID_MONTH) };
+};
+
+const runOfDates = (tokens) => {
+    const dash = tokens.findIndex(({ kind }) => kind === "dash");
+    const from = endOf(dash < 0 ? tokens : tokens.slice(0, dash));
+    const to = dash < 0 ? from : endOf(tokens.slice(dash), from.month);
+    if (from.month > 12 || to.month > 12) return null;
+    const kind = from.isDate && to.isDate && (to.month - from.month + 12) % 12 <= 1 ? "days" : "season";
+    if (from.year && to.isDate) {
+        const dayOf = (year, { month, dates }) => Date.UTC(year, month - 1, dates[0]) / DAY_MS;
+        const lastYear = to.year || from.year + (to.month < from.month ? 1 : 0);
+        return withVerb(tokens, kind, [once(dayOf(from.year, from), dayOf(lastYear, to))]);
+    }
+    const run = (first, last) =>
+        (firstIn(tokens, "lunar") ? lunarYearly : yearly)(from.month * 100 + first, to.month * 100 + last);
+    const widest = run((from.dates ?? WHOLE_MONTH)[0], (to.dates ?? WHOLE_MONTH)[1]);
+    const narrowest = run(from.dates?.[1] ?? 1, !to.dates || to.dates[1] === 31 ? 31 : to.dates[0]);
+    if (widest.from === narrowest.from && widest.to === narrowest.to) return withVerb(tokens, kind, [widest]);
+    return withVerb(tokens, kind, [from === to ? someOf(widest) : anyOf(narrowest, someOf(widest))]);
+};
+
+const listOfMonths = (tokens) => {
+    const run = firstIn(tokens, "lunar") ? lunarYearly : yearly;
+    const months = numbersIn(tokens).map((month) => run(month * 100 + 1, month * 100 + 31));
+    return { kind: "season", selectors: [anyOf(...months)] };
+};
+
+const listOfDates = (tokens) => {
+    const [month, ...dates] = [...allIn(tokens, "date").flatMap((at) => [at.month, at.date]), ...numbersIn(tokens)];
+    const run = firstIn(tokens, "lunar") ? lunarYearly : yearly;
+    return { kind: "days", selectors: [anyOf(...dates.map((date) => run(month * 100 + date)))] };
+};
+
+const positionsInMonth = (tokens) => {
+    const counted = tokens.filter((_, index) => tokens[index - 1]?.kind !== "last" || tokens[index].kind === "nth");
+    const positions = allIn(counted, "last", "nth", ...NUMBERS).map(({ value }) => value);
+    return { kind: "qualifier", selectors: [(firstIn(tokens, "week") ? nthWeek : nthInMonth)(positions)] };
+};
+
+const partOfMonth = (tokens) => {
+    const [from, to] = firstIn(tokens, "monthPart", "first")?.value ?? MID_MONTH;
+    const dates = Array.from({ length: to - from + 1 }, (_, index) => from + index);
+    return { kind: "qualifier", selectors: [someOf(monthDays(dates))], isVague: true };
+};
+
+/** The pass that reads dates: lunar days, months, days of the month and positions in the month. */
+export const readDates = rewriter(
+    {
+        n: "number | digit | numeral",
+        notTime: "(?! oclock | colon | meridiem | dayCount | counter | month | dash (clock | compact))",
+        listed: "and | comma",
+        through: "opens? closed? dash{1,2}",
+        dateUnit: "sun | dateMark",
+        lunarLead: "(newYear | firstMonth | lunar | monthly | every){0,4}",
+        lunarDate: `eve (before n (dayCount | sun) opens? (?= dash))?
+            | first n (((listed | dash) n | digit | numeral) notTime){0,8} dateUnit?`,
+        dateList: "n (dateUnit? (listed | dash) n notTime){0,15}",
+        inMonth: "monthPart | first n? | period (?! n | clock) | n dateUnit",
+        dated: "date (weekday | left weekday right)? | n month inMonth? | monthName (number notTime (?! dash number))?",
+        position: "(ordinal n (listed? n){0,4} | last n? | nth) (counter | week){0,2}",
+    },
+    [
+        ["lunarLead lunarDate ((listed | through)? lunarLead lunarDate){0,9}", lunarDates],
+        ["monthly? last n (dayCount | sun)", () => ({ kind: "days", selectors: [monthDays([-1])] })],
+        ["monthly? (month? monthPart)? position (listed? position){0,4}", positionsInMonth],
+        ["monthly n (listed? n){0,4} ((counter | week){1,2} | (?= weekday))", positionsInMonth],
+        ["lunar? (date (and number notTime){1,15} | n month n (dateUnit? and n){1,15} dateUnit)", listOfDates],
+        ["lunar? (n listed | digit){1,11} n month (?! inMonth | dash)", listOfMonths],
+        ["lunar? n dash dated (?<! date)", runOfDates],
+        ["lunar? dated (through lunar? (dated | n dateUnit | (?<= date dash) number notTime))?", runOfDates],
+        ["(monthly? lunar monthly? | monthly) every? dateList notTime dateUnit?", daysOfMonth],
+        ["every? (dateList dateMark | number (and number){1,15} sun)", daysOfMonth],
+        ["(monthly month? | month) (monthPart | first | period (?! n | clock))", partOfMonth],
+    ],
+);

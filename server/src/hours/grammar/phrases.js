@@ -1,0 +1,129 @@
+import {
+    after,
+    allOf,
+    anyOf,
+    breadthOf,
+    EVERY_DAY,
+    maskOf,
+    not,
+    someOf,
+    weekdays,
+    WEEKEND,
+    workdays,
+} from "../selectors.js";
+import { allIn, areJoined, firstIn, rewriter } from "./productions.js";
+import { rangeOfHalves } from "./times.js";
+
+const FEW_DAYS = 3;
+const NEARBY_DAYS = 7;
+
+/** Pieces of a date or a time that turned out to be part of none. */
+const LEFTOVERS = new Set(
+    `number digit numeral compact sun oclock half minutes meridiem month monthName monthPart first firstMonth
+    dateMark ordinal last nth counter lunar`.split(/\s+/),
+);
+const SILENT = new Set(["filler", "every", "week", "monthly", "colon", "dash", "before", "later"]);
+
+const days = (selectors) => ({ kind: "days", selectors });
+const selectorsIn = (tokens, ...kinds) => allIn(tokens, ...kinds).flatMap(({ selectors }) => selectors);
+
+const qualified = (tokens) => {
+    const qualifiers = selectorsIn(tokens, "qualifier");
+    const selectors = selectorsIn(tokens, "days").map((selector) => allOf(selector, ...qualifiers));
+    return [days(selectors), ...allIn(tokens, "closed")];
+};
+
+/** 平日(二~五) and 假日:五六日 say what the shop means by the word. */
+const defined = (tokens) => {
+    const [word, definition] = allIn(tokens, "days");
+    const mask = maskOf(definition.selectors);
+    if (!word.word || mask === 0 || definition.word) return null;
+    if (word.selectors[0].kind === "workdays") return days([workdays(mask)]);
+    return word.selectors[0].mask === WEEKEND ? days([weekdays(mask), ...word.selectors.slice(1)]) : null;
+};
+
+/** The day before or after a feast is exact; several days are not. */
+const nearby = (tokens) => {
+    const feast = anyOf(...tokens[0].meaning.selectors);
+    const direction = firstIn(tokens, "before") ? -1 : 1;
+    const [word, count] = [tokens[1].meaning.word, firstIn(tokens, "dayCount")?.count];
+    if (tokens[1].kind === "nextDay" || word === "前夕" || count === 1) return days([after(feast, direction)]);
+    return days([someOf(direction < 0 ? after(feast, -NEARBY_DAYS, -1) : after(feast, 1, NEARBY_DAYS))]);
+};
+
+/** 3/1起公休 and 休到3月 give one end of a closure, and no year. */
+const closedForNow = (tokens) => {
+    const isWeekly = maskOf(selectorsIn(tokens, "days")) !== 0;
+    return isWeekly ? null : { kind: "gone", closure: "temporary" };
+};
+
+const joinPhrases = rewriter(
+    { dated: "days | season | newYear | newYearDays", quiet: "(filler | every | monthly | week | colon){0,4}" },
+    [
+        ["weekendsOff (?! quiet range)", () => [days([weekdays(WEEKEND)]), { kind: "closed" }]],
+        ["weekendsOff", () => days([weekdays(WEEKEND)])],
+        ["qualifier quiet (qualifier quiet)? (closed quiet)? days (?! nextDay)", qualified],
+        ["days quiet (qualifier (?! quiet days) | closed? left qualifier closed? right)", qualified],
+        [
+            "newYear quiet (closed quiet)? (newYearDays | left newYearDays right)",
+            (tokens) => [days(selectorsIn(tokens, "newYearDays")), ...allIn(tokens, "closed")],
+        ],
+        ["season quiet (season | left season right)", (tokens) => allIn(tokens, "season").at(-1)],
+        ["days (left quiet days right | quiet days (?! quiet closed))", defined],
+        // From one feast to another, or a date with no end: nothing says which days those are.
+        ["dated other? dash quiet dated", () => days([someOf(EVERY_DAY)])],
+        ["(days | season) opens (?= quiet closed) | closed dash (days | season)", closedForNow],
+        ["(days | newYear | newYearDays) (before | later | nextDay (?! closed quiet days)) dayCount?", nearby],
+        [
+            `(open | opens) quiet time (and | comma | stop)? (closed | closes) quiet time
+                | time (opens | open){1,2} (and | comma | stop)? open? (until | time quiet (closes | closed) | closes quiet time)`,
+            rangeOfHalves,
+        ],
+        ["closed (filler{0,2} colon | filler (?= stop))", () => ({ kind: "dayOff" })],
+    ],
+);
+
+/** The kind by which statements know a token. */
+const kindOf = ({ kind, meaning }) => {
+    if (kind === "period") return meaning.word.length > 1 ? "meal" : "other";
+    if (kind === "qualifier") return meaning.isVague ? "irregular" : "few";
+    if (meaning.selectors && kind !== "season") {
+        return breadthOf({ mask: maskOf(meaning.selectors) }) > FEW_DAYS ? "many" : "few";
+    }
+    return LEFTOVERS.has(kind) ? "other" : kind;
+};
+
+/** The meaning of a word that needs a neighbour, when it has none or has it earlier in the text. */
+const meaningAlone = ({ kind, meaning }, lastSeason) => {
+    if (kind === "otherSeasons") return { kind: "season", selectors: [lastSeason ? not(lastSeason) : someOf(EVERY_DAY)] };
+    if (kind === "qualifier" && meaning.selectors[0].kind !== "monthDays" && !meaning.isVague) {
+        return days([someOf(meaning.selectors[0])]);
+    }
+    return meaning;
+};
+
+/**
+ * The pass that joins days to the words around them, and drops what carries no meaning. Days come out
+ * as `few` or `many`, since a list of days off is short. A dropped word's place in the text goes to a neighbour.
+ * @param {import("../tokenize.js").Token[]} tokens
+ */
+export const readPhrases = (tokens) => {
+    const phrases = [];
+    let lastSeason;
+    let silent;
+    for (const token of joinPhrases(tokens)) {
+        const last = phrases.at(-1);
+        if (SILENT.has(token.kind)) {
+            silent = { start: areJoined(silent, token) ? silent.start : token.start, end: token.end };
+            continue;
+        }
+        const meaning = meaningAlone(token, lastSeason);
+        const kind = kindOf({ kind: meaning.kind, meaning });
+        if (kind === "season") lastSeason = meaning.selectors[0];
+        const isMark = ["and", "comma", "stop", "left", "right"].includes(kind);
+        const start = !isMark && areJoined(silent, token) ? silent.start : token.start;
+        if (last?.kind === kind && (kind === "other" || kind === "stop")) last.end = token.end;
+        else phrases.push({ kind, start, end: token.end, meaning });
+    }
+    return phrases;
+};

@@ -1,0 +1,95 @@
+import { allIn, areJoined, firstIn, rewriter } from "./productions.js";
+
+/**
+ * @typedef {object} Time A time of day as it was written; clockReading.js works out what it means
+ * @property {number} hour NaN when its digits are garbled
+ * @property {number} minute
+ * @property {string} [period] morning, noon, afternoon, evening, lateNight or smallHours
+ * @property {boolean} [isSuffixed] The period came after the digits, as in English
+ * @property {boolean} [isPadded] The hour has two digits
+ * @property {boolean} [isNextDay]
+ * @property {Time} [or] The second of two, as in 19:00或20:00
+ */
+
+const DIGITS = new Set(["clock", "compact", "number", "digit", "numeral"]);
+const ALL_DAY = {
+    kind: "range",
+    from: { hour: 0, minute: 0, isPadded: true },
+    to: { hour: 24, minute: 0, isPadded: true },
+};
+
+/** @returns {Time} */
+const timeOf = (tokens) => {
+    const or = tokens.findIndex(({ kind }) => kind === "or");
+    if (or >= 0) return { ...timeOf(tokens.slice(0, or)), or: timeOf(tokens.slice(or + 1)) };
+    let time;
+    let period;
+    let isNextDay = false;
+    for (const { kind, meaning } of tokens) {
+        if (kind === "nextDay") isNextDay = true;
+        else if (kind === "half") time.minute = 30;
+        else if (kind === "period" || kind === "meridiem") period = meaning.value;
+        else if (DIGITS.has(kind) && time) time.minute = meaning.value;
+        else if (DIGITS.has(kind)) {
+            const { hour = meaning.value, minute = 0, isPadded = false } = meaning;
+            period ??= meaning.period;
+            time = { hour, minute, isPadded, period, isSuffixed: false, isNextDay };
+        }
+    }
+    time.isSuffixed = period !== time.period;
+    time.period = period;
+    time.isNextDay = isNextDay;
+    return time;
+};
+
+const range = (tokens, previous, next) => {
+    const dash = tokens.findIndex(({ kind }) => kind === "dash");
+    const [from, to] = [timeOf(tokens.slice(0, dash)), timeOf(tokens.slice(dash))];
+    if (firstIn(tokens, "clock", "oclock", "period", "meridiem")) return { kind: "range", from, to };
+    // Bare numbers are hours only where they cannot be a price, a head count or an address.
+    const isCounting = next?.kind === "other" && areJoined(tokens.at(-1), next) && !firstIn(tokens, "compact");
+    const isPrice = tokens.some(({ kind, meaning }) => kind === "compact" && meaning.minute % 5 !== 0);
+    const isLabelled = previous?.kind === "other" && !(from.isPadded && to.isPadded) && firstIn(tokens, "compact");
+    return isCounting || isPrice || isLabelled || from.hour > 24 || to.hour > 30 ? null : { kind: "range", from, to };
+};
+
+/** Two times whose dash was lost in an export, as in 11:0014:30. */
+const dashlessRange = (tokens) => {
+    const second = tokens.findIndex(({ kind }) => kind === "clock" || kind === "oclock") + 1;
+    return { kind: "range", from: timeOf(tokens.slice(0, second)), to: timeOf(tokens.slice(second)) };
+};
+
+const single = (kind) => (tokens) => ({ kind, time: timeOf(tokens) });
+
+/** The pass that reads times of day: a `range`, a lone `time`, and `until` a time. */
+export const readTimes = rewriter(
+    {
+        n: "number | digit | numeral",
+        lead: "nextDay? (period | meridiem){1,2} (colon | and)? | nextDay",
+        spoken: "n oclock (half | n minutes | (numeral | number) (?! oclock | colon | dash n (?! oclock) | month))?",
+        exact: "clock oclock? minutes? | spoken",
+        digits: "exact | compact oclock? | number (colon (?= dash))? | (digit | numeral) (?= dash lead? n oclock)",
+        time: "lead digits | digits meridiem | digits left meridiem right | digits",
+        // In `11:00-14:00 PM17:00-PM21:00` the first PM belongs to the time after it.
+        endTime: "lead digits | digits meridiem (?! colon? digits dash lead) | digits left meridiem right | digits",
+        clearTime: "lead? exact (meridiem (?! digits))? | number meridiem | meridiem number",
+    },
+    [
+        ["allDay", () => ALL_DAY],
+        [
+            `time (or time)? (and | opens)? dash{1,3} endTime (or time (?! dash))? (left nextDay right)?
+                (?! counter | dayCount | minutes)`,
+            range,
+        ],
+        ["(?<! lastOrder colon? dash?) lead? (clock | n oclock) lead? (clock | n oclock) (?! dash)", dashlessRange],
+        ["(clearTime | lead number) dash", (tokens) => ({ kind: "range", from: timeOf(tokens) })],
+        ["dash{1,2} clearTime (?! dash)", single("until")],
+        ["clearTime (or clearTime)?", single("time")],
+    ],
+);
+
+/** Joins the two halves of `11:00開始營業，21:00打烊`. */
+export const rangeOfHalves = (tokens) => {
+    const [from, to] = allIn(tokens, "time", "until").map(({ time }) => time);
+    return { kind: "range", from, to };
+};

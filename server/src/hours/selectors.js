@@ -1,0 +1,80 @@
+/**
+ * @typedef {{ kind: string }} Selector Says which days a rule is for. It is plain data, which
+ * evaluation/matches.js tests against a day.
+ */
+
+export const WORKING_WEEK = 0b0011111;
+export const WEEKEND = 0b1100000;
+export const WHOLE_WEEK = WORKING_WEEK | WEEKEND;
+
+/** Days of the week. Bit 0 of the mask is Monday. */
+export const weekdays = (mask) => ({ kind: "weekdays", mask });
+
+/** The mask of a run of weekdays, which may wrap past Sunday. */
+export const maskOfRun = (first, last) => (1 << first) | (first === last ? 0 : maskOfRun((first + 1) % 7, last));
+
+/** How many days of the week a selector names outright; 0 for one that needs the calendar. */
+export const breadthOf = ({ mask = 0 }) => {
+    let count = 0;
+    for (let rest = mask; rest > 0; rest >>= 1) count += rest & 1;
+    return count;
+};
+
+/** The weekdays that a list of selectors names outright. */
+export const maskOf = (selectors) => selectors.reduce((mask, selector) => mask | (selector.mask ?? 0), 0);
+
+export const EVERY_DAY = weekdays(WHOLE_WEEK);
+export const HOLIDAY = { kind: "holiday" };
+export const LONG_WEEKEND = { kind: "longWeekend" };
+
+/** 平日: weekdays that may or may not include a public holiday. */
+export const workdays = (mask) => ({ kind: "workdays", mask });
+
+/** The warm or the cold half of the year, for a season that is given without its months. */
+export const halfYear = (isWarm) => ({ kind: "halfYear", isWarm });
+
+/** The nth time that a weekday comes round in its month; -1 is the last. */
+export const nthInMonth = (positions) => ({ kind: "nthInMonth", positions });
+
+/** The nth week of the month, which some count from the 1st and some by the rows of a calendar. */
+export const nthWeek = (positions) => ({ kind: "nthWeek", positions });
+
+/** Days of every month; -1 is the last. */
+export const monthDays = (dates) => ({ kind: "monthDays", dates });
+
+/** Days of every lunar month. */
+export const lunarDays = (dates) => ({ kind: "lunarDays", dates });
+
+/** A run of dates in every year, written as month * 100 + date. It may wrap past December. */
+export const yearly = (from, to = from) => ({ kind: "yearly", from, to });
+
+/** As `yearly`, in the lunar calendar. */
+export const lunarYearly = (from, to = from) => ({ kind: "lunarYearly", from, to });
+
+/** A run of days that happens once, counted as `dayOf` does. */
+export const once = (from, to) => ({ kind: "once", from, to });
+
+/** Days around the Lunar New Year: 1 is 初一, and 0 is 除夕. */
+export const newYearDays = (from, to = from) => ({ kind: "newYearDays", from, to });
+
+/** Days that come `from` to `to` days after one of another selector; negative is before. */
+export const after = (of, from, to = from) => ({ kind: "after", of, from, to });
+
+/** Days that every selector names. */
+export const allOf = (...of) => (of.length === 1 ? of[0] : { kind: "allOf", of });
+
+/** Days that some selector names. */
+export const anyOf = (...of) => (of.length === 1 ? of[0] : { kind: "anyOf", of });
+
+/** Days that a selector does not name. */
+export const not = (of) => ({ kind: "not", of });
+
+/** Days of which the text means some, without saying which. */
+export const someOf = (of) => ({ kind: "someOf", of });
+
+/** 過年 with no dates: surely New Year's Day, and perhaps the days around it. */
+export const NEW_YEAR = anyOf(newYearDays(1), someOf(newYearDays(-1, 6)));
+
+/** Whether a selector, or one inside it, passes a test. */
+export const involves = (selector, test) =>
+    test(selector) || [selector.of ?? []].flat().some((inner) => involves(inner, test));

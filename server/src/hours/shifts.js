@@ -1,0 +1,66 @@
+import { hoursOfRange } from "./clockReading.js";
+import { both, CLOSED_DAY, covers, either, HOUR, overlaps, possibly, UNKNOWN_DAY, withoutGaps } from "./spans.js";
+
+const readEach = (shifts) => {
+    let previous;
+    return shifts.map((shift, index) => {
+        const next = shifts[index + 1];
+        const context = { meal: shift.meal?.value, previous, next: next?.isAside ? undefined : next?.range.from };
+        const hours = hoursOfRange(shift.range, context);
+        previous = hours.open[0];
+        return { shift, hours };
+    });
+};
+
+/** Shifts that overlap a little are one day's; ranges that overlap more are rival accounts of it. */
+const followsOn = (day, hours) => {
+    const [[from, to]] = hours.possible;
+    return !overlaps(day.possible, [[Math.min(from + HOUR, to - 1), to]]);
+};
+
+const combine = (read) => {
+    const accounts = [];
+    let day = CLOSED_DAY;
+    let opener;
+    for (const { shift, hours } of read) {
+        opener ??= shift;
+        const isSideline = (shift.isAside || shift.isLabelled) && !opener.isLabelled;
+        if (followsOn(day, hours) || shift.meal || (opener.meal && !isSideline)) day = both(day, hours);
+        else if (isSideline) day = both(day, possibly(hours.possible));
+        else {
+            accounts.push(day);
+            [day, opener] = [hours, shift];
+        }
+    }
+    const hours = accounts.reduce(either, day);
+    return { hours: read.length > 0 && hours.open.length === 0 ? UNKNOWN_DAY : hours, hasRivals: accounts.length > 0 };
+};
+
+const spanOfAll = (read) => withoutGaps(read.reduce((day, { hours }) => both(day, hours), CLOSED_DAY).possible);
+
+/**
+ * The hours that one heading's ranges give. A range beside 休息 is a break when it lies within the other hours.
+ * @param {object[]} shifts `hours` statements
+ * @param {import("./spans.js").Span[]} usualSpan From opening to closing in the hours before, for a heading with only a break
+ * @returns {{ hours: import("./spans.js").DayHours, breaks: import("./spans.js").Span[][], hasRivals: boolean }}
+ */
+export const hoursOfShifts = (shifts, usualSpan) => {
+    const read = readEach(shifts);
+    if (!shifts.some(({ isBesideClosed }) => isBesideClosed)) return { ...combine(read), breaks: [] };
+
+    const working = read.filter(({ shift }) => !shift.isBesideClosed || shift.isAroundBreak);
+    const [whole] = working.length > 0 ? spanOfAll(working) : usualSpan;
+    const isBreak = ({ shift, hours }) => {
+        if (!shift.isBesideClosed || !whole || hours.open.length === 0) return false;
+        const margin = shift.isAroundBreak ? 1 : 0;
+        return covers([[whole[0] + margin, whole[1] - margin]], hours.open);
+    };
+    const inDoubt = ({ shift, hours }) => ({
+        shift,
+        hours: shift.isBesideClosed && !shift.isAroundBreak ? possibly(hours.possible) : hours,
+    });
+    return {
+        ...combine(read.filter((range) => !isBreak(range)).map(inDoubt)),
+        breaks: read.filter(isBreak).map(({ hours }) => hours.open),
+    };
+};

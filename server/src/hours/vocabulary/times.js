@@ -1,0 +1,44 @@
+import { marks, words } from "./words.js";
+
+const period = (value, phrases) => words("period", phrases, { value });
+const meal = (value, phrases) => words("meal", phrases, { value });
+
+/** Marks, and the words that times of day are made of. */
+const TIME_WORDS = [
+    ...marks("dash", "-~‐‑‒–—―−─━∼〜〰⁓ー→➡➜➔⇒>至到迄"),
+    ...words("dash", "to, till, til, until, through, thru, 直{到|至}"),
+    ...marks("colon", ":"),
+    ...marks("and", "、&+及和與跟含暨"),
+    ...marks("and", "/.", { notBefore: /\s/y }),
+    ...words("and", "and, 以及, 包{括|含}, 還有"),
+    ...marks("comma", ",;/|│丨·‧•・"),
+    ...marks("stop", "\n。!?※*"),
+    ...marks("left", "([{<【《〈「『〔〖"),
+    ...marks("right", ")]}】》〉」』〕〗"),
+    ...words("or", "或{是|者|}, or"),
+
+    ...words("meridiem", "am, a.m{.|}", { value: "morning" }),
+    ...words("meridiem", "pm, p.m{.|}", { value: "afternoon" }),
+    ...period("morning", "上午, 早上, 早晨, 清晨, 早間, 早"),
+    ...period("noon", "中午, 正午, 午間, 午, 中"),
+    ...period("afternoon", "下午, 午後"),
+    ...period("evening", "晚上, 晚間, 傍晚, 夜間, 夜晚, 夜裡, 晚, 夜"),
+    ...period("lateNight", "深夜, 半夜, 午夜"),
+    ...period("smallHours", "凌晨"),
+    ...meal("morning", "早{餐|場|市|班}, 上午場, breakfast"),
+    ...meal("noon", "{午|中}餐, 午{場|市|膳|班}, lunch"),
+    ...meal("afternoon", "{下|}午茶, 下午{場|餐}, afternoon tea, tea time"),
+    ...meal("evening", "晚{餐|場|市|膳|班}, dinner, supper"),
+    ...meal("lateNight", "{宵|消}夜{場|}"),
+    ...meal(undefined, "早午餐, 午晚餐, brunch"),
+
+    ...words("oclock", "點{鐘|整|}, o'clock"),
+    ...words("oclock", "時", { notBefore: /[間段]/y }),
+    ...words("half", "半"),
+    ...words("minutes", "分"),
+    ...words("clock", "noon", { hour: 12, minute: 0, period: "noon" }),
+    ...words("clock", "midnight", { hour: 0, minute: 0, period: "smallHours" }),
+    ...words("nextDay", "{隔|翌|次}{日|天}, 隔一{天|日}, 翌, 跨{日|夜}, next day"),
+];
+
+export default TIME_WORDS;
