@@ -25,7 +25,7 @@ export default {
     open: {
         now: "Open now",
         atTime: "Open {{day}} {{time}}",
-        tally: "{{open}} open · {{unknown}} with hours unavailable · {{closed}} closed hidden",
+        tally: "{{open}} open · {{unknown}} unknown · {{closed}} closed (hidden)",
         closer: "Zoom in",
         zoomIn: "Zoom in to see what is open",
         changeTime: "Change time",

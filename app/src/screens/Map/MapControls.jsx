@@ -4,29 +4,31 @@ import AppText from "../../components/atoms/AppText/AppText";
 import Button from "../../components/atoms/Button/Button";
 import IconButton from "../../components/atoms/IconButton/IconButton";
 import { isMapAvailable } from "../../components/molecules/MapCanvas/availability";
+import { aroundDiner } from "../../domain/surroundings";
 import { updateMap } from "./mapState";
 import { styles } from "./styles";
-import { aroundDiner } from "./useCamera";
 import { useLocate } from "./useLocate";
 
 /**
  * The buttons that float over the bottom of the map or the list.
  * @param {object} props
  * @param {import("./mapState").Mode} props.mode
+ * @param {import("../../domain/filters").Selection} props.selection
  * @param {boolean} props.isListShown
- * @param {number | null} props.count How many match the filters; null while that is not known, or a sheet shows it
+ * @param {boolean} props.hasCount False until there is a catalogue, and while the filter sheet shows the count
  * @param {number} props.lift The height of the sheet under them
  */
-const MapControls = ({ mode, isListShown, count, lift }) => {
+const MapControls = ({ mode, selection, isListShown, hasCount, lift }) => {
     const { t } = useTranslation("map");
     const locate = useLocate();
+    const { count } = selection;
 
     const goToDiner = async () => {
         const location = await locate();
-        if (location.position) updateMap(mode, { target: aroundDiner(mode, location), selectedId: null });
+        if (location.position) updateMap(mode, { target: aroundDiner(selection, location), selectedId: null });
     };
 
-    const total = count !== null && (
+    const total = hasCount && (
         <AppText testID="result-count" weight="bold" color="onAction">
             {count}
         </AppText>
@@ -39,10 +41,10 @@ const MapControls = ({ mode, isListShown, count, lift }) => {
                     testID="list-toggle"
                     variant="floating"
                     icon={isListShown ? "map" : "list"}
-                    title={t(isListShown ? "map" : "list") + (total ? " ·" : "")}
+                    title={t(isListShown ? "map" : "list")}
                     onPress={() => updateMap(mode, { isListShown: !isListShown, selectedId: null })}
                 >
-                    {total}
+                    {total && <View style={styles.badge}>{total}</View>}
                 </Button>
             ) : (
                 total && (

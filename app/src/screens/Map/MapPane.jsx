@@ -7,7 +7,8 @@ import Button from "../../components/atoms/Button/Button";
 import MapCanvas from "../../components/molecules/MapCanvas/MapCanvas";
 import { nearestTo } from "../../domain/area";
 import { expand, markerOf, viewOf } from "../../domain/clusters";
-import { clearOfSheet, updateMap } from "./mapState";
+import { clearOfSheet } from "../../domain/surroundings";
+import { updateMap } from "./mapState";
 import OpenLine from "./OpenLine";
 import SpotSheet from "./SpotSheet";
 import { styles } from "./styles";
@@ -36,7 +37,7 @@ const isUnderSheet = ({ lat }, { north, south }) => (north - lat) / (north - sou
 const MapPane = ({ mode, selection, open, selected, isCovered, notice, onOpenDetail, onChangeTime }) => {
     const { t } = useTranslation("map");
     const isFocused = useIsFocused();
-    const camera = useCamera(mode);
+    const camera = useCamera(mode, selection);
     const view = isCovered ? null : camera.view;
     const { markers, shown, tally } = useMarkers({ selection, view, open, selectedId: selected?.id });
     const [spot, setSpot] = useState(null);

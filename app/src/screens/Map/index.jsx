@@ -102,19 +102,18 @@ const MapScreen = ({ mode }) => {
                     <MapControls
                         mode={mode}
                         isListShown={isListShown}
-                        count={phase === "ready" && sheet !== "filters" ? selection.count : null}
+                        selection={selection}
+                        hasCount={phase === "ready" && sheet !== "filters"}
                         lift={selected ? pinSheetHeight : 0}
                     />
                     {selected && (
-                        <View style={styles.sheetPlace}>
-                            <PinSheet
-                                restaurant={selected}
-                                at={open.at}
-                                onPress={openDetail}
-                                onClose={backToMap}
-                                onHeight={setPinSheetHeight}
-                            />
-                        </View>
+                        <PinSheet
+                            restaurant={selected}
+                            at={open.at}
+                            onPress={openDetail}
+                            onClose={backToMap}
+                            onHeight={setPinSheetHeight}
+                        />
                     )}
                 </View>
             </View>

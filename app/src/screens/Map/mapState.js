@@ -2,9 +2,6 @@ import { create } from "zustand";
 import { guideOf } from "../../domain/guide";
 import { awardSource, restaurantSource } from "../../domain/sources";
 
-const ABOVE_SHEET_PIXELS = 80;
-const TILE_SIZE = 256;
-
 /**
  * @typedef {"restaurants" | "awards"} Mode
  *
@@ -42,12 +39,3 @@ export const editionOf = (catalogue, editionId) => {
  */
 export const sourceFor = (catalogue, mode, editionId) =>
     mode === "awards" ? awardSource(catalogue, editionOf(catalogue, editionId)?.id) : restaurantSource(catalogue);
-
-/**
- * A camera that puts a point a little above the middle of the map, clear of the pin's sheet.
- * @param {{ lat: number, lng: number, zoom: number }} camera
- */
-export const clearOfSheet = ({ lat, lng, zoom }) => {
-    const degreesPerPixel = (360 * Math.cos((lat * Math.PI) / 180)) / (TILE_SIZE * 2 ** zoom);
-    return { lat: lat - ABOVE_SHEET_PIXELS * degreesPerPixel, lng, zoom };
-};

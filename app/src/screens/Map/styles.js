@@ -29,6 +29,7 @@ export const styles = StyleSheet.create({
 
     controls: { ...floating, paddingBottom: spacing.lg, paddingHorizontal: sizes.target + spacing.xxl },
     locate: { position: "absolute", right: spacing.lg, bottom: spacing.lg },
+    badge: { paddingHorizontal: spacing.sm, borderRadius: radii.round, backgroundColor: colors.headerControl },
     total: {
         paddingHorizontal: spacing.xxl,
         paddingVertical: spacing.sm,
@@ -36,15 +37,8 @@ export const styles = StyleSheet.create({
         backgroundColor: colors.heading,
     },
 
-    sheetPlace: {
-        position: "absolute",
-        top: 0,
-        bottom: 0,
-        width: "100%",
-        maxWidth: sizes.sheet,
-        alignSelf: "center",
-        pointerEvents: "box-none",
-    },
+    sheetLayer: { ...layer, alignItems: "center", pointerEvents: "box-none" },
+    sheetColumn: { flex: 1, width: "100%", maxWidth: sizes.sheet, pointerEvents: "box-none" },
     pinSheet: { paddingBottom: spacing.lg },
     summary: {
         gap: spacing.xs,
@@ -52,8 +46,14 @@ export const styles = StyleSheet.create({
         paddingBottom: spacing.md,
         outlineOffset: -spacing.xxs,
     },
-    besideCorner: { marginRight: 2 * sizes.target - spacing.md },
-    corner: { position: "absolute", top: -spacing.md, right: spacing.xxs, flexDirection: "row" },
+    nameRow: {
+        flexDirection: "row",
+        alignItems: "center",
+        marginTop: spacing.sm,
+        marginRight: 2 * sizes.target - spacing.md,
+    },
+    name: { flexShrink: 1 },
+    corner: { position: "absolute", top: 0, right: spacing.xxs, flexDirection: "row" },
     sheetActions: { paddingHorizontal: spacing.xxl },
 
     edition: { flexDirection: "row", alignItems: "center", gap: spacing.lg, paddingVertical: spacing.sm },

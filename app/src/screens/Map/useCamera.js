@@ -1,25 +1,14 @@
 import { TAIWAN_BOUNDS } from "@foodmap/core/geo";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
+import { useCatalogue } from "../../data/useCatalogue";
 import { useLocation } from "../../data/useLocation";
+import { aroundDiner } from "../../domain/surroundings";
 import { updateMap, useMapStore } from "./mapState";
 
-// Winners are few and far between, so their map starts further out.
-const NEARBY_ZOOMS = { restaurants: 14, awards: 13 };
-const ROUGH_ZOOM = 12;
+const ALL_TAIWAN = { bounds: TAIWAN_BOUNDS };
+// A map shifts a little when a banner changes its height.
 const UNMOVED_DEGREES = 0.05;
-
-export const ALL_TAIWAN = { bounds: TAIWAN_BOUNDS };
-
-/**
- * The camera that shows the diner's surroundings.
- * @param {import("./mapState").Mode} mode
- * @param {{ position: { lat: number, lng: number }, isApproximate: boolean }} location
- */
-export const aroundDiner = (mode, { position, isApproximate }) => ({
-    ...position,
-    zoom: isApproximate ? ROUGH_ZOOM : NEARBY_ZOOMS[mode],
-});
 
 const hasMoved = (from, to) =>
     from.zoom !== to.zoom || Math.abs(from.lat - to.lat) + Math.abs(from.lng - to.lng) > UNMOVED_DEGREES;
@@ -28,21 +17,24 @@ const hasMoved = (from, to) =>
  * Keeps a `MapCanvas` on its mode's target, and follows what is in view.
  * The map starts on the diner; a position that comes late is ignored once the diner has moved the map.
  * @param {import("./mapState").Mode} mode
+ * @param {import("../../domain/filters").Selection} selection
  */
-export const useCamera = (mode) => {
-    const location = useLocation();
+export const useCamera = (mode, selection) => {
+    const { position, isApproximate } = useLocation();
+    const canCentre = useCatalogue().phase !== "loading" && position !== null;
     const isFocused = useIsFocused();
     const target = useMapStore((all) => all[mode].target);
-    const [initialView] = useState(() => target ?? (location.position ? aroundDiner(mode, location) : ALL_TAIWAN));
+    const [initialView] = useState(
+        () => target ?? (canCentre ? aroundDiner(selection, { position, isApproximate }) : ALL_TAIWAN),
+    );
     const [views, setViews] = useState({ first: null, current: null });
     const canvas = useRef(null);
     const reached = useRef(target);
 
-    const isUntouched = !target && !(views.first && hasMoved(views.first, views.current));
-    const { position, isApproximate } = location;
+    const mustCentre = canCentre && !target && !(views.first && hasMoved(views.first, views.current));
     useEffect(() => {
-        if (isUntouched && position) updateMap(mode, { target: aroundDiner(mode, { position, isApproximate }) });
-    }, [isUntouched, position, isApproximate, mode]);
+        if (mustCentre) updateMap(mode, { target: aroundDiner(selection, { position, isApproximate }) });
+    }, [mustCentre, position, isApproximate, mode, selection]);
 
     // A map under another screen has no size, so a move waits until it is in front.
     useEffect(() => {

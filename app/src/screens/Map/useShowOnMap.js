@@ -8,7 +8,8 @@ import { viewOf } from "../../domain/clusters";
 import { select } from "../../domain/filters";
 import { guideOf } from "../../domain/guide";
 import { filtersShowing } from "../../domain/looserFilters";
-import { clearOfSheet, sourceFor, updateMap, useMapStore } from "./mapState";
+import { clearOfSheet } from "../../domain/surroundings";
+import { sourceFor, updateMap, useMapStore } from "./mapState";
 
 const TABS = { restaurants: "Restaurants", awards: "Awards" };
 
