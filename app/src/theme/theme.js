@@ -65,6 +65,7 @@ export const sizes = {
     dialog: 400,
     sheet: 600,
     multilineInput: 96,
+    mapPicker: 320,
     pin: 32,
     pinBorder: 2,
     pinDot: 12,
