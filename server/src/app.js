@@ -14,6 +14,7 @@ import authRoutes from "./routes/auth.js";
 import catalogueRoutes from "./routes/catalogue.js";
 import eventRoutes from "./routes/events.js";
 import imageRoutes from "./routes/images.js";
+import listRoutes from "./routes/lists.js";
 import placeRoutes from "./routes/places.js";
 import recordRoutes from "./routes/records.js";
 import serviceRoutes from "./routes/service.js";
@@ -30,6 +31,7 @@ const ROUTES = [
     recordRoutes,
     eventRoutes,
     imageRoutes,
+    listRoutes,
     webRoutes,
 ];
 

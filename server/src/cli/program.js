@@ -5,10 +5,20 @@ import { VERSION } from "../release.js";
 import addBackupCommands from "./backup.js";
 import addCuratorCommand from "./curator.js";
 import addDemoCommand from "./demo.js";
+import addExportCommand from "./export.js";
+import addImportCommand from "./import.js";
 import addServeCommand from "./serve.js";
 import addStatsCommand from "./stats.js";
 
-const COMMANDS = [addServeCommand, addDemoCommand, addCuratorCommand, addBackupCommands, addStatsCommand];
+const COMMANDS = [
+    addServeCommand,
+    addDemoCommand,
+    addCuratorCommand,
+    addImportCommand,
+    addExportCommand,
+    addBackupCommands,
+    addStatsCommand,
+];
 
 const explain = (error) => {
     if (error instanceof Refusal) return error.message;

@@ -1,0 +1,52 @@
+import { foldText, tidyText } from "../../../../core/src/text.js";
+import { quoted, RowRefusal } from "../errors.js";
+
+const NOTHING =
+    /^(?:[-–—－]+|[?？/]|#?n\/?a|null|none|nil|nan|undefined|\\n|無|无|暫無|無資料|暫無資料|未提供|不詳|未知)$/i;
+const YES = /^(true|yes|y|t|1|是|v|✓|✔|有)$/;
+const NO = /^(false|no|n|f|0|否)$/;
+const PHONE_WITHOUT_ZERO = /^(?:[29]\d{8}|[3-8]\d{7,8})$/;
+
+/**
+ * A cell's text without outer spaces, or undefined when it is blank or only says that there is nothing.
+ * @param {string | undefined} cell
+ */
+export const filledText = (cell) => {
+    const text = tidyText(cell ?? "");
+    return text === "" || NOTHING.test(text) ? undefined : text;
+};
+
+/**
+ * Text on one line, as a name or an address is.
+ * @param {string | undefined} text
+ */
+export const oneLine = (text) => text?.replace(/[\r\n\t\u00a0]+/g, " ");
+
+/**
+ * The form in which words are looked up: folded, with letters and digits only.
+ * @param {string} text
+ */
+export const wordKey = (text) => foldText(text).replace(/[^\p{Letter}\p{Number}]/gu, "");
+
+/**
+ * @param {string | undefined} text
+ * @param {string} label The column, for the message
+ */
+export const readFlag = (text, label) => {
+    if (text === undefined) return undefined;
+    const word = foldText(text);
+    if (YES.test(word) || NO.test(word)) return YES.test(word);
+    throw new RowRefusal(`The ${label} value ${quoted(text)} is neither yes nor no. Write true or false.`);
+};
+
+/**
+ * A phone number, with the leading zero back when a spreadsheet took it for a number.
+ * @param {string | undefined} text
+ */
+export const readPhone = (text) => text?.replace(PHONE_WITHOUT_ZERO, "0$&").replace(/[\r\n]+/g, ", ");
+
+/**
+ * A link, with `https://` added when it was typed without a scheme.
+ * @param {string | undefined} text
+ */
+export const readLink = (text) => text?.replace(/^(?=[a-z\d-]+(?:\.[a-z\d-]+){1,5}\/)/i, "https://");

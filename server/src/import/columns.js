@@ -1,0 +1,82 @@
+import { foldText } from "../../../core/src/text.js";
+import { DAY_FIELDS, HEADER_NAMES } from "./headerNames.js";
+
+const MAX_HEADER_LENGTH = 100;
+// How surely a header names a field. Lower is surer; within a grade, the order of the names decides.
+const GRADE = { part: 1000, vague: 2000, nested: 4000 };
+
+const keyOf = (text) => text.replace(/[^\p{Letter}\p{Number}]/gu, "").replaceAll("坐標", "座標");
+
+// 店名（必填）, "店名 Name", 店家聯絡電話 and "Monday hours" each hold a name that we know.
+const partsOf = (header) => {
+    const bare = header.replace(/[([【].*?[)\]】]/g, "");
+    const key = keyOf(bare);
+    const parts = [key, key.replace(/^(店家|餐廳|商店|商家|門市|業者|所在|restaurant|store|shop|place)(?!id$)/, "")];
+    const day = key.replace(/^(營業時間|hours)|(營業時間|時間|hours)$/, "");
+    if (day.length > 1 && Object.values(DAY_FIELDS).some((names) => names.split(" ").includes(day))) parts.push(day);
+    return [...parts, key.replace(/[a-z\d]/g, "")];
+};
+
+const namesOf = (text) => {
+    const [sure, vague = []] = text.split("|").map((names) => names.trim().split(/\s+/));
+    return new Map([
+        ...vague.map((name, index) => [name, GRADE.vague + index]),
+        ...sure.filter(Boolean).map((name, index) => [name, index]),
+    ]);
+};
+
+const FIELDS = Object.fromEntries(
+    Object.entries(HEADER_NAMES).map(([kind, fields]) => [
+        kind,
+        Object.entries(fields).map(([field, names]) => [field, namesOf(names)]),
+    ]),
+);
+
+const matchesOf = (kind, header) => {
+    if (header.length > MAX_HEADER_LENGTH) return [];
+    const folded = foldText(header);
+    const parts = partsOf(folded);
+    const whole = keyOf(folded);
+    const leaf = /\w\.\w/.test(folded) ? keyOf(folded.split(".").at(-1)) : "";
+    return FIELDS[kind].flatMap(([field, names], order) => {
+        const rank = Math.min(
+            names.get(whole) ?? Infinity,
+            ...parts.map((part) => GRADE.part + (names.get(part) ?? Infinity)),
+            // The `id` in `channel.id` is not the row's.
+            field.endsWith("Id") ? Infinity : GRADE.nested + (names.get(leaf) ?? Infinity),
+        );
+        return rank < Infinity ? [{ field, rank, order }] : [];
+    });
+};
+
+/**
+ * Which columns hold which fields. A field may have several, best first, of which a row uses the first that is filled.
+ * @param {keyof typeof HEADER_NAMES} kind
+ * @param {string[]} headers
+ * @returns {Record<string, number[]>}
+ */
+export const mapColumns = (kind, headers) => {
+    const gradeOf = ({ rank }) => Math.floor(rank / GRADE.part);
+    const matches = headers
+        .flatMap((header, column) => matchesOf(kind, header).map((match) => ({ ...match, column })))
+        .sort((a, b) => gradeOf(a) - gradeOf(b) || a.order - b.order || a.rank - b.rank);
+    const [columns, taken] = [{}, new Set()];
+    for (const { field, rank, column } of matches) {
+        if (taken.has(column) || (columns[field] && rank >= GRADE.vague)) continue;
+        (columns[field] ??= []).push(column);
+        taken.add(column);
+    }
+    return columns;
+};
+
+/**
+ * What the readers of formats need to know about a kind's headers.
+ * @param {keyof typeof HEADER_NAMES} kind
+ */
+export const headerRules = (kind) => ({
+    scoreHeaders: (headers) => {
+        const columns = mapColumns(kind, headers);
+        return columns.name ? Object.keys(columns).length : 0;
+    },
+    isKnownHeader: (header) => matchesOf(kind, header).length > 0,
+});

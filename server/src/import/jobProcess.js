@@ -1,0 +1,27 @@
+import { openDatabase } from "../db/open.js";
+import { exportCsv } from "../export/exportCsv.js";
+import { importFile } from "./importFile.js";
+
+// The process that `jobs.js` starts: one message in, one out.
+
+const JOBS = { import: importFile, export: exportCsv };
+
+const run = async ({ name, request, settings, now }) => {
+    const db = await openDatabase(settings);
+    try {
+        return await JOBS[name]({ db, settings, clock: () => now }, request);
+    } finally {
+        await db.destroy();
+    }
+};
+
+process.once("message", async (job) => {
+    const reply = await run(job).then(
+        (result) => ({ result }),
+        ({ status, code, message, fields, stack }) => ({ failure: { status, code, message, fields, stack } }),
+    );
+    process.send(reply, () => process.disconnect());
+});
+
+// If the server dies first, the transaction is abandoned and rolls back.
+process.once("disconnect", () => process.exit());

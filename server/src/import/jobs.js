@@ -1,0 +1,40 @@
+import { fork } from "node:child_process";
+import { oneAtATime } from "../db/oneAtATime.js";
+import { Refusal, tooLarge } from "../errors.js";
+
+const JOB_PROCESS = new URL("./jobProcess.js", import.meta.url);
+const MAX_HEAP_MB = 1536;
+const TIME_LIMIT_MS = 10 * 60 * 1000;
+
+const runInChild = (message) =>
+    new Promise((resolve, reject) => {
+        const child = fork(JOB_PROCESS, {
+            execArgv: [`--max-old-space-size=${MAX_HEAP_MB}`],
+            serialization: "advanced",
+            stdio: ["ignore", "ignore", "ignore", "ipc"],
+            timeout: TIME_LIMIT_MS,
+            killSignal: "SIGKILL",
+        });
+        child.on("message", ({ result, failure }) => {
+            if (!failure) return resolve(result);
+            const { status, code, message: text, fields } = failure;
+            reject(status ? new Refusal(status, code, text, fields) : Object.assign(new Error(text), failure));
+        });
+        child.on("error", reject);
+        child.on("close", (code, signal) => {
+            const overLimit = tooLarge("The list needs more memory or time than the server allows. Split it");
+            reject(signal ? overLimit : new Error(`The job ended with code ${code}`));
+        });
+        child.send(message);
+    });
+
+/**
+ * Makes `runJob(name, request)`, which runs an import or an export in a process of its own, one at a time. Parsing a
+ * large file there stalls no request here, and whatever memory it takes is given back.
+ * @param {import("../app.js").Context} context
+ * @returns {(name: "import" | "export", request: unknown) => Promise<object>}
+ */
+export const jobRunner = ({ settings, clock }) => {
+    const inTurn = oneAtATime();
+    return (name, request) => inTurn(() => runInChild({ name, request, settings, now: clock() }));
+};

@@ -1,0 +1,26 @@
+import * as z from "zod";
+import { CUISINES, PRICE_LEVELS } from "../../../core/src/enums.js";
+import { choice, failsWith, text, wholeIn } from "../../../core/src/fields.js";
+import { numeric, optionalParameter } from "../http/queries.js";
+
+/** What can be imported and exported. */
+export const LIST_KINDS = ["places", "restaurants", "awards", "products"];
+
+const switchedOn = z.union([z.boolean(), z.stringbool()], failsWith("notBoolean")).default(false);
+const optional = (schema) => optionalParameter(schema.optional());
+
+/**
+ * The options of an import, from the command line or a query.
+ * @typedef {z.infer<typeof IMPORT_OPTIONS>} ImportOptions
+ */
+export const IMPORT_OPTIONS = z.object({
+    dryRun: optionalParameter(switchedOn),
+    publish: optionalParameter(switchedOn),
+    year: numeric(wholeIn(1900, 2200).optional()),
+    price: numeric(wholeIn(PRICE_LEVELS[0], PRICE_LEVELS.at(-1)).optional()),
+    cuisine: optional(choice(CUISINES)),
+    channel: optional(text(60)),
+    encoding: optional(text(40)),
+    sheet: optional(text(200)),
+    source: optional(text(200)),
+});

@@ -1,0 +1,118 @@
+import { metresBetween } from "../../../../core/src/geo.js";
+import { COUNTY_LABELS } from "../../../../core/src/labels.js";
+import { quoted, RowRefusal } from "../errors.js";
+import { countyOf } from "./county.js";
+import { doorOf, nameKey } from "./names.js";
+import { SAME_PLACE_METRES } from "./placeIndex.js";
+import { fieldsChangedSince } from "./sources.js";
+
+const MAX_CANDIDATES_SHOWN = 5;
+// Two sources can put one street door this far apart.
+const SAME_DOOR_METRES = 1000;
+
+/**
+ * @typedef {object} Match
+ * @property {string} placeId
+ * @property {"ownId" | "source" | "name" | "likeness"} by
+ * @property {{ digest: string | null }} [link] What the row's source said of the place last time
+ */
+
+const onePerPlace = (listings) => [...new Map(listings.map((listing) => [listing.placeId, listing])).values()];
+
+const described = (listings) => {
+    const shown = listings.slice(0, MAX_CANDIDATES_SHOWN);
+    const more = listings.length > shown.length ? `, and ${listings.length - shown.length} more` : "";
+    const line = ({ name, address, lat, lng, placeId }) =>
+        `${quoted(name)} at ${quoted(address || `${lat}, ${lng}`)} (${placeId})`;
+    return shown.map(line).join("; ") + more;
+};
+
+const byOwnId = ({ draft, restaurantsAt }, { restaurantId, placeId }) => {
+    const isOurs = draft.records.places.has(placeId) || restaurantsAt.has(placeId);
+    const found = draft.records.restaurants.get(restaurantId)?.placeId ?? (isOurs && placeId);
+    return found ? { placeId: found, by: "ownId" } : undefined;
+};
+
+const matchOf = (link) => link && { placeId: link.placeId, by: "source", link };
+
+// A bare number may be only a row's position, and the next file of the same name numbers other shops the same way.
+const isBareNumber = ({ sourceId }) => /^\d{1,6}$/.test(sourceId);
+
+const bySureId = (row, { own }) =>
+    own && (!isBareNumber(own) || !fieldsChangedSince(own, row).some((field) => ["name", "lat", "lng"].includes(field)))
+        ? matchOf(own)
+        : undefined;
+
+// The shop has moved or has a new name, and either its id is a bare number or the file has another name too.
+const byLikelyId = ({ draft, keysInFile }, row, { own, others }) =>
+    matchOf(
+        [own, ...others.filter((link) => !isBareNumber(link))].filter(Boolean).find((link) => {
+            const place = draft.records.places.get(link.placeId);
+            if (!fieldsChangedSince(link, row).includes("name")) return true;
+            return metresBetween(place, row) <= SAME_PLACE_METRES && !keysInFile.has(nameKey(place.name));
+        }),
+    );
+
+const byName = ({ index, claims }, row) => {
+    // Two rows that each bring their own placeId are two places, as in an export.
+    const isFree = ({ placeId }) => !row.placeId || !claims.get(placeId)?.placeId;
+    const listing = index.named(row.key, row).find(isFree);
+    return listing && { placeId: listing.placeId, by: "name" };
+};
+
+const byLikeness = ({ index, claims, keysInFile }, row) => {
+    const door = doorOf(row.address);
+    const isSameDoor = (listing) => metresBetween(listing, row) <= SAME_DOOR_METRES && doorOf(listing.address) === door;
+    // A file that lists both names knows them as two shops.
+    const alike = index.alike(row.name, row).filter(({ key }) => !keysInFile.has(key));
+    const listings = onePerPlace([...alike, ...(door ? index.atDoor(row.key, door).filter(isSameDoor) : [])]).filter(
+        ({ placeId }) => !claims.has(placeId),
+    );
+    const fitting = listings.length > 1 && door ? listings.filter(isSameDoor) : listings;
+    if (fitting.length === 1) return { placeId: fitting[0].placeId, by: "likeness" };
+    return listings.length > 0 ? { candidates: listings } : undefined;
+};
+
+const byCounty = ({ index }, { name, key, counties, address }) => {
+    const door = doorOf(address);
+    const fits = (listing) =>
+        (counties.length === 0 || counties.includes((listing.county ??= countyOf(listing)))) &&
+        (!door || (doorOf(listing.address) ?? door) === door);
+    const exact = onePerPlace(index.named(key).filter(fits));
+    const candidates = onePerPlace([...exact, ...index.alike(name).filter(fits)]);
+    if (counties.length > 0 && exact.length === 1 && candidates.length === 1)
+        return { placeId: exact[0].placeId, by: "likeness" };
+
+    const where = counties.length > 0 ? ` in ${counties.map((county) => COUNTY_LABELS[county].en).join(" or ")}` : "";
+    const lacking = counties.length > 0 ? "The coordinates are missing" : "The coordinates and the county are missing";
+    throw new RowRefusal(
+        candidates.length === 0
+            ? `${lacking}, and we have no such place${where}. Add its latitude and longitude.`
+            : `${lacking}. It could be ${described(candidates)}. Add the right placeId, or its latitude and longitude.`,
+    );
+};
+
+/**
+ * The place that a row is, or undefined for a new one. Refuses a row that could be several, or has no spot and is none.
+ * @param {import("./plan.js").Plan} plan
+ * @param {object} row Its values
+ * @param {(reason: string) => void} warn
+ * @returns {Match | undefined}
+ */
+export const findPlace = (plan, row, warn) => {
+    const links = plan.sources.linksOf(plan.sources.identify(row));
+    const known = byOwnId(plan, row) ?? (row.placeId && !row.sourceId ? undefined : bySureId(row, links));
+    if (known) return known;
+    if (row.lat === undefined) return byLikelyId(plan, row, links) ?? byCounty(plan, row);
+
+    const found =
+        byName(plan, row) ??
+        byLikelyId(plan, row, row.sourceId ? links : { others: [] }) ??
+        (row.placeId ? undefined : byLikeness(plan, row));
+    if (!found?.candidates) return found;
+    const doubt = `It could be ${described(found.candidates)}`;
+    if (plan.kind === "awards")
+        throw new RowRefusal(`${doubt}. Add the right placeId, or any new one to keep it apart.`);
+    warn(`${doubt}, so it was linked to none.`);
+    return undefined;
+};

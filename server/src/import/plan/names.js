@@ -1,0 +1,101 @@
+import { countiesNamed } from "../../../../core/src/counties.js";
+import { foldText } from "../../../../core/src/text.js";
+import { closureOf } from "../../hours/parse.js";
+import { wordKey } from "../cells/plain.js";
+
+const MAX_NAME_LENGTH = 200;
+const BRACKETED = /[([【][^()[\]【】]*[)\]】]/g;
+const VARIANTS = { 舖: "鋪", 焿: "羹", 魯: "滷", 庄: "莊", 麪: "麵", 裏: "裡", 峯: "峰" };
+const CHINESE_RUN = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Mark}ー\d]+/gu;
+const LONGEST_BRANCH = 6;
+// Words that say what a place is, and not which.
+const GENERIC_WORDS = `(?:[中日法義泰韓台美粵川][式國菜]|日本|義大利|印度|客家|私房|創意)?(?:餐廳|料理|餐酒館|餐館|小館|小吃[店部]?|專[賣門]店|咖啡[館廳店]?|牛排館|火鍋|鐵板燒|居酒屋|壽司|食堂|美食)`;
+const GENERIC_ENDING = new RegExp(`(?:${GENERIC_WORDS}|(?:股份)?有限公司)$`);
+const GENERIC_ENGLISH =
+    /\b(?:the|restaurant|cafe|coffee|bar|bistro|kitchen|sushi|pizza|shop|house|taipei|taichung|tainan|kaohsiung)\b/g;
+
+const fold = (name) =>
+    foldText(name.slice(0, MAX_NAME_LENGTH)).replace(/[舖焿魯庄麪裏峯]/g, (variant) => VARIANTS[variant]);
+
+/**
+ * The form in which two names are the same name: folded, and without punctuation or a note such as (已歇業).
+ * @param {string} name
+ */
+export const nameKey = (name) => {
+    const folded = fold(name);
+    return wordKey(folded.replace(BRACKETED, (note) => (closureOf(note) ? "" : note))) || folded;
+};
+
+// 信義店 and 台北萬豪酒店 say where a restaurant is, when they stand beside its name.
+const isBranch = (segment) =>
+    /(?<!專[賣門]|小吃|咖啡)店$|[分總本]館$/.test(segment) || countiesNamed(segment).length > 0;
+
+const chineseParts = (folded) => {
+    const segments = (folded.match(CHINESE_RUN) ?? []).map(wordKey).filter((segment) => /\D/.test(segment));
+    const isHotel = (segment) => /[酒飯]店$/.test(segment) && (segments.length > 1 || /[a-z]{3}/.test(folded));
+    const branches = segments.filter((segment, index) => isHotel(segment) || (index > 0 && isBranch(segment)));
+    return { branches, own: segments.filter((segment) => !branches.includes(segment)) };
+};
+
+// 阿堂鹹粥西門店 has no space before its branch, so each place where the branch could start is tried.
+const beforeBranch = (text) =>
+    /(?<![酒飯])店$/.test(text)
+        ? Array.from({ length: LONGEST_BRANCH }, (_, cut) => text.slice(0, -cut - 1)).filter(
+              (start) => start.length > 2,
+          )
+        : [];
+
+/**
+ * @typedef {object} NameForms
+ * @property {string[]} whole What the name is without its branch: in Chinese, and in Latin letters
+ * @property {string[]} parts Shorter forms under which someone else may know it
+ * @property {string} branch
+ */
+
+/**
+ * The ways in which people write a name.
+ * @param {string} name
+ * @returns {NameForms}
+ */
+export const formsOf = (name) => {
+    const folded = fold(name);
+    const outside = folded.replace(BRACKETED, " ");
+    const { own, branches } = chineseParts(outside);
+    const noted = (folded.match(BRACKETED) ?? []).map(wordKey);
+    const latin = wordKey(
+        outside.replace(CHINESE_RUN, (run) => (/\D/.test(run) ? " " : run)).replace(GENERIC_ENGLISH, ""),
+    );
+    const core = (text) => text.replace(GENERIC_ENDING, "");
+    const chinese = core(own.map(core).join(""));
+    const isTelling = (form) => form.length >= (/^[a-z\d]*$/.test(form) ? 3 : 2);
+    return {
+        whole: [chinese, latin, wordKey(outside)].filter(isTelling),
+        parts: [
+            ...own.map(core),
+            ...beforeBranch(own.join("")),
+            ...noted.filter((note) => !isBranch(note)).map(core),
+        ].filter(isTelling),
+        branch: [...branches, ...noted.filter(isBranch)].filter((branch) => !/[酒飯]店$/.test(branch)).join(""),
+    };
+};
+
+const isWithin = (short, long) => short.whole.some((form) => long.whole.includes(form) || long.parts.includes(form));
+
+/**
+ * Whether two names can be one shop's: a bilingual name and its half, or a name with and without its branch.
+ * @param {NameForms} a
+ * @param {NameForms} b
+ */
+export const namesAgree = (a, b) =>
+    (isWithin(a, b) || isWithin(b, a)) && (a.branch.includes(b.branch) || b.branch.includes(a.branch));
+
+/**
+ * The road and number in a Chinese address, or undefined.
+ * @param {string | undefined} address
+ */
+export const doorOf = (address = "") =>
+    fold(address)
+        .replace(/\s/g, "")
+        .replace(/[一二三四五六七八九](?=段)/g, (digit) => "一二三四五六七八九".indexOf(digit) + 1)
+        .match(/[^縣市區鄉鎮村里鄰\d]{1,2}(?:路|街|大道)(?:\d段)?(?:\d+[巷弄]){0,2}\d+(?:[-之]\d+)?號/)?.[0]
+        .replace("之", "-");

@@ -1,0 +1,67 @@
+import { CHAIN_LABELS } from "../../../../core/src/labels.js";
+import { RowRefusal } from "../errors.js";
+import { channelStager } from "./channels.js";
+import { Lists } from "./lists.js";
+import { nameKey } from "./names.js";
+import { publishing } from "./stageRestaurant.js";
+
+// A product is one channel's word on one item. Each key finds it when a field that the others need has been changed.
+const keysOf = ({ name, chain, channelId, releaseMonth, videoUrl, quote }) => ({
+    listing: [nameKey(name), chain, channelId, releaseMonth].join(" "),
+    video: [nameKey(name), chain, videoUrl].join(" "),
+    words: [videoUrl, quote].join(" "),
+});
+
+/**
+ * Makes the function that stages a row of products.
+ * @param {import("./plan.js").Plan} plan
+ */
+export const productStager = (plan) => {
+    const { draft } = plan;
+    const stageChannel = channelStager(plan);
+    const byKey = new Lists();
+    const remember = (product) => Object.values(keysOf(product)).forEach((key) => byKey.add(key, product));
+    draft.records.products.forEach(remember);
+    const rowsById = new Map();
+
+    const findProduct = (id, fields) => {
+        if (draft.records.products.has(id)) return draft.records.products.get(id);
+        const keys = keysOf(fields);
+        const isFree = (product) => !rowsById.has(product.id);
+        const wasRenamed = (product) =>
+            isFree(product) &&
+            !plan.keysInFile.has(nameKey(product.name)) &&
+            draft.correctedFields("products", product).includes("name");
+        // Rows that each bring their own id are separate products, as in an export.
+        const listed = byKey.of(keys.listing).filter((product) => !id || isFree(product));
+        return (
+            listed.find(({ videoUrl }) => videoUrl === fields.videoUrl) ??
+            listed.find(isFree) ??
+            byKey.of(keys.video).find(isFree) ??
+            byKey.of(keys.words).find(wasRenamed)
+        );
+    };
+
+    return (item) => {
+        const { productId, name, chain, priceTwd, imageUrl, releaseMonth, quote, videoUrl } = item.values;
+        const published = publishing(plan, item.values.published);
+        const channelId = stageChannel(item.values).id;
+        const fields = { name, chain, priceTwd, imageUrl, channelId, releaseMonth, quote, videoUrl, published };
+        const stored = findProduct(productId, fields);
+        const earlierRow = rowsById.get(stored?.id);
+        if (earlierRow && quote !== stored.quote) {
+            throw new RowRefusal(
+                `Row ${earlierRow} already has this product, with another quote. Keep one of the two.`,
+            );
+        }
+        if (earlierRow) item.warnings.push(`It is the same product as row ${earlierRow}.`);
+        const product = stored
+            ? draft.update("products", stored, earlierRow ? {} : fields)
+            : draft.create("products", { ...fields, id: productId });
+        item.detail = `${CHAIN_LABELS[product.chain].en} · ${product.releaseMonth}`;
+        draft.whenKept(() => {
+            rowsById.set(product.id, earlierRow ?? item.number);
+            if (!stored) remember(product);
+        });
+    };
+};

@@ -1,0 +1,64 @@
+import { channelStager } from "./channels.js";
+import { Lists } from "./lists.js";
+import { stageRestaurant } from "./stageRestaurant.js";
+
+/**
+ * Makes the function that stages a row of restaurants: its place, its restaurant, and its recommendation.
+ * @param {import("./plan.js").Plan} plan
+ */
+export const restaurantStager = (plan) => {
+    const { draft } = plan;
+    const stageChannel = channelStager(plan);
+    const keyOf = ({ restaurantId, channelId, videoUrl }) => `${restaurantId} ${channelId} ${videoUrl}`;
+    const [byVideo, byRestaurant] = [new Lists(), new Lists()];
+    const remember = (recommendation) => {
+        byVideo.add(keyOf(recommendation), recommendation);
+        byRestaurant.add(recommendation.restaurantId, recommendation);
+    };
+    draft.records.recommendations.forEach(remember);
+    const seenIds = new Set();
+
+    const findRecommendation = (fields) => {
+        const same = byVideo.of(keyOf(fields));
+        const hasSameWords = ({ videoTitle, dish }) =>
+            videoTitle === fields.videoTitle && dish === (fields.dish ?? null);
+        // A curator may have mended the link or changed the channel since the last import.
+        const wasCorrected = (stored) =>
+            ["videoUrl", "channelId"].some((field) =>
+                draft.correctedFields("recommendations", stored).includes(field),
+            ) &&
+            stored.videoTitle === fields.videoTitle &&
+            (stored.videoUrl === fields.videoUrl || stored.channelId === fields.channelId) &&
+            !seenIds.has(stored.id);
+        return same.find(hasSameWords) ?? same[0] ?? byRestaurant.of(fields.restaurantId).find(wasCorrected);
+    };
+
+    const stageRecommendation = (restaurant, row) => {
+        const { videoUrl, videoTitle, videoDate, dish } = row;
+        const fields = {
+            restaurantId: restaurant.id,
+            channelId: stageChannel(row).id,
+            videoUrl,
+            videoTitle,
+            videoDate,
+            dish,
+        };
+        const stored = findRecommendation(fields);
+        if (seenIds.has(stored?.id)) return;
+        const recommendation = stored
+            ? draft.update("recommendations", stored, fields)
+            : draft.create("recommendations", { ...fields, videoTitle: videoTitle ?? restaurant.name });
+        draft.whenKept(() => {
+            seenIds.add(recommendation.id);
+            if (!stored) remember(recommendation);
+        });
+    };
+
+    return (item) => {
+        const { restaurant, earlierRow } = stageRestaurant(plan, item);
+        const { videoUrl, channel = plan.options.channel } = item.values;
+        if (videoUrl) stageRecommendation(restaurant, item.values);
+        else if (channel) item.warnings.push("No recommendation was made, since the row has no video link.");
+        else if (earlierRow) item.warnings.push(`It is the same place as row ${earlierRow}.`);
+    };
+};

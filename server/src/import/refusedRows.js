@@ -1,0 +1,34 @@
+import { writeCsv } from "./formats/csv.js";
+
+const REASON = "refusedBecause";
+const LOCATION = ["placeId", "lat", "lng"];
+
+// The columns that a refused row most often lacks. Each field's name is also a header for it.
+const TO_COMPLETE = {
+    places: LOCATION,
+    restaurants: [...LOCATION, "price", "channel"],
+    awards: [...LOCATION, "price"],
+    products: ["chain", "channel", "month", "quote", "videoUrl"],
+};
+
+/**
+ * The refused rows as CSV, with their reasons and with empty columns to complete. Null when there are none.
+ * @param {keyof typeof TO_COMPLETE} kind
+ * @param {{ table: { headers: string[] }, columns: Record<string, number[]>, items: import("./rows.js").Item[] }} file
+ */
+export const refusedRowsCsv = (kind, { table: { headers }, columns, items }) => {
+    const refused = items.filter(({ refusal }) => refusal);
+    if (refused.length === 0) return null;
+    const kept = [...headers.keys()].filter((column) => headers[column] !== REASON);
+    const added = TO_COMPLETE[kind].filter(
+        (field) => !columns[field] && !(columns.point && ["lat", "lng"].includes(field)),
+    );
+    const line = ({ cells, refusal }) => [
+        ...kept.map((column) => cells[column]),
+        ...added.map(() => ""),
+        refusal,
+        // Cells that a stray comma pushed out stay past the header, so the row is refused until they are put right.
+        ...cells.slice(headers.length),
+    ];
+    return writeCsv([[...kept.map((column) => headers[column]), ...added, REASON], ...refused.map(line)]);
+};
