@@ -1,0 +1,31 @@
+import { StyleSheet } from "react-native";
+import { colors, sizes, spacing } from "../../theme/theme";
+
+export const styles = StyleSheet.create({
+    row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+    tags: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xxs },
+    stack: { gap: spacing.md },
+    grid: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.xs },
+    cell: { width: "100%", padding: spacing.xs },
+    card: { flexGrow: 1 },
+    halfCell: { width: "50%" },
+    pager: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: spacing.lg },
+    search: { justifyContent: "center" },
+    searchInput: { paddingLeft: sizes.avatar, paddingRight: sizes.target },
+    searchIcon: { position: "absolute", left: spacing.lg, pointerEvents: "none" },
+    searchClear: { position: "absolute", right: 0 },
+    line: {
+        flexDirection: "row",
+        alignItems: "center",
+        borderBottomWidth: sizes.border,
+        borderBottomColor: colors.divider,
+    },
+    lineBody: {
+        flex: 1,
+        alignItems: "stretch",
+        gap: spacing.xxs,
+        paddingHorizontal: spacing.xl,
+        paddingVertical: spacing.sm,
+        outlineOffset: -spacing.xxs,
+    },
+});

@@ -1,0 +1,176 @@
+import { AWARD_CATEGORIES, CHAINS, COUNTIES, CUISINES, PRICE_LEVELS } from "@foodmap/core/enums";
+import { dayOf, isoDateOf } from "@foodmap/core/taipeiTime";
+import { priceSigns } from "../i18n/useFilterLabel";
+import { coordinatesText } from "./coordinatesText";
+import { countyOf } from "./countyOf";
+
+/**
+ * @typedef {object} Field
+ * @property {string} name Its key in the record, and in the texts `fields.*` and `hints.*`
+ * @property {string} type A key of `CONTROLS`
+ * @property {boolean} [optional]
+ * @property {() => unknown} [initial] What a new record starts with
+ * @property {(values: object) => boolean} [when] Shown, and saved, only while this holds
+ * @property {(string | number)[]} [options] Of a choice
+ * @property {string} [kind] What a reference points to
+ * @property {(record: object, form: { values: object, previous?: object }) => Promise<object>} [fills] The other
+ *     values that picking a record sets
+ */
+
+/**
+ * @typedef {object} Kind One description drives a kind's list, its form and its pickers. Its rules are in core.
+ * @property {string} icon
+ * @property {Field[]} fields
+ * @property {(record: object) => string} title
+ * @property {(record: object, t: Function) => (string | null)[]} details
+ * @property {(record: object) => (string | false)[]} [tags] Keys of the texts `tags.*`
+ * @property {boolean} [publishable]
+ */
+
+const today = () => isoDateOf(dayOf(Date.now()));
+const nameOf = ({ name }) => name;
+
+const name = { name: "name", type: "text" };
+const address = { name: "address", type: "text", optional: true };
+const coordinates = { name: "coordinates", type: "coordinates" };
+const phone = { name: "phone", type: "phone", optional: true };
+const dish = { name: "dish", type: "text", optional: true };
+const videoUrl = { name: "videoUrl", type: "link" };
+const channelId = { name: "channelId", type: "reference", kind: "channels" };
+const published = { name: "published", type: "toggle" };
+
+// A name or phone that the curator typed stays. One that came with the place picked before does not.
+const fromPlace = async (place, { values, previous }) => {
+    const ownOr = (key) => (values[key] && values[key] !== previous?.[key] ? values[key] : (place[key] ?? ""));
+    return {
+        name: ownOr("name"),
+        phone: ownOr("phone"),
+        address: place.address ?? "",
+        coordinates: coordinatesText(place),
+        county: (await countyOf(place)) ?? "",
+    };
+};
+
+/** Whether a listed restaurant would be a pin that neither a channel nor an award stands behind. */
+export const isUnendorsed = ({ recommendationCount, awardCount }) => recommendationCount === 0 && awardCount === 0;
+
+export const CUISINE_FIELD = { name: "cuisine", type: "choice", options: CUISINES };
+export const PRICE_FIELD = { name: "priceLevel", type: "choice", options: PRICE_LEVELS };
+
+/** @type {Record<string, Kind>} */
+export const KINDS = {
+    channels: {
+        icon: "play-circle-outline",
+        fields: [name, { name: "videoPlatformUrl", type: "link", optional: true }],
+        title: nameOf,
+        details: (channel) => [channel.videoPlatformUrl],
+    },
+    restaurants: {
+        icon: "restaurant-outline",
+        publishable: true,
+        fields: [
+            { name: "placeId", type: "reference", kind: "places", fills: fromPlace },
+            name,
+            CUISINE_FIELD,
+            PRICE_FIELD,
+            { name: "county", type: "choice", options: COUNTIES },
+            address,
+            coordinates,
+            phone,
+            published,
+        ],
+        title: nameOf,
+        details: (restaurant, t) => [
+            `${t(`common:cuisine.${restaurant.cuisine}`)} · ${priceSigns(restaurant.priceLevel)}`,
+            restaurant.address || t(`common:county.${restaurant.county}`),
+        ],
+        tags: (restaurant) => [
+            restaurant.awardCount > 0 && "winner",
+            restaurant.published && isUnendorsed(restaurant) && "noRecommendation",
+        ],
+    },
+    recommendations: {
+        icon: "videocam-outline",
+        fields: [
+            { name: "restaurantId", type: "reference", kind: "restaurants" },
+            channelId,
+            { name: "videoTitle", type: "text" },
+            videoUrl,
+            { name: "videoDate", type: "date", optional: true },
+            dish,
+        ],
+        title: (recommendation) => recommendation.videoTitle,
+        details: (recommendation) => [recommendation.channelName, recommendation.dish],
+    },
+    editions: {
+        icon: "calendar-outline",
+        publishable: true,
+        fields: [
+            { name: "year", type: "whole", initial: () => today().slice(0, 4) },
+            { name: "title", type: "text" },
+            { ...published, initial: () => true },
+            { name: "isLatest", type: "toggle", when: (values) => values.published },
+        ],
+        title: (edition) => edition.title,
+        details: (edition) => [String(edition.year)],
+        tags: (edition) => [edition.isLatest && "latest"],
+    },
+    awardEntries: {
+        icon: "trophy-outline",
+        fields: [
+            { name: "editionId", type: "reference", kind: "editions" },
+            { name: "restaurantId", type: "reference", kind: "restaurants" },
+            { name: "category", type: "choice", options: AWARD_CATEGORIES },
+            { name: "categoryLabel", type: "text", optional: true, when: ({ category }) => category === "other" },
+            dish,
+        ],
+        title: (entry) => entry.restaurantName,
+        details: (entry, t) => [
+            `${entry.editionYear} · ${entry.categoryLabel ?? t(`common:category.${entry.category}`)}`,
+            entry.dish,
+        ],
+    },
+    products: {
+        icon: "basket-outline",
+        publishable: true,
+        fields: [
+            name,
+            { name: "chain", type: "choice", options: CHAINS },
+            { name: "priceTwd", type: "whole", optional: true },
+            { name: "imageUrl", type: "image", optional: true },
+            channelId,
+            { name: "releaseMonth", type: "date", initial: () => today().slice(0, 7) },
+            { name: "quote", type: "paragraph" },
+            videoUrl,
+            published,
+        ],
+        title: nameOf,
+        details: (product, t) => [
+            `${t(`common:chain.${product.chain}`)} · ${product.releaseMonth}`,
+            product.channelName,
+        ],
+    },
+    places: {
+        icon: "location-outline",
+        fields: [
+            name,
+            address,
+            coordinates,
+            phone,
+            { name: "hours", type: "hours", optional: true },
+            { name: "permanentlyClosed", type: "toggle" },
+        ],
+        title: nameOf,
+        details: (place) => [place.address],
+        tags: (place) => [place.permanentlyClosed && "closedForGood"],
+    },
+};
+
+/** The kinds that have a list of their own, in the order in which an empty catalogue is filled. */
+export const LISTED_KINDS = ["channels", "restaurants", "editions", "awardEntries", "products", "places"];
+
+/** The field that identifies a record of this kind. */
+export const idFieldOf = (kind) => (kind === "places" ? "placeId" : "id");
+
+/** A record's id. */
+export const idOf = (kind, record) => record[idFieldOf(kind)];

@@ -1,0 +1,50 @@
+import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
+import { queryClient } from "../data/queryClient";
+import { refreshCatalogue } from "../data/useCatalogue";
+import { idOf } from "./kinds";
+import { read, recordPathOf } from "./requests";
+
+const ROOT = "console";
+
+const recordKey = (kind, id) => [ROOT, recordPathOf(kind, id)];
+
+/**
+ * A GET that is repeated after every write. The last reply stays on show while `params` change.
+ * @param {string} path
+ * @param {object} params
+ * @param {object} [options] For `useQuery`
+ */
+export const useReply = (path, params, options) =>
+    useQuery({
+        queryKey: [ROOT, path, params],
+        queryFn: () => read(path, params),
+        placeholderData: keepPreviousData,
+        ...options,
+    });
+
+/** The record that a field refers to. It asks for nothing while `id` is empty. */
+export const useStoredRecord = (kind, id) =>
+    useQuery({ queryKey: recordKey(kind, id), queryFn: () => read(recordPathOf(kind, id)), enabled: id !== "" });
+
+/** Keeps a record that came in a list, so that it shows at once and opens offline. */
+export const rememberRecord = (kind, record) => queryClient.setQueryData(recordKey(kind, idOf(kind, record)), record);
+
+/** What `rememberRecord` kept, or a later copy. */
+export const recallRecord = (kind, id) => queryClient.getQueryData(recordKey(kind, id));
+
+/** Forgets all that the curator has read. */
+export const forgetRecords = () => queryClient.removeQueries({ queryKey: [ROOT] });
+
+/**
+ * A write, after which the console's lists and the diner's catalogue are read again. That follows a failure too,
+ * since a request that timed out may still have been carried out.
+ * @param {(input: unknown) => Promise<unknown>} write
+ */
+export const useWrite = (write) =>
+    useMutation({
+        mutationFn: write,
+        onSettled: () => {
+            queryClient.invalidateQueries({ queryKey: [ROOT] });
+            refreshCatalogue();
+        },
+    });

@@ -1,0 +1,69 @@
+import { KIND_PATHS } from "@foodmap/core/enums";
+import { api } from "../data/api";
+import { idFieldOf } from "./kinds";
+
+export const LARGEST_PAGE = 1000;
+
+const BATCH_TIMEOUT_MS = 60_000;
+const TRANSFER_TIMEOUT_MS = 10 * 60_000;
+
+/** Where the records of a kind are listed and created. */
+export const pathOf = (kind) => `/curator/${KIND_PATHS[kind]}`;
+
+/** Where one record is read, replaced and deleted. */
+export const recordPathOf = (kind, id) => `${pathOf(kind)}/${encodeURIComponent(id)}`;
+
+/** The reply to a GET. */
+export const read = async (path, params) => (await api.get(path, { params })).data;
+
+/** Every record of a kind that matches a list's filters, from all of its pages. */
+export const readAll = async (kind, filters) => {
+    const records = [];
+    for (;;) {
+        const { items } = await read(pathOf(kind), { ...filters, limit: LARGEST_PAGE, offset: records.length });
+        records.push(...items);
+        if (items.length < LARGEST_PAGE) return records;
+    }
+};
+
+/**
+ * Replaces the version `updatedAt` of a record, or without one creates it. The id is the form's own, so a retry
+ * creates nothing twice.
+ */
+export const writeRecord = async (kind, id, fields, updatedAt) => {
+    const reply = updatedAt
+        ? await api.put(recordPathOf(kind, id), { ...fields, updatedAt })
+        : await api.post(pathOf(kind), { ...fields, [idFieldOf(kind)]: id });
+    return reply.data;
+};
+
+/** Deletes a record. One that is already gone counts as deleted. */
+export const deleteRecord = (kind, id) =>
+    api.delete(recordPathOf(kind, id)).catch((error) => {
+        if (error.kind !== "notFound") throw error;
+    });
+
+/** Publishes or unpublishes any number of records. */
+export const publishRecords = async (kind, ids, published) => {
+    for (let from = 0; from < ids.length; from += LARGEST_PAGE) {
+        const body = { ids: ids.slice(from, from + LARGEST_PAGE), published };
+        await api.post(`${pathOf(kind)}/publish`, body, { timeout: BATCH_TIMEOUT_MS });
+    }
+};
+
+/** The status that an hours text gives at an instant, in Unix milliseconds. */
+export const previewHours = async (text, ms) =>
+    (await api.post("/curator/hours-preview", { text, at: new Date(ms).toISOString() })).data;
+
+/** Sends a file that `formPartOf` gave. */
+export const upload = async (path, part, params) => {
+    const body = new FormData();
+    body.append("file", part);
+    // Without the header, axios on a phone sends the form as URL-encoded.
+    const headers = { "Content-Type": "multipart/form-data" };
+    return (await api.post(path, body, { params, headers, timeout: TRANSFER_TIMEOUT_MS })).data;
+};
+
+/** The bytes of a file. Read as text, a CSV file would lose the BOM that Excel needs. */
+export const download = async (path) =>
+    new Uint8Array((await api.get(path, { responseType: "arraybuffer", timeout: TRANSFER_TIMEOUT_MS })).data);

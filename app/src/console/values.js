@@ -1,0 +1,95 @@
+import { parseCoordinates } from "@foodmap/core/coordinates";
+import { isInTaiwan } from "@foodmap/core/geo";
+import { PROBLEM_MESSAGES } from "@foodmap/core/problems";
+import { checkRecord } from "@foodmap/core/records";
+import { coordinatesText } from "./coordinatesText";
+import { KINDS } from "./kinds";
+
+// A form holds "values": one string, number or boolean for each field, so a draft keeps exactly what was typed.
+
+// A Chinese keyboard types full-width digits.
+const narrow = (text) => text.normalize("NFKC").trim();
+
+const wholeNumberOf = (text) => {
+    const digits = narrow(text).replace(/,(?=\d{3}\b)/g, "");
+    return /^\d+$/.test(digits) ? Number(digits) : digits;
+};
+
+const dateOf = (text) =>
+    narrow(text)
+        .replace(/[/.]/g, "-")
+        .replace(/-(\d)\b/g, "-0$1");
+
+const READERS = { whole: wholeNumberOf, date: dateOf, phone: narrow };
+
+/**
+ * The point in a coordinates field, or null when it holds none in Taiwan.
+ * @param {string} text
+ */
+export const pointOf = (text) => {
+    const point = parseCoordinates(text);
+    return point && isInTaiwan(point) ? point : null;
+};
+
+/** Whether a field is part of the form, given the other values. */
+export const isShown = (field, values) => field.when?.(values) ?? true;
+
+const emptyValueOf = ({ type }) => (type === "toggle" ? false : "");
+
+const mapFields = (kind, valueOf) =>
+    Object.fromEntries(KINDS[kind].fields.map((field) => [field.name, valueOf(field)]));
+
+/**
+ * The values of a new record.
+ * @param {string} kind
+ * @param {object} [seed] Text to start with, by field
+ */
+export const blankValues = (kind, seed = {}) =>
+    mapFields(kind, (field) => seed[field.name] ?? field.initial?.() ?? emptyValueOf(field));
+
+/** The values that show a stored record. */
+export const valuesOf = (kind, record) =>
+    mapFields(kind, (field) => {
+        if (field.type === "coordinates") return coordinatesText(record);
+        const value = record[field.name] ?? emptyValueOf(field);
+        return field.type === "whole" ? String(value) : value;
+    });
+
+/**
+ * Moves messages from a record's fields to the form's, where latitude and longitude are one.
+ * @param {Record<string, string>} fields
+ */
+export const formMessages = ({ lat, lng, ...fields }) =>
+    lat || lng ? { ...fields, coordinates: PROBLEM_MESSAGES.notCoordinates } : fields;
+
+/**
+ * Checks a form by its schema in core, and gives either `{ value }` to send or `{ fields }` with the messages.
+ * @param {string} kind
+ * @param {object} values
+ */
+export const checkValues = (kind, values) => {
+    const { coordinates, ...input } = mapFields(kind, (field) => {
+        if (!isShown(field, values)) return undefined;
+        return READERS[field.type]?.(values[field.name]) ?? values[field.name];
+    });
+    const { value, fields } = checkRecord(kind, { ...input, ...(coordinates && pointOf(coordinates)) });
+    return fields ? { fields: formMessages(fields) } : { value };
+};
+
+/** Whether two sets of values agree in every field. */
+export const sameValues = (one, other) => Object.keys(one).every((name) => one[name] === other[name]);
+
+/**
+ * Merges two edits of the same values. Where both changed a field, mine stays and theirs is listed in `clashes`.
+ * @param {{ base: object, mine: object, theirs: object }} versions
+ * @returns {{ values: object, clashes: object }}
+ */
+export const mergeEdits = ({ base, mine, theirs }) => {
+    const values = { ...mine };
+    const clashes = {};
+    for (const name of Object.keys(mine)) {
+        if (theirs[name] === base[name] || theirs[name] === mine[name]) continue;
+        (mine[name] === base[name] ? values : clashes)[name] = theirs[name];
+    }
+    return { values, clashes };
+};

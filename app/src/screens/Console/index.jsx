@@ -1,0 +1,42 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useEffect } from "react";
+import { restoreDrafts } from "../../console/drafts";
+import { addConsoleTexts } from "../../console/wording";
+import { useGoBack } from "../../navigation/useGoBack";
+import ConsoleForm from "../ConsoleForm";
+import ConsoleHome from "../ConsoleHome";
+import ConsoleImport from "../ConsoleImport";
+import ConsoleList from "../ConsoleList";
+import ConsoleNeedsHours from "../ConsoleNeedsHours";
+import Gate from "./Gate";
+
+addConsoleTexts();
+
+const Stack = createNativeStackNavigator();
+
+/** The curator console: a stack of its own, which is loaded when it is first opened. */
+const Console = () => {
+    const leave = useGoBack();
+
+    useEffect(() => {
+        restoreDrafts();
+    }, []);
+
+    const screenLayout = ({ route, children }) => (
+        <Gate kind={route.params?.kind} onLeave={leave}>
+            {children}
+        </Gate>
+    );
+
+    return (
+        <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="ConsoleHome" component={ConsoleHome} />
+            <Stack.Screen name="ConsoleList" component={ConsoleList} />
+            <Stack.Screen name="ConsoleForm" component={ConsoleForm} />
+            <Stack.Screen name="ConsoleNeedsHours" component={ConsoleNeedsHours} />
+            <Stack.Screen name="ConsoleImport" component={ConsoleImport} />
+        </Stack.Navigator>
+    );
+};
+
+export default Console;

@@ -1,0 +1,72 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import AppText from "../../../components/atoms/AppText/AppText";
+import Button from "../../../components/atoms/Button/Button";
+import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
+import RecordLine from "../../../console/components/RecordLine";
+import { idOf } from "../../../console/kinds";
+import { rememberRecord, useStoredRecord } from "../../../console/queries";
+import { useOpenForm } from "../../../console/useOpenForm";
+import { useHandover } from "../handover";
+import { styles } from "../styles";
+import RecordSearch from "./RecordSearch";
+
+/**
+ * A field that points to another record: the one picked, or a search for one.
+ * @param {import("../Field").ControlProps} props
+ */
+const ReferenceControl = ({ field: { name, kind, fills }, editor, label, value, onChange, isInvalid, disabled }) => {
+    const { t } = useTranslation("console");
+    const { create, edit } = useOpenForm();
+    const [isChanging, setIsChanging] = useState(false);
+    const { data: picked, isPending } = useStoredRecord(kind, value);
+    const asker = `${editor.id}.${name}`;
+
+    const pick = async (record) => {
+        rememberRecord(kind, record);
+        onChange(idOf(kind, record));
+        setIsChanging(false);
+        if (fills) editor.fill(await fills(record, { values: editor.values, previous: picked }));
+    };
+    useHandover(asker, pick);
+
+    if (value === "" || isChanging) {
+        return (
+            <RecordSearch
+                kind={kind}
+                isInvalid={isInvalid}
+                onPick={pick}
+                onCreate={(search) => create(kind, { name: search || undefined, asker })}
+                onCancel={isChanging ? () => setIsChanging(false) : undefined}
+            />
+        );
+    }
+
+    return (
+        <SectionCard isFlush>
+            {picked ? (
+                <RecordLine kind={kind} record={picked} />
+            ) : (
+                <AppText color="muted" style={styles.padded}>
+                    {isPending ? t("common:loading") : t("form.linkedTo", { id: value })}
+                </AppText>
+            )}
+            <View style={styles.actions}>
+                <Button
+                    variant="plain"
+                    title={t("form.change")}
+                    label={t("form.changeField", { label })}
+                    disabled={disabled}
+                    onPress={() => setIsChanging(true)}
+                />
+                {/* A place that only an outside provider has is no record of ours, and has no version. */}
+                {Boolean(picked?.updatedAt) && (
+                    <Button variant="plain" title={t(`kinds.${kind}.edit`)} onPress={() => edit(kind, picked)} />
+                )}
+            </View>
+        </SectionCard>
+    );
+};
+
+export default ReferenceControl;

@@ -1,0 +1,77 @@
+import { useEffect, useState } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { dropDraft, keepDraft } from "../../console/drafts";
+import { KINDS } from "../../console/kinds";
+import { useWrite } from "../../console/queries";
+import { draftOfRecord, saveDraft } from "../../console/saveDraft";
+import { checkValues, formMessages, isShown, sameValues } from "../../console/values";
+
+const errorsOf = (messages = {}) =>
+    Object.fromEntries(Object.entries(messages).map(([name, message]) => [name, { type: "rule", message }]));
+
+/**
+ * The state of a record's form. Every change is kept on the device as a draft, until it is saved or discarded.
+ * @param {import("../../console/drafts").Draft} start
+ */
+export const useEditor = (start) => {
+    const { kind, id } = start;
+    const [origin, setOrigin] = useState(start);
+    const form = useForm({
+        defaultValues: start.values,
+        resolver: (values) => ({ values, errors: errorsOf(checkValues(kind, values).fields) }),
+        shouldFocusError: false,
+    });
+    const values = useWatch({ control: form.control });
+    const fields = KINDS[kind].fields.filter((field) => isShown(field, values));
+    const clashes = Object.fromEntries(
+        fields.filter(({ name }) => name in origin.clashes).map(({ name }) => [name, origin.clashes[name]]),
+    );
+    const isDirty = !sameValues(values, origin.base);
+    const saving = useWrite(saveDraft);
+
+    useEffect(() => {
+        if (isDirty) keepDraft({ ...origin, values });
+        else dropDraft(kind, id);
+    }, [isDirty, origin, values, kind, id]);
+
+    const revealFirst = (byName) => {
+        const first = fields.find(({ name }) => name in byName);
+        if (first) form.setFocus(first.name);
+    };
+
+    const fill = (changes) => {
+        for (const [name, value] of Object.entries(changes)) {
+            form.setValue(name, value, { shouldValidate: form.getFieldState(name).invalid });
+        }
+    };
+
+    const showRefusal = (error) => {
+        const errors = errorsOf(formMessages(error.fields ?? {}));
+        for (const [name, problem] of Object.entries(errors)) form.setError(name, problem);
+        revealFirst(errors);
+    };
+
+    /** Checks and saves, then calls `onSaved` with what `saveDraft` gave, unless the curator has more to do. */
+    const save = (onSaved) => {
+        const onSuccess = (result) => {
+            const next = result.draft ?? draftOfRecord(kind, id, result.record);
+            setOrigin(next);
+            fill(next.values);
+            if (result.draft) return revealFirst(result.draft.clashes);
+            dropDraft(kind, id);
+            onSaved(result);
+        };
+        const send = (checked) => saving.mutate({ ...origin, values: checked }, { onSuccess, onError: showRefusal });
+        saving.reset();
+        return form.handleSubmit(send, revealFirst)();
+    };
+
+    const settleClash = (name, value) => {
+        const { [name]: _settled, ...rest } = origin.clashes;
+        setOrigin({ ...origin, clashes: rest });
+        fill({ [name]: value });
+    };
+
+    const isNew = origin.updatedAt === null;
+    return { kind, id, form, values, fields, clashes, isDirty, isNew, saving, fill, save, settleClash };
+};

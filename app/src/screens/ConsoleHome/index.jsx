@@ -1,0 +1,54 @@
+import { useTranslation } from "react-i18next";
+import SectionCard from "../../components/molecules/SectionCard/SectionCard";
+import SettingsRow from "../../components/molecules/SettingsRow/SettingsRow";
+import ConsolePage from "../../console/components/ConsolePage";
+import DraftList from "../../console/components/DraftList";
+import { KINDS, LISTED_KINDS } from "../../console/kinds";
+import { forgetRecords } from "../../console/queries";
+import { useAuth } from "../../data/useAuth";
+
+/** The console's menu. */
+const ConsoleHome = ({ navigation }) => {
+    const { t } = useTranslation("console");
+    const { session, signOut } = useAuth();
+    return (
+        <ConsolePage title={t("title")}>
+            <DraftList />
+            <SectionCard isFlush icon="albums-outline" title={t("home.catalogue")}>
+                {LISTED_KINDS.map((kind) => (
+                    <SettingsRow
+                        key={kind}
+                        icon={KINDS[kind].icon}
+                        title={t(`kinds.${kind}.title`)}
+                        help={t(`kinds.${kind}.help`)}
+                        onPress={() => navigation.navigate("ConsoleList", { kind })}
+                    />
+                ))}
+            </SectionCard>
+            <SectionCard isFlush icon="construct-outline" title={t("home.tools")}>
+                <SettingsRow
+                    icon="time-outline"
+                    title={t("needsHours.title")}
+                    help={t("needsHours.help")}
+                    onPress={() => navigation.navigate("ConsoleNeedsHours")}
+                />
+                <SettingsRow
+                    icon="swap-vertical-outline"
+                    title={t("transfer.title")}
+                    help={t("transfer.help")}
+                    onPress={() => navigation.navigate("ConsoleImport")}
+                />
+            </SectionCard>
+            <SectionCard isFlush>
+                <SettingsRow
+                    icon="log-out-outline"
+                    title={t("home.signOut")}
+                    help={t("home.signedInAs", { name: session.username })}
+                    onPress={() => signOut().then(forgetRecords)}
+                />
+            </SectionCard>
+        </ConsolePage>
+    );
+};
+
+export default ConsoleHome;
