@@ -1,4 +1,4 @@
-// PLACES_PROVIDER=./provider.js PLACES_SERVICE_URL=https://places.example.com foodmap serve
+// PLACES_PROVIDER=./provider.mjs PLACES_SERVICE_URL=https://places.example.com foodmap serve
 const ask = async (path, query, signal) => {
     const response = await fetch(`${process.env.PLACES_SERVICE_URL}${path}?${new URLSearchParams(query)}`, { signal });
     if (!response.ok) throw new Error(`The places service answered ${response.status}`);

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { once } from "node:events";
-import { writeFile } from "node:fs/promises";
+import { readFile, writeFile } from "node:fs/promises";
 import { createServer } from "node:http";
 import path from "node:path";
 import { test } from "node:test";
@@ -120,6 +120,12 @@ test("the documented example module gives every state, and finds places", async 
     assert.deepEqual((await curator.get("/places/search?q=a%20%26%20b")).body, [
         { placeId: "p1", name: "Shop", lat: 25, lng: 121.5, address: "Road 1" },
     ]);
+});
+
+test("the manual shows the example module as it is", async () => {
+    const manual = await readFile(new URL("../../../docs/server.md", import.meta.url), "utf8");
+    const unspaced = (text) => text.replace(/\s/g, "");
+    assert.ok(unspaced(manual).includes(unspaced(await readFile(EXAMPLE, "utf8"))));
 });
 
 test("a module that is missing or incomplete stops the start, and says why", async (t) => {
