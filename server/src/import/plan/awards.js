@@ -1,6 +1,7 @@
 import { CATEGORY_LABELS } from "../../../../core/src/labels.js";
 import { wordKey } from "../cells/plain.js";
 import { quoted, RowRefusal } from "../errors.js";
+import { correctedFieldsOf } from "./draft.js";
 import { publishing, stageRestaurant } from "./stageRestaurant.js";
 
 const seatOf = ({ editionId, restaurantId }) => `${editionId} ${restaurantId}`;
@@ -52,7 +53,7 @@ export const awardStager = (plan) => {
         if (number) item.warnings.push(`It is the same winner as row ${number}.`);
         if (number) return stored;
         // A category and its label are one choice.
-        if (differs && draft.correctedFields("awardEntries", stored).some((field) => field.startsWith("category"))) {
+        if (differs && correctedFieldsOf(stored).some((field) => field.startsWith("category"))) {
             item.warnings.push("Kept what a curator set: category.");
             return draft.update("awardEntries", stored, { dish });
         }

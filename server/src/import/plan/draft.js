@@ -1,11 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { checkRecord } from "../../../../core/src/records.js";
-import { allCorrections } from "../../records/corrections.js";
 import { KINDS } from "../../records/kinds.js";
 import { allRecords } from "../../records/read.js";
 import { quoted, RowRefusal } from "../errors.js";
 
 const inWords = (field) => field.replace(/[A-Z]/g, " $&").toLowerCase();
+
+/** The fields of a record that a curator has set. Half of one spot and half of another is neither, so both count. */
+export const correctedFieldsOf = ({ correctedFields: fields = [] }) =>
+    fields.includes("lat") || fields.includes("lng") ? [...fields, "lat", "lng"] : fields;
 
 const check = (kind, record) => {
     const { value, fields } = checkRecord(kind, record);
@@ -25,7 +28,6 @@ export class Draft {
     records = {};
     /** The ids of the new and changed records of each kind. @type {Record<string, Set<string>>} */
     changedIds = {};
-    #corrections = {};
     #staged = [];
     #whenKept = [];
     #warn;
@@ -40,21 +42,13 @@ export class Draft {
             const records = await allRecords(db, kind);
             draft.records[kind] = new Map(records.map((record) => [record[KINDS[kind].key], record]));
             draft.changedIds[kind] = new Set();
-            if (kind !== "places") draft.#corrections[kind] = await allCorrections(db, kind);
         }
         return draft;
     }
 
-    /** The fields of a record that a curator has set. */
-    correctedFields(kind, record) {
-        const fields = record.correctedFields ?? this.#corrections[kind].get(record.id) ?? [];
-        // Half of one spot and half of another is neither.
-        return fields.includes("lat") || fields.includes("lng") ? [...fields, "lat", "lng"] : fields;
-    }
-
     /** Those of `fields` that say something new, without what a curator has set. */
-    changesTo(kind, stored, fields, { isQuiet = false } = {}) {
-        const corrected = this.correctedFields(kind, stored);
+    changesTo(stored, fields, { isQuiet = false } = {}) {
+        const corrected = correctedFieldsOf(stored);
         const differing = Object.keys(fields).filter(
             (field) => fields[field] !== undefined && fields[field] !== stored[field],
         );
@@ -75,7 +69,7 @@ export class Draft {
 
     /** Stages what `changesTo` allows, and gives the record as it will be. */
     update(kind, stored, fields, options) {
-        const changes = this.changesTo(kind, stored, fields, options);
+        const changes = this.changesTo(stored, fields, options);
         if (Object.keys(changes).length === 0) return stored;
         const record = check(kind, { ...stored, ...changes });
         this.#staged.push({ kind, record, isNew: false });

@@ -1,6 +1,7 @@
 import { CHAIN_LABELS } from "../../../../core/src/labels.js";
 import { RowRefusal } from "../errors.js";
 import { channelStager } from "./channels.js";
+import { correctedFieldsOf } from "./draft.js";
 import { Lists } from "./lists.js";
 import { nameKey } from "./names.js";
 import { publishing } from "./stageRestaurant.js";
@@ -31,7 +32,7 @@ export const productStager = (plan) => {
         const wasRenamed = (product) =>
             isFree(product) &&
             !plan.keysInFile.has(nameKey(product.name)) &&
-            draft.correctedFields("products", product).includes("name");
+            correctedFieldsOf(product).includes("name");
         // Rows that each bring their own id are separate products, as in an export.
         const listed = byKey.of(keys.listing).filter((product) => !id || isFree(product));
         return (
@@ -45,7 +46,7 @@ export const productStager = (plan) => {
     return (item) => {
         const { productId, name, chain, priceTwd, imageUrl, releaseMonth, quote, videoUrl } = item.values;
         const published = publishing(plan, item.values.published);
-        const channelId = stageChannel(item.values).id;
+        const channelId = stageChannel(item.values, byKey.of(keysOf(item.values).video)[0]?.channelId).id;
         const fields = { name, chain, priceTwd, imageUrl, channelId, releaseMonth, quote, videoUrl, published };
         const stored = findProduct(productId, fields);
         const earlierRow = rowsById.get(stored?.id);

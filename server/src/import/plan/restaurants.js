@@ -1,4 +1,5 @@
 import { channelStager } from "./channels.js";
+import { correctedFieldsOf } from "./draft.js";
 import { Lists } from "./lists.js";
 import { stageRestaurant } from "./stageRestaurant.js";
 
@@ -9,35 +10,34 @@ import { stageRestaurant } from "./stageRestaurant.js";
 export const restaurantStager = (plan) => {
     const { draft } = plan;
     const stageChannel = channelStager(plan);
-    const keyOf = ({ restaurantId, channelId, videoUrl }) => `${restaurantId} ${channelId} ${videoUrl}`;
-    const [byVideo, byRestaurant] = [new Lists(), new Lists()];
-    const remember = (recommendation) => {
-        byVideo.add(keyOf(recommendation), recommendation);
-        byRestaurant.add(recommendation.restaurantId, recommendation);
-    };
+    const byRestaurant = new Lists();
+    const remember = (recommendation) => byRestaurant.add(recommendation.restaurantId, recommendation);
     draft.records.recommendations.forEach(remember);
     const seenIds = new Set();
 
     const findRecommendation = (fields) => {
-        const same = byVideo.of(keyOf(fields));
+        const all = byRestaurant.of(fields.restaurantId);
+        const same = all.filter(
+            ({ channelId, videoUrl }) => channelId === fields.channelId && videoUrl === fields.videoUrl,
+        );
         const hasSameWords = ({ videoTitle, dish }) =>
             videoTitle === fields.videoTitle && dish === (fields.dish ?? null);
         // A curator may have mended the link or changed the channel since the last import.
         const wasCorrected = (stored) =>
-            ["videoUrl", "channelId"].some((field) =>
-                draft.correctedFields("recommendations", stored).includes(field),
-            ) &&
+            ["videoUrl", "channelId"].some((field) => correctedFieldsOf(stored).includes(field)) &&
             stored.videoTitle === fields.videoTitle &&
             (stored.videoUrl === fields.videoUrl || stored.channelId === fields.channelId) &&
             !seenIds.has(stored.id);
-        return same.find(hasSameWords) ?? same[0] ?? byRestaurant.of(fields.restaurantId).find(wasCorrected);
+        return same.find(hasSameWords) ?? same[0] ?? all.find(wasCorrected);
     };
 
     const stageRecommendation = (restaurant, row) => {
         const { videoUrl, videoTitle, videoDate, dish } = row;
+        const known = byRestaurant.of(restaurant.id).find((each) => each.videoUrl === videoUrl);
+        const channelId = stageChannel(row, known?.channelId).id;
         const fields = {
             restaurantId: restaurant.id,
-            channelId: stageChannel(row).id,
+            channelId,
             videoUrl,
             videoTitle,
             videoDate,

@@ -55,7 +55,7 @@ const updatePlace = (plan, row, found) => {
     const isEcho = (field) =>
         found.match.by === "ownId" && SHARED_FIELDS.includes(field) && restaurant?.[field] === said[field];
     const offered = fieldsToOffer(plan, row, found).filter((field) => !isEcho(field));
-    const changes = plan.draft.changesTo("places", stored, pick(said, offered));
+    const changes = plan.draft.changesTo(stored, pick(said, offered));
     const isReconfirmed = said.hours === stored.hours && hoursDateOf(plan, row) > Date.parse(stored.hoursUpdatedAt);
     const hasNewHours = "hours" in changes || "permanentlyClosed" in changes;
     if (hasNewHours || isReconfirmed) changes.hoursUpdatedAt = confirmedAt(plan, row);
@@ -65,7 +65,7 @@ const updatePlace = (plan, row, found) => {
 
 const createPlace = (plan, row, said) => {
     const hoursUpdatedAt = said.hours || said.permanentlyClosed ? confirmedAt(plan, row) : null;
-    return plan.draft.create("places", { ...said, placeId: row.placeId, hoursUpdatedAt, correctedFields: [] });
+    return plan.draft.create("places", { ...said, placeId: row.placeId, hoursUpdatedAt });
 };
 
 // With an outside provider, a restaurant's place is in no directory of ours.
@@ -74,7 +74,6 @@ const placeBehind = (restaurant) => ({
     hours: null,
     permanentlyClosed: false,
     hoursUpdatedAt: null,
-    correctedFields: [],
 });
 
 const follow = ({ draft }, restaurant, before, after) => {
