@@ -11,7 +11,7 @@ import { testServer } from "../../server/test/support/server.js";
 import { browserPath, launchBrowser, NO_BROWSER } from "./browser.js";
 import { newDevice } from "./page.js";
 
-const WEB_ROOT = path.resolve(process.env.E2E_WEB_DIR ?? path.join(APP, "dist"));
+export const WEB_ROOT = path.resolve(process.env.E2E_WEB_DIR ?? path.join(APP, "dist"));
 const TEST_TIMEOUT_MS = 180_000;
 
 let browser;
