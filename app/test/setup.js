@@ -3,6 +3,10 @@ import "react-native-gesture-handler/jestSetup";
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
 jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...require("@gorhom/bottom-sheet/mock") }));
+// The source, as Metro takes it. In the compiled copy, Babel cannot find the gestures' worklets.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
+    require("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
+);
 jest.mock("react-native-maps", () => require("./support/mapsMock"));
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
 jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"));
