@@ -16,5 +16,6 @@ export const dialNumber = (phone) => {
         if (WHOLE_NUMBER.test(number)) break;
         number += group;
     }
-    return number.replace(/^\+?8860?(?=\d{8})/, "+886");
+    // The tourism data writes some mobile numbers as 886-9-0912-345678.
+    return number.replace(/^\+?886(90(?=9\d{8}$)|0)?(?=\d{7})/, "+886");
 };

@@ -2,7 +2,7 @@ export default {
     save: "Save",
     unsave: "Remove from Saved",
     empty: "Nothing saved yet",
-    emptyHint: "Tap the heart on a restaurant or a product to keep it here.",
+    emptyHint: "Tap the heart on a restaurant or product.",
     browse: "Find a restaurant",
     withdrawn: "No longer listed",
     remove: "Remove {{name}}",

@@ -17,11 +17,11 @@ export default {
         title: "Share usage analytics",
         help: "Which screens and features are used, and in which county. No id, searches or coordinates.",
     },
-    language: { title: "Language", device: "Same as device", zh: "繁體中文", en: "English" },
+    language: { title: "Language", device: "Automatic", zh: "繁體中文", en: "English" },
     catalogue: {
         title: "Catalogue",
         copy: "Offline copy",
-        help: "Updates each time you open the app.",
+        help: "Updates at every launch.",
         refresh: "Refresh",
         upToDate: "The catalogue is up to date",
     },

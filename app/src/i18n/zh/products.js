@@ -1,6 +1,6 @@
 export default {
     title: "商品",
-    count_other: "{{count}} 項商品",
+    count: "{{count}} 項商品",
     empty: "還沒有商品",
     checkAgain: "重新整理",
     price: "NT${{amount}}",

@@ -7,7 +7,7 @@ export default {
         approximate: "只允許大約位置，距離僅供參考。",
         outside: "已允許。你目前不在台灣。",
         unavailable: "找不到你的位置。",
-        denied: "未允許，列表會依名稱排序。",
+        denied: "未允許，依名稱排序。",
         unasked: "尚未允許。開啟後就能看到附近的店。",
         turnOn: "開啟",
         change: "變更",
@@ -21,7 +21,7 @@ export default {
     catalogue: {
         title: "指南內容",
         copy: "離線資料",
-        help: "每次開啟 App 都會自動更新。",
+        help: "每次開啟都會更新。",
         refresh: "更新",
         upToDate: "已是最新內容",
     },

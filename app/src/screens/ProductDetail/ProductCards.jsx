@@ -20,7 +20,7 @@ const ProductCards = ({ product }) => {
     return (
         <View style={styles.cards}>
             <SectionCard>
-                <ProductImage url={product.imageUrl} isLarge />
+                <ProductImage url={product.imageUrl} size="large" />
                 <AppText variant="display" selectable>
                     {product.name}
                 </AppText>

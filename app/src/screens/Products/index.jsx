@@ -61,7 +61,7 @@ const Products = () => {
                 key={JSON.stringify(filters)}
                 data={products}
                 keyExtractor={idOf}
-                renderCard={(product) => <ProductRow product={product} onPress={open} />}
+                renderCard={(product) => <ProductRow product={product} onPress={open} style={styles.card} />}
                 ListHeaderComponent={
                     <AppText variant="caption" style={styles.count}>
                         {t("count", { count: products.length })}

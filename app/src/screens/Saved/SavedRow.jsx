@@ -32,11 +32,15 @@ const Card = ({ entry: { item, record, isWithdrawn }, statusOf, ...rest }) => {
         return (
             <ListCard icon={KINDS[item.kind].icon} {...rest}>
                 <AppText weight="bold">{item.name}</AppText>
-                {isWithdrawn && <Tag tone="closed" title={t("withdrawn")} />}
+                {isWithdrawn && (
+                    <View style={styles.tags}>
+                        <Tag tone="closed" title={t("withdrawn")} />
+                    </View>
+                )}
             </ListCard>
         );
     }
-    if (item.kind === "product") return <ProductRow product={record} {...rest} />;
+    if (item.kind === "product") return <ProductRow isCompact product={record} {...rest} />;
     const { placeId } = record;
     return (
         <RestaurantRow
@@ -79,6 +83,7 @@ const SavedRow = ({ entry, statusOf, onRemove }) => {
             renderRightActions={renderBin}
             rightThreshold={sizes.thumbnail}
             containerStyle={styles.swipeable}
+            childrenContainerStyle={styles.fill}
             onSwipeableOpenStartDrag={() => setIsSwiping(true)}
             onSwipeableClose={() => setIsSwiping(false)}
             onSwipeableOpen={onRemove}
@@ -87,6 +92,7 @@ const SavedRow = ({ entry, statusOf, onRemove }) => {
                 entry={entry}
                 statusOf={statusOf}
                 trailing={removeButton}
+                style={styles.fill}
                 onPress={unlessSwiping(() => navigation.navigate(KINDS[kind].screen, { id: refId }))}
             />
         </Swipeable>

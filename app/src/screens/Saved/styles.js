@@ -3,7 +3,7 @@ import { colors, radii, shadows, spacing } from "../../theme/theme";
 
 export const styles = StyleSheet.create({
     // It clips the card, and so has to carry the card's shadow.
-    swipeable: { borderRadius: radii.card, ...shadows.card },
+    swipeable: { flexGrow: 1, borderRadius: radii.card, ...shadows.card },
     bin: {
         flex: 1,
         alignItems: "flex-end",
@@ -11,5 +11,7 @@ export const styles = StyleSheet.create({
         paddingHorizontal: spacing.xxxl,
         backgroundColor: colors.dangerTint,
     },
+    fill: { flexGrow: 1 },
+    tags: { flexDirection: "row" },
     remove: { marginRight: spacing.xxs },
 });

@@ -6,34 +6,33 @@ import { sizes } from "../../../theme/theme";
 import Icon from "../../atoms/Icon/Icon";
 import { styles } from "./styles";
 
+const ICON_SIZES = { small: sizes.icon, medium: sizes.iconTile, large: sizes.iconEmpty };
+
 /**
  * A product's picture, or a placeholder while it has none that loads. The name is always beside it,
  * so screen readers skip it.
  * @param {object} props
  * @param {string | null} props.url
- * @param {boolean} [props.isLarge]
+ * @param {"small" | "medium" | "large"} props.size
  */
-const ProductImage = ({ url, isLarge = false }) => {
+const ProductImage = ({ url, size }) => {
     const [brokenUrl, setBrokenUrl] = useState(null);
     const hasPicture = Boolean(url) && url !== brokenUrl;
     return (
-        <View
-            aria-hidden
-            style={[styles.frame, isLarge ? styles.large : styles.small, isLarge && hasPicture && styles.tall]}
-        >
+        <View aria-hidden style={[styles.frame, styles[size], size === "large" && hasPicture && styles.tall]}>
             {hasPicture ? (
                 <Image
                     testID="product-image"
                     source={absoluteUrl(url)}
                     recyclingKey={url}
                     accessibilityLabel=""
-                    contentFit={isLarge ? "contain" : "cover"}
+                    contentFit={size === "large" ? "contain" : "cover"}
                     onError={() => setBrokenUrl(url)}
                     style={StyleSheet.absoluteFill}
                 />
             ) : (
                 <View testID="product-placeholder">
-                    <Icon name="basket-outline" color="selection" size={isLarge ? sizes.iconEmpty : sizes.iconTile} />
+                    <Icon name="basket-outline" color="selection" size={ICON_SIZES[size]} />
                 </View>
             )}
         </View>

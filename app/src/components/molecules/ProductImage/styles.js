@@ -9,7 +9,8 @@ export const styles = StyleSheet.create({
         borderRadius: radii.input,
         backgroundColor: colors.selectionTint,
     },
-    small: { width: sizes.thumbnail, height: sizes.thumbnail },
+    small: { width: sizes.avatar, height: sizes.avatar },
+    medium: { width: sizes.thumbnail, height: sizes.thumbnail },
     large: { height: sizes.picture / 2 },
     tall: { height: sizes.picture },
 });

@@ -7,34 +7,32 @@ import ProductImage from "../ProductImage/ProductImage";
 import { useProductFacts } from "./useProductFacts";
 
 /**
- * A product's card, with the first two lines of the host's comment.
+ * A product's card, with the first two lines of the host's comment. Other props go to `ListCard`.
  * @param {object} props
  * @param {object} props.product
  * @param {(product: object) => void} props.onPress
- * @param {React.ReactNode} [props.trailing] In place of the chevron
+ * @param {boolean} [props.isCompact] With a picture the size of an avatar, to line up with other cards
  */
-const ProductRow = ({ product, onPress, trailing }) => {
+const ProductRow = ({ product, onPress, isCompact = false, ...rest }) => {
     const { t } = useTranslation("products");
     const { chain, price, month, channel } = useProductFacts(product);
     return (
         <ListCard
             testID="product-row"
-            picture={<ProductImage url={product.imageUrl} />}
-            trailing={trailing}
+            picture={<ProductImage url={product.imageUrl} size={isCompact ? "small" : "medium"} />}
             onPress={() => onPress(product)}
+            {...rest}
         >
             <AppText weight="bold" numberOfLines={2}>
                 {product.name}
             </AppText>
             <AppText variant="caption" color="muted">
-                {[chain, price, month].filter(Boolean).join(" · ")}
+                {[chain, price].filter(Boolean).join(" · ")}
             </AppText>
             <AppText variant="small" numberOfLines={2}>
                 {t("quoteOpen") + product.quote.trim() + t("quoteClose")}
             </AppText>
-            <IconRow icon="play-circle-outline" numberOfLines={1}>
-                {channel}
-            </IconRow>
+            <IconRow icon="play-circle-outline">{`${channel} · ${month}`}</IconRow>
         </ListCard>
     );
 };

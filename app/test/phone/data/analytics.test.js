@@ -1,0 +1,56 @@
+import { renderSaved } from "../../support/savedApp";
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+const start = async (options) => {
+    const app = await renderSaved(options);
+    const batches = () => app.requestsTo("POST /events").map(({ body }) => body.events);
+    return { ...app, batches, track: require("../../../src/data/analytics").track };
+};
+
+test("events go in batches of at most 50, with only their declared properties", async () => {
+    const { track, pass, batches } = await start();
+    for (let count = 0; count < 70; count++) track("search", { mode: "awards", query: "beef noodles" });
+    await pass(16_000);
+
+    expect(batches().map(({ length }) => length <= 50)).toEqual([true, true]);
+    const searches = batches()
+        .flat()
+        .filter(({ name }) => name === "search");
+    expect(searches).toEqual(Array(70).fill({ name: "search", at: expect.any(String), mode: "awards" }));
+});
+
+test("events wait out a lost connection, and are sent once", async () => {
+    const { track, pass, batches, server } = await start();
+    await pass(1000);
+    server.isReachable = false;
+    track("share");
+    await pass(20_000);
+    server.isReachable = true;
+    await pass(40_000);
+
+    expect(
+        batches()
+            .flat()
+            .filter(({ name }) => name === "share"),
+    ).toHaveLength(1);
+});
+
+test("opting out drops the queue, even if the diner opts in again", async () => {
+    const { screen, fireEventAsync, track, pass, batches } = await start({ url: "foodmap://settings" });
+    const toggle = await screen.findByRole("switch", { name: "Share usage analytics" });
+    track("share");
+
+    await fireEventAsync.press(toggle);
+    track("call");
+    await fireEventAsync.press(toggle);
+    track("directions");
+    await pass(20_000);
+
+    expect(
+        batches()
+            .flat()
+            .map(({ name }) => name),
+    ).toEqual(["directions"]);
+});

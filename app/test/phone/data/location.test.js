@@ -1,0 +1,65 @@
+import { renderSaved } from "../../support/savedApp";
+
+const TAIPEI = { lat: 25.041234, lng: 121.517654 };
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+const fix = ({ lat, lng }, accuracy = 20) => ({ coords: { latitude: lat, longitude: lng, accuracy } });
+
+/** Starts the app with location granted, and a hook that asks where the phone is. */
+const locateWith = async (getPosition, position = TAIPEI) => {
+    const prepare = () => require("expo-location").getCurrentPositionAsync.mockImplementation(getPosition);
+    const app = await renderSaved({ position, prepare });
+    const { result } = app.renderHook(require("../../../src/data/useLocation").useLocation);
+    await app.pass(100);
+    return { ...app, result };
+};
+
+test.each([
+    ["an exact fix", async () => fix(TAIPEI), { phase: "found", position: TAIPEI, isApproximate: false }],
+    ["an approximate one", async () => fix(TAIPEI, 3000), { phase: "found", position: TAIPEI, isApproximate: true }],
+    ["one in Tokyo", async () => fix({ lat: 35.68, lng: 139.76 }), { phase: "outside", position: null }],
+    [
+        "location services that are off",
+        () => Promise.reject(new Error("Off")),
+        { phase: "unavailable", position: null },
+    ],
+])("%s", async (_, getPosition, expected) => {
+    const { result } = await locateWith(getPosition);
+    expect(result.current).toMatchObject(expected);
+});
+
+test("a fix that does not come ends in our own timeout, and is still taken if it comes later", async () => {
+    let deliver;
+    const { result, pass, act } = await locateWith(() => new Promise((resolve) => (deliver = resolve)));
+    await pass(7000);
+    expect(result.current.phase).toBe("locating");
+    await pass(1500);
+    expect(result.current).toMatchObject({ phase: "unavailable", position: null });
+
+    await act(async () => deliver(fix(TAIPEI)));
+    expect(result.current).toMatchObject({ phase: "found", position: TAIPEI });
+});
+
+test("permission given in the system's settings is noticed on return, without asking again", async () => {
+    const { result, setAppState } = await locateWith(async () => fix(TAIPEI), null);
+    expect(result.current.phase).toBe("denied");
+    const Location = require("expo-location");
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ status: "granted" });
+
+    await setAppState("background");
+    await setAppState("active");
+
+    expect(result.current.phase).toBe("found");
+    expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
+test("only the county leaves the phone, and nothing of the position is stored", async () => {
+    const { pass, server, disk, requestsTo } = await locateWith(async () => fix(TAIPEI));
+    await pass(20_000);
+
+    const events = requestsTo("POST /events").flatMap(({ body }) => body.events);
+    expect(events).toContainEqual({ name: "located", at: expect.any(String), county: "taipei" });
+    expect(JSON.stringify([server.requests, disk])).not.toMatch(/25\.041|121\.517/);
+});

@@ -1,0 +1,81 @@
+import { renderApp } from "./renderApp";
+
+const SAVED_AT = "2027-01-01T00:00:00.000Z";
+
+export const NOODLES = {
+    id: "r1",
+    name: "Corner Noodles",
+    placeId: "p1",
+    lat: 25.04,
+    lng: 121.51,
+    address: "",
+    county: "taipei",
+    cuisine: "noodles",
+    priceLevel: 1,
+};
+
+export const PUDDING = {
+    id: "d1",
+    name: "Milk Pudding",
+    chain: "seven",
+    priceTwd: 1200,
+    imageUrl: null,
+    channelId: "c1",
+    releaseMonth: "2026-03",
+    quote: "  Worth a second one.\n{{really}} <b>yes</b> ",
+    videoUrl: "https://video.example/pudding",
+};
+
+export const CATALOGUE = {
+    channels: [{ id: "c1", name: "Snack Channel" }],
+    restaurants: [NOODLES],
+    products: [PUDDING],
+};
+
+/** A `disk` on which these records are saved. */
+export const diskWithSaved = (...records) => {
+    const itemOf = ({ id, name, chain }) => ({
+        kind: chain ? "product" : "restaurant",
+        refId: id,
+        name,
+        savedAt: SAVED_AT,
+    });
+    return { saved: JSON.stringify({ items: records.map(itemOf) }) };
+};
+
+/**
+ * Starts the app on the Saved tab, which shows a restaurant, its status and a product without needing the map.
+ * @param {object} [options] For `renderApp`
+ */
+export const renderSaved = async ({ prepare, ...options } = {}) => {
+    const startedAt = Date.now();
+    const app = await renderApp({
+        url: "foodmap://saved",
+        catalogue: CATALOGUE,
+        statuses: { p1: { state: "open" } },
+        disk: diskWithSaved(NOODLES, PUDDING),
+        prepare: () => {
+            // Loading the testing library puts a fake clock back to the real time.
+            require("@testing-library/react-native/pure");
+            if (Date.isFake) jest.setSystemTime(startedAt);
+            prepare?.();
+        },
+        ...options,
+    });
+    const { AppState } = require("react-native");
+    const setAppState = (state) =>
+        app.act(async () =>
+            AppState.addEventListener.mock.calls.forEach(([name, listener]) => name === "change" && listener(state)),
+        );
+    return {
+        ...app,
+        setAppState,
+        requestsTo: (route) => app.server.requests.filter((request) => request.route === route),
+        /** With fake timers: lets time pass a second at a time, so that each render can set its own timers. */
+        pass: async (ms) => {
+            for (let left = ms; left > 0; left -= 1000) {
+                await app.act(() => jest.advanceTimersByTimeAsync(Math.min(left, 1000)));
+            }
+        },
+    };
+};
