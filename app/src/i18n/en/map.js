@@ -7,7 +7,7 @@ export default {
     nearest: "Go to the nearest result",
     noMapsKey: "This build has no maps key, so the list is shown in place of the map.",
     sameSpot: "{{total}} places at this spot",
-    filtersLifted: "Filters removed to show {{name}}",
+    filtersLifted: "Filters removed to show this place",
     edition: { title: "Edition", pick: "Edition {{year}}", latest: "Latest" },
     location: {
         locating: "Finding your location…",
@@ -24,11 +24,11 @@ export default {
     },
     open: {
         now: "Open now",
-        atTime: "Open {{day}} {{time}}",
+        atTime: "Open at {{time}}, {{day}}",
+        when: "{{day}} {{time}}",
         tally: "{{open}} open · {{unknown}} unknown · {{closed}} closed (hidden)",
         closer: "Zoom in",
         zoomIn: "Zoom in to see what is open",
-        changeTime: "Change time",
         allClosed: "Every match is closed at this time",
     },
     openAt: {
@@ -45,7 +45,7 @@ export default {
     },
     search: {
         title: "Search",
-        placeholder: "Name, address, dish, channel",
+        placeholder: "Name, address, cuisine, channel",
         clear: "Clear the search",
         prompt: "Search by name, address, cuisine, channel or video title",
         nothing: "Nothing found for “{{query}}”",

@@ -7,7 +7,7 @@ export default {
     nearest: "前往最近的結果",
     noMapsKey: "這個版本沒有地圖金鑰，因此以列表取代地圖。",
     sameSpot: "這個位置有 {{total}} 家店",
-    filtersLifted: "已移除篩選以顯示「{{name}}」",
+    filtersLifted: "已移除篩選以顯示這家店",
     edition: { title: "年度", pick: "{{year}} 年度", latest: "最新" },
     location: {
         locating: "正在取得你的位置…",
@@ -25,10 +25,10 @@ export default {
     open: {
         now: "營業中",
         atTime: "{{day}} {{time}} 有營業",
+        when: "{{day}} {{time}}",
         tally: "{{open}} 家營業 · {{unknown}} 家時間不明 · 已隱藏 {{closed}} 家未營業",
         closer: "放大",
         zoomIn: "放大地圖即可查看哪些店有營業",
-        changeTime: "改時間",
         allClosed: "符合的店家在這個時間都沒有營業",
     },
     openAt: {

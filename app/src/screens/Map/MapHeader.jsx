@@ -44,22 +44,24 @@ const MapHeader = ({ mode, results: { source, filters, changeFilters, open }, ed
         </View>
     );
 
-    const openPill =
-        open.at === null ? (
-            <Pill
-                testID="open-now"
-                title={t("open.now")}
-                isOn={open.isOn}
-                onPress={() => changeFilters(withOpen(filters, open.isOn ? null : "now"))}
-            />
-        ) : (
-            <Pill
-                isOn
-                title={t("open.atTime", { day: dayName(t, dayOf(open.at), today), time: clockText(minuteOf(open.at)) })}
-                trailingIcon="close"
-                onPress={() => changeFilters(withOpen(filters, null))}
-            />
-        );
+    const when = open.at !== null && { day: dayName(t, dayOf(open.at), today), time: clockText(minuteOf(open.at)) };
+    const openPill = !when ? (
+        <Pill
+            testID="open-now"
+            title={t("open.now")}
+            isOn={open.isOn}
+            onPress={() => changeFilters(withOpen(filters, open.isOn ? null : "now"))}
+        />
+    ) : (
+        <Pill
+            isOn
+            icon="time-outline"
+            title={t("open.when", when)}
+            label={t("open.atTime", when)}
+            trailingIcon="close"
+            onPress={() => changeFilters(withOpen(filters, null))}
+        />
+    );
 
     const actions = (
         <>

@@ -8,6 +8,7 @@ import MapCanvas from "../../components/molecules/MapCanvas/MapCanvas";
 import { nearestTo } from "../../domain/area";
 import { expand, markerOf, viewOf } from "../../domain/clusters";
 import { clearOfSheet } from "../../domain/surroundings";
+import LiftedNote from "./LiftedNote";
 import { updateMap } from "./mapState";
 import OpenLine from "./OpenLine";
 import SpotSheet from "./SpotSheet";
@@ -32,9 +33,8 @@ const isUnderSheet = ({ lat }, { north, south }) => (north - lat) / (north - sou
  * @param {boolean} props.isCovered By the list: the map keeps its place, but draws and asks for nothing
  * @param {React.ReactNode} [props.notice] Why there is nothing to show
  * @param {(restaurant: object) => void} props.onOpenDetail
- * @param {() => void} props.onChangeTime
  */
-const MapPane = ({ mode, selection, open, selected, isCovered, notice, onOpenDetail, onChangeTime }) => {
+const MapPane = ({ mode, selection, open, selected, isCovered, notice, onOpenDetail }) => {
     const { t } = useTranslation("map");
     const isFocused = useIsFocused();
     const camera = useCamera(mode, selection);
@@ -83,8 +83,9 @@ const MapPane = ({ mode, selection, open, selected, isCovered, notice, onOpenDet
             />
             <View style={styles.hints}>
                 {Boolean(notice) && <View style={styles.card}>{notice}</View>}
+                <LiftedNote mode={mode} />
                 {tally && selection.count > 0 && (
-                    <OpenLine isInset tally={tally} style={styles.card} onChangeTime={onChangeTime} onZoomIn={zoomIn} />
+                    <OpenLine isInset tally={tally} style={styles.card} onZoomIn={zoomIn} />
                 )}
                 {isViewEmpty && (
                     <Button

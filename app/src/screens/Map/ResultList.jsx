@@ -20,9 +20,8 @@ import { useOpenRows } from "./useOpenRows";
  * @param {number | null} props.at The time that the diner chose in place of now
  * @param {boolean} props.isBesideMap
  * @param {(restaurant: object) => void} props.onOpenDetail
- * @param {() => void} props.onChangeTime
  */
-const ResultList = ({ selection, filters, isOpenOnly, at, isBesideMap, onOpenDetail, onChangeTime }) => {
+const ResultList = ({ selection, filters, isOpenOnly, at, isBesideMap, onOpenDetail }) => {
     const { t } = useTranslation("map");
     const { position } = useLocation();
     const sorted = useMemo(
@@ -40,7 +39,7 @@ const ResultList = ({ selection, filters, isOpenOnly, at, isBesideMap, onOpenDet
     return (
         <>
             <LocationNote />
-            {tally && !isBesideMap && <OpenLine tally={tally} onChangeTime={onChangeTime} />}
+            {tally && !isBesideMap && <OpenLine tally={tally} />}
             <RestaurantList
                 ref={list}
                 restaurants={rows}

@@ -51,7 +51,6 @@ const MapScreen = ({ mode }) => {
     );
 
     const closeSheet = () => setSheet(null);
-    const changeTime = useCallback(() => setSheet("time"), []);
     const openDetail = useCallback(({ id }) => navigation.navigate("RestaurantDetail", { id }), [navigation]);
     const backToMap = useCallback(() => updateMap(mode, { selectedId: null, isListShown: false }), [mode]);
     useDismissKey(!sheet && (selected || state.isListShown) ? backToMap : null);
@@ -65,7 +64,6 @@ const MapScreen = ({ mode }) => {
             at={open.at}
             isBesideMap={isBesideMap}
             onOpenDetail={openDetail}
-            onChangeTime={changeTime}
         />
     );
 
@@ -91,7 +89,6 @@ const MapScreen = ({ mode }) => {
                             isCovered={isListShown}
                             notice={!isListShown && !isBesideMap && !sheet && notice}
                             onOpenDetail={openDetail}
-                            onChangeTime={changeTime}
                         />
                     )}
                     {isListShown && (

@@ -10,8 +10,9 @@ import { awardSource, restaurantSource } from "../../domain/sources";
  * @property {string | null} selectedId The restaurant whose sheet is up
  * @property {boolean} isListShown
  * @property {{ lat: number, lng: number, zoom: number } | { bounds: object } | null} target Where the map was last sent
+ * @property {{ restaurantId: string, before: object, after: object } | null} lifted Filters removed to show a restaurant
  */
-const UNTOUCHED = { editionId: null, selectedId: null, isListShown: false, target: null };
+const UNTOUCHED = { editionId: null, selectedId: null, isListShown: false, target: null, lifted: null };
 
 /** Each mode's `MapState`. It is kept outside the screen so that Search and Detail can show a restaurant on it. */
 export const useMapStore = create(() => ({ restaurants: UNTOUCHED, awards: UNTOUCHED }));

@@ -1,7 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback } from "react";
-import { useTranslation } from "react-i18next";
-import { showToast } from "../../components/molecules/Toast/Toast";
 import { useCatalogue } from "../../data/useCatalogue";
 import { filtersByMode } from "../../data/useFilters";
 import { viewOf } from "../../domain/clusters";
@@ -33,7 +31,6 @@ export const everyMap = (catalogue, firstMode) => {
  * @param {import("./mapState").Mode} preferredMode
  */
 export const useShowOnMap = (preferredMode) => {
-    const { t } = useTranslation("map");
     const navigation = useNavigation();
     const { catalogue } = useCatalogue();
 
@@ -41,18 +38,18 @@ export const useShowOnMap = (preferredMode) => {
         (restaurant) => {
             const maps = everyMap(catalogue, preferredMode);
             const { mode, editionId, source } = maps.find((map) => map.source.items.includes(restaurant));
-            const setFilters = (filters) => filtersByMode.update(() => ({ [mode]: filters }));
             const before = filtersByMode.get()[mode];
-            const filters = filtersShowing(source, before, restaurant);
-            if (filters !== before) {
-                setFilters(filters);
-                const action = { title: t("common:undo"), onPress: () => setFilters(before) };
-                showToast({ message: t("filtersLifted", { name: restaurant.name }), action });
-            }
-            const target = clearOfSheet(viewOf(select(source, filters), restaurant));
-            updateMap(mode, { editionId, target, selectedId: restaurant.id, isListShown: false });
+            const after = filtersShowing(source, before, restaurant);
+            filtersByMode.update(() => ({ [mode]: after }));
+            updateMap(mode, {
+                editionId,
+                target: clearOfSheet(viewOf(select(source, after), restaurant)),
+                selectedId: restaurant.id,
+                isListShown: false,
+                lifted: after === before ? null : { restaurantId: restaurant.id, before, after },
+            });
             navigation.popTo("Tabs", { screen: TABS[mode] });
         },
-        [catalogue, navigation, preferredMode, t],
+        [catalogue, navigation, preferredMode],
     );
 };

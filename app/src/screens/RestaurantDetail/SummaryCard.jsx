@@ -2,7 +2,7 @@ import { dayOf, weekdayOf } from "@foodmap/core/taipeiTime";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "../../components/atoms/AppText/AppText";
-import Button from "../../components/atoms/Button/Button";
+import IconButton from "../../components/atoms/IconButton/IconButton";
 import IconRow from "../../components/atoms/IconRow/IconRow";
 import AwardBadges from "../../components/molecules/AwardBadges/AwardBadges";
 import { isMapAvailable } from "../../components/molecules/MapCanvas/availability";
@@ -40,12 +40,12 @@ const SummaryCard = ({ restaurant }) => {
 
     const status = statusOf(placeId);
     const todayHours = knownHours(status, weekdayOf(dayOf(now)));
-    const facts = [t(`common:cuisine.${cuisine}`), `${priceSigns(priceLevel)} ${priceBand(t, priceLevel)}`, distance];
+    const facts = [t(`common:cuisine.${cuisine}`), `${priceSigns(priceLevel)} (${priceBand(t, priceLevel)})`, distance];
     const dishes = new Set([...guide.recommendationsOf(id), ...guide.awardsOf(id)].flatMap(({ dish }) => dish ?? []));
 
     return (
         <SectionCard>
-            <View style={styles.nameRow}>
+            <View style={styles.withButton}>
                 <AppText selectable variant="display" style={styles.fill}>
                     {name}
                 </AppText>
@@ -66,26 +66,29 @@ const SummaryCard = ({ restaurant }) => {
                     {t("dish", { dish: [...dishes].join(t("filters:listSeparator")) })}
                 </IconRow>
             )}
-            <IconRow icon="location-outline" {...FACT}>
-                {address || t(`common:county.${county}`)}
-            </IconRow>
+            <View style={styles.withButton}>
+                <View style={styles.fill}>
+                    <IconRow icon="location-outline" {...FACT}>
+                        {address || t(`common:county.${county}`)}
+                    </IconRow>
+                </View>
+                {isMapAvailable && (
+                    <IconButton
+                        icon="map-outline"
+                        color="action"
+                        label={t("showOnMap")}
+                        style={styles.lineButton}
+                        onPress={() => showOnMap(restaurant)}
+                    />
+                )}
+            </View>
             {Boolean(phone) && (
                 <IconRow icon="call-outline" {...FACT}>
                     {phone}
                 </IconRow>
             )}
             {status && <HoursWarnings status={status} now={now} />}
-            <RestaurantActions restaurant={restaurant}>
-                {isMapAvailable && (
-                    <Button
-                        variant="quiet"
-                        icon="map"
-                        title={t("showOnMap")}
-                        style={styles.action}
-                        onPress={() => showOnMap(restaurant)}
-                    />
-                )}
-            </RestaurantActions>
+            <RestaurantActions restaurant={restaurant} />
         </SectionCard>
     );
 };

@@ -3,8 +3,9 @@ import { spacing } from "../../theme/theme";
 
 export const styles = StyleSheet.create({
     fill: { flex: 1 },
-    nameRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-    action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
+    withButton: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+    // Its target overhangs the line of text, so that the lines stay evenly spaced.
+    lineButton: { marginVertical: -spacing.lg },
     entry: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
     entryTop: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.sm },
 });

@@ -20,7 +20,7 @@ export const styles = StyleSheet.create({
     tileWords: { flex: 1 },
     buttons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
     clear: { flexGrow: 1 },
-    apply: { flexGrow: 3, flexShrink: 1, flexWrap: "wrap" },
+    apply: { flexGrow: 3, flexShrink: 1, flexWrap: "wrap", alignContent: "center", columnGap: spacing.xxs },
     // Positioned, so that the web paints it over the button's gradient.
     total: { position: "relative" },
 });

@@ -11,9 +11,8 @@ import { styles } from "./styles";
  * @param {object} props
  * @param {object} props.restaurant
  * @param {boolean} [props.isBrief] Keeps to two buttons, so Call shows only when there is no video
- * @param {React.ReactNode} [props.children] More buttons, after these
  */
-const RestaurantActions = ({ restaurant, isBrief = false, children }) => {
+const RestaurantActions = ({ restaurant, isBrief = false }) => {
     const { t } = useTranslation("restaurant");
     const [video] = guideOf(useCatalogue().catalogue).recommendationsOf(restaurant.id);
     const hasCall = Boolean(restaurant.phone) && !(isBrief && video);
@@ -43,7 +42,6 @@ const RestaurantActions = ({ restaurant, isBrief = false, children }) => {
                     onPress={() => callPhone(restaurant.phone)}
                 />
             )}
-            {children}
         </View>
     );
 };
