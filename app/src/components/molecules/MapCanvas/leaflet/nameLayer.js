@@ -10,11 +10,26 @@ const mainRingOf = ({ type, coordinates }) =>
         .map(([ring]) => ring)
         .reduce((longest, ring) => (ring.length > longest.length ? ring : longest));
 
-const placeOf = ({ geometry, properties }) => ({
-    centre: L.PolyUtil.centroid(L.GeoJSON.coordsToLatLngs(mainRingOf(geometry))),
-    zh: (properties.TOWNNAME ?? properties.COUNTYNAME).replace("台", "臺"),
-    en: (properties.TOWNENG ?? properties.COUNTYENG).replace(/ (District|Township)$/, ""),
-});
+const areaOf = ({ geometry, properties }) => {
+    const ring = mainRingOf(geometry);
+    return {
+        ring,
+        box: L.bounds(ring),
+        zh: (properties.TOWNNAME ?? properties.COUNTYNAME).replace("台", "臺"),
+        en: (properties.TOWNENG ?? properties.COUNTYENG).replace(/ (District|Township)$/, ""),
+    };
+};
+
+// The middle of the part that is in view, so that a street-level map still says which district it shows.
+const middleInView = ({ ring, box }, view) => {
+    const part = box.overlaps(view)
+        ? L.PolyUtil.clipPolygon(
+              ring.map((corner) => L.point(corner)),
+              view,
+          )
+        : [];
+    return part.length > 2 ? L.PolyUtil.centroid(part.map(({ x, y }) => [y, x])) : null;
+};
 
 /**
  * Writes the names of the counties or towns in view, as many as fit.
@@ -22,29 +37,32 @@ const placeOf = ({ geometry, properties }) => ({
  */
 export const createNameLayer = (map) => {
     const layer = L.layerGroup().addTo(map);
-    let places = [];
+    let areas = [];
     let language = "zh";
 
     const draw = () => {
         layer.clearLayers();
-        if (places.length === 0 || map.getZoom() < NAMES_FROM_ZOOM) return;
-        const bounds = map.getBounds().pad(0.3);
+        if (areas.length === 0 || map.getZoom() < NAMES_FROM_ZOOM) return;
+        const bounds = map.getBounds().pad(-0.08);
+        const view = L.bounds([bounds.getWest(), bounds.getSouth()], [bounds.getEast(), bounds.getNorth()]);
         const taken = [];
-        for (const place of places.filter(({ centre }) => bounds.contains(centre))) {
-            const at = map.project(place.centre);
+        for (const area of areas) {
+            const middle = middleInView(area, view);
+            if (!middle) continue;
+            const at = map.project(middle);
             if (taken.some(({ x, y }) => Math.abs(x - at.x) < ROOM.x && Math.abs(y - at.y) < ROOM.y)) continue;
             taken.push(at);
-            const html = elementOf("area-name", place[language]);
+            const html = elementOf("area-name", area[language]);
             html.ariaHidden = "true";
             const icon = L.divIcon({ html, className: "", iconSize: [0, 0] });
-            layer.addLayer(L.marker(place.centre, { icon, interactive: false, keyboard: false, pane: "shadowPane" }));
+            layer.addLayer(L.marker(middle, { icon, interactive: false, keyboard: false, pane: "shadowPane" }));
         }
     };
     map.on("moveend", draw);
 
     return {
         setAreas: (features) => {
-            places = features.filter(({ geometry }) => geometry).map(placeOf);
+            areas = features.filter(({ geometry }) => geometry).map(areaOf);
             draw();
         },
         setLanguage: (code) => {
