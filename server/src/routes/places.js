@@ -1,3 +1,4 @@
+import { constants } from "node:zlib";
 import * as z from "zod";
 import { OPEN_STATES } from "../../../core/src/enums.js";
 import { failsWith, instant, optionalText, orNull } from "../../../core/src/fields.js";
@@ -34,6 +35,13 @@ const STATUS = {
     },
 };
 
+// A full reply of 33 KB still shrinks to 2 KB, for a fraction of what the default levels and a stream would cost.
+const QUICKLY = {
+    syncThreshold: 128 * 1024,
+    zlibOptions: { level: 3 },
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+};
+
 const SEARCH = { summary: "Find a place by name or address", querystring: LIST_QUERY.pick({ q: true }) };
 
 const PREVIEW = {
@@ -54,7 +62,7 @@ const placeRoutes = async (app, context) => {
     const replyFor = statusReplies({ ...context, places, calendar });
     const listNeedingHours = needsHoursList({ ...context, places, calendar });
 
-    app.post("/status", { config: PUBLIC, schema: STATUS }, async (request, reply) => {
+    app.post("/status", { config: PUBLIC, schema: STATUS, compress: QUICKLY }, async (request, reply) => {
         const body = await replyFor(request.body.placeIds);
         // The app corrects its clock by this header, so it must agree with `fetchedAt`.
         reply.header("date", new Date(clock()).toUTCString()).header("content-type", "application/json; charset=utf-8");

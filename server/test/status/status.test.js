@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { brotliDecompressSync, gunzipSync } from "node:zlib";
 import { MINUTE_MS } from "../../../core/src/taipeiTime.js";
 import { testServer } from "../support/server.js";
 
@@ -91,6 +92,16 @@ test("50 ids are answered, and 51 or a malformed list are refused", async (t) =>
     });
     for (const body of [{}, { placeIds: "p1" }, { placeIds: [1] }]) {
         assert.equal((await diner.post("/status", body)).status, 422);
+    }
+});
+
+test("a reply is compressed for a caller that accepts it", async (t) => {
+    const { diner } = await testServer(t);
+    const request = { placeIds: Array(50).fill("p1") };
+    const plain = await diner.post("/status", request);
+    for (const [encoding, decode] of Object.entries({ gzip: gunzipSync, br: brotliDecompressSync })) {
+        const { raw } = await diner.post("/status", request, { "accept-encoding": encoding });
+        assert.deepEqual(decode(raw), plain.raw);
     }
 });
 
