@@ -2,13 +2,13 @@ import { metresBetween } from "../../../../core/src/geo.js";
 import { COUNTY_LABELS } from "../../../../core/src/labels.js";
 import { quoted, RowRefusal } from "../errors.js";
 import { countyOf } from "./county.js";
-import { doorOf, nameKey } from "./names.js";
+import { doorOf, formsOf, nameKey, namesAgree } from "./names.js";
 import { SAME_PLACE_METRES } from "./placeIndex.js";
 import { fieldsChangedSince } from "./sources.js";
 
 const MAX_CANDIDATES_SHOWN = 5;
 // Two sources can put one street door this far apart.
-const SAME_DOOR_METRES = 1000;
+const SAME_DOOR_METRES = 2000;
 
 /**
  * @typedef {object} Match
@@ -60,13 +60,22 @@ const byName = ({ index, claims }, row) => {
     return listing && { placeId: listing.placeId, by: "name" };
 };
 
-const byLikeness = ({ index, claims, keysInFile }, row) => {
+// Sources disagree on a shop's spot and on the tail of its name far more often than on its phone and house number.
+const sharingContact = ({ index }, row) =>
+    index.withContact(row).filter((listing) => {
+        if (listing.key === row.key) return metresBetween(listing, row) <= SAME_DOOR_METRES;
+        return metresBetween(listing, row) <= SAME_PLACE_METRES && namesAgree(formsOf(listing.name), formsOf(row.name));
+    });
+
+const byLikeness = (plan, row) => {
+    const { index, claims, keysInFile } = plan;
     const door = doorOf(row.address);
     const isSameDoor = (listing) => metresBetween(listing, row) <= SAME_DOOR_METRES && doorOf(listing.address) === door;
     // A file that lists both names knows them as two shops.
-    const alike = index.alike(row.name, row).filter(({ key }) => !keysInFile.has(key));
-    const listings = onePerPlace([...alike, ...(door ? index.atDoor(row.key, door).filter(isSameDoor) : [])]).filter(
-        ({ placeId }) => !claims.has(placeId),
+    const isFree = ({ placeId, key }) => !claims.has(placeId) && (key === row.key || !keysInFile.has(key));
+    const atDoor = door ? index.atDoor(row.key, door).filter(isSameDoor) : [];
+    const listings = onePerPlace(
+        [...index.alike(row.name, row), ...atDoor, ...sharingContact(plan, row)].filter(isFree),
     );
     const fitting = listings.length > 1 && door ? listings.filter(isSameDoor) : listings;
     if (fitting.length === 1) return { placeId: fitting[0].placeId, by: "likeness" };

@@ -8,6 +8,8 @@ const BRACKETED = /[([【][^()[\]【】]*[)\]】]/g;
 const VARIANTS = { 舖: "鋪", 焿: "羹", 魯: "滷", 庄: "莊", 麪: "麵", 裏: "裡", 峯: "峰" };
 const CHINESE_RUN = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Mark}ー\d]+/gu;
 const LONGEST_BRANCH = 6;
+// What is left of a phone number without its country and area codes.
+const PHONE_DIGITS = 7;
 // Words that say what a place is, and not which.
 const GENERIC_WORDS = `(?:[中日法義泰韓台美粵川][式國菜]|日本|義大利|印度|客家|私房|創意)?(?:餐廳|料理|餐酒館|餐館|小館|小吃[店部]?|專[賣門]店|咖啡[館廳店]?|牛排館|火鍋|鐵板燒|居酒屋|壽司|食堂|美食)`;
 const GENERIC_ENDING = new RegExp(`(?:${GENERIC_WORDS}|(?:股份)?有限公司)$`);
@@ -28,7 +30,7 @@ export const nameKey = (name) => {
 
 // 信義店 and 台北萬豪酒店 say where a restaurant is, when they stand beside its name.
 const isBranch = (segment) =>
-    /(?<!專[賣門]|小吃|咖啡)店$|[分總本]館$/.test(segment) || countiesNamed(segment).length > 0;
+    /(?<!專[賣門]|小吃|咖啡)店$|[分總本]館$|門市$/.test(segment) || countiesNamed(segment).length > 0;
 
 const chineseParts = (folded) => {
     const segments = (folded.match(CHINESE_RUN) ?? []).map(wordKey).filter((segment) => /\D/.test(segment));
@@ -99,3 +101,13 @@ export const doorOf = (address = "") =>
         .replace(/[一二三四五六七八九](?=段)/g, (digit) => "一二三四五六七八九".indexOf(digit) + 1)
         .match(/[^縣市區鄉鎮村里鄰\d]{1,2}(?:路|街|大道)(?:\d段)?(?:\d+[巷弄]){0,2}\d+(?:[-之]\d+)?號/)?.[0]
         .replace("之", "-");
+
+/**
+ * A phone number and a house number together, however each is written. Undefined when either is missing.
+ * @param {{ phone?: string | null, address?: string }} place
+ */
+export const contactOf = ({ phone, address }) => {
+    const digits = phone?.split(/[,;#，；、/]/)[0].replace(/\D/g, "");
+    const house = digits?.length >= PHONE_DIGITS && fold(address ?? "").match(/(\d+)(?:[-之]\d+)? ?號/)?.[1];
+    return house ? `${digits.slice(-PHONE_DIGITS)} ${house}` : undefined;
+};

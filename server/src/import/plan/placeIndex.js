@@ -1,6 +1,6 @@
 import { metresBetween } from "../../../../core/src/geo.js";
 import { Lists } from "./lists.js";
-import { doorOf, formsOf, nameKey, namesAgree } from "./names.js";
+import { contactOf, doorOf, formsOf, nameKey, namesAgree } from "./names.js";
 
 /** Two listings of one name this close together are one place. */
 export const SAME_PLACE_METRES = 100;
@@ -47,14 +47,17 @@ export class PlaceIndex {
     #exact = new FormIndex();
     #alike = new FormIndex();
     #doors = new Lists();
+    #contacts = new Lists();
 
     /**
      * @param {{ placeId: string, name: string, address: string, lat: number, lng: number, county?: string }} record
      * @param {boolean} isMatchedLoosely Whether `alike` and `atDoor` should find it too
      */
-    add({ placeId, name, address, lat, lng, county }, isMatchedLoosely) {
+    add({ placeId, name, address, phone, lat, lng, county }, isMatchedLoosely) {
         const listing = { placeId, name, address, lat, lng, county, key: nameKey(name) };
         this.#exact.add(listing.key, listing);
+        const contact = contactOf({ phone, address });
+        if (contact) this.#contacts.add(`${contact} ${listing.key[0]}`, listing);
         if (!isMatchedLoosely) return;
         listing.forms = formsOf(name);
         const door = doorOf(address);
@@ -77,6 +80,14 @@ export class PlaceIndex {
      */
     atDoor(key, door) {
         return this.#doors.of(`${door} ${key}`);
+    }
+
+    /**
+     * The listings with a row's phone and house number, whose name starts as its name does.
+     * @returns {Listing[]}
+     */
+    withContact(row) {
+        return this.#contacts.of(`${contactOf(row)} ${row.key[0]}`);
     }
 
     /**

@@ -28,7 +28,7 @@ import { stagePlace } from "./stagePlace.js";
 
 const placeStager = (plan) => (item) => {
     const { earlierRow } = stagePlace(plan, item);
-    if (earlierRow) item.warnings.push(`It is the same place as row ${earlierRow}.`);
+    if (earlierRow && item.warnings.length === 0) item.warnings.push(`It is the same place as row ${earlierRow}.`);
 };
 
 const STAGING = {

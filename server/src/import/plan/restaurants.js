@@ -59,6 +59,7 @@ export const restaurantStager = (plan) => {
         const { videoUrl, channel = plan.options.channel } = item.values;
         if (videoUrl) stageRecommendation(restaurant, item.values);
         else if (channel) item.warnings.push("No recommendation was made, since the row has no video link.");
-        else if (earlierRow) item.warnings.push(`It is the same place as row ${earlierRow}.`);
+        else if (earlierRow && item.warnings.length === 0)
+            item.warnings.push(`It is the same place as row ${earlierRow}.`);
     };
 };

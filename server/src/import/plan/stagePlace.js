@@ -108,6 +108,10 @@ export const stagePlace = (plan, item) => {
     const followers = there.map((restaurant) => follow(plan, restaurant, stored, place));
     const earlierRow = claims.get(place.placeId)?.number;
 
+    if (earlierRow && said.hours && said.hours !== place.hours && plan.isReadable(said.hours)) {
+        item.warnings.push(`Row ${earlierRow} is the same place with other hours, and those were kept.`);
+    }
+
     draft.whenKept(() => {
         const { placeId } = place;
         item.isLinked = !earlierRow && (match?.by === "name" || match?.by === "likeness");
