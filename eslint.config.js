@@ -8,7 +8,7 @@ const APP_FILES = ["app/**/*.{js,jsx}"];
 const forbidImports = (patterns, paths = []) => ({ "no-restricted-imports": ["error", { patterns, paths }] });
 
 export default defineConfig([
-    globalIgnores(["app/dist/", "app/.expo/", "app/android/", "app/ios/", "data/", "demo-data/"]),
+    globalIgnores(["app/dist/", "app/.expo/", "app/android/", "app/ios/", "data/"]),
     js.configs.recommended,
     {
         rules: {

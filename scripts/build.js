@@ -26,9 +26,16 @@ if (existsSync(out) && readdirSync(out).length > 0 && !existsSync(path.join(out,
     fail(`${out} holds other files than a web build, and building would delete them. Choose another folder.`);
 }
 
+// The web app calls only the server that sent it, whatever address has been set for the phone builds.
+const env = { ...EXPO_ENV, EXPO_NO_DOTENV: "1", EXPO_PUBLIC_API_URL: "" };
+
 // A failed build must leave the last one in place.
 const staging = await mkdtemp(path.join(tmpdir(), "foodmap-web-"));
-const exported = runNode([EXPO, "export", "--platform", "web", "--output-dir", staging], { cwd: APP, env: EXPO_ENV });
+const exported = runNode([EXPO, "export", "--platform", "web", "--output-dir", staging], {
+    cwd: APP,
+    env,
+    stdout: process.stderr,
+});
 if (exported) {
     await writeServiceWorker(staging);
     await precompress(staging);
@@ -38,4 +45,5 @@ if (exported) {
 }
 await rm(staging, { recursive: true, force: true });
 if (!exported) fail("The web build failed.");
-console.log(`The web app is in ${out}`);
+// Standard output stays empty, since scripts read the name that `npm pack` prints there.
+console.error(`The web app is in ${out}`);

@@ -16,7 +16,7 @@ const filesUnder = (location) =>
 
 /** A hash of everything that the web build is made from. */
 export const inputsHash = () => {
-    const hash = createHash("sha256").update(process.env.EXPO_PUBLIC_API_URL ?? "");
+    const hash = createHash("sha256");
     for (const file of INPUTS.flatMap(filesUnder)) hash.update(file).update(readFileSync(path.join(ROOT, file)));
     return hash.digest("hex");
 };

@@ -29,8 +29,9 @@ export const startPostgres = async () => {
     const initdb = findInitdb();
     if (!initdb) return undefined;
 
-    const dir = mkdtempSync(path.join(tmpdir(), "foodmap-postgres-"));
     const user = unprivilegedUser();
+    // Root's own temporary folder may be closed to other users.
+    const dir = mkdtempSync(path.join(user ? "/tmp" : tmpdir(), "foodmap-postgres-"));
     if (user) chownSync(dir, user.uid, user.gid);
     const run = (program, ...args) =>
         execFileSync(path.join(path.dirname(initdb), program), ["-D", dir, ...args], { ...user, cwd: dir });

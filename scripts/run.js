@@ -14,10 +14,11 @@ export const EXPO_ENV = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
 /**
  * Runs Node on the terminal, and tells whether it succeeded.
  * @param {string[]} args
- * @param {{ cwd?: string, env?: Record<string, string> }} [options] `env` is added to this process's own
+ * @param {{ cwd?: string, env?: Record<string, string>, stdout?: object }} [options] `env` is added to this process's own
  */
-export const runNode = (args, { cwd = ROOT, env } = {}) =>
-    spawnSync(process.execPath, args, { cwd, env: { ...process.env, ...env }, stdio: "inherit" }).status === 0;
+export const runNode = (args, { cwd = ROOT, env, stdout = "inherit" } = {}) =>
+    spawnSync(process.execPath, args, { cwd, env: { ...process.env, ...env }, stdio: ["inherit", stdout, "inherit"] })
+        .status === 0;
 
 /** Ends the script with a message. */
 export const fail = (message) => {
