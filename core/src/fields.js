@@ -7,6 +7,9 @@ const UPLOADED_IMAGE = /^\/images\/[\w-]+\.\w+$/;
 // PostgreSQL refuses NUL, and half a surrogate pair cannot be stored as UTF-8.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
 
+// Zod compiles its checks with `new Function` where it can. The web app's content security policy forbids even trying.
+if ("window" in globalThis) z.config({ jitless: true });
+
 const problemsByMessage = new Map();
 
 const message = (problem, values) => {
