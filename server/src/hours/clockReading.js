@@ -22,7 +22,8 @@ const BY_PERIOD = {
 
 const inPeriod = (time, period) => (isTwentyFourHour(time) ? written(time) : BY_PERIOD[period](written(time) % NOON));
 
-const nextAfter = (minutes, from, step = DAY_MINUTES) => (minutes > from ? minutes : nextAfter(minutes + step, from, step));
+const nextAfter = (minutes, from, step = DAY_MINUTES) =>
+    minutes > from ? minutes : nextAfter(minutes + step, from, step);
 
 /** When a shift starts, or NaN when that cannot be told. */
 const startOf = (start, end, { meal, previous }) => {
@@ -31,23 +32,24 @@ const startOf = (start, end, { meal, previous }) => {
     if (isTwentyFourHour(start)) return from;
     if (period === "morning" && start.hour === 12) {
         if (end?.period === "morning") return from - NOON;
-        return start.isSuffixed ? NaN : from;
+        return start.isSuffixed && !(end?.hour > 12) ? NaN : from;
     }
     // People write PM11:30 for a lunch that starts before noon.
-    if (period === "afternoon" && start.hour >= 10 && start.hour < 12 && end?.period !== "morning") {
-        if (end?.hour > 12 && end.hour < 24) return from;
-        if (end?.hour > 6 && inPeriod(end, period) <= from + NOON) return NaN;
-    }
+    if (period && end?.hour > 12 && end.hour < 24 && inPeriod(start, period) >= written(end)) return from;
+    const isLatePm = period === "afternoon" && start.hour >= 10 && start.hour < 12 && end?.period !== "morning";
+    if (isLatePm && end?.hour > 5 && inPeriod(end, period) <= from + NOON) return NaN;
     if (period) return inPeriod(start, period);
     if (start.hour === 12 || (start.isPadded && start.hour < 10)) return from;
 
     // In 5–9 PM the PM is for both times, but 10:00-10:30pm is not half an hour.
     if (end?.isSuffixed && end.period === "afternoon" && !isTwentyFourHour(end) && from < written(end) % NOON) {
-        if (start.hour <= 7) return from + NOON;
-        return written(end) - from <= HOUR ? from : NaN;
+        const length = written(end) - from;
+        if (length <= HOUR) return start.hour >= 7 ? from : NaN;
+        return start.hour <= 7 || length > 2 * HOUR ? from + NOON : NaN;
     }
-    const isSecondShift = previous && from < previous[0] && from + NOON >= previous[1];
-    if (isSecondShift) return end && isTwentyFourHour(end) ? NaN : from + NOON;
+    const isSecondShift = previous && start.hour < 10 && from < previous[0] && from + NOON >= previous[1];
+    if (isSecondShift && !(end?.hour > 12)) return from + NOON;
+    if (isSecondShift && from + NOON < written(end)) return NaN;
     const isSmallHour = start.hour <= 2 || (start.hour <= 6 && ["evening", "smallHours"].includes(end?.period));
     return isSmallHour ? NaN : from;
 };

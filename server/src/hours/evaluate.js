@@ -29,7 +29,7 @@ const edgesOf = (days, list, firstDay) => {
 const changesOf = (days, firstDay) => {
     const [open, possible] = [edgesOf(days, "open", firstDay), edgesOf(days, "possible", firstDay)];
     const changes = [];
-    for (let opens = 0, possibles = 0; possibles < possible.length; ) {
+    for (let opens = 0, possibles = 0; possibles < possible.length;) {
         const at = Math.min(open[opens] ?? Infinity, possible[possibles]);
         if (open[opens] === at) opens += 1;
         if (possible[possibles] === at) possibles += 1;
@@ -43,12 +43,15 @@ const timelineOf = (rules, ms, calendar) => {
     // Yesterday's last shift may still be running.
     const yesterday = dayOf(ms) - 1;
     const days = [];
-    for (let day = yesterday; day <= yesterday + 1 + STATUS_HORIZON_DAYS; day += 1) days.push(hoursOn(rules, day, calendar));
+    for (let day = yesterday; day <= yesterday + 1 + STATUS_HORIZON_DAYS; day += 1)
+        days.push(hoursOn(rules, day, calendar));
 
     const weeklyHours = Array(7);
     for (let index = 1; index <= 7; index += 1) {
         const repeats = index > 1 && days[index] === days[index - 1];
-        weeklyHours[weekdayOf(yesterday + index)] = repeats ? weeklyHours[weekdayOf(yesterday + index - 1)] : hoursText(days[index]);
+        weeklyHours[weekdayOf(yesterday + index)] = repeats
+            ? weeklyHours[weekdayOf(yesterday + index - 1)]
+            : hoursText(days[index]);
     }
     const changes = changesOf(days, yesterday);
     return {

@@ -32,11 +32,14 @@ export const noteOf = (text, statements, sourceIndex) => {
             if (clause && clause.end === Infinity) clause.end = statement.start;
             markEnd = statement.end;
         } else if (isInTheTable(statement)) {
-            if (clause?.end === Infinity) clause.end = statement.start;
+            // A label, such as a branch's name, says nothing without the hours after it.
+            if (clause?.end === Infinity) clause.end = clause.isLabel ? statement.end : statement.start;
             clause = undefined;
             tableEnd = statement.end;
-        } else if (clause) clause.end = Infinity;
-        else clauses.push((clause = { start: Math.min(statement.start, Math.max(tableEnd, markEnd)), end: Infinity }));
+        } else {
+            if (!clause) clauses.push((clause = { start: Math.min(statement.start, Math.max(tableEnd, markEnd)) }));
+            Object.assign(clause, { end: Infinity, isLabel: statement.meaning.isLabel });
+        }
     }
     const words = clauses.map(({ start, end }) => tidyClause(text.slice(sourceIndex(start), sourceIndex(end))));
     return [...new Set(words.filter(Boolean))].join("；") || null;

@@ -80,7 +80,7 @@ export const readOpenStreetMap = (text) => {
     const rules = [];
     const comments = [];
     let isAdditional = false;
-    for (RULE.lastIndex = 0; RULE.lastIndex < text.length; ) {
+    for (RULE.lastIndex = 0; RULE.lastIndex < text.length;) {
         const match = RULE.exec(text);
         if (!match) return null;
         const [, dates, days, times, state, comment, separator] = match;

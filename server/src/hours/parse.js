@@ -10,7 +10,7 @@ import { readWeekdays } from "./grammar/weekdays.js";
 import { noteOf } from "./note.js";
 import { readOpenStreetMap } from "./openStreetMap.js";
 import { rulesOf } from "./rules.js";
-import { EVERY_DAY, HOLIDAY, involves, NEW_YEAR } from "./selectors.js";
+import { EVERY_DAY, HOLIDAY, involves, maskOf } from "./selectors.js";
 import { isSettled, UNKNOWN_DAY } from "./spans.js";
 import { tokenize } from "./tokenize.js";
 
@@ -31,16 +31,29 @@ const unread = (note, closure = null) => ({
     hoursKind: "exact",
 });
 
-const isVague = (selector) =>
-    selector !== NEW_YEAR && (selector.kind === "someOf" || [selector.of ?? []].flat().some(isVague));
+const FEAST_KINDS = new Set(["holiday", "longWeekend", "newYearDays", "after"]);
 
-const leavesHoursUnknown = ({ effect, hours }) => effect === "unknown" || (hours !== undefined && !isSettled(hours));
-const isUnderstood = (rules) => !rules.some((rule) => leavesHoursUnknown(rule) || (!rule.when.mask && isVague(rule.when)));
+const isFeast = (selector) => involves(selector, ({ kind, from, to }) => FEAST_KINDS.has(kind) || to - from <= 1);
+
+/** Whether a rule leaves part of an ordinary week unknown. An `orElse` may never be needed, so it is judged apart. */
+const isDoubtful = ({ when, effect, hours }) => {
+    const isUnknown = effect === "unknown" || (hours !== undefined && !isSettled(hours));
+    return (isUnknown || involves(when, ({ kind }) => kind === "someOf")) && !isFeast(when);
+};
+
+const isUnderstood = (rules) => {
+    const settled = maskOf(
+        rules.flatMap(({ effect, when }) => (effect === "hours" || effect === "closed" ? when : [])),
+    );
+    const isNeeded = ({ effect, when }) => effect !== "orElse" || (when.mask & ~settled) !== 0;
+    return !rules.some((rule) => isDoubtful(rule) && isNeeded(rule));
+};
 
 const isBeyondTheWeek = ({ when }) => involves(when, ({ mask, of }) => !mask && !of);
 
 /** Hours for a season or a date, which this week's table may not show. */
-const isDated = ({ season, days = [] }) => season !== undefined || days.some((selector) => !selector.mask && selector !== HOLIDAY);
+const isDated = ({ season, days = [] }) =>
+    season !== undefined || days.some((selector) => !selector.mask && selector !== HOLIDAY);
 
 const scheduleOfOpenStreetMap = ({ rules, comments }, text) => {
     const understood = isUnderstood(rules);
@@ -57,12 +70,13 @@ const scheduleOfFreeText = (text) => {
 
     const { blocks, others } = readBlocks(statements);
     const rules = rulesOf({ blocks, others });
-    const needsWholeText = rules.some(({ hours }) => hours && !isSettled(hours)) || blocks.some(isDated);
+    const needsWholeText = blocks.length === 0 || blocks.some((block) => isDated(block) || !isSettled(block.hours));
+    const understood = isUnderstood(rules);
     return {
         rules,
-        understood: isUnderstood(rules),
+        understood,
         closure: null,
-        note: needsWholeText ? text : noteOf(text, tokens, sourceIndex),
+        note: (!needsWholeText && noteOf(text, tokens, sourceIndex)) || (needsWholeText || !understood ? text : null),
         hoursKind: statements.some(({ isCaveat }) => isCaveat) ? "caveat" : "exact",
     };
 };

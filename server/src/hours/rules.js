@@ -1,3 +1,4 @@
+import { DAY_MINUTES } from "../../../core/src/taipeiTime.js";
 import { minutesNear } from "./clockReading.js";
 import {
     after,
@@ -6,8 +7,11 @@ import {
     breadthOf,
     EVERY_DAY,
     involves,
+    isWeekly,
     maskOf,
+    maskWithin,
     not,
+    SOME_DAYS,
     someOf,
     weekdays,
     WEEKEND,
@@ -15,7 +19,7 @@ import {
     WORKING_WEEK,
 } from "./selectors.js";
 import { hoursOfShifts } from "./shifts.js";
-import { UNKNOWN_DAY, withoutGaps } from "./spans.js";
+import { END_OF_NIGHT, HOUR, possibly, UNKNOWN_DAY, withoutGaps } from "./spans.js";
 
 /**
  * @typedef {object} Rule What happens on some days; evaluation/effects.js has each effect and its fields
@@ -38,12 +42,13 @@ const RANK = {
     datedOff: 54,
 };
 
-const isWeekly = (selector) => involves(selector, ({ mask }) => mask > 0 && mask !== WHOLE_WEEK);
 const isMonthly = (selector) => involves(selector, ({ kind }) => kind === "monthDays" || kind === "lunarDays");
 const isWorkdays = ({ kind }) => kind === "workdays";
 
-const rankOfHours = (selector, season) =>
-    selector.mask ? (season ? RANK.seasonalHours : RANK.hours) + 7 - breadthOf(selector) : RANK.datedHours;
+const rankOfHours = (selector, season) => {
+    if (selector === SOME_DAYS) return RANK.hours - 1;
+    return selector.mask ? (season ? RANK.seasonalHours : RANK.hours) + 7 - breadthOf(selector) : RANK.datedHours;
+};
 
 const rankOfDayOff = (selector) => {
     if (isWeekly(selector)) return RANK.weeklyOff;
@@ -53,7 +58,7 @@ const rankOfDayOff = (selector) => {
 /** What becomes of the usual shifts that a block's own do not overlap. */
 const otherShiftsOf = ({ shifts, parent, position }) => {
     if (parent && (position < parent.shifts.length || parent.shifts[position - 1].meal)) return "kept";
-    return shifts.length === 1 && shifts[0].meal ? "possible" : "dropped";
+    return shifts.length === 1 && (shifts[0].meal || shifts[0].isLabelled) ? "possible" : "dropped";
 };
 
 const rulesOfBlock = (block) =>
@@ -64,6 +69,7 @@ const rulesOfBlock = (block) =>
         if (hours.possible.length === 0) return pauses;
         const rank = rankOfHours(selector, season);
         const isMeal = shifts.every(({ meal }) => meal);
+        if (shifts.every(({ meal }) => meal?.isExtra)) return [{ when, effect: "add", hours, rank: RANK.fallback }];
         return [{ when, effect: "hours", hours, otherShifts: otherShiftsOf(block), isMeal, rank }, ...pauses];
     });
 
@@ -73,10 +79,12 @@ const unsettled = ({ days }) => each(days, "unknown", RANK.adjustment);
 
 /** In 平日公休，週五18:00-22:00 the narrower heading is an exception to the days off. */
 const daysOff = ({ days }, { namedByBreadth }) =>
-    days.map((selector) => {
+    days.flatMap((selector) => {
         const ownHours = namedByBreadth.slice(0, breadthOf(selector)).reduce((mask, named) => mask | named, 0);
         const when = selector.mask & ownHours ? { ...selector, mask: selector.mask & ~ownHours } : selector;
-        return { when, effect: "closed", rank: rankOfDayOff(selector) };
+        // A shop that shuts on some Mondays opens on the others, whether or not it gives their hours.
+        const opensOnOthers = !selector.mask && isWeekly(selector) ? [weekdays(maskWithin(selector))] : [];
+        return [{ when, effect: "closed", rank: rankOfDayOff(selector) }, ...orElse(opensOnOthers, UNKNOWN_DAY)];
     });
 
 const asUsual = ({ days }, { onlyHours }) => [
@@ -105,9 +113,22 @@ const movedTime = (statement) => {
     const isMidway = position < block.shifts.length;
     const usual = kind === "opensAt" ? spans[0][0] : (isMidway ? (spans[position - 1] ?? spans[0]) : spans.at(-1))[1];
     // (冬季18:00) is about the days of the block that it follows.
-    const when = days.map((selector) => (isWeekly(selector) || !block.days ? selector : allOf(selector, anyOf(...block.days))));
+    const when = days.map((selector) =>
+        isWeekly(selector) || !block.days ? selector : allOf(selector, anyOf(...block.days)),
+    );
     const details = { minutes: minutesNear(time, usual), keepsLaterShifts: isMidway || isOneShift };
     return [...orElse(when, block.hours), ...each(when, kind, RANK.adjustment, details)];
+};
+
+/** In `11:00-14:00，17:00起` the lone time lies outside the hours, so they are not the whole story. */
+const looseTime = ({ time, isUntil, block }) => {
+    const spans = block?.hours.possible ?? [];
+    if (spans.length === 0) return [];
+    const [[opens, closes]] = withoutGaps(spans);
+    const minutes = minutesNear(time, opens);
+    if (!(minutes > closes + HOUR) || minutes >= opens + DAY_MINUTES) return [];
+    const hours = possibly([isUntil ? [closes, minutes] : [minutes, Math.max(END_OF_NIGHT, minutes + HOUR)]]);
+    return each(block.days ?? [EVERY_DAY], "add", RANK.adjustment, { hours });
 };
 
 /** The rules that each kind of statement gives. */
@@ -117,19 +138,25 @@ const RULES_OF = {
     postponed,
     // 假日9:00-21:00(假日有早茶): the hours just given for those very days stand.
     unsettled: ({ days, isChatter, block }) =>
-        isChatter && block?.days && maskOf(days) !== 0 && maskOf(days) === maskOf(block.days) ? [] : unsettled({ days }),
+        isChatter && block?.days && maskOf(days) !== 0 && maskOf(days) === maskOf(block.days)
+            ? []
+            : unsettled({ days }),
     opensAt: movedTime,
     closesAt: movedTime,
     trades: ({ days }) => orElse(days, UNKNOWN_DAY),
-    mentioned: ({ days }) => (maskOf(days) === 0 ? unsettled({ days }) : orElse(days, UNKNOWN_DAY)),
-    mealOff: ({ days, meal }) => each(days, "mealOff", RANK.adjustment, { period: meal.value }),
+    mentioned: ({ days, isOpen }) =>
+        isOpen || breadthOf({ mask: maskOf(days) }) > 1 ? orElse(days, UNKNOWN_DAY) : unsettled({ days }),
+    looseTime,
+    mealOff: ({ days, period }) => each(days, "mealOff", RANK.adjustment, { period }),
     noBreak: ({ days, block }) => [
         ...orElse(days, block?.hours.open.length > 1 ? block.hours : UNKNOWN_DAY),
         ...each(days, "noBreak", RANK.adjustment),
     ],
     excepted: (statement, context) => {
         if (context.previousKind === "daysOff") return asUsual(statement, context);
-        return statement.days.every(isWeekly) ? daysOff(statement, context) : unsettled(statement);
+        return statement.days.every(isWeekly) && context.previousKind !== "unsettled"
+            ? daysOff(statement, context)
+            : unsettled(statement);
     },
 };
 
@@ -139,21 +166,20 @@ const rulesForUnnamedDays = (blocks, others) => {
     const off = others.flatMap(({ kind, days }) => (kind === "daysOff" ? days : []));
     // 平日 beside a day off on Monday, or hours for Friday, may not mean Monday to Friday.
     const workdaysAreLoose =
-        headed.some(isWorkdays) && (maskOf([...headed, ...off].filter((days) => !isWorkdays(days))) & WORKING_WEEK) !== 0;
+        headed.some(isWorkdays) &&
+        [...headed, ...off].some((days) => !isWorkdays(days) && isWeekly(days) && maskWithin(days) & WORKING_WEEK);
     const isInDoubt =
         blocks.every(({ hours }) => hours.possible.length === 0) ||
         blocks.some(({ hasRivals }) => hasRivals) ||
+        !headed.some((selector) => involves(selector, ({ kind, mask }) => mask || kind.endsWith("Days"))) ||
         others.some(({ kind }) => kind === "noDaysOff");
     const seasons = [...new Set(blocks.map(({ season }) => season))];
-    const isOnlySeason = seasons.length === 1 && !involves(seasons[0] ?? EVERY_DAY, ({ kind }) => kind === "halfYear");
+    const isOnlySeason = seasons.length === 1 && !seasons[0]?.isNamed;
     const unnamed = [];
-    if (isInDoubt) unnamed.push(blocks.length === 0 ? EVERY_DAY : weekdays(WHOLE_WEEK & ~maskOf(headed)));
+    if (isInDoubt) unnamed.push(weekdays(WHOLE_WEEK & ~maskOf(headed)));
     else if (workdaysAreLoose) unnamed.push(weekdays(WEEKEND & ~maskOf(headed)));
     if (!isOnlySeason && seasons.length > 0 && seasons.every(Boolean)) unnamed.push(not(anyOf(...seasons)));
-    return orElse(
-        unnamed.filter(({ mask }) => mask !== 0 && (mask & ~maskOf(off) || !mask)),
-        UNKNOWN_DAY,
-    );
+    return orElse(unnamed, UNKNOWN_DAY);
 };
 
 /**

@@ -72,9 +72,21 @@ export const not = (of) => ({ kind: "not", of });
 /** Days of which the text means some, without saying which. */
 export const someOf = (of) => ({ kind: "someOf", of });
 
+/** For words that limit the days in a way that cannot be worked out. */
+export const SOME_DAYS = someOf(EVERY_DAY);
+
 /** 過年 with no dates: surely New Year's Day, and perhaps the days around it. */
 export const NEW_YEAR = anyOf(newYearDays(1), someOf(newYearDays(-1, 6)));
 
 /** Whether a selector, or one inside it, passes a test. */
 export const involves = (selector, test) =>
     test(selector) || [selector.of ?? []].flat().some((inner) => involves(inner, test));
+
+/** The weekdays that a selector, or any inside it, names. */
+export const maskWithin = (selector) =>
+    [selector.of ?? []]
+        .flat()
+        .reduce((mask, inner) => mask | (isWeekly(inner) ? maskWithin(inner) : 0), selector.mask ?? 0);
+
+/** Whether a selector picks out some days of the week. */
+export const isWeekly = (selector) => involves(selector, ({ mask }) => mask > 0 && mask !== WHOLE_WEEK);

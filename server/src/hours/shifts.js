@@ -48,16 +48,16 @@ export const hoursOfShifts = (shifts, usualSpan) => {
     const read = readEach(shifts);
     if (!shifts.some(({ isBesideClosed }) => isBesideClosed)) return { ...combine(read), breaks: [] };
 
-    const working = read.filter(({ shift }) => !shift.isBesideClosed || shift.isAroundBreak);
+    const working = read.filter(({ shift }) => !shift.isBesideClosed || shift.mayBeHours);
     const [whole] = working.length > 0 ? spanOfAll(working) : usualSpan;
     const isBreak = ({ shift, hours }) => {
         if (!shift.isBesideClosed || !whole || hours.open.length === 0) return false;
-        const margin = shift.isAroundBreak ? 1 : 0;
+        const margin = shift.mayBeHours ? 1 : 0;
         return covers([[whole[0] + margin, whole[1] - margin]], hours.open);
     };
     const inDoubt = ({ shift, hours }) => ({
         shift,
-        hours: shift.isBesideClosed && !shift.isAroundBreak ? possibly(hours.possible) : hours,
+        hours: shift.isBesideClosed && !shift.mayBeHours ? possibly(hours.possible) : hours,
     });
     return {
         ...combine(read.filter((range) => !isBreak(range)).map(inDoubt)),

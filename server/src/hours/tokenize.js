@@ -32,7 +32,7 @@ const date = ([, year, month, day]) => ({
 /** What a run of digits can be, in the order tried. */
 const DIGIT_SHAPES = [
     [/([0-2]?\d):([0-5]\d)(?!\d)/y, clock],
-    [/24 ?(?:個?小時|h(?:ou)?rs?|h(?![a-z]))(?! ?[前內])|24[/x]7(?!\d)/y, () => ({ kind: "allDay" })],
+    [/24 ?(?:個?小時|h(?:ou)?rs?|h(?![a-z]))(?! ?[前內網客])|24[/x]7(?!\d)/y, () => ({ kind: "allDay" })],
     [/(20\d\d|1[01]\d) ?[-/.年] ?(1[0-2]|0?[1-9]) ?[-/.月] ?([0-3]?\d)(?![\d:]) ?[日號]?/y, date],
     // Telephone numbers: nine digits or more, so that 0900-2100 is not one.
     [/(?:0\d{1,2}[-) ] ?\d{3,4}[- ]?\d{4}|09\d\d[- ]?\d{3}[- ]?\d{3}|0800-\d{3}-?\d{3})(?![\d:])/y, () => OTHER],
@@ -111,7 +111,7 @@ const tokenAt = (text, start) => {
  */
 export const tokenize = (text) => {
     const tokens = [];
-    for (let index = 0; index < text.length; ) {
+    for (let index = 0; index < text.length;) {
         const token = tokenAt(text, index);
         const last = tokens.at(-1);
         if (token?.kind === "other" && last?.kind === "other") last.end = token.end;

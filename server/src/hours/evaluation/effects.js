@@ -19,7 +19,8 @@ const MEALS = {
     morning: { shift: [0, 12 * HOUR], doubt: [0, 13 * HOUR] },
     noon: { shift: [10 * HOUR, 16 * HOUR], doubt: [0, 17 * HOUR] },
     evening: { shift: [15 * HOUR, END_OF_NIGHT], doubt: [14 * HOUR, END_OF_NIGHT] },
-    afternoon: { doubt: [12 * HOUR, END_OF_NIGHT] },
+    afternoon: { shift: [13 * HOUR, END_OF_NIGHT], doubt: [12 * HOUR, END_OF_NIGHT] },
+    siesta: { doubt: [14 * HOUR, 17 * HOUR] },
     lateNight: { doubt: [21 * HOUR, END_OF_NIGHT] },
 };
 
@@ -33,6 +34,7 @@ const hours = (day, rule, { heading }) => {
     const clashes = overlaps(day.possible, rule.hours.possible);
     if (clashes && isEqual) return either(day, rule.hours);
     if (clashes && rule.otherShifts === "dropped") return rule.hours;
+    if (clashes && rule.otherShifts === "possible" && !heading?.isMeal) return both(rule.hours, possibly(day.possible));
     const others = reshape(day, (spans) => spans.filter((span) => !overlaps([span], rule.hours.possible)));
     const areKept = rule.otherShifts === "kept" || (!clashes && (isEqual || rule.isMeal || heading?.isMeal));
     return both(rule.hours, areKept ? others : possibly(others.possible));

@@ -62,7 +62,8 @@ const MATCHERS = {
     newYearDays: ({ from, to }, day) => answer(from <= lunarDateOf(day).ofNewYear && lunarDateOf(day).ofNewYear <= to),
     after: ({ of, from, to }, day, world) => {
         let best = NO;
-        for (let distance = from; distance <= to; distance += 1) best = Math.max(best, matches(of, day - distance, world));
+        for (let distance = from; distance <= to; distance += 1)
+            best = Math.max(best, matches(of, day - distance, world));
         return best;
     },
     allOf: ({ of }, day, world) => of.reduce((least, one) => least && Math.min(least, matches(one, day, world)), YES),

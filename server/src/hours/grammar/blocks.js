@@ -1,4 +1,4 @@
-import { breadthOf, EVERY_DAY, maskOf, someOf } from "../selectors.js";
+import { breadthOf, maskOf, SOME_DAYS } from "../selectors.js";
 
 /**
  * @typedef {object} Block The ranges under one heading
@@ -8,8 +8,6 @@ import { breadthOf, EVERY_DAY, maskOf, someOf } from "../selectors.js";
  * @property {Block} [parent] The block inside which it stands in brackets
  * @property {number} [position] How many shifts of the parent come before it
  */
-
-const SOME_DAYS = [someOf(EVERY_DAY)];
 
 /** 11:00-20:00(平日) 10:00-21:00(假日): hours come first and a heading last, so every heading trails its hours. */
 const headingsTrail = (statements, kind) => {
@@ -29,8 +27,9 @@ const putHeadingsFirst = (statements, kind) => {
         if (statement.kind !== kind || !run.some((earlier) => earlier.kind === "hours")) run.push(statement);
         else {
             // A lone 11:00-20:00(週一) is as likely to name the day off.
-            const isLoneDay = kind === "heading" && headings.length === 1 && breadthOf({ mask: maskOf(statement.days) }) < 2;
-            runs[runs.length - 1] = [isLoneDay ? { ...statement, days: SOME_DAYS } : statement, ...run];
+            const isLoneDay =
+                kind === "heading" && headings.length === 1 && breadthOf({ mask: maskOf(statement.days) }) < 2;
+            runs[runs.length - 1] = [isLoneDay ? { ...statement, days: [SOME_DAYS] } : statement, ...run];
             runs.push([]);
         }
     }
@@ -53,6 +52,7 @@ export const readBlocks = (statements) => {
         if (heading && !block && heading !== outer.at(-1)?.heading) others.push({ ...heading, kind: "mentioned" });
     };
     const addShift = (shift) => {
+        if (shift.days) return blocks.push({ days: shift.days, season: scope.season, shifts: [shift] });
         const isAside = scope.block !== undefined && scope.block === outer.at(-1)?.block;
         // Under 午餐 平日… 假日…, the next meal starts again with no days.
         if (shift.meal && scope.meal) scope = { season: scope.season };
@@ -78,12 +78,15 @@ export const readBlocks = (statements) => {
             dropUnusedHeading();
             scope = { season: scope.season, meal: scope.meal, heading: statement };
         } else if (kind === "seasonHeading") {
-            scope = { heading: scope.block?.season || !scope.block ? scope.heading : undefined, season: statement.days[0] };
+            scope = {
+                heading: scope.block?.season || !scope.block ? scope.heading : undefined,
+                season: statement.days[0],
+            };
         } else if (kind === "mealHeading") scope = { season: scope.season, meal: statement.meal };
         else {
             // Hours right after 週六日限量供應 may be for those days alone.
             if (kind === "unsettled" && blocks.length === 0 && !scope.heading && maskOf(statement.days) !== 0) {
-                scope.heading = { days: SOME_DAYS, isImplied: true };
+                scope.heading = { days: [SOME_DAYS], isImplied: true };
             }
             const block = blocks.at(-1);
             others.push({ ...statement, block, position: block?.shifts.length, isAside: outer.length > 0 });

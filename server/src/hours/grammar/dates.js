@@ -11,7 +11,7 @@ import {
     someOf,
     yearly,
 } from "../selectors.js";
-import { allIn, areJoined, firstIn, rewriter } from "./productions.js";
+import { allIn, firstIn, rewriter } from "./productions.js";
 
 const NUMBERS = ["number", "digit", "numeral"];
 const MID_MONTH = [11, 20];
@@ -52,10 +52,9 @@ const lunarDates = (tokens) => {
     return withVerb(tokens, "newYearDays", [atNewYear, someOf(lunarDays(dates))]);
 };
 
-const daysOfMonth = (tokens, previous) => {
+const daysOfMonth = (tokens) => {
     const dates = datesIn(tokens);
-    const isAddress = previous?.kind === "other" && areJoined(previous, tokens[0]) && tokens[0].kind === "number";
-    if (isAddress || dates.length === 0 || numbersIn(tokens).some((date) => date > 31)) return null;
+    if (dates.length === 0 || numbersIn(tokens).some((date) => date > 31)) return null;
     return { kind: "days", selectors: [(firstIn(tokens, "lunar") ? lunarDays : monthDays)(dates)] };
 };
 
@@ -125,6 +124,7 @@ export const readDates = rewriter(
         lunarDate: `eve (before n (dayCount | sun) opens? (?= dash))?
             | first n (((listed | dash) n | digit | numeral) notTime){0,8} dateUnit?`,
         dateList: "n (dateUnit? (listed | dash) n notTime){0,15}",
+        markedDates: "dateList dateMark | number (and number){1,15} sun",
         inMonth: "monthPart | first n? | period (?! n | clock) | n dateUnit",
         dated: "date (weekday | left weekday right)? | n month inMonth? | monthName (number notTime (?! dash number))?",
         position: "(ordinal n (listed? n){0,4} | last n? | nth) (counter | week){0,2}",
@@ -132,14 +132,18 @@ export const readDates = rewriter(
     [
         ["lunarLead lunarDate ((listed | through)? lunarLead lunarDate){0,9}", lunarDates],
         ["monthly? last n (dayCount | sun)", () => ({ kind: "days", selectors: [monthDays([-1])] })],
-        ["monthly? (month? monthPart)? position (listed? position){0,4}", positionsInMonth],
+        ["monthly? (month? monthPart)? position (listed? position){0,4} (?! other)", positionsInMonth],
         ["monthly n (listed? n){0,4} ((counter | week){1,2} | (?= weekday))", positionsInMonth],
         ["lunar? (date (and number notTime){1,15} | n month n (dateUnit? and n){1,15} dateUnit)", listOfDates],
         ["lunar? (n listed | digit){1,11} n month (?! inMonth | dash)", listOfMonths],
         ["lunar? n dash dated (?<! date)", runOfDates],
         ["lunar? dated (through lunar? (dated | n dateUnit | (?<= date dash) number notTime))?", runOfDates],
         ["(monthly? lunar monthly? | monthly) every? dateList notTime dateUnit?", daysOfMonth],
-        ["every? (dateList dateMark | number (and number){1,15} sun)", daysOfMonth],
+        // Anywhere else, 15號 is likely an address.
+        [
+            "(every | (?<= (closed | dayOff) colon?)) markedDates | markedDates (?= filler? (closed | dayOff))",
+            daysOfMonth,
+        ],
         ["(monthly month? | month) (monthPart | first | period (?! n | clock))", partOfMonth],
     ],
 );

@@ -3,9 +3,9 @@ import {
     allOf,
     anyOf,
     breadthOf,
-    EVERY_DAY,
     maskOf,
     not,
+    SOME_DAYS,
     someOf,
     weekdays,
     WEEKEND,
@@ -20,7 +20,7 @@ const NEARBY_DAYS = 7;
 /** Pieces of a date or a time that turned out to be part of none. */
 const LEFTOVERS = new Set(
     `number digit numeral compact sun oclock half minutes meridiem month monthName monthPart first firstMonth
-    dateMark ordinal last nth counter lunar`.split(/\s+/),
+    dateMark ordinal last nth counter lunar already`.split(/\s+/),
 );
 const SILENT = new Set(["filler", "every", "week", "monthly", "colon", "dash", "before", "later"]);
 
@@ -57,12 +57,22 @@ const closedForNow = (tokens) => {
     return isWeekly ? null : { kind: "gone", closure: "temporary" };
 };
 
+/** 週一歇業 is a day off, but 3/31結束營業 is not, and may still lie ahead. */
+const ceasedAtTimes = ([token], previous) => {
+    const { meaning } = token;
+    if (meaning.closure !== "permanent") return { ...meaning, kind: "closed" };
+    if (previous.kind === "range" && !areJoined(previous, token)) return null;
+    const isDate = previous.meaning.selectors?.every(({ kind }) => kind === "once" || kind === "yearly");
+    return isDate ? { kind: "gone", closure: "temporary" } : { ...meaning, kind: "closed" };
+};
+
 const joinPhrases = rewriter(
     { dated: "days | season | newYear | newYearDays", quiet: "(filler | every | monthly | week | colon){0,4}" },
     [
+        ["weekendsOff (?= quiet left? days right? (?! quiet range))", () => ({ kind: "dayOff", isWholeDay: true })],
         ["weekendsOff (?! quiet range)", () => [days([weekdays(WEEKEND)]), { kind: "closed" }]],
         ["weekendsOff", () => days([weekdays(WEEKEND)])],
-        ["qualifier quiet (qualifier quiet)? (closed quiet)? days (?! nextDay)", qualified],
+        ["qualifier quiet (qualifier quiet)? (closed dayCount? quiet)? days (?! nextDay)", qualified],
         ["days quiet (qualifier (?! quiet days) | closed? left qualifier closed? right)", qualified],
         [
             "newYear quiet (closed quiet)? (newYearDays | left newYearDays right)",
@@ -71,15 +81,21 @@ const joinPhrases = rewriter(
         ["season quiet (season | left season right)", (tokens) => allIn(tokens, "season").at(-1)],
         ["days (left quiet days right | quiet days (?! quiet closed))", defined],
         // From one feast to another, or a date with no end: nothing says which days those are.
-        ["dated other? dash quiet dated", () => days([someOf(EVERY_DAY)])],
-        ["(days | season) opens (?= quiet closed) | closed dash (days | season)", closedForNow],
+        ["dated other? dash quiet dated", () => days([SOME_DAYS])],
+        ["(days | season) opens (?= quiet (closed | ceased)) | (closed | ceased) dash (days | season)", closedForNow],
         ["(days | newYear | newYearDays) (before | later | nextDay (?! closed quiet days)) dayCount?", nearby],
         [
             `(open | opens) quiet time (and | comma | stop)? (closed | closes) quiet time
                 | time (opens | open){1,2} (and | comma | stop)? open? (until | time quiet (closes | closed) | closes quiet time)`,
             rangeOfHalves,
         ],
-        ["closed (filler{0,2} colon | filler (?= stop))", () => ({ kind: "dayOff" })],
+        // 暫停營業 is about the whole shop, unless it follows days, times or a reason such as a typhoon.
+        [
+            "(?<= (dated | range | time | until | meal | period | dayCount | (caveat | irregular | hedge) other?) quiet) ceased",
+            ceasedAtTimes,
+        ],
+        ["already quiet (days | season) quiet opens? ceased", (tokens) => ({ ...tokens.at(-1).meaning, kind: "gone" })],
+        ["closed (filler{0,2} colon | filler (?= stop))", ([{ meaning }]) => ({ ...meaning, kind: "dayOff" })],
     ],
 );
 
@@ -95,7 +111,7 @@ const kindOf = ({ kind, meaning }) => {
 
 /** The meaning of a word that needs a neighbour, when it has none or has it earlier in the text. */
 const meaningAlone = ({ kind, meaning }, lastSeason) => {
-    if (kind === "otherSeasons") return { kind: "season", selectors: [lastSeason ? not(lastSeason) : someOf(EVERY_DAY)] };
+    if (kind === "otherSeasons") return { kind: "season", selectors: [lastSeason ? not(lastSeason) : SOME_DAYS] };
     if (kind === "qualifier" && meaning.selectors[0].kind !== "monthDays" && !meaning.isVague) {
         return days([someOf(meaning.selectors[0])]);
     }

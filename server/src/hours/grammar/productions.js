@@ -29,7 +29,7 @@ export const rewriter = (names, productions) => {
         const rewritten = [];
         let done = 0;
         search.lastIndex = 0;
-        for (let match; (match = search.exec(kinds)); ) {
+        for (let match; (match = search.exec(kinds));) {
             const [from, to] = [match.index, search.lastIndex];
             const [, build] = productions[match.indexOf(match[0], 1) - 1];
             const built = build(tokens.slice(from, to), tokens[from - 1], tokens[to]);

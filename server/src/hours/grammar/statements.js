@@ -1,161 +1,138 @@
-import { allOf, EVERY_DAY, maskOf, someOf } from "../selectors.js";
-import { allIn, firstIn, rewriter } from "./productions.js";
+import {
+    about,
+    breakOrDaysOff,
+    closedWithoutDays,
+    commented,
+    daysIn,
+    daysOff,
+    DOUBTS,
+    heading,
+    hours,
+    hoursAroundBreak,
+    looseTime,
+    mealOff,
+    movedTime,
+    postponed,
+    remark,
+} from "./meanings.js";
+import { firstIn, rewriter } from "./productions.js";
 
-const DAYS = ["few", "many", "bracketed"];
-const DOUBTS = ["hedge", "irregular", "other", "caveat", "booking", "dayCount", "or"];
-const CAVEATS = ["hedge", "irregular", "caveat"];
-
-/** The days of a list. A season right before some days narrows them: 7~8月週一. */
-const daysIn = (tokens) => {
-    const selectors = tokens.flatMap(({ kind, meaning }, index) => {
-        const [previous, next] = [tokens[index - 1], tokens[index + 1]];
-        if (kind === "season") return DAYS.includes(next?.kind) ? [] : meaning.selectors;
-        if (!DAYS.includes(kind)) return [];
-        if (previous?.kind !== "season") return meaning.selectors;
-        return meaning.selectors.map((selector) => allOf(selector, ...previous.meaning.selectors));
-    });
-    // In 每天 週一至週五 the second part says which days are meant.
-    return selectors.length > 1 ? selectors.filter((selector) => selector !== EVERY_DAY) : selectors;
+const NAMES = {
+    days: "few | many | bracketed",
+    when: "season? days | season",
+    list: "when ((and | comma)? when){0,12}",
+    // A bare comma or space joins only short lists: 週一至週六，週日公休 is two statements.
+    offList: "(few comma? (?= few) | when (and | or)){0,12} when",
+    off: "closed | dayOff",
+    gap: "and | comma | stop",
+    end: "gap | left | right | $",
+    at: "time | until",
+    doubt: DOUBTS.join("|"),
+    word: `doubt | meal | open | opens | closes | extended | advice | lastOrder | forNow | noBreak | nextDay
+        | onlyMeal | excepted | asUsual | otherService | postponed`,
+    hoursAhead: "(meal gap? | onlyMeal | open | other | lastOrder | noBreak | asUsual | left | booking){0,4} range",
+    // Days that start no statement of their own.
+    spareDays: "days (?! gap? hoursAhead | off)",
 };
 
-const isCaveatIn = (tokens) => firstIn(tokens, ...CAVEATS) !== undefined;
+const CLOSURES = [
+    ["gone | ceased", ([{ meaning }]) => ({ kind: "gone", closure: meaning.closure })],
+    ["forNow other? closed other? (?= end)", () => ({ kind: "gone", closure: "temporary" })],
+];
 
-/** Builds a statement of one kind about the days in its tokens. */
-const about =
-    (kind, detailsOf = () => ({})) =>
-    (tokens) => ({ kind, days: daysIn(tokens), isCaveat: isCaveatIn(tokens), ...detailsOf(tokens) });
+const OTHER_TIMES = [
+    [
+        "otherService (other | open | days | meal){0,3} (range (gap? range){0,3} | at | season) | at otherService",
+        remark,
+    ],
+    ["list? meal? at other? lastOrder (?! at)", remark],
+    ["list? meal? lastOrder (other | when | meal){0,2} at (gap? (when | meal)? time (?! opens)){0,4}", remark],
+];
 
-const remark = (tokens) => ({ kind: "remark", isCaveat: isCaveatIn(tokens) });
-const caveat = () => ({ kind: "remark", isCaveat: true });
-const mealIn = (tokens) => firstIn(tokens, "meal");
+const EXCEPTIONS = [
+    [
+        "list (asUsual | open | noDaysOff)? gap? other? (postponed | nextDay (?= closed)) (word | few | off){0,6}",
+        postponed,
+    ],
+    ["(postponed | nextDay) (word | few){0,3} off (dayCount | spareDays)?", postponed],
+    ["except list (excepted | (?! hoursAhead)) off? | list excepted", about("excepted")],
+    ["list (asUsual | noDaysOff) (?! hoursAhead) open?", about("asUsual")],
+    ["list open? noBreak (open | asUsual | noBreak){0,2} (?! gap? hoursAhead)", about("noBreak")],
+];
 
-const daysOff = (tokens) => {
-    const days = daysIn(tokens);
-    // 平日不定期休 warns of the odd day; it does not put every weekday in doubt.
-    const isOddDay = firstIn(tokens, "irregular", "dayCount") && allIn(tokens, "many").length > 0;
-    if (isOddDay) return { kind: "trades", days, isCaveat: true };
-    const isSure = !firstIn(tokens, ...DOUBTS);
-    return { kind: "daysOff", days: isSure ? days : days.map(someOf), isCaveat: isCaveatIn(tokens) };
-};
+const MOVED_TIMES = [
+    ["list meal? (at (opens | open) | opens at) open?", movedTime("opensAt")],
+    ["list meal? (open | extended){0,2} until (closes | closed (?! days))?", movedTime("closesAt")],
+    ["list meal? (open | extended){0,2} time (closes | closed | (?= end))", movedTime("closesAt")],
+    ["list meal? (closes | closed | caveat) at (closes | closed)?", movedTime("closesAt")],
+];
 
-const hours = (tokens, previous) => ({
-    kind: "hours",
-    range: firstIn(tokens, "range"),
-    meal: mealIn(tokens),
-    isLabelled: previous?.kind === "other",
-    isBesideClosed: firstIn(tokens, "closed", "dayOff") !== undefined,
-});
+const DAYS_OFF = [
+    ["offList meal? off range", breakOrDaysOff],
+    ["offList meal (closed | (?= and? offList noBreak? closed)) | off stop? when meal (?! range)", mealOff],
+    ["offList onlyMeal open? (?! gap? hoursAhead)", mealOff],
+    // 週一及颱風天公休: the first part is sure, whatever the rest is.
+    ["offList (?= and doubt (and (when | doubt)){0,6} off)", daysOff],
+    [
+        `(hedge | irregular)? offList (noBreak | doubt){0,3} (closed | dayOff (?! stop? spareDays) | cross)
+            (closed (?! days) | dayCount | hedge (?! off) | left (hedge | irregular) right)?`,
+        daysOff,
+    ],
+    ["(?<= stop | ^) days gap closed (?= stop | $) | few gap closed (?= end) (?! gap? spareDays)", daysOff],
+    ["irregular closed spareDays dayCount?", daysOff],
+    ["(doubt | forNow) off (?! spareDays | range)", closedWithoutDays],
+    [
+        `(dayOff (stop | comma (?= spareDays))? closed? | closed) (hedge | irregular | dayCount (?= spareDays))? (few | season (?! hoursAhead) | (many | bracketed) (?! gap? hoursAhead))
+            ((and | or) when (?! hoursAhead) | comma? few (?! gap? hoursAhead | word | at)){0,12} (closed (?! days))?`,
+        daysOff,
+    ],
+];
 
-const hoursAroundBreak = (tokens) => {
-    const second = tokens.findLastIndex(({ kind }) => kind === "closed" || kind === "dayOff");
-    return [tokens.slice(0, second + 1), tokens.slice(second)].map((half) => ({ ...hours(half), isAroundBreak: true }));
-};
+// Whether a range beside 休息 is a break is settled once all ranges are known.
+const HOURS = [
+    ["meal? range gap? off stop? meal? range (?! off)", hoursAroundBreak],
+    ["meal? (range meal? closed (?= end) | off range)", hours],
+    ["meal (gap | open | lastOrder){0,2} range | range (meal (?= end) (?! gap? (range | days)))?", hours],
+];
 
-const movedTime = (kind) =>
-    about(kind, (tokens) => ({
-        time: firstIn(tokens, "time", "until").time,
-        isOneShift: firstIn(tokens, "meal", "extended") !== undefined,
-        isBare: tokens.at(-1).kind === "time" && !firstIn(tokens, "closes", "closed", "extended", "open"),
-    }));
+const HEADINGS = [
+    ["meal (?= gap? days)", (tokens) => ({ kind: "mealHeading", meal: firstIn(tokens, "meal") })],
+    ["season open? (?= days | hoursAhead | end)", about("seasonHeading")],
+    [
+        `days ((and | comma)? days ((?= hoursAhead) | (?! off | word{1,3} (end | off)))){0,12}
+            (?! and when) (open? (?= end | days | dayOff | noDaysOff | season) | (?= hoursAhead))`,
+        heading,
+    ],
+];
 
-const postponed = (tokens) => {
-    const verb = tokens.findIndex(({ kind }) => kind === "postponed" || kind === "nextDay");
-    const isNextDay = firstIn(tokens, "nextDay") !== undefined || firstIn(tokens, "dayCount")?.count === 1;
-    return { kind: "postponed", days: daysIn(tokens.slice(0, verb)), to: daysIn(tokens.slice(verb)), isNextDay };
-};
-
-/** 暫停營業 with no days is about the whole shop, unless the clause is about weather or selling out. */
-const closedWithoutDays = (tokens) => {
-    if (firstIn(tokens, "meal", "time", "until")) return remark(tokens);
-    const closure = firstIn(tokens, "closed")?.closure ?? (firstIn(tokens, "forNow") && "temporary");
-    return closure && !firstIn(tokens, ...CAVEATS, "dayCount") ? { kind: "gone", closure } : caveat();
-};
-
-/** Days with words that the grammar cannot place. */
-const commented = (tokens) => {
-    const isAdvice = firstIn(tokens, "advice") && !firstIn(tokens, "closed", "dayOff", "closes", "time", "until");
-    const mustBook = firstIn(tokens, "booking")?.word.match(/^[需須接]/) && maskOf(daysIn(tokens)) !== 0;
-    const isChatter = tokens.every(({ kind }) => [...DAYS, "and", "other", "meal", "open"].includes(kind));
-    return about(isAdvice || mustBook ? "trades" : "unsettled", () => ({ isChatter }))(tokens);
-};
+const THE_REST = [
+    ["list (word | at | off){1,12}", commented],
+    ["list", about("unsettled")],
+    ["(word | at){0,6} off ((word | at){1,8} (?! range))?", closedWithoutDays],
+    ["open (?! word) | (lastOrder | noBreak | onlyMeal) (?= range) | cross", () => []],
+    ["at", looseTime],
+    ["word | except", remark],
+];
 
 const readBrackets = rewriter({}, [
-    ["left (few | many) (and? (few | many)){0,6} right", (tokens) => ({ kind: "bracketed", selectors: daysIn(tokens) })],
+    [
+        "left (few | many) (and? (few | many)){0,6} right",
+        (tokens) => ({ kind: "bracketed", selectors: daysIn(tokens) }),
+    ],
     ["left (season | meal | closed | dayOff) right", (tokens) => tokens[1].meaning],
     ["meal left (?= range)", ([meal, left]) => [left.meaning, meal.meaning]],
 ]);
 
-const readClauses = rewriter(
-    {
-        days: "few | many | bracketed",
-        when: "season? days | season",
-        list: "when ((and | comma)? when){0,12}",
-        // A bare comma or space joins only short lists: 週一至週六，週日公休 is two statements.
-        offList: "(few comma? (?= few) | when (and | or)){0,12} when",
-        off: "closed | dayOff",
-        gap: "and | comma | stop",
-        end: "gap | left | right | $",
-        doubt: DOUBTS.join("|"),
-        at: "time | until",
-        word: `doubt | meal | open | opens | closes | extended | advice | lastOrder | forNow | noBreak | nextDay
-            | excepted | asUsual | otherService | postponed`,
-        hoursAhead: "(meal | open | other | lastOrder | noBreak | asUsual | left | booking){0,4} range",
-    },
-    [
-        ["gone", ([{ meaning }]) => meaning],
-
-        // Times that are not opening hours.
-        ["otherService (other | open | days | meal){0,3} (range (gap? range){0,3} | at) | at otherService", remark],
-        ["list? meal? (at other? lastOrder (?! at) | lastOrder other? at (gap? (when | meal)? time (?! opens)){0,4})", remark],
-
-        // Exceptions to the days off.
-        ["list (asUsual | open | noDaysOff)? gap? other? (postponed | nextDay (?= closed)) (word | few | off){0,6}", postponed],
-        ["(postponed | nextDay) (word | few){0,3} off (dayCount | few (?! hoursAhead | off))?", postponed],
-        ["except list (excepted | (?! hoursAhead)) off? | list excepted", about("excepted")],
-        ["list (asUsual | noDaysOff) (?! hoursAhead) open?", about("asUsual")],
-        ["list open? noBreak (open | asUsual | noBreak){0,2} (?! gap? hoursAhead)", about("noBreak")],
-
-        // A time that moves on some days.
-        ["list meal? (at (opens | open) | opens at) open?", movedTime("opensAt")],
-        ["list meal? (open | extended){0,2} (until (closes | closed (?! days))? | time (closes | closed | (?= end)))", movedTime("closesAt")],
-        ["list meal? (closes | closed | caveat) at (closes | closed)?", movedTime("closesAt")],
-
-        // Days off.
-        ["offList meal (?= and? offList noBreak? closed) | offList meal closed", about("mealOff", (tokens) => ({ meal: mealIn(tokens) }))],
-        ["offList (?= and irregular off)", daysOff],
-        [
-            `(hedge | irregular)? offList (noBreak | doubt){0,3} (closed | dayOff (?! stop? few (?! gap? hoursAhead | off)) | cross)
-                (?! range end) (dayCount | hedge (?! off) | left (hedge | irregular) right)?`,
-            (tokens) => daysOff(tokens.filter(({ kind, meaning }) => kind !== "dayCount" || meaning.count > 1)),
-        ],
-        ["(?<= stop | ^) few stop closed (?= stop | $)", daysOff],
-        ["irregular closed days (?! gap? hoursAhead | off) dayCount?", daysOff],
-        ["(doubt | forNow) off (?! days (?! gap? hoursAhead | off) | range)", closedWithoutDays],
-        ["off stop? off? when meal (?! range)", about("mealOff", (tokens) => ({ meal: mealIn(tokens) }))],
-        [
-            `(dayOff stop? closed? | closed) (hedge | irregular)? (few | season (?! hoursAhead) | many (?! gap? hoursAhead))
-                ((and | or) when (?! hoursAhead) | comma? few (?! gap? hoursAhead | word | at)){0,12} (closed (?! days))?`,
-            daysOff,
-        ],
-
-        // Opening hours. Whether a range beside 休息 is a break is settled once all ranges are known.
-        ["meal? range gap? off stop? meal? range (?! off)", hoursAroundBreak],
-        ["meal? (range meal? closed (?= end) | off range)", hours],
-        ["meal (gap | open | lastOrder){0,2} range | range (meal (?= end) (?! gap? (range | days)))?", hours],
-        ["meal (?= gap? days)", (tokens) => ({ kind: "mealHeading", meal: mealIn(tokens) })],
-
-        // Days that head the hours after them, or trail the hours before them.
-        ["season open? (?= days | hoursAhead | end)", (tokens) => ({ kind: "seasonHeading", days: daysIn(tokens) })],
-        ["days ((and | comma)? days (?! off | word{1,3} (end | off))){0,12} (open? (?= end | days | dayOff | noDaysOff | season) | (?= hoursAhead))", about("heading")],
-        ["list (word | at | off){1,12}", commented],
-        ["list", about("unsettled")],
-
-        ["(word | at){0,6} off ((word | at){1,8} (?! range))?", closedWithoutDays],
-        ["noDaysOff", ([{ meaning }]) => meaning],
-        ["open (?! word) | lastOrder (?= range) | noBreak (?= range) | cross", () => []],
-        ["word | at | except", remark],
-    ],
-);
+const readClauses = rewriter(NAMES, [
+    ...CLOSURES,
+    ...OTHER_TIMES,
+    ...EXCEPTIONS,
+    ...MOVED_TIMES,
+    ...DAYS_OFF,
+    ...HOURS,
+    ...HEADINGS,
+    ...THE_REST,
+]);
 
 /**
  * The pass that reads statements: hours, headings, days off, exceptions and remarks.

@@ -45,6 +45,8 @@ const timeOf = (tokens) => {
 const range = (tokens, previous, next) => {
     const dash = tokens.findIndex(({ kind }) => kind === "dash");
     const [from, to] = [timeOf(tokens.slice(0, dash)), timeOf(tokens.slice(dash))];
+    // 早上10-00 is one time.
+    if (tokens.at(-1).kind === "number" && to.hour === 0 && (from.period || previous?.kind === "period")) return null;
     if (firstIn(tokens, "clock", "oclock", "period", "meridiem")) return { kind: "range", from, to };
     // Bare numbers are hours only where they cannot be a price, a head count or an address.
     const isCounting = next?.kind === "other" && areJoined(tokens.at(-1), next) && !firstIn(tokens, "compact");
@@ -77,7 +79,7 @@ export const readTimes = rewriter(
     [
         ["allDay", () => ALL_DAY],
         [
-            `time (or time)? (and | opens)? dash{1,3} endTime (or time (?! dash))? (left nextDay right)?
+            `time (or time)? (and | opens | filler)? dash{1,3} filler? endTime (or time (?! dash))? (left nextDay right)?
                 (?! counter | dayCount | minutes)`,
             range,
         ],

@@ -1,4 +1,4 @@
-import { EVERY_DAY, maskOfRun, someOf, weekdays } from "../selectors.js";
+import { maskOfRun, SOME_DAYS, weekdays } from "../selectors.js";
 import { areJoined, firstIn, rewriter } from "./productions.js";
 
 const SUNDAY = 6;
@@ -9,10 +9,12 @@ const weekdayOf = ({ kind, meaning }) => {
     return kind === "digit" || kind === "number" ? meaning.value - 1 : undefined;
 };
 
+const isBareList = (tokens) => tokens.length > 1 && (tokens[1].kind !== "sun" || tokens[0].meaning.value === 6);
+
 /** A bare 三 or 日 in the middle of a sentence is part of that sentence. */
 const isProse = (tokens, previous, next) =>
     (areJoined(previous, tokens[0]) && ["other", "number", "numeral", "before"].includes(previous.kind)) ||
-    (areJoined(tokens.at(-1), next) && ["other", "before"].includes(next.kind) && tokens.length <= 2);
+    (areJoined(tokens.at(-1), next) && ["other", "before"].includes(next.kind) && !isBareList(tokens));
 
 const listOfWeekdays = (tokens, previous, next) => {
     if (!firstIn(tokens, "weekday", "dash") && isProse(tokens, previous, next)) return null;
@@ -46,7 +48,7 @@ export const readWeekdays = rewriter(
         ["(?<= closed | postponed | before | later) digit sun (?! bare | closed)", countOrWeekend],
         ["n (dayCount | counter? week) | (number | numeral) sun", dayCount],
         // A range that has lost one of its ends.
-        ["week dash weekday | weekday dash week", () => ({ kind: "days", selectors: [someOf(EVERY_DAY)] })],
+        ["week dash weekday | weekday dash week", () => ({ kind: "days", selectors: [SOME_DAYS] })],
         ["(weekday | bare) run (and? bare run | and weekday (?! dash) | and number (?! dash)){0,13}", listOfWeekdays],
     ],
 );

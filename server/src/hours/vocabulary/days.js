@@ -9,6 +9,7 @@ import {
     monthDays,
     NEW_YEAR,
     nthInMonth,
+    SOME_DAYS,
     someOf,
     weekdays,
     WEEKEND,
@@ -38,7 +39,7 @@ const WINTER_BREAK = someOf(yearly(120, 225));
 const DATES = Array.from({ length: 31 }, (_, index) => index + 1);
 
 const days = (phrases, ...selectors) => words("days", phrases, { selectors });
-const season = (phrases, selector) => words("season", phrases, { selectors: [selector] });
+const season = (phrases, selector) => words("season", phrases, { selectors: [{ ...selector, isNamed: true }] });
 const qualifier = (phrases, selector) => words("qualifier", phrases, { selectors: [selector] });
 
 /** The words that days and dates are made of. */
@@ -53,8 +54,8 @@ const DAY_WORDS = [
     ...words("weekday", "we", { value: 2, notBefore: /'| (?!off|close)[a-z]/y }),
     ...words("week", `${WEEK}, week{s|}`),
     ...words("sun", "日"),
-    ...words("dayCount", "天, day{s|}"),
-    ...words("every", "每{逢|}, every, each"),
+    ...words("dayCount", "天, 次, day{s|}"),
+    ...words("every", "每{逢|個|}, every, each"),
 
     ...days("每{日|天|一天}, 天天, 全週, 平{日|}假日, 一週七天, daily, every{ |}day, 7 days a week", EVERY_DAY),
     ...days("平{常|}日, 平{時|常}, 週間, 非{例|}假日, {工作|上班}日, weekday{s|}", workdays(WORKING_WEEK)),
@@ -92,7 +93,7 @@ const DAY_WORDS = [
     ...season("暑{假|期}", SUMMER_BREAK),
     ...season("寒假", WINTER_BREAK),
     ...season("寒暑假", anyOf(SUMMER_BREAK, WINTER_BREAK)),
-    ...season("{旺|淡|產}季", someOf(EVERY_DAY)),
+    ...season("{旺|淡|產}季", SOME_DAYS),
     ...words("otherSeasons", "其{他|它|餘}{月份|季節}, 非{寒|}暑假"),
 
     ...words("lunar", "農曆, 陰曆, 舊曆"),
@@ -112,7 +113,7 @@ const DAY_WORDS = [
     ...words("counter", "個"),
     ...words("before", "前{夕|}, 之前, 以前"),
     ...words("later", "{過|之|以|}後"),
-    ...qualifier(`{隔|單|雙|單數|雙數|每二|每二個|隔個}${WEEK}, 隔, every other, alternate`, someOf(EVERY_DAY)),
+    ...qualifier(`{隔|單|雙|單數|雙數|每二|每二個|隔個}${WEEK}, 隔, every other, alternate`, SOME_DAYS),
     ...qualifier("單{號|日|數日}", monthDays(DATES.filter((date) => date % 2 === 1))),
     ...qualifier("雙{號|日|數日}", monthDays(DATES.filter((date) => date % 2 === 0))),
 ];

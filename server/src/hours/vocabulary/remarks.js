@@ -10,25 +10,34 @@ const BEFORE_TIME = /:?\s*\d\d?:/y;
 
 /** The words that say something about days or times. */
 const REMARK_WORDS = [
-    ...words("closed", `休, {公|店|館|定|排|輪|午}休, 休{息|館|園|市|店|診}, 放假, 閉{館|園}, 空班, 備料, 準備中`),
-    ...words("closed", `{不|未|無|沒|沒有|不對外}${TRADE}, {沒|不}開, close{d|s|}, off, rest, break, 暫停供餐`),
-    ...words("closed", "休假", { notBefore: /日:?\s*\d\d?:/y }),
-    ...words("dayOff", `${OFF}日{期|}, day{s|} off, closed day{s|}, closing day{s|}`, { notBefore: BEFORE_TIME }),
-    ...words("closed", "歇業, {結束|停止|終止}營業, 收店了", { closure: "permanent" }),
-    ...words("closed", `{暫時|暫}{歇業|停業|休業|休息|關閉|停止營業|不營業|不開放|休}, 暫停{營業|營運|服務|開放}`, {
+    ...words("closed", "{公|店|館|定|排|輪}休, 休{館|園|市|店}, 放假, 閉{館|園}", { isWholeDay: true }),
+    ...words("closed", "午休, {中間|中場}休息, 休息時{間|段}, 空班, 備料, 準備中, break", { isPause: true }),
+    ...words("closed", `休, 休息, {不|未|無|沒|沒有|不對外}${TRADE}, {沒|不}開, close{d|s|}, off, 暫停供餐`),
+    ...words("closed", "休假", { isWholeDay: true, notBefore: /日:?\s*\d\d?:/y }),
+    ...words("dayOff", `${OFF}日{期|}, day{s|} off, closed day{s|}, closing day{s|}`, {
+        isWholeDay: true,
+        notBefore: BEFORE_TIME,
+    }),
+    ...words("ceased", "歇業, {結束|停止|終止}營業, 收店了", { closure: "permanent" }),
+    ...words("ceased", `{暫時|暫}{歇業|停業|休業|休息|關閉|停止營業|不營業|不開放|休}, 暫停{營業|營運|服務|開放}`, {
         closure: "temporary",
     }),
-    ...words("closed", "停業, 休業", { closure: "temporary" }),
+    ...words("ceased", "停業, 休業", { closure: "temporary" }),
     ...words("gone", "{已|已經|永久}{歇業|結束營業|停止營業|停業|關閉|倒閉|收攤了}, 熄燈, permanently closed", {
         closure: "permanent",
     }),
     ...words("gone", "closed {permanently|for good|down}, out of business", { closure: "permanent" }),
-    ...words("gone", "已{經|}{搬家|搬遷|遷移|遷址|搬離|搬走|搬至|遷至}, {搬遷|整修|裝修|裝潢|改裝|籌備}中, 內部{整修|裝修}", {
-        closure: "temporary",
-    }),
+    ...words(
+        "gone",
+        "已{經|}{搬家|搬遷|遷移|遷址|搬離|搬走|搬至|遷至}, {搬遷|整修|裝修|裝潢|改裝|籌備}中, 內部{整修|裝修}",
+        {
+            closure: "temporary",
+        },
+    ),
     ...words("gone", "temporarily closed, closed {temporarily|for renovation}, has moved, relocated, 尚未開幕", {
         closure: "temporary",
     }),
+    ...words("already", "已{經|}{於|在}"),
     ...words("forNow", "即日起, 目前, 暫時, 今{日|天}, 本{日|月}, 近期, 長期, 無限期, 整修, 裝修, 疫情, 搬{遷|家}"),
     ...marks("cross", "❌❎✖✕✗✘×🚫⛔"),
     ...words("weekendsOff", "週休二日"),
@@ -44,36 +53,82 @@ const REMARK_WORDS = [
     ...words("extended", `延長{${TRADE}|}`),
     ...words("asUsual", `{照常|正常|照樣|仍|也有|亦有|也|皆有|均有|都有}${TRADE}, 照常, 照開, open as usual`),
     ...words("asUsual", "不{休|公休|店休|休假|休館|休園|休市|打烊}, 停休"),
-    ...words("noBreak", "{中間|中午|下午|午間|中場|}{不休息|不間斷}, {中間|中午|下午}{無|不|沒有}休{息|}, {無|不}午休, 無空班"),
+    ...words(
+        "noBreak",
+        "{中間|中午|下午|午間|中場|}{不休息|不間斷}, {中間|中午|下午}{無|不|沒有}休{息|}, {無|不}午休, 無空班",
+    ),
     ...words("noBreak", "全{天|日}{候|}{供餐|供應|}, 全時段{供餐|}, all day"),
     ...words("except", "除{了|}, 排除, 不含, except{ for|}, excluding"),
     ...words("excepted", "除外, 例外, 以外, 之外, 外, excepted"),
     ...words("postponed", "順延, 延{後|至|到|期}, 補休, 改{為|至|到|成|於|}, 擇日, 遞延"),
 
-    ...words("lastOrder", `{最後|最晚|最終|停止|截止}${ORDER}, ${ORDER}截止, {供|共|點|出}餐, 出菜, 收{客|單}`),
-    ...words("lastOrder", "{不|停止}{供餐|收客|接客|售票}, 售票截止, {可以|可}{坐|用餐}, last {order|orders|call|entry}"),
+    ...words("lastOrder", `{最後|最晚|最終|停止|截止}${ORDER}, ${ORDER}截止, {供|共|點|出}餐, 出菜, 收{客|單}, 最晚`),
+    ...words(
+        "lastOrder",
+        "{不|停止}{供餐|收客|接客|售票}, 售票截止, {可以|可}{坐|用餐}, last {order|orders|call|entry}",
+    ),
     ...words("lastOrder", "l.o{.|}, lo, l/o, kitchen close{s|}, 廚房{收單|打烊}"),
     ...words("otherService", "{訂|定|住|進|退|入}房, 入住, check{ |-|}{in|out}, 售票, 客服, 線上商店, 網購, 取貨"),
     ...words("otherService", `${BOOK}{專線|時間|電話}, 電話${BOOK}時間, 優惠{時段|日期}, happy hour{s|}, 發放號碼牌`),
-    ...words("advice", `{建議|請|要|歡迎|可|可以|務必|最好|無須|不需|免|不接受|不開放|不提供|恕不}{先|事先|提前|提早|}{來電|電話|}${BOOK}`),
-    ...words("advice", "人潮, 客滿, 排隊, 候位, 低消, 限時, 服務費, 優惠, 半價, 折扣, 停車, reservation{s|} recommended"),
-    ...words("booking", `{採|需|須|需要|接受|僅接受|完全|全|}{先|事先|提前|}{來電|電話|}${BOOK}{制|}, 包場, by {appointment|reservation}`),
+    ...words(
+        "advice",
+        `{建議|請|要|歡迎|可|可以|務必|最好|無須|不需|免|不接受|不開放|不提供|恕不}{先|事先|提前|提早|}{來電|電話|}${BOOK}`,
+    ),
+    ...words(
+        "advice",
+        "人潮, 客滿, 排隊, 候位, 低消, 限時, 服務費, 優惠, 半價, 折{扣|}, 特價, 會員日, 之夜, 買一送一, 停車, reservation{s|} recommended",
+    ),
+    ...words("booking", `{採|僅接受|完全|全|}{電話|}${BOOK}{制|}, 包場, by {appointment|reservation}`),
+    ...words("mustBook", `{需|須|需要|接受}{先|事先|提前|}{來電|電話|}${BOOK}`),
 
-    ...words("irregular", "不{定期|定時|固定|定}, {無|沒有|非}{固定|特定}, 臨時, 彈性, 偶爾, 隨機, 隨性, irregular{ly|}"),
-    ...words("hedge", "不一定, 可能, 有時{候|}, 通常, 大多, 未知, 未定, 不詳, 視{情況|狀況}, 看{心情|天氣}, unknown, sometimes"),
-    ...words("caveat", "{售|賣}{完|光|罄}{為止|即止|}, 完售{為止|}, 限量, 提{早|前}{打烊|收攤|收店|關店|關門|結束|休息|收}"),
-    ...words("caveat", "sold{ |-}out, {sell|sells|selling} out, 天{氣|候}, 颱風{天|}, {下|遇|大}雨{天|}, 雨天, 天災, 天然災害"),
-    ...words("caveat", "公{告|布|佈}, 異動, 調整, 另行通知, 粉{專|絲專頁|絲團|絲頁}, 臉書, fb, ig, facebook, instagram, 限動"),
+    ...words(
+        "irregular",
+        "不{定期|定時|固定|定}, {無|沒有|非}{固定|特定}, 臨時, 彈性, 偶爾, 隨機, 隨性, irregular{ly|}",
+    ),
+    ...words(
+        "hedge",
+        "不一定, 可能, 有時{候|}, {通|經|}常, 大多, 未知, 未定, 不詳, 看{心情|天氣|情況}, unknown, sometimes",
+    ),
+    ...words(
+        "caveat",
+        "{售|賣}{完|光|罄}{為止|即止|}, 完售{為止|}, 限量, {提早|提前|較早}{打烊|收攤|收店|關店|關門|結束|休息|收}",
+    ),
+    ...words(
+        "caveat",
+        "sold{ |-}out, {sell|sells|selling} out, 天{氣|候}, 颱風{天|}, {下|遇|大}雨{天|}, 雨天, 天災, 天然災害",
+    ),
+    ...words(
+        "caveat",
+        "視{情況|狀況|現場}, 公{告|布|佈}, 異動, 調整, 另行通知, 粉{專|絲專頁|絲團|絲頁}, 臉書, fb, ig, facebook, instagram, 限動",
+    ),
 
-    ...words("filler", `{${TRADE}|服務|用餐|供應|}時{間|段}, {business |opening |open |}hour{s|}, time{s|}, 期間, 當{日|天}`),
-    ...words("filler", "固定, 例行{性|}, 定期, 一律, 整{天|日}, 基本上, 原則上, 本{店|館|園|餐廳}, 餐廳, 小店, 我們, 國曆"),
-    ...words("filler", "的, 為, 是, 於, 在, 從, 自, 皆, 均, 都, 則, 會, 有, 各, 僅, 只{有|}, 限, 但, 另{外|}, 並, 逢, 遇{到|上|}"),
-    ...words("filler", "如{果|}, 若, 約, 大約, 左右, 喔, 唷, 哦, 呦, 啦, 中{間|場}, 每年, {隔|翌|次}年, 提{早|前}, 其{他|它|餘}{日|天|日子|}"),
+    ...words(
+        "filler",
+        `{${TRADE}|服務|用餐|供應|}時{間|段}, {business |opening |open |}hour{s|}, time{s|}, 期間, 當{日|天}`,
+    ),
+    ...words(
+        "filler",
+        "固定, 正常, 例行{性|}, 定期, 一律, 整{天|日}, 基本上, 原則上, 本{店|館|園|餐廳}, {中|西|}餐廳, 小店, 我們, 國曆",
+    ),
+    ...words(
+        "filler",
+        "的, 為, 是, 於, 在, 從, 自, 皆, 均, 都, 則, 會, 有, 各, 僅, 只{有|}, 限, 但, 另{外|}, 並, 逢, 遇{到|上|}",
+    ),
+    ...words(
+        "filler",
+        "如{果|}, 若, 約, 大約, 左右, 喔, 唷, 哦, 呦, 啦, 中{間|場}, 每年, {隔|翌|次}年, 提{早|前}, 其{他|它|餘}{日|天|日子|}",
+    ),
     ...words("filler", "on, from, at, the, of, are, is, we, we're, only, also"),
 
     // Everyday words that would otherwise be taken for one of the above.
-    ...words("other", "休閒, 退休, 吃到飽, 報到, 一{起|定|般|樓|位|人|份|律不}, 日{式|本|落|出|期}, 點心, 甜點, 夜市, 外{帶|送}"),
-    ...words("other", "{戶|室|海|店}外, 開{心|車|幕}, 起{司|士}, 冬{瓜|粉}, 分{店|機|鐘}, 小時, 週{邊|年}, 中{心|式|山|正|華}"),
+    ...words(
+        "other",
+        "休閒, 退休, 吃到飽, 報到, 一{起|定|般|樓|位|人|份|律不}, 日{式|本|落|出|期}, 點心, 甜點, 夜市, 外{帶|送}",
+    ),
+    ...words(
+        "other",
+        "{不開放|不提供|暫停}{內用|外帶|外送|參觀}, {戶|室|海|店}外, 開{心|車|幕}, 起{司|士}, 冬{瓜|粉}, 分{店|機|鐘}, 小時, 週{邊|年}, 中{心|式|山|正|華}",
+    ),
 ];
 
 export default REMARK_WORDS;

@@ -1,5 +1,7 @@
 import { marks, words } from "./words.js";
 
+const ONLY = "{只|僅}{有|營業|供應|提供|賣|做|開|}";
+
 const period = (value, phrases) => words("period", phrases, { value });
 const meal = (value, phrases) => words("meal", phrases, { value });
 
@@ -27,7 +29,13 @@ const TIME_WORDS = [
     ...period("smallHours", "凌晨"),
     ...meal("morning", "早{餐|場|市|班}, 上午場, breakfast"),
     ...meal("noon", "{午|中}餐, 午{場|市|膳|班}, lunch"),
-    ...meal("afternoon", "{下|}午茶, 下午{場|餐}, afternoon tea, tea time"),
+    ...meal("afternoon", "下午{場|餐}"),
+    // Menus that are served within the usual hours, or on top of them.
+    ...words("meal", "{下|}午茶, afternoon tea, tea time", { value: "afternoon", isExtra: true }),
+    ...words("meal", "商業午餐, 商午", { value: "noon", isExtra: true }),
+    // The value is the meal that is left out.
+    ...words("onlyMeal", `${ONLY}{中午|午餐|中餐|午間|上午|早上|半天}, lunch only`, { value: "evening" }),
+    ...words("onlyMeal", `${ONLY}{晚上|晚餐|晚間}, dinner only`, { value: "noon" }),
     ...meal("evening", "晚{餐|場|市|膳|班}, dinner, supper"),
     ...meal("lateNight", "{宵|消}夜{場|}"),
     ...meal(undefined, "早午餐, 午晚餐, brunch"),

@@ -1,0 +1,115 @@
+// What the productions of statements.js build from the tokens that they match.
+import { allOf, EVERY_DAY, maskOf, someOf, WEEKEND } from "../selectors.js";
+import { allIn, firstIn } from "./productions.js";
+
+const DAYS = ["few", "many", "bracketed"];
+const CAVEATS = ["hedge", "irregular", "caveat"];
+export const DOUBTS = [...CAVEATS, "other", "booking", "mustBook", "dayCount", "or"];
+
+/** The days of a list. A season right before some days narrows them: 7~8月週一. */
+export const daysIn = (tokens) => {
+    const selectors = tokens.flatMap(({ kind, meaning }, index) => {
+        const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+        if (kind === "season") return DAYS.includes(next?.kind) ? [] : meaning.selectors;
+        if (!DAYS.includes(kind)) return [];
+        if (previous?.kind !== "season") return meaning.selectors;
+        return meaning.selectors.map((selector) => allOf(selector, ...previous.meaning.selectors));
+    });
+    // In 每天 週一至週五 the second part says which days are meant.
+    const named = selectors.filter((selector) => selector !== EVERY_DAY);
+    return maskOf(named) === 0 ? selectors : named;
+};
+
+/** 平日, 假日 or a season: a remark about so many days is a warning, and leaves their hours standing. */
+const isSweeping = (tokens) =>
+    firstIn(tokens, "many", "season") !== undefined || (maskOf(daysIn(tokens)) & WEEKEND) === WEEKEND;
+
+const isCaveatIn = (tokens) => firstIn(tokens, ...CAVEATS) !== undefined;
+
+/** Builds a statement of one kind about the days in its tokens. */
+export const about = (kind) => (tokens) => ({ kind, days: daysIn(tokens), isCaveat: isCaveatIn(tokens) });
+
+export const remark = (tokens) => ({
+    kind: "remark",
+    isCaveat: isCaveatIn(tokens),
+    isLabel: tokens.length === 1 && !isCaveatIn(tokens),
+});
+
+export const heading = (tokens) => ({
+    kind: "heading",
+    days: daysIn(tokens),
+    isOpen: firstIn(tokens, "open") !== undefined,
+});
+
+export const daysOff = (tokens) => {
+    if (firstIn(tokens, "irregular") && isSweeping(tokens)) return about("trades")(tokens);
+    const statement = about("daysOff")(tokens);
+    // 週一公休一天 says nothing more, but 平日休一天 does not say which.
+    const isPlain = (meaning) => meaning.count === 1 && !isSweeping(tokens);
+    return allIn(tokens, ...DOUBTS).every(isPlain) ? statement : { ...statement, days: statement.days.map(someOf) };
+};
+
+/** 平日下午休息 is a break between shifts, but 週一下午休息 ends the day early. */
+export const mealOff = (tokens) => {
+    const { value } = firstIn(tokens, "meal", "onlyMeal");
+    return { ...about("mealOff")(tokens), period: value === "afternoon" && isSweeping(tokens) ? "siesta" : value };
+};
+
+export const hours = (tokens, previous) => {
+    const closed = firstIn(tokens, "closed", "dayOff");
+    return {
+        kind: "hours",
+        range: firstIn(tokens, "range"),
+        meal: firstIn(tokens, "meal"),
+        isLabelled: previous?.kind === "other" || previous?.kind === "lastOrder",
+        isBesideClosed: closed !== undefined,
+        mayBeHours: closed?.isWholeDay,
+    };
+};
+
+/** 11:00-14:00 休息 17:00-21:00: the word may belong to either range, or to neither. */
+export const hoursAroundBreak = (tokens) => {
+    const word = tokens.findLastIndex(({ kind }) => kind === "closed" || kind === "dayOff");
+    return [tokens.slice(0, word + 1), tokens.slice(word)].map((half) => ({ ...hours(half), mayBeHours: true }));
+};
+
+/** 平日休息14:00-17:00 is a break, but in 週一公休 11:00-20:00 the range is the other days' hours. */
+export const breakOrDaysOff = (tokens) => {
+    const { isPause, isWholeDay } = firstIn(tokens, "closed", "dayOff");
+    if (isPause || (!isWholeDay && firstIn(tokens, "many"))) return [{ ...hours(tokens), days: daysIn(tokens) }];
+    return [daysOff(tokens), hours(tokens.slice(-1))];
+};
+
+export const movedTime = (kind) => (tokens) => ({
+    ...about(kind)(tokens),
+    time: firstIn(tokens, "time", "until").time,
+    isOneShift: firstIn(tokens, "meal", "extended") !== undefined,
+    isBare: !firstIn(tokens, "until", "opens", "closes", "closed", "extended", "open", "caveat"),
+});
+
+export const looseTime = ([{ kind, meaning }]) => ({
+    kind: "looseTime",
+    time: meaning.time,
+    isUntil: kind === "until",
+});
+
+export const postponed = (tokens) => {
+    const verb = tokens.findIndex(({ kind }) => kind === "postponed" || kind === "nextDay");
+    const isNextDay = firstIn(tokens, "nextDay") !== undefined || firstIn(tokens, "dayCount")?.count === 1;
+    return { kind: "postponed", days: daysIn(tokens.slice(0, verb)), to: daysIn(tokens.slice(verb)), isNextDay };
+};
+
+/** 休 with no days warns of days off that the text does not name; with a time of day, it describes a break. */
+export const closedWithoutDays = (tokens) => ({
+    kind: "remark",
+    isCaveat: !firstIn(tokens, "meal", "time", "until") && !firstIn(tokens, "closed")?.isPause,
+});
+
+/** Days with words that the grammar cannot place. */
+export const commented = (tokens) => {
+    const changesHours = firstIn(tokens, "closed", "dayOff", "closes", "time", "until");
+    const isAdvice = (firstIn(tokens, "advice", "mustBook") || firstIn(tokens, "meal")?.isExtra) && !changesHours;
+    const isWarning = firstIn(tokens, "caveat", "irregular") && !firstIn(tokens, "hedge") && isSweeping(tokens);
+    const isChatter = tokens.every(({ kind }) => [...DAYS, "and", "other", "meal", "open"].includes(kind));
+    return { ...about(isAdvice || isWarning ? "trades" : "unsettled")(tokens), isChatter };
+};
