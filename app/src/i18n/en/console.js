@@ -179,6 +179,7 @@ export default {
             price: "Price for rows without one",
             cuisine: "Cuisine for rows without one",
             channel: "Channel for rows without one",
+            sheet: "Sheet of an Excel file",
             encoding: "Text encoding",
         },
         hints: {

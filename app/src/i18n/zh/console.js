@@ -176,6 +176,7 @@ export default {
             price: "沒填價位時使用",
             cuisine: "沒填料理類型時使用",
             channel: "沒填頻道時使用",
+            sheet: "Excel 檔的工作表",
             encoding: "文字編碼",
         },
         hints: { year: "檔案沒有年份欄位時必填。", publish: "若不開啟，新資料會維持未發布。" },

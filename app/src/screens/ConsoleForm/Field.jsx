@@ -72,7 +72,7 @@ const Field = ({ field, editor, onReveal }) => {
                 </View>
             ) : (
                 <FormField {...frame}>
-                    <Control {...props} inputRef={input} />
+                    <Control {...props} label={frame.label} inputRef={input} />
                 </FormField>
             )}
             {name in editor.clashes && <Clash {...props} />}

@@ -7,7 +7,7 @@ import Toggle from "../../components/atoms/Toggle/Toggle";
 import FormField from "../../components/molecules/FormField/FormField";
 import Choices from "../../console/components/Choices";
 import { optionText, problemText } from "../../console/wording";
-import { CHOICE_FIELDS, ENCODINGS, OPTIONS_BY_KIND } from "./options";
+import { CHOICE_FIELDS, ENCODINGS, optionNamesOf } from "./options";
 import { styles } from "./styles";
 
 const MAIN_OPTIONS = ["year", "publish"];
@@ -51,7 +51,7 @@ const Option = ({ name, value, onChange, problem }) => {
 const ImportOptions = ({ options, onChange, problems }) => {
     const { t } = useTranslation("console");
     const [isExpanded, setIsExpanded] = useState(false);
-    const names = [...OPTIONS_BY_KIND[options.kind], "encoding"];
+    const names = optionNamesOf(options.kind);
     const others = names.filter((name) => !MAIN_OPTIONS.includes(name));
     const showsAll = isExpanded || others.some((name) => options[name] !== "");
     const option = (name) => (

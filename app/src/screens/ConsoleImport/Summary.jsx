@@ -23,7 +23,7 @@ const Rows = ({ icon, title, rows, total = rows.length, textOf, children }) => {
             {shown.map((row, index) => (
                 <View key={index}>
                     <AppText weight="semibold">
-                        {[t("transfer.row", { row: row.row }), row.name].filter(Boolean).join(" · ")}
+                        {[row.row > 0 && t("transfer.row", { row: row.row }), row.name].filter(Boolean).join(" · ")}
                     </AppText>
                     <AppText variant="caption" color="muted">
                         {textOf(row)}

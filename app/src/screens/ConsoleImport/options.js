@@ -1,7 +1,7 @@
 import { CUISINE_FIELD, PRICE_FIELD } from "../../console/kinds";
 
 /** What can be imported and exported, each with the options that only it takes. */
-export const OPTIONS_BY_KIND = {
+const OPTIONS_BY_KIND = {
     restaurants: ["price", "cuisine", "channel", "publish"],
     awards: ["year", "price", "cuisine", "publish"],
     products: ["channel", "publish"],
@@ -21,14 +21,18 @@ export const FIRST_OPTIONS = {
     price: "",
     cuisine: "",
     channel: "",
+    sheet: "",
     encoding: "",
     publish: false,
 };
 
+/** The names of every option that an import of this kind takes. */
+export const optionNamesOf = (kind) => [...OPTIONS_BY_KIND[kind], "sheet", "encoding"];
+
 /** The query of an import: the options that its kind takes, without those left empty. */
 export const queryOf = (options) =>
     Object.fromEntries(
-        [...OPTIONS_BY_KIND[options.kind], "encoding"]
+        optionNamesOf(options.kind)
             .map((name) => [name, name === "year" ? options.year.normalize("NFKC").trim() : options[name]])
             .filter(([, value]) => value),
     );

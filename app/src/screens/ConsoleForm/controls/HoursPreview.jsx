@@ -30,11 +30,11 @@ const HoursPreview = ({ value, editor }) => {
     if (!enabled) return null;
     if (!data) return <ErrorBanner error={error} onRetry={refetch} />;
     const isGone = data.state === "permanently_closed";
-    const hasGaps = !isGone && data.weeklyHours.some((hours) => hours.includes("unknown"));
+
     return (
         <SectionCard testID="hours-preview" icon="eye-outline" title={t("hours.preview")}>
             <StatusLine status={data} now={now} />
-            {hasGaps && <Banner isInset tone="warning" message={t("hours.notUnderstood")} />}
+            {!data.understood && <Banner isInset tone="warning" message={t("hours.notUnderstood")} />}
             {!isGone && <WeeklyHours status={data} now={now} />}
             {Boolean(data.note) && (
                 <AppText variant="caption" color="muted">
