@@ -5,22 +5,19 @@ import path from "node:path";
 import { parseArgs } from "node:util";
 import { inputsHash } from "./buildInputs.js";
 import { precompress } from "./precompress.js";
-import { APP, EXPO, EXPO_ENV, fail, runNode } from "./run.js";
+import { APP, EXPO, EXPO_ENV, fail, runNode, WEB_BUILD } from "./run.js";
 import { writeServiceWorker } from "./serviceWorker.js";
 
 const { values } = parseArgs({
     options: {
-        out: { type: "string", default: path.join(APP, "dist") },
-        "if-missing": { type: "boolean" },
+        out: { type: "string", default: WEB_BUILD },
         "if-changed": { type: "boolean" },
     },
 });
 const out = path.resolve(values.out);
 const stamp = path.join(out, ".inputs");
-const isBuilt = existsSync(path.join(out, "index.html"));
 const hash = inputsHash();
 
-if (values["if-missing"] && isBuilt) process.exit();
 if (values["if-changed"] && existsSync(stamp) && readFileSync(stamp, "utf8") === hash) process.exit();
 if (existsSync(out) && readdirSync(out).length > 0 && !existsSync(path.join(out, "_expo"))) {
     fail(`${out} holds other files than a web build, and building would delete them. Choose another folder.`);

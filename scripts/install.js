@@ -15,6 +15,9 @@ const isCurrent = Object.entries(packagesIn("package-lock.json")).every(
 );
 
 if (!isCurrent) {
-    console.log("Installing dependencies. The first time takes a few minutes.");
-    if (!runNode([NPM, "install", "--include=dev", "--no-save"])) fail("The dependencies could not be installed.");
+    console.error("Installing dependencies. The first time takes a few minutes.");
+    // The npm that runs this script hands its own options down, and these must not apply.
+    const args = [NPM, "install", "--include=dev", "--no-save", "--no-global", "--no-dry-run"];
+    const installs = runNode(args, { env: { FOODMAP_INSTALLING: "1" }, stdout: process.stderr });
+    if (!installs) fail("The dependencies could not be installed.");
 }

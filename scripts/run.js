@@ -4,6 +4,7 @@ import { fileURLToPath } from "node:url";
 
 export const ROOT = fileURLToPath(new URL("..", import.meta.url));
 export const APP = path.join(ROOT, "app");
+export const WEB_BUILD = path.join(APP, "dist");
 export const EXPO = path.join(ROOT, "node_modules/expo/bin/cli");
 export const NPM = process.env.npm_execpath;
 export const FOODMAP = path.join(ROOT, "server/bin/foodmap.js");

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { existsSync } from "node:fs";
 import path from "node:path";
 import { after, test } from "node:test";
-import { APP } from "../../scripts/run.js";
+import { WEB_BUILD } from "../../scripts/run.js";
 import { addCurator } from "../../server/src/auth/curators.js";
 import { sampleCatalogue } from "../../server/src/sample/catalogue.js";
 import { storeSample } from "../../server/src/sample/store.js";
@@ -11,7 +11,7 @@ import { testServer } from "../../server/test/support/server.js";
 import { browserPath, launchBrowser, NO_BROWSER } from "./browser.js";
 import { newDevice } from "./page.js";
 
-export const WEB_ROOT = path.resolve(process.env.E2E_WEB_DIR ?? path.join(APP, "dist"));
+export const WEB_ROOT = path.resolve(process.env.E2E_WEB_DIR ?? WEB_BUILD);
 const TEST_TIMEOUT_MS = 180_000;
 
 let browser;
