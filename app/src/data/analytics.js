@@ -9,7 +9,7 @@ import { serverNow } from "./clock";
 import { createTurns } from "./turns";
 import { preferences } from "./usePreferences";
 
-const SEND_EVERY_MS = 15_000;
+const SEND_EVERY_MS = 5000;
 const MAX_QUEUED = 10 * EVENT_BATCH_SIZE;
 
 // In memory only: a count that is a little low costs less than a record of what someone did on their phone.
@@ -45,7 +45,7 @@ export const track = (name, properties = {}) => {
     sendSoon();
 };
 
-/** Counts the launch, sends the queue when the app leaves the foreground or the network returns, and drops it on opt-out. */
+/** Counts the launch, sends the queue on leaving the foreground or regaining the network, and drops it on opt-out. */
 export const useAnalytics = () => {
     useEffect(() => {
         track("app_open", { platform: Platform.OS });

@@ -1,5 +1,5 @@
 // Records are stored a field at a time. Field names are then written once, and so is a value that many records share,
-// which about halves the text and the time to parse it.
+// which takes more than half off the text.
 
 const packColumn = (column) => {
     const positions = new Map();
@@ -23,12 +23,15 @@ export const packRecords = (records) => {
  */
 export const unpackRecords = (text) => {
     const { count, columns } = JSON.parse(text);
-    // Parsed, so that the engine gives every copy one compact shape with all its fields in place.
-    const blank = JSON.stringify(Object.fromEntries(columns.map(({ field }) => [field, null])));
-    const shape = JSON.parse(blank);
-    const records = Array.from({ length: count }, () => ({ ...shape }));
-    for (const { field, values, picks } of columns) {
-        for (let row = 0; row < count; row++) records[row][field] = values[picks ? picks[row] : row];
+    // Copies of a parsed object have one compact shape from the start, and so are the quickest to fill in.
+    const blank = JSON.parse(JSON.stringify(Object.fromEntries(columns.map(({ field }) => [field, null]))));
+    const records = new Array(count);
+    for (let row = 0; row < count; row++) {
+        const record = (records[row] = { ...blank });
+        for (let at = 0; at < columns.length; at++) {
+            const { field, values, picks } = columns[at];
+            record[field] = values[picks ? picks[row] : row];
+        }
     }
     return records;
 };

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -64,16 +64,18 @@ const Card = ({ entry: { item, record, isWithdrawn }, statusOf, ...rest }) => {
 const SavedRow = ({ entry, statusOf, onRemove }) => {
     const { t } = useTranslation("saved");
     const navigation = useNavigation();
-    const [isSwiping, setIsSwiping] = useState(false);
     const { kind, refId } = entry.item;
 
     // A swipe made with a mouse ends in a click.
-    const unlessSwiping = (action) => () => isSwiping || action();
+    const isSwiping = useRef(false);
+    const open = () => isSwiping.current || navigation.navigate(KINDS[kind].screen, { id: refId });
+    const remove = () => isSwiping.current || onRemove();
+
     const removeButton = (
         <IconButton
             icon="trash-outline"
             label={t("remove", { name: entry.name })}
-            onPress={unlessSwiping(onRemove)}
+            onPress={remove}
             style={styles.remove}
         />
     );
@@ -84,17 +86,11 @@ const SavedRow = ({ entry, statusOf, onRemove }) => {
             rightThreshold={sizes.thumbnail}
             containerStyle={styles.swipeable}
             childrenContainerStyle={styles.fill}
-            onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-            onSwipeableClose={() => setIsSwiping(false)}
+            onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+            onSwipeableClose={() => (isSwiping.current = false)}
             onSwipeableOpen={onRemove}
         >
-            <Card
-                entry={entry}
-                statusOf={statusOf}
-                trailing={removeButton}
-                style={styles.fill}
-                onPress={unlessSwiping(() => navigation.navigate(KINDS[kind].screen, { id: refId }))}
-            />
+            <Card entry={entry} statusOf={statusOf} trailing={removeButton} style={styles.fill} onPress={open} />
         </Swipeable>
     );
 };

@@ -23,9 +23,7 @@ const ProductRow = ({ product, onPress, isCompact = false, ...rest }) => {
             onPress={() => onPress(product)}
             {...rest}
         >
-            <AppText weight="bold" numberOfLines={2}>
-                {product.name}
-            </AppText>
+            <AppText weight="bold">{product.name}</AppText>
             <AppText variant="caption" color="muted">
                 {[chain, price].filter(Boolean).join(" · ")}
             </AppText>
