@@ -44,7 +44,7 @@ const backupAction = async (file) => {
 };
 
 const restoreAction = async (file, { yes }) => {
-    if (!existsSync(file)) throw notFound(`There is no file ${file}`);
+    if (!statSync(file, { throwIfNoEntry: false })?.isFile()) throw notFound(`There is no file ${file}`);
     const { createdAt, counts } = await checkBackup(file);
     await withDatabase(async (context) => {
         const question = `Replace everything in the database with the backup of ${createdAt} (${contents(counts)})?`;

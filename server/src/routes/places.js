@@ -44,9 +44,14 @@ const QUICKLY = {
 
 const SEARCH = { summary: "Find a place by name or address", querystring: LIST_QUERY.pick({ q: true }) };
 
+const TO_THE_MINUTE = z.iso.datetime({ offset: true, precision: -1 });
+
 const PREVIEW = {
     summary: "The status that an hours text gives at an instant, or now",
-    body: z.object({ text: orNull(optionalText(MAX_HOURS_LENGTH)), at: instant.optional() }),
+    body: z.object({
+        text: orNull(optionalText(MAX_HOURS_LENGTH)),
+        at: z.union([instant, TO_THE_MINUTE], failsWith("notInstant")).optional(),
+    }),
     response: { 200: HOURS.extend({ understood: z.boolean() }) },
 };
 

@@ -117,6 +117,7 @@ test("the preview reads a text at an instant, or now, and refuses one that is to
     const preview = (body) => curator.post("/curator/hours-preview", body);
     assert.equal((await preview({ text: "11:00-14:00" })).body.state, "open");
     assert.equal((await preview({ text: "11:00-14:00", at: "2026-03-04T06:00:00Z" })).body.state, "closed");
+    assert.equal((await preview({ text: "11:00-14:00", at: "2026-03-04T14:00+08:00" })).body.state, "closed");
     assert.equal((await preview({ text: "" })).body.state, "unknown");
     assert.ok((await preview({ text: "1".repeat(2001) })).body.fields.text);
     assert.ok((await preview({ text: "11:00-14:00", at: "noon" })).body.fields.at);
