@@ -9,7 +9,7 @@ import { versionReader } from "./db/version.js";
 import { notFound, Refusal } from "./errors.js";
 import { requireTokens } from "./http/access.js";
 import { replyWithError } from "./http/errorReplies.js";
-import { MAX_BODY_BYTES, validatorCompiler } from "./http/validation.js";
+import { allowEmptyJson, MAX_BODY_BYTES, validatorCompiler } from "./http/validation.js";
 import authRoutes from "./routes/auth.js";
 import catalogueRoutes from "./routes/catalogue.js";
 import eventRoutes from "./routes/events.js";
@@ -62,6 +62,7 @@ export const buildApp = async ({ clock = Date.now, logStream, ...options }) => {
         return503OnClosing: false,
         frameworkErrors: replyWithError,
     });
+    allowEmptyJson(app);
     app.setValidatorCompiler(validatorCompiler);
     // Response schemas only describe: checking replies against them costs a quarter of the throughput.
     app.setSerializerCompiler(() => JSON.stringify);

@@ -40,7 +40,7 @@ const ENVIRONMENT = z
         ),
         MAP_TILE_URL: z.string().refine(isTileUrl, "Must be an http(s) address with {z}, {x} and {y}").optional(),
         MAP_TILE_ATTRIBUTION: z.string().optional(),
-        LOG_LEVEL: z.enum(LOG_LEVELS, `Must be one of ${LOG_LEVELS.join(", ")}`).default("info"),
+        LOG_LEVEL: z.enum(LOG_LEVELS, `Must be one of ${LOG_LEVELS.join(", ")}`).default("warn"),
     })
     .refine((env) => !env.MAP_TILE_URL || env.MAP_TILE_ATTRIBUTION, {
         path: ["MAP_TILE_ATTRIBUTION"],

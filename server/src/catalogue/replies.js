@@ -9,8 +9,9 @@ import { deltaText, emptyDelta, fullText } from "./read.js";
 
 const DELTA_CACHE = { max: 1000, maxSize: 16 * 1024 * 1024, sizeCalculation: ({ gzipped }) => gzipped?.length ?? 1 };
 
-// Compressing happens off the event loop, and the whole text is never in memory.
-const gzip = (pieces) => pipeline(pieces, createGzip({ chunkSize: 256 * 1024 }), buffer);
+// Compressing happens off the event loop, a few pages behind the reading, so the whole text is never in memory.
+const GZIP = { chunkSize: 256 * 1024, writableHighWaterMark: 2 * 1024 * 1024 };
+const gzip = (pieces) => pipeline(pieces, createGzip(GZIP), buffer);
 
 const covers = (made, wanted) => made?.epoch === wanted.epoch && made.stamp >= wanted.stamp;
 

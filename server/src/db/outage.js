@@ -1,3 +1,7 @@
+import { unavailable } from "../errors.js";
+
+const PROMPT_REPLY_MS = 5000;
+
 const OUTAGE_CODES = new RegExp(
     [
         "^(ECONN|ETIMEDOUT|EPIPE|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)",
@@ -15,3 +19,19 @@ const OUTAGE_MESSAGES = /^(Connection terminated|timeout exceeded when|Query rea
  * @param {Error & { code?: string }} error
  */
 export const isOutage = (error) => OUTAGE_CODES.test(error.code) || OUTAGE_MESSAGES.test(error.message);
+
+/** The 503 for an outage. */
+export const databaseUnavailable = () => unavailable("The database is unavailable. Try again shortly");
+
+/**
+ * The result of a query that waits for no lock, or a 503 before the app gives up: a database that has gone silent
+ * raises no error for a long time.
+ * @template T
+ * @param {Promise<T>} query
+ * @returns {Promise<T>}
+ */
+export const promptly = (query) =>
+    new Promise((resolve, reject) => {
+        const timer = setTimeout(() => reject(databaseUnavailable()), PROMPT_REPLY_MS);
+        query.then(resolve, reject).finally(() => clearTimeout(timer));
+    });

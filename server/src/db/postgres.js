@@ -1,5 +1,6 @@
 import { PostgresDialect } from "kysely";
 import pg from "pg";
+import { isOutage } from "./outage.js";
 
 const CONNECT_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 60_000;
@@ -11,6 +12,16 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 // A lost connection fails its query and leaves the pool. Its error event, unheard, would end the process.
 const ignore = () => {};
 
+// A connection that timed out may still be inside its transaction, so it must never go back to the pool.
+class Client extends pg.Client {
+    query(text, values) {
+        return super.query(text, values).catch((error) => {
+            if (isOutage(error)) this.end().catch(ignore);
+            throw error;
+        });
+    }
+}
+
 /**
  * The Kysely dialect for a PostgreSQL database.
  * @param {string} connectionString
@@ -18,6 +29,7 @@ const ignore = () => {};
 export const postgresDialect = (connectionString) => {
     const pool = new pg.Pool({
         connectionString,
+        Client,
         types,
         keepAlive: true,
         connectionTimeoutMillis: CONNECT_TIMEOUT_MS,

@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
+import { promptly } from "./outage.js";
 
 /**
  * @typedef {object} Version What the database holds: it differs after every write to a record, by any process.
@@ -22,7 +23,7 @@ export const versionReader = (db) => {
     const read = async () => {
         await nextTurn();
         waiting = null;
-        const { rows } = await db.executeQuery(query);
+        const { rows } = await promptly(db.executeQuery(query));
         return rows[0];
     };
     return () => (waiting ??= read());

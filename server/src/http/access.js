@@ -1,4 +1,5 @@
 import { holderOf } from "../auth/tokens.js";
+import { promptly } from "../db/outage.js";
 import { Refusal } from "../errors.js";
 
 /** The `config` of a route that needs no token. */
@@ -16,7 +17,7 @@ export const requireTokens = (app, context) => {
     const checkToken = async (request, reply) => {
         reply.header("cache-control", "no-store");
         const token = bearerTokenOf(request);
-        if (token && (await holderOf(context, token))) return;
+        if (token && (await promptly(holderOf(context, token)))) return;
         reply.header("www-authenticate", "Bearer");
         throw new Refusal(401, "unauthorized", "Sign in to continue");
     };

@@ -1,5 +1,5 @@
-import { isOutage } from "../db/outage.js";
-import { notFound, Refusal, tooLarge, unavailable } from "../errors.js";
+import { databaseUnavailable, isOutage } from "../db/outage.js";
+import { notFound, Refusal, tooLarge } from "../errors.js";
 
 const asRefusal = (error) => {
     if (error instanceof Refusal) return error;
@@ -8,7 +8,7 @@ const asRefusal = (error) => {
     // Fastify and its plugins mark what the caller got wrong, such as broken JSON.
     if (error.statusCode >= 400 && error.statusCode < 500)
         return new Refusal(error.statusCode, "invalid", error.message);
-    if (isOutage(error)) return unavailable("The database is unavailable. Try again shortly");
+    if (isOutage(error)) return databaseUnavailable();
     return new Refusal(500, "internal", "Something went wrong on the server");
 };
 

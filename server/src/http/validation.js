@@ -10,6 +10,17 @@ const isDeeperThan = (value, depth) =>
     value !== null &&
     (depth === 0 || Object.values(value).some((child) => isDeeperThan(child, depth - 1)));
 
+/**
+ * Takes an empty JSON body as no body: many clients send the header with every request, a DELETE too.
+ * @param {import("fastify").FastifyInstance} app
+ */
+export const allowEmptyJson = (app) => {
+    const parse = app.getDefaultJsonParser("error", "error");
+    app.addContentTypeParser("application/json", { parseAs: "string" }, (request, body, done) =>
+        body === "" ? done(null) : parse(request, body, done),
+    );
+};
+
 /** Fastify's validator for a route's Zod schemas. A failure is a 422 with a message for each field. */
 export const validatorCompiler =
     ({ schema, httpPart }) =>

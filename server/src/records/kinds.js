@@ -25,7 +25,7 @@ export const KINDS = {
         shownWith: ["restaurantId"],
         searched: ["videoTitle", "dish"],
     }),
-    editions: describe("editions", { searched: ["year", "title"] }),
+    editions: describe("editions", { serverFields: ["correctedFields"], searched: ["year", "title"] }),
     awardEntries: describe("awardEntries", {
         serverFields: ["correctedFields"],
         references: { editionId: "editions", restaurantId: "restaurants" },

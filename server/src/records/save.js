@@ -2,8 +2,8 @@ import { randomUUID } from "node:crypto";
 import { inBatches } from "../db/batches.js";
 import { invalidField } from "../errors.js";
 import { KINDS } from "./kinds.js";
-import { settleLatestEdition } from "./latestEdition.js";
-import { findRecords } from "./read.js";
+import { newlyPublishedYear, settleLatestEdition } from "./latestEdition.js";
+import { allRecords, findRecords } from "./read.js";
 import { storeRecords } from "./store.js";
 
 const checkReferences = async (db, kind, batch) => {
@@ -26,7 +26,8 @@ const checkOncePerEdition = async (db, batch) => {
 
 const saveEditions = async (writing, batch) => {
     const ids = batch.map(({ id }) => id);
-    const latestId = (await findRecords(writing.db, "editions", ids)).find(({ isLatest }) => isLatest)?.id;
+    const stored = await allRecords(writing.db, "editions");
+    const latestId = stored.find(({ isLatest }) => isLatest)?.id;
     const chosenId = batch.findLast(({ id, isLatest }) => isLatest && id !== latestId)?.id;
 
     for (const { id, isLatest, published } of batch) {
@@ -38,7 +39,7 @@ const saveEditions = async (writing, batch) => {
 
     const editions = batch.map((edition) => ({ ...edition, isLatest: edition.id === latestId }));
     await storeRecords(writing, "editions", editions);
-    await settleLatestEdition(writing, chosenId);
+    await settleLatestEdition(writing, chosenId ?? newlyPublishedYear(stored, batch)?.id);
     const saved = await findRecords(writing.db, "editions", ids);
     return ids.map((id) => saved.find((edition) => edition.id === id));
 };

@@ -1,3 +1,4 @@
+import { normalizeIP } from "@fastify/rate-limit";
 import * as z from "zod";
 import { instant, text, verbatimText } from "../../../core/src/fields.js";
 import { MAX_NAME_LENGTH, MAX_PASSWORD_LENGTH } from "../auth/curators.js";
@@ -11,13 +12,15 @@ const LOGIN = {
     response: { 200: z.object({ token: z.string(), expiresAt: instant }) },
 };
 
+const LOGOUT = { summary: "End this token", response: { 204: z.null() } };
+
 const authRoutes = async (app, context) => {
     app.post("/auth/login", { config: PUBLIC, schema: LOGIN }, (request, reply) => {
         reply.header("cache-control", "no-store");
-        return signIn(context, { ...request.body, address: request.ip });
+        return signIn(context, { ...request.body, address: normalizeIP(request.ip) });
     });
 
-    app.post("/auth/logout", { schema: { summary: "End this token" } }, async (request, reply) => {
+    app.post("/auth/logout", { schema: LOGOUT }, async (request, reply) => {
         await endToken(context.db, bearerTokenOf(request));
         return reply.code(204).send();
     });

@@ -1,9 +1,13 @@
 import { createGunzip } from "node:zlib";
 import * as z from "zod";
-import { instant } from "../../../core/src/fields.js";
+import { CATALOGUE_KINDS } from "../../../core/src/enums.js";
+import { id, instant } from "../../../core/src/fields.js";
+import { RECORD_SCHEMAS } from "../../../core/src/records.js";
 import { catalogueReplies } from "../catalogue/replies.js";
 import { PUBLIC } from "../http/access.js";
 import { optionalParameter } from "../http/queries.js";
+
+const listsOf = (schemaOf) => Object.fromEntries(CATALOGUE_KINDS.map((kind) => [kind, z.array(schemaOf(kind))]));
 
 const CATALOGUE = {
     summary: "The published records, or what changed after the cursor in `since`",
@@ -11,6 +15,15 @@ const CATALOGUE = {
         since: optionalParameter(instant.optional()),
         epoch: optionalParameter(z.string().optional()),
     }),
+    response: {
+        200: z.object({
+            cursor: instant,
+            epoch: z.string(),
+            full: z.boolean(),
+            ...listsOf((kind) => RECORD_SCHEMAS[kind]),
+            deleted: z.object(listsOf(() => id)),
+        }),
+    },
 };
 
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;

@@ -1,3 +1,4 @@
+import * as z from "zod";
 import { eventBatchSchema } from "../../../core/src/events.js";
 import { MINUTE_MS } from "../../../core/src/taipeiTime.js";
 import { dropOldEvents, recordEvents } from "../events/store.js";
@@ -5,7 +6,7 @@ import { PUBLIC } from "../http/access.js";
 
 const SWEEP_INTERVAL_MS = 60 * MINUTE_MS;
 
-const EVENTS = { summary: "Record usage events", body: eventBatchSchema };
+const EVENTS = { summary: "Record usage events", body: eventBatchSchema, response: { 204: z.null() } };
 
 const eventRoutes = async (app, context) => {
     app.post("/events", { config: PUBLIC, schema: EVENTS }, async (request, reply) => {

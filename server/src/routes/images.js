@@ -1,3 +1,4 @@
+import * as z from "zod";
 import { MAX_IMAGE_BYTES } from "../../../core/src/limits.js";
 import { notFound } from "../errors.js";
 import { PUBLIC } from "../http/access.js";
@@ -6,7 +7,10 @@ import { uploadedFile } from "../http/uploadedFile.js";
 import { resizeImage } from "../images/resize.js";
 import { findImage, saveImage } from "../images/store.js";
 
-const UPLOAD = { summary: "Upload a product image as the multipart field `file`, for its {url}" };
+const UPLOAD = {
+    summary: "Upload a product image as the multipart field `file`",
+    response: { 201: z.object({ url: z.string() }) },
+};
 const DOWNLOAD = { summary: "An uploaded image" };
 const FILE_NAME = /^([\w-]+)\.webp$/;
 

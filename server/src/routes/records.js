@@ -35,6 +35,7 @@ const addRoutes = (app, context, kind) => {
     const body = RECORD_SCHEMAS[kind];
     const filters = filtersOf(kind).map((field) => [field, optionalParameter(filterSchemaOf(field).optional())]);
     const querystring = LIST_QUERY.extend(Object.fromEntries(filters));
+    const page = z.object({ items: z.array(body), total: z.int() });
     const described = (summary, parts) => ({ schema: { tags: [kind], summary, ...parts } });
 
     const idOf = (request) => {
@@ -43,22 +44,24 @@ const addRoutes = (app, context, kind) => {
         return data;
     };
 
-    app.get(url, described("List, as {items, total}", { querystring }), (request) =>
+    app.get(url, described("List", { querystring, response: { 200: page } }), (request) =>
         listRecords(context.db, kind, request.query),
     );
 
-    app.post(url, described("Create", { body }), async (request, reply) => {
+    app.post(url, described("Create", { body, response: { 200: body, 201: body } }), async (request, reply) => {
         const { record, isNew } = await write(context, (writing) => createRecord(writing, kind, request.body));
         return reply.code(isNew ? 201 : 200).send(forApi(record));
     });
 
-    app.get(`${url}/:id`, described("Read"), (request) => existingRecord(context.db, kind, idOf(request)).then(forApi));
+    app.get(`${url}/:id`, described("Read", { response: { 200: body } }), (request) =>
+        existingRecord(context.db, kind, idOf(request)).then(forApi),
+    );
 
-    app.put(`${url}/:id`, described("Replace", { body }), (request) =>
+    app.put(`${url}/:id`, described("Replace", { body, response: { 200: body } }), (request) =>
         write(context, (writing) => updateRecord(writing, kind, idOf(request), request.body)).then(forApi),
     );
 
-    app.delete(`${url}/:id`, described("Delete"), async (request, reply) => {
+    app.delete(`${url}/:id`, described("Delete", { response: { 204: z.null() } }), async (request, reply) => {
         await write(context, (writing) => deleteRecord(writing, kind, idOf(request)));
         return reply.code(204).send();
     });

@@ -9,7 +9,7 @@ import { testServer } from "../support/server.js";
 
 const skip = !TEST_DATABASE_URL && "SQLite has no server to lose";
 
-/** The app, reaching PostgreSQL through a relay that `cut` takes away and `mend` brings back. */
+/** The app, reaching PostgreSQL through a relay that `cut` takes away, `mend` brings back and `freeze` silences. */
 const behindRelay = async (t) => {
     const env = await freshEnvironment(t);
     const url = new URL(env.DATABASE_URL);
@@ -26,11 +26,18 @@ const behindRelay = async (t) => {
         for (const socket of sockets) socket.destroy();
     };
 
+    const freeze = () => sockets.forEach((socket) => socket.unpipe());
+
     await listen(0);
     cleanUp(t, cut);
     const { port } = relay.address();
     url.host = `127.0.0.1:${port}`;
-    return { ...(await testServer(t, { env: { ...env, DATABASE_URL: url.href } })), cut, mend: () => listen(port) };
+    return {
+        ...(await testServer(t, { env: { ...env, DATABASE_URL: url.href } })),
+        cut,
+        freeze,
+        mend: () => listen(port),
+    };
 };
 
 test("while the database is away replies are 503, and they recover without a restart", { skip }, async (t) => {
@@ -63,4 +70,12 @@ test("a write that loses the database half way keeps nothing and holds up no lat
     await server.mend();
     const channel = await server.create("channels");
     assert.deepEqual((await server.sync()).channels, [channel]);
+});
+
+test("a database that goes silent fails the health check, and a new connection is used after", { skip }, async (t) => {
+    const { diner, freeze, cut } = await behindRelay(t);
+    freeze();
+    assert.equal((await diner.get("/health")).status, 503);
+    assert.equal((await diner.get("/health")).status, 200);
+    cut();
 });

@@ -7,7 +7,7 @@ import { serverWithRoutes } from "../support/routes.js";
 
 const SEED = Number(process.env.FUZZ_SEED ?? 20260304);
 const REQUESTS_PER_ROUTE = Number(process.env.FUZZ_RUNS ?? 40);
-const HANG_MS = 30_000;
+const HANG_MS = 20_000;
 
 const AWKWARD_TEXTS = [
     ...["", " ", "\0", "a\0b", "\ud800", "𩵚", "%", "_", "\\", "'", "..", "__proto__", "constructor", "ﷺ".repeat(80)],
@@ -98,10 +98,12 @@ test("no request gets a 500 or hangs, and every refusal has a code and a message
     const statuses = new Set();
 
     for (const [index, route] of routes.entries()) {
-        await t.test(`${route.method} ${route.url}`, { timeout: HANG_MS * (REQUESTS_PER_ROUTE / 20) }, async () => {
+        // Each import and export starts a process, and the import suite fuzzes the files themselves.
+        const numRuns = Math.ceil(REQUESTS_PER_ROUTE / (/\/(import|export)\//.test(route.url) ? 14 : 1));
+        await t.test(`${route.method} ${route.url}`, { timeout: HANG_MS + numRuns * 1000 }, async () => {
             const authorization = `Bearer ${(await issueToken(server, "tester")).token}`;
             const requests = requestsTo(route, await examplesFor(route, server));
-            for (const request of fc.sample(requests, { seed: SEED + index, numRuns: REQUESTS_PER_ROUTE })) {
+            for (const request of fc.sample(requests, { seed: SEED + index, numRuns })) {
                 const reply = await server.app.inject({ ...request, headers: { ...request.headers, authorization } });
                 const about = `${reply.statusCode} for ${JSON.stringify(request).slice(0, 1000)}`;
                 statuses.add(reply.statusCode);

@@ -30,7 +30,7 @@ test("every kind is created, read, replaced and deleted", async (t) => {
         assert.ok(edited.updatedAt > record.updatedAt);
         assert.equal(edited.createdAt, record.createdAt);
 
-        assert.equal((await curator.delete(url)).status, 204);
+        assert.equal((await curator.delete(url, "", { "content-type": "application/json" })).status, 204);
         for (const gone of [await curator.get(url), await curator.put(url, edited), await curator.delete(url)]) {
             assert.deepEqual([gone.status, gone.body.code], [404, "not_found"]);
         }
