@@ -14,10 +14,11 @@ import { MAX_ZOOM, MIN_ZOOM, xOf, yOf } from "./projection.js";
  * @property {number} lng
  * @property {number} count
  * @property {object} [item] A pin's restaurant
- * @property {number} [zoom] The whole zoom that a cluster belongs to
+ * @property {number} [zoom] The zoom that a cluster was made for
  */
 
 const STREET_ZOOM = 16;
+const LAYERS_PER_ZOOM = 4;
 
 // A phone's map reports a zoom a hair under the one that it was sent to. The gap between markers covers this.
 const ZOOM_SLACK = 0.05;
@@ -25,8 +26,8 @@ const ZOOM_SLACK = 0.05;
 const layersOf = oncePer(() => []);
 
 const layerAt = (selection, zoom) => {
-    const whole = zoom < MIN_ZOOM ? MIN_ZOOM : zoom > MAX_ZOOM ? MAX_ZOOM : (zoom + ZOOM_SLACK) | 0;
-    return (layersOf(selection)[whole] ??= createLayer(selection, whole));
+    const step = ((zoom < MIN_ZOOM ? MIN_ZOOM : zoom > MAX_ZOOM ? MAX_ZOOM : zoom + ZOOM_SLACK) * LAYERS_PER_ZOOM) | 0;
+    return (layersOf(selection)[step] ??= createLayer(selection, step / LAYERS_PER_ZOOM));
 };
 
 const markerAt = (selection, { lat, lng }, zoom) => layerAt(selection, zoom).markerAt(xOf(lng), yOf(lat));
@@ -66,14 +67,15 @@ export const membersOf = (selection, marker) => {
 };
 
 /**
- * What tapping a cluster does: go to the first view in which it splits, or list it when none does.
+ * What tapping a cluster does: zoom in by whole steps until it splits, or list it when it never does.
  * @param {Selection} selection
  * @param {Marker} marker
  * @returns {{ view: View } | { items: object[] }}
  */
 export const expand = (selection, marker) => {
     const items = membersOf(selection, marker);
-    for (let zoom = marker.zoom + 1; zoom <= MAX_ZOOM; zoom++) {
+    for (let { zoom } = marker; zoom < MAX_ZOOM;) {
+        zoom = Math.min(zoom + 1, MAX_ZOOM);
         if (items.some((item) => markerAt(selection, item, zoom) !== markerAt(selection, items[0], zoom))) {
             const { west, south, east, north } = boundsAround(items);
             return { view: { lat: (south + north) / 2, lng: (west + east) / 2, zoom } };

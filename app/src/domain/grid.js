@@ -5,25 +5,22 @@ import { MAX_ZOOM } from "./projection.js";
 
 /**
  * @typedef {object} Spot
- * @property {number} cell Its key in the grid
  * @property {number} start Where its restaurants start in the selection's rows
  * @property {number} count
  * @property {number} row The restaurant that it is placed on
  * @property {number} x
  * @property {number} y
- * @property {number} rank Higher for a fuller cell, and never the same for two cells that touch
+ * @property {number} rank Higher for a fuller cell, and never the same for two cells less than four apart
  * @property {Spot | null} leader The layer works out this and the next two
  * @property {Spot[] | null} lesser The spots of lower rank that it would overlap
  * @property {object | null} marker
  */
 
-// A tile is 2^TILE_BITS cells wide. The key of a cell or a tile is its line, then its column in the low bits.
-const TILE_BITS = 3;
-const COLUMN_BITS = 15;
-const LINE = 1 << COLUMN_BITS;
+/** The key of a cell or a tile is `line * LINE + column`. */
+export const LINE = 1 << 15;
 
-/** What to add to a cell's key to get each of the eight around it. */
-export const STEPS_AROUND = [-LINE - 1, -LINE, -LINE + 1, -1, 1, LINE - 1, LINE, LINE + 1];
+// A tile is 2^TILE_BITS cells wide.
+const TILE_BITS = 3;
 
 /** One of a cell's restaurants where they lie thickest, so that a cluster is never put on a stray. */
 const thickestRow = (codes, rows, start, count) => {
@@ -52,7 +49,7 @@ export const createGrid = ({ source: { codes, xs, ys }, rows }, zoom) => {
     const spots = new Map();
     const tiles = new Map();
 
-    const cellAt = (x, y) => ((y / cellSize) << COLUMN_BITS) | (x / cellSize);
+    const cellAt = (x, y) => ((y / cellSize) | 0) * LINE + ((x / cellSize) | 0);
 
     const readTile = (column, line) => {
         const tile = [];
@@ -70,10 +67,9 @@ export const createGrid = ({ source: { codes, xs, ys }, rows }, zoom) => {
             const row = count < 3 ? rows[start] : thickestRow(codes, rows, start, count);
             const x = xs[row];
             const y = ys[row];
-            const cell = cellAt(x, y);
-            const rank = count * 4 + (cellCode & 3);
-            const spot = { cell, start, count, row, x, y, rank, leader: null, lesser: null, marker: null };
-            spots.set(cell, spot);
+            const rank = count * 16 + (cellCode & 15);
+            const spot = { start, count, row, x, y, rank, leader: null, lesser: null, marker: null };
+            spots.set(cellAt(x, y), spot);
             tile.push(spot);
             start += count;
         }
@@ -92,14 +88,12 @@ export const createGrid = ({ source: { codes, xs, ys }, rows }, zoom) => {
             return spots.get(cellAt(x, y));
         },
 
-        /** Makes sure that `spots` has all those around a cell. */
-        readAround: (cell) => {
-            const column = cell & (LINE - 1);
-            const line = cell >> COLUMN_BITS;
-            const left = (column - 1) >> TILE_BITS;
-            const right = (column + 1) >> TILE_BITS;
-            const top = (line - 1) >> TILE_BITS;
-            const bottom = (line + 1) >> TILE_BITS;
+        /** Makes sure that `spots` has a small block of cells, given that it has one of them. */
+        readBlock: (firstColumn, firstLine, lastColumn, lastLine) => {
+            const left = firstColumn >> TILE_BITS;
+            const top = firstLine >> TILE_BITS;
+            const right = lastColumn >> TILE_BITS;
+            const bottom = lastLine >> TILE_BITS;
             if (left === right && top === bottom) return;
             tileAt(left, top);
             tileAt(right, bottom);

@@ -1,38 +1,47 @@
-// A selection's markers at one whole zoom.
+// A selection's markers at one zoom.
 //
 // A spot joins the nearest leader of higher rank that it would overlap, and leads when there is none. The leaders are
 // the markers, so no two overlap. The rule never looks at the view, so panning cannot regroup anything, and it needs
 // only a spot's surroundings, so it is worked out for what comes on screen.
-import { createGrid, STEPS_AROUND } from "./grid.js";
+import { CELL_PIXELS } from "./curve.js";
+import { createGrid, LINE } from "./grid.js";
+import { MAX_ZOOM } from "./projection.js";
 
 /**
  * Positions are as `projection.js` gives them.
  * @param {import("./filters.js").Selection} selection
- * @param {number} zoom A whole zoom
+ * @param {number} zoom
  */
 export const createLayer = (selection, zoom) => {
-    const { cellSize, spots, spotAt, readAround, tilesOver } = createGrid(selection, zoom);
+    // Between whole zooms it uses the closer one's cells, which are then smaller on screen than a marker.
+    const { cellSize, spots, spotAt, readBlock, tilesOver } = createGrid(selection, Math.ceil(zoom));
+    const reach = Math.round(CELL_PIXELS * 2 ** (MAX_ZOOM - zoom));
     const { rows, source } = selection;
 
     const findLeader = (spot) => {
-        const { cell, x, y, rank } = spot;
-        const steps = STEPS_AROUND;
-        readAround(cell);
+        const { x, y, rank } = spot;
+        const firstColumn = ((x - reach) / cellSize) | 0;
+        const lastColumn = ((x + reach) / cellSize) | 0;
+        const firstLine = ((y - reach) / cellSize) | 0;
+        const lastLine = ((y + reach) / cellSize) | 0;
+        readBlock(firstColumn, firstLine, lastColumn, lastLine);
         let leader = spot;
-        let nearest = cellSize;
-        for (let side = 0; side < 8; side++) {
-            const other = spots.get(cell + steps[side]);
-            if (other === undefined) continue;
-            // Targets are squares, so the larger of the two gaps decides whether they overlap.
-            const across = other.x > x ? other.x - x : x - other.x;
-            const down = other.y > y ? other.y - y : y - other.y;
-            const gap = across > down ? across : down;
-            if (gap >= nearest) continue;
-            if (other.rank < rank) {
-                (spot.lesser ??= []).push(other);
-            } else if ((other.leader ?? findLeader(other)) === other) {
-                leader = other;
-                nearest = gap;
+        let nearest = reach;
+        for (let line = firstLine; line <= lastLine; line++) {
+            for (let cell = line * LINE + firstColumn, last = line * LINE + lastColumn; cell <= last; cell++) {
+                const other = spots.get(cell);
+                if (other === undefined || other === spot) continue;
+                // Targets are squares, so the larger of the two gaps decides whether they overlap.
+                const across = other.x > x ? other.x - x : x - other.x;
+                const down = other.y > y ? other.y - y : y - other.y;
+                const gap = across > down ? across : down;
+                if (gap >= nearest) continue;
+                if (other.rank < rank) {
+                    (spot.lesser ??= []).push(other);
+                } else if ((other.leader ?? findLeader(other)) === other) {
+                    leader = other;
+                    nearest = gap;
+                }
             }
         }
         return (spot.leader = leader);
@@ -54,7 +63,7 @@ export const createLayer = (selection, zoom) => {
     return {
         /** The markers that show, if only in part, in a box. */
         markersIn: (boxLeft, boxTop, boxRight, boxBottom) => {
-            const margin = cellSize >> 1;
+            const margin = reach >> 1;
             const left = boxLeft - margin;
             const top = boxTop - margin;
             const right = boxRight + margin;

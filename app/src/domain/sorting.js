@@ -8,7 +8,7 @@ import { ascendingOrder, pick } from "./order.js";
  * Orders two names as a reader in Taiwan expects.
  * @type {(a: string, b: string) => number}
  */
-export const compareNames = new Intl.Collator("zh-Hant-TW").compare;
+export const compareNames = new Intl.Collator("zh-Hant-TW", { ignorePunctuation: true }).compare;
 
 // On Android each comparison is a call into Java. So a source's names are ranked once, whatever the filter, and a plain
 // sort goes first, which leaves the collator about half as much to do.

@@ -49,15 +49,15 @@ test("the list by distance has everything, from the nearest, wherever the diner 
         assert.equal(metresBetween(position, nearestTo(selection, position)), Math.min(...metres));
     }));
 
-test("Chinese names go by stroke count, and Latin ones without regard to case", () => {
-    const names = ["麵屋", "banana", "一品", "Cherry", "大同", "Apple"];
+test("Chinese names go by stroke count, and Latin ones without regard to case or brackets", () => {
+    const names = ["麵屋", "banana", "一品", "(Cherry)", "大同", "Apple"];
     assert.deepEqual(idsOf(byName(selectAll(names.map((name) => restaurant(name))))), [
         "一品",
         "大同",
         "麵屋",
         "Apple",
         "banana",
-        "Cherry",
+        "(Cherry)",
     ]);
 });
 
