@@ -1,5 +1,6 @@
 import { DAY_MINUTES } from "../../../core/src/taipeiTime.js";
-import { hoursOfRange } from "./clockReading.js";
+import { hoursOfRange } from "./rules/clockReading.js";
+import { UNREAD_RULES } from "./rules/rule.js";
 import { after, allOf, anyOf, EVERY_DAY, HOLIDAY, maskOfRun, nthInMonth, weekdays, yearly } from "./selectors.js";
 import { both, possibly, surely, UNKNOWN_DAY } from "./spans.js";
 
@@ -18,6 +19,7 @@ const RULE = new RegExp(
     "y",
 );
 const KEYWORD = new RegExp(String.raw`^ *(?:24/7|off *$|closed *$)|\b(?:${WEEKDAY}|${MONTH}|PH)\b`);
+const UNSUPPORTED = /\b(?:week \d|SH\b|easter|sun(?:rise|set)|dawn|dusk)|\|\|/;
 const ALL_DAY = surely([[0, DAY_MINUTES]]);
 
 const itemsOf = (list) => list.split(/,(?![^[]*\])/).map((item) => item.trim());
@@ -56,7 +58,7 @@ const hoursOf = (times) => {
     return hours.open.length > 0 ? hours : UNKNOWN_DAY;
 };
 
-const ruleOf = ([, dates, days, times, state], isAdditional) => {
+const ruleOf = ([, dates, days, times, state, comment], isAdditional) => {
     const selectors = [];
     if (dates) selectors.push(anyOf(...itemsOf(dates).map(selectorOfDates)));
     if (days) selectors.push(anyOf(...itemsOf(days).map(selectorOfDays)));
@@ -65,18 +67,19 @@ const ruleOf = ([, dates, days, times, state], isAdditional) => {
     if (state === "off" || state === "closed") {
         return times ? { when, effect: "pause", spans: hours.possible } : { when, effect: "closed" };
     }
-    // Bare days are all day by the standard, but mappers write them when they do not know the hours.
-    const isUnknown = state === "unknown" || (!times && state !== "open");
+    // A comment means unknown by the standard. Bare days mean all day, but mappers write them when they lack the hours.
+    const isUnknown = state === "unknown" || ((!times || comment !== undefined) && state !== "open");
     return { when, effect: isAdditional ? "add" : "replace", hours: isUnknown ? possibly(hours.possible) : hours };
 };
 
 /**
  * Reads OpenStreetMap's `opening_hours` syntax, where a later rule replaces an earlier one.
  * @param {string} text
- * @returns {{ rules: import("./rules.js").Rule[], comments: string[] } | null} Null for any other text
+ * @returns {{ rules: import("./rules/rule.js").Rule[], comments: string[] } | null} Null for any other text
  */
 export const readOpenStreetMap = (text) => {
     if (!KEYWORD.test(text)) return null;
+    if (UNSUPPORTED.test(text)) return { rules: UNREAD_RULES, comments: [] };
     const rules = [];
     const comments = [];
     let isAdditional = false;

@@ -9,14 +9,15 @@ import { readTimes } from "./grammar/times.js";
 import { readWeekdays } from "./grammar/weekdays.js";
 import { noteOf } from "./note.js";
 import { readOpenStreetMap } from "./openStreetMap.js";
-import { rulesOf } from "./rules.js";
-import { EVERY_DAY, HOLIDAY, involves, maskOf } from "./selectors.js";
-import { isSettled, UNKNOWN_DAY } from "./spans.js";
+import { UNREAD_RULES } from "./rules/rule.js";
+import { rulesOf } from "./rules/rulesOf.js";
+import { HOLIDAY, involves, maskOf } from "./selectors.js";
+import { isSettled } from "./spans.js";
 import { tokenize } from "./tokenize.js";
 
 /**
  * @typedef {object} Schedule What an hours text says. It is plain data, and holds for any date.
- * @property {import("./rules.js").Rule[]} rules
+ * @property {import("./rules/rule.js").Rule[]} rules
  * @property {boolean} understood False when the text leaves some ordinary days or hours unknown
  * @property {"permanent" | "temporary" | null} closure Temporary includes a shop that has moved
  * @property {string | null} note
@@ -24,7 +25,7 @@ import { tokenize } from "./tokenize.js";
  */
 
 const unread = (note, closure = null) => ({
-    rules: [{ when: EVERY_DAY, effect: "replace", hours: UNKNOWN_DAY }],
+    rules: UNREAD_RULES,
     understood: closure !== null,
     closure,
     note,

@@ -39,7 +39,10 @@ const DIGIT_SHAPES = [
     // 11:0014:30 is two times whose dash was lost, but 14:300 is a slip.
     [/(\d\d?) ?:[ :.~]?([0-5]\d|0)(?=\d\d? ?:|\d{4}|[^\d:]|:(?!\d)|:00(?!\d)|$)(?::00)?/y, clock],
     [/\d{1,4}:\d{1,3}(?![\d:])/y, () => ({ kind: "clock", hour: NaN, minute: NaN })],
-    [/(\d\d?)(?:\.([0-5][05])|;([03]0))(?![\d:])/y, ([, hour, dotted, other]) => clock([, hour, dotted ?? other])],
+    [
+        /(\d\d?)(?:\.([0-5][05])|;([03]0))(?![\d:])/y,
+        ([all, hour, dotted, other]) => clock([all, hour, dotted ?? other]),
+    ],
     [/(?<!(?:^|[^/\d])\d\d?[-~])()(1[0-2]|0?[1-9])\/(3[01]|[12]\d|0?[1-9])(?![\d:])/y, date],
     [/([0-2]\d|[5-9])([0-5]\d)(?=(?:\d{4})?(?!\d))/y, (match) => ({ ...clock(match), kind: "compact" })],
     [/\d+/y, ([digits]) => ({ kind: "number", value: +digits, isPadded: digits.length === 2 && digits[0] === "0" })],

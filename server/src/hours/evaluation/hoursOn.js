@@ -37,7 +37,7 @@ const areSame = (first, second) => covers(first, second) && covers(second, first
 
 /**
  * The hours that begin on one day. Past the holiday table, they are unknown if a holiday would change them.
- * @param {import("../rules.js").Rule[]} rules
+ * @param {import("../rules/rule.js").Rule[]} rules
  * @param {number} day As `dayOf` counts
  * @param {import("../calendar.js").Calendar} calendar
  * @returns {import("../spans.js").DayHours}

@@ -46,9 +46,11 @@ const lunarDates = (tokens) => {
     const dates = datesIn(tokens);
     const atNewYear = anyOf(...runsIn(tokens).map(([from, to]) => newYearDays(from, to)));
     const isRun = dates.length > 1 && dates.at(-1) - dates[0] === dates.length - 1;
-    if (firstIn(tokens, "monthly")) return withVerb(tokens, "days", [lunarDays(dates)]);
-    if (isRun || firstIn(tokens, "eve", "newYear", "firstMonth")) return withVerb(tokens, "newYearDays", [atNewYear]);
-    if (dates.length > 1 || firstIn(tokens, "lunar", "every")) return withVerb(tokens, "days", [lunarDays(dates)]);
+    const isFeast = firstIn(tokens, "eve", "newYear", "firstMonth");
+    if (firstIn(tokens, "monthly") || (!isFeast && (firstIn(tokens, "every") || dates[0] > 5)))
+        return withVerb(tokens, "days", [lunarDays(dates)]);
+    if (isRun || isFeast) return withVerb(tokens, "newYearDays", [atNewYear]);
+    if (dates.length > 1 || firstIn(tokens, "lunar")) return withVerb(tokens, "days", [lunarDays(dates)]);
     return withVerb(tokens, "newYearDays", [atNewYear, someOf(lunarDays(dates))]);
 };
 

@@ -55,13 +55,14 @@ export const mealOff = (tokens) => {
     return { ...about("mealOff")(tokens), period: value === "afternoon" && isSweeping(tokens) ? "siesta" : value };
 };
 
-export const hours = (tokens, previous) => {
+export const hours = (tokens, previous, next) => {
     const closed = firstIn(tokens, "closed", "dayOff");
     return {
         kind: "hours",
         range: firstIn(tokens, "range"),
         meal: firstIn(tokens, "meal"),
         isLabelled: previous?.kind === "other" || previous?.kind === "lastOrder",
+        isExplained: next?.kind === "other",
         isBesideClosed: closed !== undefined,
         mayBeHours: closed?.isWholeDay,
     };

@@ -56,8 +56,9 @@ const EXCEPTIONS = [
     ],
     ["(postponed | nextDay) (word | few){0,3} off (dayCount | spareDays)?", postponed],
     ["except list (excepted | (?! hoursAhead)) off? | list excepted", about("excepted")],
+    ["many asUsual (?= gap hoursAhead)", heading],
     ["list (asUsual | noDaysOff) (?! hoursAhead) open?", about("asUsual")],
-    ["list open? noBreak (open | asUsual | noBreak){0,2} (?! gap? hoursAhead)", about("noBreak")],
+    ["list open? noBreak (open | asUsual | noBreak){0,2} (?! gap? hoursAhead | off)", about("noBreak")],
 ];
 
 const MOVED_TIMES = [
@@ -99,7 +100,7 @@ const HEADINGS = [
     ["meal (?= gap? days)", (tokens) => ({ kind: "mealHeading", meal: firstIn(tokens, "meal") })],
     ["season open? (?= days | hoursAhead | end)", about("seasonHeading")],
     [
-        `days ((and | comma)? days ((?= hoursAhead) | (?! off | word{1,3} (end | off)))){0,12}
+        `days ((and | comma)? days ((?= hoursAhead | open end) | (?! off | word{1,3} (end | off)))){0,12}
             (?! and when) (open? (?= end | days | dayOff | noDaysOff | season) | (?= hoursAhead))`,
         heading,
     ],
@@ -107,7 +108,7 @@ const HEADINGS = [
 
 const THE_REST = [
     ["list (word | at | off){1,12}", commented],
-    ["list", about("unsettled")],
+    ["hedge? list", about("unsettled")],
     ["(word | at){0,6} off ((word | at){1,8} (?! range))?", closedWithoutDays],
     ["open (?! word) | (lastOrder | noBreak | onlyMeal) (?= range) | cross", () => []],
     ["at", looseTime],

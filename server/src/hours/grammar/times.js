@@ -7,6 +7,7 @@ import { allIn, areJoined, firstIn, rewriter } from "./productions.js";
  * @property {string} [period] morning, noon, afternoon, evening, lateNight or smallHours
  * @property {boolean} [isSuffixed] The period came after the digits, as in English
  * @property {boolean} [isPadded] The hour has two digits
+ * @property {boolean} [isSpoken] Written with 點, as people speak
  * @property {boolean} [isNextDay]
  * @property {Time} [or] The second of two, as in 19:00或20:00
  */
@@ -33,9 +34,10 @@ const timeOf = (tokens) => {
         else if (DIGITS.has(kind)) {
             const { hour = meaning.value, minute = 0, isPadded = false } = meaning;
             period ??= meaning.period;
-            time = { hour, minute, isPadded, period, isSuffixed: false, isNextDay };
+            time = { hour, minute, isPadded, period, isSuffixed: false, isSpoken: false, isNextDay };
         }
     }
+    time.isSpoken = tokens.some(({ kind }) => kind === "oclock");
     time.isSuffixed = period !== time.period;
     time.period = period;
     time.isNextDay = isNextDay;

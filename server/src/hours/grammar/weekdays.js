@@ -37,6 +37,12 @@ const dayCount = (tokens) => ({ kind: "dayCount", count: tokens[0].meaning.value
 /** 休三日 counts days, but 休六日 is the weekend. */
 const countOrWeekend = (tokens) => (tokens[0].meaning.value === 6 ? listOfWeekdays(tokens) : dayCount(tokens));
 
+/** 公休 週一 週二 is two days off, but 公休 週一 週六 may go on with Saturday's hours. */
+const daysRunning = (tokens) =>
+    weekdayOf(tokens.at(-1)) === (weekdayOf(tokens[0]) + 1) % 7
+        ? listOfWeekdays(tokens)
+        : tokens.map((token) => (token.kind === "weekday" ? listOfWeekdays([token]) : token.meaning));
+
 /** The pass that reads days of the week: 週一至週五, 二~日, 六日, Mon, Wed. */
 export const readWeekdays = rewriter(
     {
@@ -47,6 +53,7 @@ export const readWeekdays = rewriter(
     [
         ["(?<= closed | postponed | before | later) digit sun (?! bare | closed)", countOrWeekend],
         ["n (dayCount | counter? week) | (number | numeral) sun", dayCount],
+        ["(?<= (closed | dayOff) colon?) weekday comma? weekday (?! dash | and | bare)", daysRunning],
         // A range that has lost one of its ends.
         ["week dash weekday | weekday dash week", () => ({ kind: "days", selectors: [SOME_DAYS] })],
         ["(weekday | bare) run (and? bare run | and weekday (?! dash) | and number (?! dash)){0,13}", listOfWeekdays],

@@ -10,8 +10,10 @@ const BEFORE_TIME = /:?\s*\d\d?:/y;
 
 /** The words that say something about days or times. */
 const REMARK_WORDS = [
-    ...words("closed", "{公|店|館|定|排|輪}休, 休{館|園|市|店}, 放假, 閉{館|園}", { isWholeDay: true }),
-    ...words("closed", "午休, {中間|中場}休息, 休息時{間|段}, 空班, 備料, 準備中, break", { isPause: true }),
+    ...words("closed", "{公|店|館|定|排|輪|連}休, 休{館|園|市|店}, 放假, 閉{館|園}", { isWholeDay: true }),
+    ...words("closed", "午休, {中間|中場}休息, 休息時{間|段}, 空班, 備料, 準備中, {清潔|清潔消毒|消毒}{時間|}, break", {
+        isPause: true,
+    }),
     ...words("closed", `休, 休息, {不|未|無|沒|沒有|不對外}${TRADE}, {沒|不}開, close{d|s|}, off, 暫停供餐`),
     ...words("closed", "休假", { isWholeDay: true, notBefore: /日:?\s*\d\d?:/y }),
     ...words("dayOff", `${OFF}日{期|}, day{s|} off, closed day{s|}, closing day{s|}`, {
@@ -45,13 +47,13 @@ const REMARK_WORDS = [
         notBefore: /息|假日/y,
     }),
 
-    ...words("open", `${TRADE}{日|日期|中|}, 有{開|營業}, 對外${TRADE}, 供應, 販售, 限定, open{s|ing|}`, {
+    ...words("open", `${TRADE}{日|日期|中|}, 對外${TRADE}, 供應, 販售, 限定, open{s|ing|}`, {
         notBefore: /[一二三四五六]?公休/y,
     }),
     ...words("opens", `開始{${TRADE}|供餐|販售|}, 起, 開{門|賣|攤|張}, 開, start{s|}`),
     ...words("closes", "打烊, 關{門|店}, 收{攤|店}, 閉店, 結束, {為|}止"),
     ...words("extended", `延長{${TRADE}|}`),
-    ...words("asUsual", `{照常|正常|照樣|仍|也有|亦有|也|皆有|均有|都有}${TRADE}, 照常, 照開, open as usual`),
+    ...words("asUsual", `{照常|正常|照樣|仍|也|亦|皆|均|都}{有|對外|}${TRADE}, 有{開|營業}, 照常, 照開, open as usual`),
     ...words("asUsual", "不{休|公休|店休|休假|休館|休園|休市|打烊}, 停休"),
     ...words(
         "noBreak",
@@ -76,7 +78,7 @@ const REMARK_WORDS = [
     ),
     ...words(
         "advice",
-        "人潮, 客滿, 排隊, 候位, 低消, 限時, 服務費, 優惠, 半價, 折{扣|}, 特價, 會員日, 之夜, 買一送一, 停車, reservation{s|} recommended",
+        "人{潮|多}, {等|久}候, 等位, 加價, 客滿, 排隊, 候位, 低消, 限時, 服務費, 優惠, 半價, 折{扣|}, 特價, 會員日, 之夜, 買一送一, 停車, reservation{s|} recommended",
     ),
     ...words("booking", `{採|僅接受|完全|全|}{電話|}${BOOK}{制|}, 包場, by {appointment|reservation}`),
     ...words("mustBook", `{需|須|需要|接受}{先|事先|提前|}{來電|電話|}${BOOK}`),
@@ -87,7 +89,7 @@ const REMARK_WORDS = [
     ),
     ...words(
         "hedge",
-        "不一定, 可能, 有時{候|}, {通|經|}常, 大多, 未知, 未定, 不詳, 看{心情|天氣|情況}, unknown, sometimes",
+        "不一定, 可能, 有時{候|}, {通|經|}常, 大多, 多{為|半}, 未知, 未定, 不詳, 看{心情|天氣|情況}, unknown, sometimes",
     ),
     ...words(
         "caveat",
@@ -123,7 +125,7 @@ const REMARK_WORDS = [
     // Everyday words that would otherwise be taken for one of the above.
     ...words(
         "other",
-        "休閒, 退休, 吃到飽, 報到, 一{起|定|般|樓|位|人|份|律不}, 日{式|本|落|出|期}, 點心, 甜點, 夜市, 外{帶|送}",
+        "休閒, 退休, {消毒|清潔}日, 吃到飽, 報到, 一{起|定|般|樓|位|人|份|律不}, 日{式|本|落|出|期}, 點心, 甜點, 夜市, 外{帶|送}",
     ),
     ...words(
         "other",

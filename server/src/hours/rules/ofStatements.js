@@ -1,5 +1,4 @@
-import { DAY_MINUTES } from "../../../core/src/taipeiTime.js";
-import { minutesNear } from "./clockReading.js";
+import { DAY_MINUTES } from "../../../../core/src/taipeiTime.js";
 import {
     after,
     allOf,
@@ -11,70 +10,20 @@ import {
     maskOf,
     maskWithin,
     not,
-    SOME_DAYS,
     someOf,
     weekdays,
-    WEEKEND,
-    WHOLE_WEEK,
-    WORKING_WEEK,
-} from "./selectors.js";
-import { hoursOfShifts } from "./shifts.js";
-import { END_OF_NIGHT, HOUR, possibly, UNKNOWN_DAY, withoutGaps } from "./spans.js";
-
-/**
- * @typedef {object} Rule What happens on some days; evaluation/effects.js has each effect and its fields
- * @property {import("./selectors.js").Selector} when
- * @property {string} effect
- * @property {number} [rank] Rules apply from the lowest rank up, so the highest has the last word
- */
-
-/** Hours rank from `hours` up: the fewer days that a heading names, the higher. */
-const RANK = {
-    hours: 0,
-    seasonalHours: 10,
-    datedHours: 20,
-    fallback: 30,
-    adjustment: 40,
-    monthlyOff: 50,
-    weeklyException: 51,
-    weeklyOff: 52,
-    datedException: 53,
-    datedOff: 54,
-};
+} from "../selectors.js";
+import { END_OF_NIGHT, HOUR, possibly, UNKNOWN_DAY, withoutGaps } from "../spans.js";
+import { minutesNear } from "./clockReading.js";
+import { each, orElse, RANK } from "./rule.js";
 
 const isMonthly = (selector) => involves(selector, ({ kind }) => kind === "monthDays" || kind === "lunarDays");
-const isWorkdays = ({ kind }) => kind === "workdays";
-
-const rankOfHours = (selector, season) => {
-    if (selector === SOME_DAYS) return RANK.hours - 1;
-    return selector.mask ? (season ? RANK.seasonalHours : RANK.hours) + 7 - breadthOf(selector) : RANK.datedHours;
-};
 
 const rankOfDayOff = (selector) => {
     if (isWeekly(selector)) return RANK.weeklyOff;
     return isMonthly(selector) ? RANK.monthlyOff : RANK.datedOff;
 };
 
-/** What becomes of the usual shifts that a block's own do not overlap. */
-const otherShiftsOf = ({ shifts, parent, position }) => {
-    if (parent && (position < parent.shifts.length || parent.shifts[position - 1].meal)) return "kept";
-    return shifts.length === 1 && (shifts[0].meal || shifts[0].isLabelled) ? "possible" : "dropped";
-};
-
-const rulesOfBlock = (block) =>
-    (block.days ?? [EVERY_DAY]).flatMap((selector) => {
-        const { season, hours, breaks, shifts } = block;
-        const when = season ? allOf(selector, season) : selector;
-        const pauses = breaks.map((spans) => ({ when, effect: "pause", spans, rank: RANK.adjustment }));
-        if (hours.possible.length === 0) return pauses;
-        const rank = rankOfHours(selector, season);
-        const isMeal = shifts.every(({ meal }) => meal);
-        if (shifts.every(({ meal }) => meal?.isExtra)) return [{ when, effect: "add", hours, rank: RANK.fallback }];
-        return [{ when, effect: "hours", hours, otherShifts: otherShiftsOf(block), isMeal, rank }, ...pauses];
-    });
-
-const each = (days, effect, rank, details) => days.map((when) => ({ when, effect, rank, ...details }));
-const orElse = (days, hours) => each(days, "orElse", RANK.fallback, { hours });
 const unsettled = ({ days }) => each(days, "unknown", RANK.adjustment);
 
 /** In 平日公休，週五18:00-22:00 the narrower heading is an exception to the days off. */
@@ -160,54 +109,24 @@ const RULES_OF = {
     },
 };
 
-/** Days that no heading names are closed, unless the text gives a reason to doubt it. */
-const rulesForUnnamedDays = (blocks, others) => {
-    const headed = blocks.flatMap(({ days }) => days ?? [EVERY_DAY]);
-    const off = others.flatMap(({ kind, days }) => (kind === "daysOff" ? days : []));
-    // 平日 beside a day off on Monday, or hours for Friday, may not mean Monday to Friday.
-    const workdaysAreLoose =
-        headed.some(isWorkdays) &&
-        [...headed, ...off].some((days) => !isWorkdays(days) && isWeekly(days) && maskWithin(days) & WORKING_WEEK);
-    const isInDoubt =
-        blocks.every(({ hours }) => hours.possible.length === 0) ||
-        blocks.some(({ hasRivals }) => hasRivals) ||
-        !headed.some((selector) => involves(selector, ({ kind, mask }) => mask || kind.endsWith("Days"))) ||
-        others.some(({ kind }) => kind === "noDaysOff");
-    const seasons = [...new Set(blocks.map(({ season }) => season))];
-    const isOnlySeason = seasons.length === 1 && !seasons[0]?.isNamed;
-    const unnamed = [];
-    if (isInDoubt) unnamed.push(weekdays(WHOLE_WEEK & ~maskOf(headed)));
-    else if (workdaysAreLoose) unnamed.push(weekdays(WEEKEND & ~maskOf(headed)));
-    if (!isOnlySeason && seasons.length > 0 && seasons.every(Boolean)) unnamed.push(not(anyOf(...seasons)));
-    return orElse(unnamed, UNKNOWN_DAY);
-};
-
 /**
- * Turns the statements of a free text into rules, in the order in which they apply.
- * @param {{ blocks: import("./grammar/blocks.js").Block[], others: object[] }} text
- * @returns {Rule[]}
+ * The rules of everything but the hours: days off, their exceptions, moved times and doubts.
+ * @param {object[]} statements
+ * @param {import("../grammar/blocks.js").Block[]} blocks With their hours worked out
  */
-export const rulesOf = ({ blocks, others }) => {
-    const context = { namedByBreadth: [], onlyHours: UNKNOWN_DAY };
-    let usualSpan = [];
-    for (const block of blocks) {
-        Object.assign(block, hoursOfShifts(block.shifts, usualSpan));
-        if (block.hours.possible.length === 0) continue;
-        usualSpan = withoutGaps(block.hours.possible);
-        for (const selector of block.days ?? []) context.namedByBreadth[breadthOf(selector)] |= selector.mask;
+export const rulesOfStatements = (statements, blocks) => {
+    const context = { namedByBreadth: [], onlyHours: blocks.length === 1 ? blocks[0].hours : UNKNOWN_DAY };
+    for (const { days = [], hours } of blocks) {
+        if (hours.possible.length === 0) continue;
+        for (const selector of days) context.namedByBreadth[breadthOf(selector)] |= selector.mask;
     }
-    if (blocks.length === 1) context.onlyHours = blocks[0].hours;
-
-    const rules = blocks.flatMap(rulesOfBlock);
-    for (const statement of others) {
+    const rules = [];
+    for (const statement of statements) {
         if (!(statement.kind in RULES_OF)) continue;
         rules.push(...RULES_OF[statement.kind](statement, context));
         if (statement.kind === "daysOff") context.lastDaysOff = statement.days;
         if (statement.kind === "asUsual") context.lastException = statement.days;
         context.previousKind = statement.kind;
     }
-    // Hours with no day left to keep them on mean that the text was misread.
-    const neverOpens = maskOf(rules.filter(({ effect }) => effect === "closed").map(({ when }) => when)) === WHOLE_WEEK;
-    if (neverOpens && blocks.length > 0) return orElse([EVERY_DAY], UNKNOWN_DAY);
-    return [...rules, ...rulesForUnnamedDays(blocks, others)].sort((a, b) => a.rank - b.rank);
+    return rules;
 };

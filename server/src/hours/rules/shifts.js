@@ -1,5 +1,5 @@
 import { hoursOfRange } from "./clockReading.js";
-import { both, CLOSED_DAY, covers, either, HOUR, overlaps, possibly, UNKNOWN_DAY, withoutGaps } from "./spans.js";
+import { both, CLOSED_DAY, covers, either, HOUR, overlaps, possibly, UNKNOWN_DAY, withoutGaps } from "../spans.js";
 
 const readEach = (shifts) => {
     let previous;
@@ -41,8 +41,8 @@ const spanOfAll = (read) => withoutGaps(read.reduce((day, { hours }) => both(day
 /**
  * The hours that one heading's ranges give. A range beside 休息 is a break when it lies within the other hours.
  * @param {object[]} shifts `hours` statements
- * @param {import("./spans.js").Span[]} usualSpan From opening to closing in the hours before, for a heading with only a break
- * @returns {{ hours: import("./spans.js").DayHours, breaks: import("./spans.js").Span[][], hasRivals: boolean }}
+ * @param {import("../spans.js").Span[]} usualSpan From opening to closing in the hours before, for a heading with only a break
+ * @returns {{ hours: import("../spans.js").DayHours, breaks: import("../spans.js").Span[][], hasRivals: boolean }}
  */
 export const hoursOfShifts = (shifts, usualSpan) => {
     const read = readEach(shifts);

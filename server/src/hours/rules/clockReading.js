@@ -1,5 +1,5 @@
-import { DAY_MINUTES } from "../../../core/src/taipeiTime.js";
-import { either, END_OF_NIGHT, HOUR, NOON, possibly, surely, UNKNOWN_DAY } from "./spans.js";
+import { DAY_MINUTES } from "../../../../core/src/taipeiTime.js";
+import { either, END_OF_NIGHT, HOUR, NOON, possibly, surely, UNKNOWN_DAY } from "../spans.js";
 
 const LATEST_HOUR = 30;
 const LATEST_USUAL_NIGHT = 4 * HOUR;
@@ -50,7 +50,8 @@ const startOf = (start, end, { meal, previous }) => {
     const isSecondShift = previous && start.hour < 10 && from < previous[0] && from + NOON >= previous[1];
     if (isSecondShift && !(end?.hour > 12)) return from + NOON;
     if (isSecondShift && from + NOON < written(end)) return NaN;
-    const isSmallHour = start.hour <= 2 || (start.hour <= 6 && ["evening", "smallHours"].includes(end?.period));
+    const isSmallHour =
+        start.hour <= (end?.hour < 10 ? 3 : 2) || (start.hour <= 6 && ["evening", "smallHours"].includes(end?.period));
     return isSmallHour ? NaN : from;
 };
 
@@ -72,6 +73,7 @@ const earlierEnd = (from, start, end, { meal, next }) => {
     if (fitsAfternoon && (meal === "noon" || start.period === "noon" || afternoon <= nextShift)) return [afternoon];
     const isUsualNight = to < HOUR || (to <= LATEST_USUAL_NIGHT && (end.isPadded || from >= NOON));
     if (from >= NOON && from !== written(start) && fitsAfternoon) return [afternoon];
+    if (fitsAfternoon && end.isSpoken && from >= 9 * HOUR && to >= 3 * HOUR) return [afternoon];
     if (isUsualNight) return [overnight];
     if (fitsAfternoon && (start.period || meal) && !isTwentyFourHour(start)) return [afternoon];
     const isNightShift = overnight - from <= LONGEST_USUAL_NIGHT_SHIFT && (!fitsAfternoon || to <= 8 * HOUR);
@@ -95,12 +97,12 @@ const endsOf = (from, start, end, context) => {
 
 /**
  * The hours that a written range means. What could be a 12-hour slip, and a start with no end, are only possible.
- * @param {{ from: import("./grammar/times.js").Time, to?: import("./grammar/times.js").Time }} range
+ * @param {{ from: import("../grammar/times.js").Time, to?: import("../grammar/times.js").Time }} range
  * @param {object} [context]
  * @param {string} [context.meal] The period that the range's label implies
- * @param {import("./spans.js").Span} [context.previous] The shift before it
- * @param {import("./grammar/times.js").Time} [context.next] The start of the shift after it
- * @returns {import("./spans.js").DayHours}
+ * @param {import("../spans.js").Span} [context.previous] The shift before it
+ * @param {import("../grammar/times.js").Time} [context.next] The start of the shift after it
+ * @returns {import("../spans.js").DayHours}
  */
 export const hoursOfRange = ({ from: start, to: end }, context = {}) => {
     if (start.or || end?.or) {
@@ -118,7 +120,7 @@ export const hoursOfRange = ({ from: start, to: end }, context = {}) => {
 
 /**
  * The minutes that a lone time means, as in 假日到五點: of its possible readings, the one nearest a usual time.
- * @param {import("./grammar/times.js").Time} time
+ * @param {import("../grammar/times.js").Time} time
  * @param {number} usual
  */
 export const minutesNear = (time, usual) => {

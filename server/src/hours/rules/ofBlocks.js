@@ -1,0 +1,67 @@
+import {
+    allOf,
+    anyOf,
+    breadthOf,
+    EVERY_DAY,
+    involves,
+    isWeekly,
+    maskOf,
+    maskWithin,
+    not,
+    SOME_DAYS,
+    weekdays,
+    WEEKEND,
+    WHOLE_WEEK,
+    WORKING_WEEK,
+} from "../selectors.js";
+import { UNKNOWN_DAY } from "../spans.js";
+import { orElse, RANK } from "./rule.js";
+
+const isWorkdays = ({ kind }) => kind === "workdays";
+
+const rankOfHours = (selector, season) => {
+    if (selector === SOME_DAYS) return RANK.hours - 1;
+    return selector.mask ? (season ? RANK.seasonalHours : RANK.hours) + 7 - breadthOf(selector) : RANK.datedHours;
+};
+
+/** What becomes of the usual shifts that a block's own do not overlap. */
+const otherShiftsOf = ({ shifts, parent, position }) => {
+    if (parent && (position < parent.shifts.length || parent.shifts[position - 1].meal)) return "kept";
+    const [{ meal, isLabelled, isExplained }] = shifts;
+    return shifts.length === 1 && (meal || isLabelled || (parent && isExplained)) ? "possible" : "dropped";
+};
+
+/** The rules of the hours and breaks under one heading. */
+export const rulesOfBlock = (block) =>
+    (block.days ?? [EVERY_DAY]).flatMap((selector) => {
+        const { season, hours, breaks, shifts } = block;
+        const when = season ? allOf(selector, season) : selector;
+        const pauses = breaks.map((spans) => ({ when, effect: "pause", spans, rank: RANK.adjustment }));
+        if (hours.possible.length === 0) return pauses;
+        const rank = rankOfHours(selector, season);
+        const isMeal = shifts.every(({ meal }) => meal);
+        if (shifts.every(({ meal }) => meal?.isExtra)) return [{ when, effect: "add", hours, rank: RANK.fallback }];
+        return [{ when, effect: "hours", hours, otherShifts: otherShiftsOf(block), isMeal, rank }, ...pauses];
+    });
+
+/** Days that no heading names are closed, unless the text gives a reason to doubt it. */
+export const rulesForUnnamedDays = (blocks, others) => {
+    const headed = blocks.flatMap(({ days }) => days ?? [EVERY_DAY]);
+    const off = others.flatMap(({ kind, days }) => (kind === "daysOff" ? days : []));
+    // 平日 beside a day off on Monday, or hours for Friday, may not mean Monday to Friday.
+    const workdaysAreLoose =
+        headed.some(isWorkdays) &&
+        [...headed, ...off].some((days) => !isWorkdays(days) && isWeekly(days) && maskWithin(days) & WORKING_WEEK);
+    const isInDoubt =
+        blocks.every(({ hours }) => hours.possible.length === 0) ||
+        blocks.some(({ hasRivals }) => hasRivals) ||
+        !headed.some((selector) => involves(selector, ({ kind, mask }) => mask || kind.endsWith("Days"))) ||
+        others.some(({ kind }) => kind === "noDaysOff");
+    const seasons = [...new Set(blocks.map(({ season }) => season))];
+    const isOnlySeason = seasons.length === 1 && !seasons[0]?.isNamed;
+    const unnamed = [];
+    if (isInDoubt) unnamed.push(weekdays(WHOLE_WEEK & ~maskOf(headed)));
+    else if (workdaysAreLoose) unnamed.push(weekdays(WEEKEND & ~maskOf(headed)));
+    if (!isOnlySeason && seasons.length > 0 && seasons.every(Boolean)) unnamed.push(not(anyOf(...seasons)));
+    return orElse(unnamed, UNKNOWN_DAY);
+};

@@ -1,0 +1,26 @@
+import { maskOf, WHOLE_WEEK } from "../selectors.js";
+import { withoutGaps } from "../spans.js";
+import { rulesForUnnamedDays, rulesOfBlock } from "./ofBlocks.js";
+import { rulesOfStatements } from "./ofStatements.js";
+import { UNREAD_RULES } from "./rule.js";
+import { hoursOfShifts } from "./shifts.js";
+
+/**
+ * Turns the statements of a free text into rules, in the order in which they apply. Each block gains its `hours`.
+ * @param {{ blocks: import("../grammar/blocks.js").Block[], others: object[] }} text
+ * @returns {import("./rule.js").Rule[]}
+ */
+export const rulesOf = ({ blocks, others }) => {
+    const rules = [];
+    let usualSpan = [];
+    for (const block of blocks) {
+        Object.assign(block, hoursOfShifts(block.shifts, usualSpan));
+        if (block.hours.possible.length > 0) usualSpan = withoutGaps(block.hours.possible);
+        rules.push(...rulesOfBlock(block));
+    }
+    rules.push(...rulesOfStatements(others, blocks), ...rulesForUnnamedDays(blocks, others));
+
+    // Hours with no day left to keep them on mean that the text was misread.
+    const daysOff = maskOf(rules.filter(({ effect }) => effect === "closed").map(({ when }) => when));
+    return daysOff === WHOLE_WEEK && blocks.length > 0 ? UNREAD_RULES : rules.sort((a, b) => a.rank - b.rank);
+};
