@@ -24,6 +24,7 @@ export default {
     },
     open: {
         now: "Open now",
+        at: "Open at…",
         atTime: "Open at {{time}}, {{day}}",
         when: "{{day}} {{time}}",
         tally: "{{open}} open · {{unknown}} unknown · {{closed}} closed (hidden)",

@@ -24,6 +24,7 @@ export default {
     },
     open: {
         now: "營業中",
+        at: "指定時間…",
         atTime: "{{day}} {{time}} 有營業",
         when: "{{day}} {{time}}",
         tally: "{{open}} 家營業 · {{unknown}} 家時間不明 · 已隱藏 {{closed}} 家未營業",

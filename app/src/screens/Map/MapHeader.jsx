@@ -63,22 +63,8 @@ const MapHeader = ({ mode, results: { source, filters, changeFilters, open }, ed
         />
     );
 
-    const actions = (
-        <>
-            <IconButton
-                variant="header"
-                icon="time-outline"
-                label={t("openAt.title")}
-                onPress={() => onOpenSheet("time")}
-            />
-            <IconButton
-                variant="header"
-                icon="search"
-                label={t("search.title")}
-                onPress={() => navigation.navigate("Search", { mode })}
-            />
-        </>
-    );
+    const search = () => navigation.navigate("Search", { mode });
+    const actions = <IconButton variant="header" icon="search" label={t("search.title")} onPress={search} />;
 
     return (
         <Header hasSettings title={title} center={titleWithEdition} actions={actions}>
@@ -87,6 +73,9 @@ const MapHeader = ({ mode, results: { source, filters, changeFilters, open }, ed
                 filters={filters}
                 quickGroups={QUICK_GROUPS[mode]}
                 before={openPill}
+                after={
+                    <Pill role="button" icon="time-outline" title={t("open.at")} onPress={() => onOpenSheet("time")} />
+                }
                 onChange={changeFilters}
                 onOpenSheet={() => onOpenSheet("filters")}
             />

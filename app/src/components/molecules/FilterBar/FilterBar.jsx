@@ -19,8 +19,9 @@ const offeredValues = (source, group) => (group === "price" ? PRICE_LEVELS : val
  * @param {() => void} props.onOpenSheet
  * @param {string[]} [props.quickGroups] Groups with a one-tap pill for each value. Only the first is in the first row
  * @param {React.ReactNode} [props.before] Pills after the filter button
+ * @param {React.ReactNode} [props.after] Pills at the end of the first row
  */
-const FilterBar = ({ source, filters, onChange, onOpenSheet, quickGroups = [], before }) => {
+const FilterBar = ({ source, filters, onChange, onOpenSheet, quickGroups = [], before, after }) => {
     const { t } = useTranslation("filters");
     const { isWide } = useLayout();
     const labelOf = useFilterLabel();
@@ -64,6 +65,7 @@ const FilterBar = ({ source, filters, onChange, onOpenSheet, quickGroups = [], b
                 <Pill role="button" icon="options-outline" label={t("title")} onPress={onOpenSheet} />
                 {before}
                 {firstPills}
+                {after}
             </PillRow>
             {secondRow.length > 0 && <PillRow>{secondRow}</PillRow>}
         </View>

@@ -1,0 +1,89 @@
+import assert from "node:assert/strict";
+import { browserTest } from "./support/app.js";
+import {
+    button,
+    checkbox,
+    expectResults,
+    expectRows,
+    expectText,
+    northOf,
+    pinOf,
+    shown,
+    startGuide,
+    TAIPEI,
+} from "./support/diner.js";
+import { eventually } from "./support/page.js";
+
+const twoEditions = async (t) => {
+    const app = await startGuide(t);
+    const older = await app.create("editions", { year: 2025, title: "Old guide" });
+    const latest = await app.create("editions", { year: 2026, title: "New guide", isLatest: true });
+    const win = ({ id: restaurantId }, { id: editionId }, fields) =>
+        app.create("awardEntries", { restaurantId, editionId, ...fields });
+
+    const twice = await app.addShop("Twice", { hours: "11:00-21:00", ...northOf(TAIPEI, 300) });
+    await app.create("recommendations", { restaurantId: twice.id });
+    await win(twice, older, { category: "snack" });
+    await win(twice, latest, { category: "bowl" });
+    await win(await app.addShop("Former", northOf(TAIPEI, 600)), older, { category: "dessert" });
+    await win(await app.addShop("Snack stall", { hours: "17:00-23:00", ...northOf(TAIPEI, -400) }), latest, {
+        category: "snack",
+    });
+    await win(await app.addShop("Newcomer", { priceLevel: 4, ...northOf(TAIPEI, 900) }), latest, {
+        category: "other",
+        categoryLabel: "Rising star",
+    });
+    await app.addShop("No award");
+    return app;
+};
+
+browserTest("check 7: Awards shows the latest edition, and picking another switches the list", async (t) => {
+    const { page } = await (await twoEditions(t)).open("/", { position: TAIPEI });
+    await expectResults(page, 2);
+    await page.getByRole("tab", { name: "Awards" }).click();
+    await expectResults(page, 3);
+    await shown(page, "list-toggle").click();
+    await expectRows(page, ["Twice", "Snack stall", "Newcomer"]);
+
+    await button(page, "Edition 2026").click();
+    await page.getByRole("radio", { name: /2025/ }).click();
+    await expectRows(page, ["Twice", "Former"]);
+    await button(page, "Edition 2025").waitFor();
+});
+
+browserTest("categories, the curator's own too, and prices are one tap", async (t) => {
+    const { page } = await (await twoEditions(t)).open("/awards", { position: TAIPEI });
+    await shown(page, "list-toggle").click();
+    await checkbox(page, "Snack").click();
+    await expectRows(page, ["Snack stall"]);
+    await checkbox(page, "Rising star").click();
+    await expectRows(page, ["Snack stall", "Newcomer"]);
+    await shown(page, "price-4").click();
+    await expectRows(page, ["Newcomer"]);
+
+    // The older edition has no such category, so the choice must stay in sight to be removed.
+    await button(page, "Edition 2026").click();
+    await page.getByRole("radio", { name: /2025/ }).click();
+    await button(page, "Remove filter: Rising star").waitFor();
+});
+
+browserTest("winners have a live status, and a badge for every year in both modes", async (t) => {
+    const app = await twoEditions(t);
+    const badges = /2026 Bowl.*2025 Snack/;
+    const { page } = await app.open("/awards", { position: TAIPEI });
+    await eventually(async () =>
+        assert.equal(await pinOf(page, "Snack stall").getAttribute("data-testid"), "pin-closed"),
+    );
+
+    for (const path of ["/awards", "/"]) {
+        await page.goto(path);
+        await pinOf(page, "Twice").click();
+        await expectText(shown(page, "pin-sheet"), /Open now · until 21:00/);
+        await expectText(shown(page, "pin-sheet"), badges);
+        await shown(page, "list-toggle").click();
+        const row = shown(page, "restaurant-row").filter({ hasText: "Twice" });
+        await expectText(row, badges);
+        await row.click();
+        await expectText(shown(page, "restaurant-detail"), /2026 Bowl.*2025 Snack.*New guide.*Old guide/);
+    }
+});
