@@ -2,6 +2,7 @@ import { useEffect } from "react";
 import { nearestTo } from "../domain/area";
 import { select } from "../domain/filters";
 import { restaurantSource } from "../domain/sources";
+import { loadGestures } from "../platform/gestures";
 import { keepAppOffline } from "../platform/offlineCopy";
 import { track } from "./analytics";
 import { useCatalogueStore } from "./catalogue/catalogueStore";
@@ -29,6 +30,7 @@ const useSoonAfter = (isDue, job) =>
 export const useAfterLaunch = () => {
     const isReady = useCatalogue().phase === "ready";
     const isLocated = useLocationStore(({ phase }) => phase === "found");
+    useSoonAfter(isReady, loadGestures);
     useSoonAfter(isReady, keepAppOffline);
     useSoonAfter(isReady && isLocated, trackCounty);
 };

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import AppText from "../../components/atoms/AppText/AppText";
 import Icon from "../../components/atoms/Icon/Icon";
 import IconButton from "../../components/atoms/IconButton/IconButton";
@@ -11,6 +10,7 @@ import ListCard from "../../components/molecules/ListCard/ListCard";
 import ProductRow from "../../components/molecules/ProductRow/ProductRow";
 import RestaurantRow from "../../components/molecules/RestaurantRow/RestaurantRow";
 import { useNow } from "../../data/clock";
+import { Swipeable } from "../../platform/gestures";
 import { sizes } from "../../theme/theme";
 import { styles } from "./styles";
 

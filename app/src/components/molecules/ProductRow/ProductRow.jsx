@@ -1,9 +1,11 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import AppText from "../../atoms/AppText/AppText";
 import IconRow from "../../atoms/IconRow/IconRow";
 import ListCard from "../ListCard/ListCard";
 import ProductImage from "../ProductImage/ProductImage";
+import { styles } from "./styles";
 import { useProductFacts } from "./useProductFacts";
 
 /**
@@ -30,7 +32,10 @@ const ProductRow = ({ product, onPress, isCompact = false, ...rest }) => {
             <AppText variant="small" numberOfLines={2}>
                 {t("quoteOpen") + product.quote.trim() + t("quoteClose")}
             </AppText>
-            <IconRow icon="play-circle-outline">{`${channel} · ${month}`}</IconRow>
+            <View style={styles.source}>
+                <IconRow icon="play-circle-outline">{channel}</IconRow>
+                <IconRow icon="calendar-outline">{month}</IconRow>
+            </View>
         </ListCard>
     );
 };
