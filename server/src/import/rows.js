@@ -1,13 +1,22 @@
+import { tidyText } from "../../../core/src/text.js";
 import { dateOrderOf } from "./cells/dates.js";
-import { filledText } from "./cells/plain.js";
-import { RowRefusal } from "./errors.js";
+import { filledText, oneLine } from "./cells/plain.js";
+import { quoted, RowRefusal } from "./errors.js";
+
+// Pairs of headers that only our own exports have.
+const EXPORT_MARKS = [
+    ["hoursUpdatedAt", "placeId"],
+    ["channelUrl", "productId"],
+];
 
 /**
  * @typedef {object} Row A table's row, read by field.
  * @property {(field: string) => string | undefined} text Tidied; undefined when blank
+ * @property {(field: string) => string | undefined} line As `text`, on one line
  * @property {(field: string) => string | undefined} raw Exactly as written
  * @property {(field: string) => boolean} has Whether the file has a column for the field
  * @property {(field: string) => "dayFirst" | "monthFirst" | undefined} dateOrder
+ * @property {boolean} isExport Whether we wrote the file, so that each cell means just what it says
  * @property {(reason: string) => void} warn
  */
 
@@ -55,25 +64,34 @@ const checkCells = ({ headers, isDelimited }, cells, row) => {
  * @returns {Item[]}
  */
 export const readItems = (table, columns, readValues) => {
-    const cellOf = (cells, field) =>
-        cells[columns[field]?.find((column) => filledText(cells[column])) ?? columns[field]?.[0]];
-    const orders = {};
-    const dateOrder = (field) =>
-        (orders[field] ??= [dateOrderOf(table.rows.map(({ cells }) => cellOf(cells, field)))])[0];
+    const isExport = EXPORT_MARKS.some((marks) => marks.every((header) => table.headers.includes(header)));
+    const clean = isExport ? (cell) => tidyText(cell ?? "") || undefined : filledText;
+    const cellOf = (cells, field) => {
+        const own = columns[field] ?? [];
+        return cells[(own.length > 1 ? own.find((column) => clean(cells[column])) : undefined) ?? own[0]];
+    };
+    const orders = new Map();
+    const dateOrder = (field) => {
+        if (!orders.has(field)) orders.set(field, dateOrderOf(table.rows.map(({ cells }) => cellOf(cells, field))));
+        return orders.get(field);
+    };
+    const has = (field) => field in columns;
 
     return table.rows.map(({ number, cells }) => {
         const warnings = [];
         const raw = (field) => cellOf(cells, field);
         const text = (field) => {
-            const value = field in columns ? filledText(raw(field)) : undefined;
+            const value = has(field) ? clean(raw(field)) : undefined;
             // The decoder puts this character where the bytes made no sense.
-            if (!value?.includes("\ufffd")) return value;
+            if (isExport || !value?.includes("\ufffd")) return value;
+            const header = quoted(table.headers[columns[field][0]]);
             throw new RowRefusal(
-                `The ${table.headers[columns[field][0]]} cell has damaged characters. Retype them, or give the file's encoding.`,
+                `The ${header} cell has damaged characters. Retype them, or give the file's encoding.`,
             );
         };
-        const row = { text, raw, dateOrder, has: (field) => field in columns, warn: (reason) => warnings.push(reason) };
-        const item = { number, cells, warnings, name: filledText(raw("name")) ?? "" };
+        const line = isExport ? text : (field) => oneLine(text(field));
+        const row = { text, line, raw, has, dateOrder, isExport, warn: (reason) => warnings.push(reason) };
+        const item = { number, cells, warnings, name: clean(raw("name")) ?? "" };
         attempt(item, () => {
             checkCells(table, cells, row);
             item.values = readValues(row);

@@ -4,7 +4,7 @@ import { readCuisine } from "./cells/cuisines.js";
 import { readDate, readInstant, readMonth, readYear } from "./cells/dates.js";
 import { readClosure, readHours } from "./cells/hours.js";
 import { readLocation } from "./cells/location.js";
-import { oneLine, readFlag, readLink, readPhone } from "./cells/plain.js";
+import { readFlag, readLink, readPhone } from "./cells/plain.js";
 import { readAmount, readPriceLevel } from "./cells/prices.js";
 import { quoted, RowRefusal } from "./errors.js";
 
@@ -12,13 +12,13 @@ import { quoted, RowRefusal } from "./errors.js";
 
 const ownId = (text) => text && id.safeParse(text).data;
 
-const nameOf = ({ text }) => {
-    const [name, branch] = [text("name"), text("branch")];
-    return oneLine(branch && !name.includes(branch) ? `${name} ${branch}` : name);
+const nameOf = ({ line }) => {
+    const [name, branch] = [line("name"), line("branch")];
+    return branch && !name.includes(branch) ? `${name} ${branch}` : name;
 };
 
-const phoneOf = ({ text, warn }) => {
-    const number = readPhone(text("phone"));
+const phoneOf = ({ text, isExport, warn }) => {
+    const number = isExport ? text("phone") : readPhone(text("phone"));
     if (number === undefined || phone.safeParse(number).success) return number;
     warn(`The phone ${quoted(number)} was left out, since it is not a phone number.`);
     return undefined;
@@ -52,23 +52,27 @@ const restaurant = (row) => ({
     restaurantId: ownId(row.text("restaurantId")),
     priceLevel: readPriceLevel(row.text("price")),
     cuisine: readCuisine(row.text("cuisine")),
-    dish: oneLine(row.text("dish")),
+    dish: row.line("dish"),
     published: readFlag(row.text("published"), "published"),
 });
 
-const channel = ({ text }) => ({ channel: oneLine(text("channel")), channelUrl: readLink(text("channelUrl")) });
+const channel = ({ text, line }) => ({ channel: line("channel"), channelUrl: readLink(text("channelUrl")) });
 
 // A column named only "link" holds the video when the row names a channel, or when it leads to a video site.
-const videoUrlOf = ({ text }) => {
-    const url = text("url") ?? "";
-    const isVideo = /youtu\.?be|tiktok|vimeo|bilibili/i.test(url) || (text("channel") && !/maps|goo\.gl/i.test(url));
-    return readLink(text("videoUrl") ?? ((isVideo && url) || undefined));
-};
+const isVideoLink = ({ text }, url = "") =>
+    /youtu\.?be|tiktok|vimeo|bilibili/i.test(url) || (url !== "" && text("channel") && !/maps|goo\.gl/i.test(url));
 
 const recommendation = (row) => {
-    const videoUrl = videoUrlOf(row);
-    const videoDate = videoUrl && readDate(row.text("videoDate"), row.dateOrder("videoDate"));
-    return { ...channel(row), videoUrl, videoDate, videoTitle: oneLine(row.text("videoTitle")) };
+    const [video, url] = [row.line("videoUrl"), row.text("url")];
+    // Beside such a link, a column named only "video" holds the title.
+    const usesLink = isVideoLink(row, url) && !/:\/\/|\.\w+\//.test(video ?? "");
+    const videoUrl = readLink(usesLink ? url : video);
+    return {
+        ...channel(row),
+        videoUrl,
+        videoTitle: row.line("videoTitle") ?? (usesLink ? video : undefined),
+        videoDate: videoUrl && readDate(row.text("videoDate"), row.dateOrder("videoDate")),
+    };
 };
 
 /** @type {Record<string, (row: import("./rows.js").Row) => object>} */
@@ -77,7 +81,7 @@ export const VALUE_READERS = {
     restaurants: (row) => ({ ...restaurant(row), ...recommendation(row) }),
     awards: (row) => ({
         ...restaurant(row),
-        ...readCategory(row.text("category"), row.text("categoryLabel")),
+        ...readCategory(row.line("category"), row.line("categoryLabel")),
         year: readYear(row.text("year")),
         editionTitle: row.text("editionTitle"),
         editionPublished: readFlag(row.text("editionPublished"), "edition published"),
@@ -85,7 +89,7 @@ export const VALUE_READERS = {
     products: (row) => ({
         ...channel(row),
         productId: ownId(row.text("productId")),
-        name: oneLine(row.text("name")),
+        name: row.line("name"),
         chain: readChain(row.text("chain")),
         priceTwd: readAmount(row.text("price")),
         imageUrl: readLink(row.text("imageUrl")),

@@ -1,6 +1,6 @@
 import { CATEGORY_LABELS, CHAIN_LABELS } from "../../../../core/src/labels.js";
 import { quoted, RowRefusal } from "../errors.js";
-import { oneLine, wordKey } from "./plain.js";
+import { wordKey } from "./plain.js";
 
 const lookUp = (labels, otherNames) =>
     new Map(
@@ -36,8 +36,8 @@ export const readCategory = (text, label) => {
     if (text === undefined && label === undefined) return {};
     const category = text === undefined ? "other" : CATEGORIES.get(wordKey(text));
     return category
-        ? { category, categoryLabel: (category === "other" && oneLine(label)) || null }
-        : { category: "other", categoryLabel: oneLine(text) };
+        ? { category, categoryLabel: (category === "other" && label) || null }
+        : { category: "other", categoryLabel: text };
 };
 
 /** @param {string | undefined} text */

@@ -25,13 +25,13 @@ const statusIn = (text) => STATUSES.find(([, words]) => words.test(wordKey(text)
  * Whether a row's place is in business: `open`, `temporary`, `permanent`, or undefined when the row does not say.
  * @param {import("../rows.js").Row} row
  */
-export const readClosure = ({ text, warn }) => {
+export const readClosure = ({ text, isExport, warn }) => {
     const [isGone, isPaused] = [
         readFlag(text("isGone"), "closed for good"),
         readFlag(text("isPaused"), "closed for now"),
     ];
     if (isGone || isPaused) return isGone ? "permanent" : "temporary";
-    const noted = closureOf(text("name") ?? "");
+    const noted = !isExport && closureOf(text("name") ?? "");
     if (noted) return noted;
     const written = text("businessStatus") ?? text("status");
     const status = written && statusIn(written);
@@ -78,5 +78,5 @@ export const readHours = (row) => {
     const days = dayLines(row);
     const lines =
         days.length > 0 ? days : [rangeLine(row), ...parts.map(([field, name]) => `${name} ${row.text(field)}`)];
-    return [...lines, daysOffLine(row.text("daysOff"))].filter(Boolean).join("\n").replace(/\r\n?/g, "\n") || undefined;
+    return [...lines, daysOffLine(row.text("daysOff"))].filter(Boolean).join("\n") || undefined;
 };

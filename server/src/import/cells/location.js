@@ -2,7 +2,6 @@ import { parseCoordinates, parseDegrees, pointOf } from "../../../../core/src/co
 import { countiesNamed, countyFromAddress } from "../../../../core/src/counties.js";
 import { isInTaiwan } from "../../../../core/src/geo.js";
 import { quoted, RowRefusal } from "../errors.js";
-import { oneLine } from "./plain.js";
 
 const MAX_ADDRESS_LENGTH = 1000;
 const FIX = "Give WGS84 degrees, such as 25.0330, 121.5654";
@@ -29,9 +28,9 @@ const readPoint = ({ text }) => {
  * @param {import("../rows.js").Row} row
  */
 export const readLocation = (row) => {
-    const location = row.text("location");
+    const location = row.line("location");
     const isAddress = location && !parseCoordinates(location) && !location.includes("://");
-    const address = oneLine(row.text("address") ?? (isAddress ? location : undefined));
+    const address = row.line("address") ?? (isAddress ? location : undefined);
     const county = row.text("county")?.slice(0, MAX_ADDRESS_LENGTH) ?? "";
     const named = countiesNamed(county);
     const inWords =

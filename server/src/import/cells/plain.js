@@ -1,8 +1,7 @@
 import { foldText, tidyText } from "../../../../core/src/text.js";
 import { quoted, RowRefusal } from "../errors.js";
 
-const NOTHING =
-    /^(?:[-–—－]+|[?？/]|#?n\/?a|null|none|nil|nan|undefined|\\n|無|无|暫無|無資料|暫無資料|未提供|不詳|未知)$/i;
+const NOTHING = /^(?:[-–—－]+|[?？/]|#?n\/?a|null|none|undefined|\\n|無|无|暫無|無資料|暫無資料|未提供|不詳|未知)$/i;
 const YES = /^(true|yes|y|t|1|是|v|✓|✔|有)$/;
 const NO = /^(false|no|n|f|0|否)$/;
 const PHONE_WITHOUT_ZERO = /^(?:[29]\d{8}|[3-8]\d{7,8})$/;
@@ -13,14 +12,14 @@ const PHONE_WITHOUT_ZERO = /^(?:[29]\d{8}|[3-8]\d{7,8})$/;
  */
 export const filledText = (cell) => {
     const text = tidyText(cell ?? "");
-    return text === "" || NOTHING.test(text) ? undefined : text;
+    return text === "" || text === "NaN" || NOTHING.test(text) ? undefined : text.replace(/\r\n?/g, "\n");
 };
 
 /**
  * Text on one line, as a name or an address is.
  * @param {string | undefined} text
  */
-export const oneLine = (text) => text?.replace(/[\r\n\t\u00a0]+/g, " ");
+export const oneLine = (text) => text?.replace(/[\p{Control}\u00a0]+/gu, " ");
 
 /**
  * The form in which words are looked up: folded, with letters and digits only.

@@ -1,5 +1,7 @@
-import { unzipSync, zipSync } from "fflate";
+import { buffer } from "node:stream/consumers";
+import { zipSync } from "fflate";
 import readWorkbook from "read-excel-file/node";
+import yauzl from "yauzl";
 import { Refusal } from "../../errors.js";
 import { FileError } from "../errors.js";
 import { checkLimit, HEADER_SEARCH_ROWS } from "../limits.js";
@@ -26,24 +28,27 @@ const orDamaged = async (read) => {
 /**
  * The parts of a workbook, or the lists in a KMZ or zip file, by path. None grows past the size that it declares.
  * @param {Buffer} bytes
- * @returns {Promise<Record<string, Uint8Array>>}
+ * @returns {Promise<Record<string, Buffer>>}
  */
-export const unpack = (bytes) => {
-    let [entries, total] = [0, 0];
-    const filter = ({ name, size, originalSize }) => {
-        checkLimit("entries", ++entries);
-        const isWanted = WORKBOOK_PART.test(name) || LIST_FILE.test(name);
-        if (isWanted) checkLimit("unpackedBytes", (total += Math.max(size, originalSize)));
-        return isWanted;
-    };
-    return orDamaged(() => unzipSync(bytes, { filter }));
-};
+export const unpack = (bytes) =>
+    orDamaged(async () => {
+        const archive = await yauzl.fromBufferPromise(bytes);
+        checkLimit("entries", archive.entryCount);
+        const parts = {};
+        let total = 0;
+        for await (const entry of archive.eachEntry()) {
+            if (!WORKBOOK_PART.test(entry.fileName) && !LIST_FILE.test(entry.fileName)) continue;
+            checkLimit("unpackedBytes", (total += entry.uncompressedSize));
+            parts[entry.fileName] = await buffer(await archive.openReadStreamPromise(entry));
+        }
+        return parts;
+    });
 
 const columnNumber = (letters) => [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
 
 // The reader fills every gap up to a sheet's furthest cell, so that cell decides how much memory it takes.
 const areaOf = (part) => {
-    const xml = Buffer.from(part.buffer, part.byteOffset, part.length).toString("latin1");
+    const xml = part.toString("latin1");
     let [rows, columns, lastRow] = [0, 0, 0];
     for (const [, letters, row] of xml.matchAll(FILLED_CELL)) {
         checkLimit("columns", (columns = Math.max(columns, columnNumber(letters))));
@@ -56,7 +61,7 @@ const areaOf = (part) => {
 
 /**
  * A table for each sheet of a workbook.
- * @param {Record<string, Uint8Array>} parts From `unpack`
+ * @param {Record<string, Buffer>} parts From `unpack`
  * @param {import("./readTable.js").ScoreHeaders} scoreHeaders
  * @returns {Promise<import("./readTable.js").Table[]>}
  */

@@ -77,9 +77,8 @@ export const readKml = (text, isKnownHeader) => {
         throw new FileError("The file is a web page or XML, but not KML. Use CSV, .xlsx, JSON, GeoJSON or KML.");
     }
     checkSize(text);
-    const features = featuresIn(parseKml(text), undefined, isKnownHeader);
-    if (features.length === 0 && text.includes("<NetworkLink")) {
+    if (text.includes("<NetworkLink") && !text.includes("<Placemark")) {
         throw new FileError('The KML only links to a map. Export it again without "Keep data up to date".');
     }
-    return featuresTable(features);
+    return featuresTable(featuresIn(parseKml(text), undefined, isKnownHeader));
 };

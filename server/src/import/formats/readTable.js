@@ -33,7 +33,7 @@ const tablesInArchive = async (bytes, options) => {
         throw new FileError(`The archive holds ${names.length} lists. Import one CSV, .xlsx, JSON or KML file.`);
     }
     checkLimit("bytes", parts[names[0]].length);
-    return tablesInText(Buffer.from(parts[names[0]]), options);
+    return tablesInText(parts[names[0]], options);
 };
 
 const chooseTable = (tables, { sheet, scoreHeaders }) => {

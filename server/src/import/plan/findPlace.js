@@ -20,7 +20,7 @@ const SAME_DOOR_METRES = 2000;
 const onePerPlace = (listings) => [...new Map(listings.map((listing) => [listing.placeId, listing])).values()];
 
 const described = (listings) => {
-    const shown = listings.slice(0, MAX_CANDIDATES_SHOWN);
+    const shown = listings.toSorted((a, b) => (a.key > b.key) - (a.key < b.key)).slice(0, MAX_CANDIDATES_SHOWN);
     const more = listings.length > shown.length ? `, and ${listings.length - shown.length} more` : "";
     const line = ({ name, address, lat, lng, placeId }) =>
         `${quoted(name)} at ${quoted(address || `${lat}, ${lng}`)} (${placeId})`;
@@ -53,10 +53,9 @@ const byLikelyId = ({ draft, keysInFile }, row, { own, others }) =>
         }),
     );
 
-const byName = ({ index, claims }, row) => {
+const byName = ({ index, placeIdsInFile }, row) => {
     // Two rows that each bring their own placeId are two places, as in an export.
-    const isFree = ({ placeId }) => !row.placeId || !claims.get(placeId)?.placeId;
-    const listing = index.named(row.key, row).find(isFree);
+    const listing = index.named(row.key, row).find(({ placeId }) => !row.placeId || !placeIdsInFile.has(placeId));
     return listing && { placeId: listing.placeId, by: "name" };
 };
 

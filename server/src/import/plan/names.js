@@ -1,6 +1,7 @@
 import { countiesNamed } from "../../../../core/src/counties.js";
 import { foldText } from "../../../../core/src/text.js";
 import { closureOf } from "../../hours/parse.js";
+import { readCuisine } from "../cells/cuisines.js";
 import { wordKey } from "../cells/plain.js";
 
 const MAX_NAME_LENGTH = 200;
@@ -31,6 +32,8 @@ export const nameKey = (name) => {
 // 信義店 and 台北萬豪酒店 say where a restaurant is, when they stand beside its name.
 const isBranch = (segment) =>
     /(?<!專[賣門]|小吃|咖啡)店$|[分總本]館$|門市$/.test(segment) || countiesNamed(segment).length > 0;
+
+const isDish = (segment) => segment.length <= 3 && readCuisine(segment) !== "other";
 
 const chineseParts = (folded) => {
     const segments = (folded.match(CHINESE_RUN) ?? []).map(wordKey).filter((segment) => /\D/.test(segment));
@@ -73,7 +76,7 @@ export const formsOf = (name) => {
     return {
         whole: [chinese, latin, wordKey(outside)].filter(isTelling),
         parts: [
-            ...own.map(core),
+            ...own.map(core).filter((segment, index) => index === 0 || !isDish(segment)),
             ...beforeBranch(own.join("")),
             ...noted.filter((note) => !isBranch(note)).map(core),
         ].filter(isTelling),

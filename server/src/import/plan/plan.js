@@ -21,7 +21,8 @@ import { stagePlace } from "./stagePlace.js";
  * @property {PlaceIndex} index
  * @property {Lists} restaurantsAt Restaurant ids by `placeId`
  * @property {Set<string>} keysInFile The `nameKey` of every row
- * @property {Map<string, { number: number, placeId?: string }>} claims The first row for each place, by `placeId`
+ * @property {Set<string>} placeIdsInFile
+ * @property {Map<string, number>} claims The number of the first row for each place, by `placeId`
  * @property {boolean} matchesLoosely Whether a name may match any place's in another form, and not only a winner's
  * @property {(hours: string | null | undefined) => boolean} isReadable
  */
@@ -86,6 +87,7 @@ export const planImport = async (db, { kind, items, source, options, now }, onPr
         index: new PlaceIndex(),
         restaurantsAt: new Lists(),
         keysInFile: new Set(rows.map(({ key }) => key)),
+        placeIdsInFile: new Set(rows.map(({ placeId }) => placeId)),
         claims: new Map(),
         matchesLoosely: kind === "awards",
         isReadable: readableCheck(),

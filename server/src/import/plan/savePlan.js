@@ -1,14 +1,6 @@
 import { inBatches } from "../../db/batches.js";
 import { saveRecords } from "../../records/save.js";
 
-// A newer year becomes the latest when it is published. Any other keeps or lacks the flag as before.
-const withLatest = (changed, editions) => {
-    const latestYear = [...editions.values()].find(({ isLatest }) => isLatest)?.year ?? 0;
-    const newestYear = Math.max(latestYear, ...changed.filter(({ published }) => published).map(({ year }) => year));
-    const isNewer = ({ published, year }) => published && year === newestYear && year > latestYear;
-    return changed.map((edition) => ({ ...edition, isLatest: isNewer(edition) || undefined }));
-};
-
 /**
  * Writes what a plan changed, parents first.
  * @param {import("../../records/write.js").Writing} writing
@@ -21,7 +13,7 @@ export const savePlan = async (writing, { draft: { records, changedIds }, source
     for (const [kind, changed] of Object.entries(changedIds)) {
         for await (const ids of inBatches([...changed])) {
             const batch = ids.map((id) => records[kind].get(id));
-            await saveRecords(writing, kind, kind === "editions" ? withLatest(batch, records.editions) : batch);
+            await saveRecords(writing, kind, batch);
             onProgress((done += ids.length), total);
         }
     }

@@ -63,18 +63,19 @@ const updatePlace = (plan, row, found) => {
     return hasNewHours ? plan.draft.create("places", { ...stored, ...changes }) : { ...stored, ...changes };
 };
 
-const createPlace = (plan, row, said) => {
-    const hoursUpdatedAt = said.hours || said.permanentlyClosed ? confirmedAt(plan, row) : null;
-    return plan.draft.create("places", { ...said, placeId: row.placeId, hoursUpdatedAt });
-};
-
-// With an outside provider, a restaurant's place is in no directory of ours.
+// With an outside provider, a restaurant's place is in no directory of ours, and its export says nothing of its status.
 const placeBehind = (restaurant) => ({
     ...pick(restaurant, ["placeId", ...SHARED_FIELDS]),
     hours: null,
     permanentlyClosed: false,
     hoursUpdatedAt: null,
 });
+
+const createPlace = (plan, row, said) => {
+    if (row.restaurantId && row.placeId && !row.closure && !row.hours) return placeBehind(row);
+    const hoursUpdatedAt = said.hours || said.permanentlyClosed ? confirmedAt(plan, row) : null;
+    return plan.draft.create("places", { ...said, placeId: row.placeId, hoursUpdatedAt });
+};
 
 const follow = ({ draft }, restaurant, before, after) => {
     const changed = SHARED_FIELDS.filter((field) => before[field] !== after[field]);
@@ -106,7 +107,7 @@ export const stagePlace = (plan, item) => {
         ? updatePlace(plan, row, { match, stored, said, restaurant: own })
         : createPlace(plan, row, said);
     const followers = there.map((restaurant) => follow(plan, restaurant, stored, place));
-    const earlierRow = claims.get(place.placeId)?.number;
+    const earlierRow = claims.get(place.placeId);
 
     if (earlierRow && said.hours && said.hours !== place.hours && plan.isReadable(said.hours)) {
         item.warnings.push(`Row ${earlierRow} is the same place with other hours, and those were kept.`);
@@ -115,7 +116,7 @@ export const stagePlace = (plan, item) => {
     draft.whenKept(() => {
         const { placeId } = place;
         item.isLinked = !earlierRow && (match?.by === "name" || match?.by === "likeness");
-        if (!earlierRow) claims.set(placeId, { number: item.number, placeId: row.placeId });
+        if (!earlierRow) claims.set(placeId, item.number);
         if (place.name !== stored?.name || place.lat !== stored.lat) index.add(place, plan.matchesLoosely);
         if (match?.by !== "ownId" && draft.records.places.has(placeId))
             sources.remember(sources.identify(row), placeId, said);

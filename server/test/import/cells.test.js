@@ -1,0 +1,200 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { loadCalendar } from "../../src/hours/calendar.js";
+import { statusOf } from "../../src/hours/evaluate.js";
+import { parseHours } from "../../src/hours/parse.js";
+import { readFileItems } from "./support/files.js";
+import { csvOf, like } from "./support/importer.js";
+
+const REFUSED = Symbol("refused");
+const VIDEO = { videoUrl: "https://video.example/1" };
+
+const readRows = (kind, rows) => readFileItems(kind, csvOf(rows.map((row) => ({ name: "A", ...row }))));
+
+/** Reads each text alone in a column. A refusal must quote the text. */
+const assertColumn = async (kind, header, field, cases, rest) => {
+    for (const [text, expected] of Object.entries(cases)) {
+        const [{ values, refusal }] = await readRows(kind, [{ ...rest, [header]: text }]);
+        if (expected === REFUSED) assert.ok(refusal?.includes(`"${text}"`), `${text}: ${refusal}`);
+        else assert.deepEqual(refusal ?? values[field], expected, text);
+    }
+};
+
+test("a price is a level, signs or an amount", () =>
+    assertColumn("restaurants", "價位", "priceLevel", {
+        ...{ 1: 1, 4: 4, "2.0": 2, $$$: 3, "＄＄": 2, 199: 1, NT$200: 2, "499元": 2, "1,500": 4, "NT$ 1,200/人": 3 },
+        ...{ "$200–400": 2, "$1–200": 1, "200以下": 1, "1500以上": 4, "2000+": 4, "N/A": undefined },
+        ...{ 5: REFUSED, 0: REFUSED, "1-2": REFUSED, "1.200": REFUSED, $$$$$: REFUSED, US$30: REFUSED, 時價: REFUSED },
+    }));
+
+test("a product's price is one whole amount", () =>
+    assertColumn("products", "售價", "priceTwd", {
+        0: 0,
+        "NT$1,289": 1289,
+        "49元": 49,
+        49.5: REFUSED,
+        "2件99": REFUSED,
+    }));
+
+test("a cuisine is known by its usual names, and any other is other", () =>
+    assertColumn("restaurants", "類型", "cuisine", {
+        ...{
+            "日式、拉麵": "ramen",
+            "台式、牛肉麵": "beef_noodles",
+            "Hot Pot": "hot_pot",
+            coffee_shop: "cafe",
+            麵包: "bakery",
+        },
+        ...{
+            "Cantonese, Contemporary": "chinese",
+            Steakhouse: "western",
+            Barbecue: "barbecue",
+            泰式: "southeast_asian",
+        },
+        ...{ Creative: "other", 飯店: "other", "03": undefined },
+    }));
+
+test("a date is read in its usual forms, and an ambiguous one is refused", () =>
+    assertColumn(
+        "restaurants",
+        "影片日期",
+        "videoDate",
+        {
+            ...Object.fromEntries(
+                [
+                    "2025/3/4",
+                    "2025年3月4日",
+                    "114/03/04",
+                    "20250304",
+                    "Mar 4, 2025",
+                    "4 March 2025",
+                    "45720",
+                    "2025-03-03T20:00:00Z",
+                ].map((text) => [text, "2025-03-04"]),
+            ),
+            ...{
+                "23/11/2025": "2025-11-23",
+                "03/04/2025": REFUSED,
+                "25/03/04": REFUSED,
+                "2025-02-30": REFUSED,
+                "2025-03": REFUSED,
+            },
+        },
+        VIDEO,
+    ));
+
+test("the other dates of a column settle whether its day or its month comes first", async () => {
+    const items = await readRows(
+        "restaurants",
+        ["3/4/2025", "11/23/2025"].map((videoDate) => ({ ...VIDEO, videoDate })),
+    );
+    assert.deepEqual(
+        items.map(({ values }) => values.videoDate),
+        ["2025-03-04", "2025-11-23"],
+    );
+});
+
+test("a month is read from a month or a date, also as Excel rewrites it", () =>
+    assertColumn("products", "月份", "releaseMonth", {
+        ...Object.fromEntries(
+            ["2026/1", "2026年1月", "115年1月", "202601", "Jan-26", "1/2026", "2026-01-15"].map((text) => [
+                text,
+                "2026-01",
+            ]),
+        ),
+        ...{ "1月": REFUSED, "2026-13": REFUSED },
+    }));
+
+test("a chain is known by its usual names", () =>
+    assertColumn("products", "通路", "chain", {
+        "7-11": "seven",
+        "7月11日": "seven",
+        FamilyMart: "family",
+        好市多: "costco",
+        美廉社: REFUSED,
+    }));
+
+test("a business status is open, temporary or permanent, and a bare closed is not guessed", () =>
+    assertColumn("places", "營業狀態", "closure", {
+        ...{
+            營業中: "open",
+            OPERATIONAL: "open",
+            CLOSED_TEMPORARILY: "temporary",
+            暫時歇業: "temporary",
+            已搬遷: "temporary",
+        },
+        ...{ 已歇業: "permanent", "Permanently closed": "permanent", closed: REFUSED, 3: REFUSED },
+    }));
+
+test("a phone gets back the zero that a spreadsheet dropped", () =>
+    assertColumn("places", "電話", "phone", {
+        912345678: "0912345678",
+        "+886-2-2345-6789": "+886-2-2345-6789",
+        請洽粉專: undefined,
+    }));
+
+test("coordinates come in one column or two, in either order, or in a map link", async () => {
+    const point = { lat: 25.04, lng: 121.5 };
+    const rows = [
+        point,
+        { lat: 121.5, lng: 25.04 },
+        { 座標: "25.04, 121.5" },
+        { URL: "https://maps.example/?q=25.04,121.5" },
+    ];
+    for (const { values } of await readRows("places", rows)) assert.deepEqual(like(values, point), point);
+});
+
+test("coordinates that are missing, out of range or on another grid are refused", async () => {
+    const rows = [{ lng: 121.5 }, { lat: 0, lng: 0 }, { lat: 24.1, lng: 24.1 }, { lat: 2770000, lng: 304000 }];
+    assert.deepEqual(
+        (await readRows("places", rows)).map(({ refusal }) => refusal.split(". ")[0]),
+        [
+            "The latitude is missing",
+            'The coordinates "0, 0" are outside Taiwan',
+            'The coordinates "24.1, 24.1" are outside Taiwan',
+            'The coordinates "2770000, 304000" cannot be read',
+        ],
+    );
+});
+
+const weekOf = async (row) => {
+    const [{ values }] = await readRows("places", [row]);
+    return statusOf(parseHours(values.hours), Date.parse("2027-01-11T00:00+08:00"), loadCalendar()).weeklyHours;
+};
+
+test("with a column a day, a blank day is closed and a doubtful one is unknown", async () => {
+    const row = {
+        週一: "",
+        週二: "11:00-14:00\n17:00-21:00",
+        週三: "X",
+        週四: "?",
+        週五: "24小時",
+        週六: "公休",
+        週日: "9:00-12:00",
+    };
+    assert.deepEqual(await weekOf(row), [
+        "closed",
+        "11:00–14:00, 17:00–21:00",
+        "closed",
+        "unknown",
+        "00:00–24:00",
+        "closed",
+        "09:00–12:00",
+    ]);
+});
+
+test("days off, opening and closing times, and weekends may have columns of their own", async () => {
+    const [day, longDay] = ["11:00–20:00", "10:00–22:00"];
+    const shutOnMonday = ["closed", ...Array(6).fill(day)];
+    assert.deepEqual(await weekOf({ 營業時間: day, 公休日: "週一" }), shutOnMonday);
+    assert.deepEqual(
+        await weekOf({ "Open time": "11:00", "Close time": "20:00", "Closed on": "Monday" }),
+        shutOnMonday,
+    );
+    assert.deepEqual(await weekOf({ 營業時間: day, 公休日: "無" }), Array(7).fill(day));
+    assert.deepEqual(await weekOf({ 平日: day, 假日: longDay }), [...Array(5).fill(day), longDay, longDay]);
+    assert.deepEqual(
+        await weekOf({ 營業時間: day, 休息時間: "14:00-17:00" }),
+        Array(7).fill("11:00–14:00, 17:00–20:00"),
+    );
+});

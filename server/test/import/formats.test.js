@@ -1,0 +1,118 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import iconv from "iconv-lite";
+import { headerRules, mapColumns } from "../../src/import/columns.js";
+import { readTable } from "../../src/import/formats/readTable.js";
+import { kmlOf, readFileItems, workbookOf } from "./support/files.js";
+import { like } from "./support/importer.js";
+import { PLACES, SAMPLE_FILES } from "./support/samples.js";
+
+for (const [format, content] of Object.entries(SAMPLE_FILES)) {
+    test(`${format} gives the same places as any other format`, async () => {
+        const items = await readFileItems("places", content);
+        assert.deepEqual(
+            items.map(({ values, refusal }) => refusal ?? like(values, PLACES[0])),
+            PLACES,
+        );
+    });
+}
+
+const fieldsOf = (kind, headers) =>
+    Object.fromEntries(Object.entries(mapColumns(kind, headers)).map(([field, [column]]) => [field, headers[column]]));
+
+test("headers are known in any case, order and language, and with notes", () => {
+    const expected = {
+        lng: " LONGITUDE ",
+        name: "店家名稱（必填）",
+        phone: "店家聯絡電話",
+        lat: "緯度 Lat",
+        price: "Price (NT$)",
+        monday: "Monday hours",
+        videoUrl: "video_url",
+    };
+    assert.deepEqual(fieldsOf("restaurants", [...Object.values(expected), "備註"]), expected);
+});
+
+test("a vague header goes to the field that has no better one", () => {
+    assert.deepEqual(fieldsOf("restaurants", ["Title", "Name"]), { name: "Name", videoTitle: "Title" });
+    assert.deepEqual(fieldsOf("restaurants", ["Title", "類別"]), { name: "Title", cuisine: "類別" });
+    assert.deepEqual(fieldsOf("awards", ["店名", "類別"]), { name: "店名", category: "類別" });
+    assert.deepEqual(fieldsOf("awards", ["類別", "獎項"]), { category: "獎項", cuisine: "類別" });
+    assert.deepEqual(fieldsOf("places", ["owner.name", "owner.id", "name"]), { name: "name" });
+});
+
+test("rows are numbered as a spreadsheet shows them", async () => {
+    const items = await readFileItems("places", 'Title\n\nname,hours\nA,"two\nlines"\n\n,\nB,\n');
+    assert.deepEqual(
+        items.map(({ number, name }) => [number, name]),
+        [
+            [4, "A"],
+            [7, "B"],
+        ],
+    );
+});
+
+test("a row that a stray comma has shifted is refused", async () => {
+    const [item] = await readFileItems("places", "name,address,phone\nA,2F, Sample Road,02-2345-6789");
+    assert.match(item.refusal, /4 cells and the header has 3/);
+});
+
+test("text in the wrong encoding is refused, and is read once the encoding is given", async () => {
+    const bytes = iconv.encode("name,lat,lng\n巷口面馆,25,121.5", "gbk");
+    assert.match((await readFileItems("places", bytes, { encoding: "utf-8" }))[0].refusal, /damaged characters/);
+    assert.equal((await readFileItems("places", bytes, { encoding: "gbk" }))[0].values.name, "巷口面馆");
+});
+
+test("a workbook's other lists are named, and can be chosen", async () => {
+    const bytes = workbookOf({ North: [["name"], ["A"]], South: [["name"], ["B"]] });
+    assert.deepEqual((await readTable(bytes, headerRules("places"))).unread, ["South"]);
+    assert.equal((await readFileItems("places", bytes, { sheet: "South" }))[0].name, "B");
+});
+
+test("a building's outline gives its centre, and a route gives no spot", async () => {
+    const line = (name, end) =>
+        `<Placemark><name>${name}</name><LineString><coordinates>121.5,25 ${end}</coordinates></LineString></Placemark>`;
+    const items = await readFileItems("places", kmlOf(line("Hall", "121.5002,25.0002") + line("Walk", "121.6,25.1")));
+    assert.deepEqual(
+        items.map(({ values }) => values.lat),
+        [25.0001, undefined],
+    );
+});
+
+test("hours that run over several lines of a KML description keep their day off", async () => {
+    const description = "營業時間：11:00-20:00&lt;br&gt;週一公休&lt;br&gt;排隊很久";
+    const [item] = await readFileItems(
+        "places",
+        kmlOf(`<Placemark><name>A</name><description>${description}</description></Placemark>`),
+    );
+    assert.equal(item.values.hours, "11:00-20:00\n週一公休");
+});
+
+test("Overpass elements keep their type in their id, and bring their address and closure", async () => {
+    const tags = {
+        name: "A",
+        "addr:city": "臺北市",
+        "addr:street": "範例路",
+        "addr:housenumber": "3",
+        "disused:amenity": "cafe",
+    };
+    const elements = [{ type: "way", id: 7, center: { lat: 25, lon: 121.5 }, tags }];
+    const [{ values }] = await readFileItems("places", JSON.stringify({ osm3s: {}, elements }));
+    const expected = { sourceId: "way/7", address: "臺北市範例路3號", closure: "permanent" };
+    assert.deepEqual(like(values, expected), expected);
+});
+
+test("a file that cannot be read says why", async () => {
+    const cases = [
+        ['name,address\nA,B\n"C,D\nE,F', /Row 3 opens a quotation mark/],
+        ['[{"name": "A"', /not valid JSON/],
+        ["<!doctype html><html></html>", /web page/],
+        [kmlOf("<Placemark>"), /KML is damaged/],
+        [kmlOf("<NetworkLink/>"), /only links to a map/],
+        [SAMPLE_FILES.KMZ.subarray(0, 100), /damaged/],
+        [Buffer.from("d0cf11e0a1b11ae1", "hex"), /old \.xls/],
+        [JSON.stringify({ osm3s: {}, elements: [], remark: "runtime error: timed out" }), /incomplete/],
+    ];
+    for (const [content, message] of cases)
+        await assert.rejects(readFileItems("places", content), { status: 422, message });
+});

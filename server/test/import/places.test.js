@@ -1,0 +1,140 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { countsOf, like, spot, testImporter } from "./support/importer.js";
+
+const SHOP = { name: "臺南阿明麵", ...spot(), hours: "11:00-20:00" };
+
+test("good rows go in, a bad one is named, and a second run changes nothing", async (t) => {
+    const { run, db } = await testImporter(t);
+    const rows = [1, 2, 3, 4, 5].map((n) => ({ name: `Shop ${n}`, ...spot(n), ...(n === 5 && { lat: "" }) }));
+    const first = await run("places", rows);
+    assert.deepEqual(countsOf(first), { created: 4, refused: 1 });
+    assert.deepEqual(like(first.refused[0], { row: 0, name: "" }), { row: 6, name: "Shop 5" });
+    assert.match(first.refused[0].reason, /latitude is missing/);
+
+    const clockRow = () => db.selectFrom("syncClock").selectAll().execute();
+    const before = await clockRow();
+    assert.deepEqual(countsOf(await run("places", rows)), { unchanged: 4, refused: 1 });
+    assert.deepEqual(await clockRow(), before);
+});
+
+test("a folded name within 100 m is the same place, and further away is another", async (t) => {
+    const { run, all } = await testImporter(t);
+    await run("places", [SHOP]);
+    const [{ placeId }] = await all("places");
+    assert.deepEqual(countsOf(await run("places", [{ name: "台南 阿明麵", ...spot(95), hours: "10:00-19:00" }])), {
+        updated: 1,
+    });
+    assert.deepEqual(like((await all("places"))[0], { placeId, hours: "" }), { placeId, hours: "10:00-19:00" });
+    assert.deepEqual(countsOf(await run("places", [{ ...SHOP, ...spot(200) }])), { created: 1 });
+});
+
+test("a name with the same phone and house number is one place, though two sources put it streets apart", async (t) => {
+    const { run } = await testImporter(t);
+    await run("places", [{ ...SHOP, address: "臺北市106大安區範例里61號", phone: "886-2-23456789" }]);
+    const other = { ...SHOP, ...spot(600), address: "106 台北市大安區範例里61號", phone: "02-2345-6789" };
+    assert.equal((await run("places", [other])).linked, 1);
+});
+
+test("a source's id keeps its place through a new name and a move, and the restaurant follows", async (t) => {
+    const { run, all } = await testImporter(t);
+    await run("restaurants", [{ id: "shop-1", ...SHOP }], { price: 1 });
+    const [{ placeId }] = await all("places");
+    const moved = { name: "阿明二代", lat: 22.99, lng: 120.2 };
+    assert.deepEqual(countsOf(await run("places", [{ id: "shop-1", ...moved }], { fileName: "list (2).csv" })), {
+        updated: 1,
+    });
+    const expected = { ...moved, placeId, county: "tainan" };
+    assert.deepEqual(
+        (await all("restaurants")).map((each) => like(each, expected)),
+        [expected],
+    );
+});
+
+test("row numbers and repeated ids never turn one shop into another", async (t) => {
+    const { run, all } = await testImporter(t);
+    const numbered = (...names) => names.map((name, index) => ({ id: index + 1, name, ...spot() }));
+    await run("places", numbered("B", "C"));
+    await run("places", numbered("A", "B", "C"));
+    await run("places", [{ id: 1, name: "D", ...spot(5000) }]);
+    await run(
+        "places",
+        ["E", "F"].map((name) => ({ id: "same", name, ...spot() })),
+    );
+    assert.equal((await all("places")).map(({ name }) => name).join(""), "ABCDEF");
+});
+
+test("two sources that disagree do not undo each other on every run", async (t) => {
+    const { run } = await testImporter(t);
+    const first = () => run("places", [{ id: "a-1", ...SHOP }], { fileName: "a.csv" });
+    const second = () => run("places", [{ id: "b-1", ...SHOP, hours: "12:00-21:00" }], { fileName: "b.csv" });
+    const outcomes = [await first(), await second(), await first(), await second()].map(countsOf);
+    assert.deepEqual(outcomes, [{ created: 1 }, { updated: 1 }, { unchanged: 1 }, { unchanged: 1 }]);
+});
+
+test("hours carry their source's date, else the import's, and older ones do not replace newer", async (t) => {
+    const { run, all, clock } = await testImporter(t);
+    await run("places", [SHOP, { ...SHOP, name: "Dated", 更新時間: "2024-05-06 10:00:00" }]);
+    assert.deepEqual(
+        (await all("places")).map((place) => place.hoursUpdatedAt),
+        ["2024-05-06T02:00:00.000Z", new Date(clock()).toISOString()],
+    );
+    const old = { id: "x-1", ...SHOP, hours: "08:00-09:00", phone: "02-2345-6789", updated: "2020-01-01" };
+    await run("places", [old]);
+    assert.deepEqual(like((await all("places"))[1], { hours: "", phone: "" }), { hours: SHOP.hours, phone: old.phone });
+});
+
+test("a curator's correction wins field by field, even of the name and the spot", async (t) => {
+    const { run, all, update } = await testImporter(t);
+    await run("places", [SHOP]);
+    const corrected = { name: "Corrected", hours: "09:00-10:00", ...spot(900) };
+    await update("places", (await all("places"))[0], corrected);
+    const summary = await run("places", [{ ...SHOP, hours: "12:00-13:00", phone: "02-2345-6789" }]);
+    const expected = { ...corrected, phone: "02-2345-6789" };
+    assert.deepEqual(
+        (await all("places")).map((place) => like(place, expected)),
+        [expected],
+    );
+    assert.match(summary.warnings[0].reason, /Kept what a curator set: hours/);
+});
+
+test("a blank cell blanks nothing", async (t) => {
+    const { run } = await testImporter(t);
+    await run("places", [{ ...SHOP, phone: "02-2345-6789", address: "範例路1號" }]);
+    assert.deepEqual(countsOf(await run("places", [{ ...SHOP, hours: "暫無資料", phone: "", address: "" }])), {
+        unchanged: 1,
+    });
+});
+
+test("a place that is closed for now is never open, and has its hours back when it reopens", async (t) => {
+    const { run, all, statusAt } = await testImporter(t);
+    await run("restaurants", [SHOP], { price: 1, publish: true });
+    const [{ placeId }] = await all("places");
+    const stateAfter = async (row) => {
+        await run("places", [{ name: SHOP.name, ...spot(), ...row }]);
+        return (await statusAt(placeId)).state;
+    };
+    assert.notEqual(await stateAfter({ 營業狀態: "暫停營業" }), "open");
+    assert.equal(await stateAfter({ 營業狀態: "營業中" }), "open");
+    assert.equal(await stateAfter({ name: `${SHOP.name}(已歇業)` }), "permanently_closed");
+});
+
+test("a place that a file lists twice is one place, and conflicting hours are pointed out", async (t) => {
+    const { run } = await testImporter(t);
+    const rows = [SHOP, { ...SHOP, hours: "12:00-21:00" }];
+    const summary = await run("places", rows);
+    assert.deepEqual(countsOf(summary), { created: 1, unchanged: 1 });
+    assert.match(summary.warnings[0].reason, /Row 2 is the same place with other hours/);
+    assert.deepEqual(countsOf(await run("places", rows)), { unchanged: 2 });
+});
+
+test("hours that are not understood are counted, and hours past the limit are refused", async (t) => {
+    const { run } = await testImporter(t);
+    const hours = ["11:00-20:00", "看老闆心情", "", "x".repeat(2001)];
+    const summary = await run(
+        "places",
+        hours.map((text, n) => ({ name: `Shop ${n}`, ...spot(), hours: text })),
+    );
+    assert.equal(summary.hoursNotUnderstood, 1);
+    assert.match(summary.refused[0].reason, /at most 2000 characters/);
+});

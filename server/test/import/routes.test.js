@@ -1,0 +1,42 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { testServer, upload } from "../support/server.js";
+import { countsOf, csvOf, spot } from "./support/importer.js";
+
+const LIST = csvOf([{ 店名: "巷口拉麵", ...spot(), 地址: "臺北市範例路1號" }, { 店名: "無座標" }]);
+
+test("a curator previews a list, imports it, and exports it", async (t) => {
+    const { curator, sync } = await testServer(t);
+    const send = (query) =>
+        curator.post(`/curator/import/restaurants?price=2&publish=true&${query}`, upload(LIST, "list.csv"));
+
+    const { body: preview } = await send("dryRun=true");
+    assert.deepEqual(preview.preview, [{ row: 2, name: "巷口拉麵", outcome: "created", detail: "臺北市範例路1號" }]);
+    assert.match(preview.refusedCsv, /無座標.*coordinates/);
+    assert.deepEqual((await sync()).restaurants, []);
+
+    assert.deepEqual(countsOf((await send("dryRun=false")).body), { created: 1, refused: 1 });
+    assert.deepEqual(
+        (await sync()).restaurants.map(({ name }) => name),
+        ["巷口拉麵"],
+    );
+
+    const { headers, body } = await curator.get("/curator/export/restaurants");
+    assert.equal(headers["content-type"], "text/csv; charset=utf-8");
+    assert.match(body, /^\ufeffname,.*\r\n巷口拉麵,/);
+});
+
+test("a file that cannot be read, a bad option and a file past a limit are refused with their reasons", async (t) => {
+    const { curator } = await testServer(t);
+    const send = async (query, content) =>
+        (await curator.post(`/curator/import/places?${query}`, upload(content, "list"))).body;
+    assert.match((await send("", "a,b\n1,2")).fields.file, /No column of names/);
+    assert.deepEqual(Object.keys((await send("price=9", LIST)).fields), ["price"]);
+    assert.equal((await send("", "[".repeat(100))).code, "too_large");
+});
+
+test("the route takes only an upload, and never an address to fetch", async (t) => {
+    const { curator } = await testServer(t);
+    const { status, body } = await curator.post("/curator/import/places", { url: "https://lists.example/places.csv" });
+    assert.deepEqual([status, body.fields], [422, { file: "Required" }]);
+});
