@@ -4,18 +4,20 @@ import MapScreen from "../screens/Map";
 import Products from "../screens/Products";
 import Saved from "../screens/Saved";
 import TabBar from "./TabBar/TabBar";
+import TabScene from "./TabScene";
 
 const Tab = createBottomTabNavigator();
 
 const RestaurantMap = () => <MapScreen mode="restaurants" />;
 const AwardMap = () => <MapScreen mode="awards" />;
 const renderTabBar = (props) => <TabBar {...props} />;
+const renderScene = ({ children }) => <TabScene>{children}</TabScene>;
 
 const Tabs = () => {
     const { t } = useTranslation();
     const options = (mode, icon) => ({ title: t(`tabs.${mode}`), icon });
     return (
-        <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+        <Tab.Navigator tabBar={renderTabBar} screenLayout={renderScene} screenOptions={{ headerShown: false }}>
             <Tab.Screen name="Restaurants" component={RestaurantMap} options={options("restaurants", "restaurant")} />
             <Tab.Screen name="Awards" component={AwardMap} options={options("awards", "trophy")} />
             <Tab.Screen name="Products" component={Products} options={options("products", "basket")} />

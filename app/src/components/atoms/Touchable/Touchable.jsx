@@ -1,4 +1,5 @@
 import { Pressable } from "react-native";
+import { keyProps } from "./keyProps";
 import { styles } from "./styles";
 
 /**
@@ -19,6 +20,7 @@ const Touchable = ({ label, role = "button", isCard = false, disabled, style, ..
             pressed && (isCard ? styles.pressedCard : styles.pressed),
             disabled && styles.disabled,
         ]}
+        {...keyProps(role)}
         {...rest}
     />
 );
