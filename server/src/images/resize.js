@@ -2,7 +2,10 @@ import { oneAtATime } from "../db/oneAtATime.js";
 import { invalidField, tooLarge } from "../errors.js";
 
 export const MAX_IMAGE_PIXELS = 40_000_000;
-export const STORED_IMAGE_SIDE = 1200;
+// A progressive image, a GIF or an AVIF is held whole while it is decoded. The others pass through in strips.
+const MAX_HELD_PIXELS = 13_000_000;
+const MAX_SIDE = 16_000;
+const STORED_IMAGE_SIDE = 1200;
 const TIME_LIMIT_SECONDS = 20;
 
 // Photographs only. An SVG is a document that can refer to other files, so it is never parsed.
@@ -20,14 +23,18 @@ const notImage = () => {
     throw invalidField("file", "notImage");
 };
 
+const checkSize = ({ width, height, format, isProgressive }) => {
+    const maxPixels = isProgressive || format === "gif" || format === "heif" ? MAX_HELD_PIXELS : MAX_IMAGE_PIXELS;
+    if (width * height > maxPixels || Math.max(width, height) > MAX_SIDE) {
+        throw tooLarge(`Make this image at most ${maxPixels / 1_000_000} megapixels, and ${MAX_SIDE} pixels a side`);
+    }
+};
+
 const resize = async (bytes) => {
     if (bytes.length === 0) notImage();
     // Loaded at the first upload: most servers never need its memory.
     const sharp = await loadSharp();
-    const { width, height } = await sharp(bytes, { limitInputPixels: false }).metadata().catch(notImage);
-    if (width * height > MAX_IMAGE_PIXELS) {
-        throw tooLarge(`The image must be at most ${MAX_IMAGE_PIXELS / 1_000_000} megapixels`);
-    }
+    checkSize(await sharp(bytes, { limitInputPixels: false }).metadata().catch(notImage));
     return sharp(bytes, { autoOrient: true, failOn: "error" })
         .resize(STORED_IMAGE_SIDE, STORED_IMAGE_SIDE, { fit: "inside", withoutEnlargement: true })
         .webp()

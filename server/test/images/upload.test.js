@@ -45,3 +45,13 @@ test("a file that is no photograph is refused under its field", async (t) => {
     });
     assert.equal((await diner.get("/images/missing.webp")).status, 404);
 });
+
+test("an image that would take too much memory to decode is refused", async (t) => {
+    const { curator } = await testServer(t);
+    const statusOf = async (image) =>
+        (await curator.post("/curator/images", upload(await image.toBuffer(), "a"))).status;
+    assert.equal(await statusOf(picture(4000, 3500).jpeg()), 201);
+    assert.equal(await statusOf(picture(4000, 3500).jpeg({ progressive: true })), 413);
+    assert.equal(await statusOf(picture(16_001, 1).png()), 413);
+    assert.equal(await statusOf(picture(16_000, 1).png()), 201);
+});
