@@ -9,8 +9,12 @@ import { useConnection } from "../useConnection";
 import { countingFailures, failuresOf } from "../useIsDegraded";
 import { expireStatuses, nextExpiry, rememberStatuses, useStatusCache } from "./statusCache";
 
+const GATHER_MS = 250;
+
 const useWatchers = create(() => ({ lists: [] }));
 const inTurn = createTurns();
+/** Ends a little after the last answer, so that rows which scroll into view one by one share a request. */
+let gathering = Promise.resolve();
 
 /**
  * Marks places as visible, until the function that it returns is called.
@@ -32,6 +36,7 @@ const nextBatch = (asked) => {
 
 // Each batch is chosen when it is sent, so places that were scrolled past meanwhile are never asked about.
 const askForVisible = async () => {
+    await gathering;
     const asked = new Set();
     for (let placeIds = nextBatch(asked); placeIds.length > 0; placeIds = nextBatch(asked)) {
         const { data, headers } = await api.post("/status", { placeIds });
@@ -39,6 +44,7 @@ const askForVisible = async () => {
         placeIds.forEach((placeId) => asked.add(placeId));
         correctClock(headers.date);
         rememberStatuses(data);
+        gathering = new Promise((resolve) => setTimeout(resolve, GATHER_MS));
     }
 };
 
