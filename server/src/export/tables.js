@@ -1,4 +1,4 @@
-import { Lists } from "../import/plan/lists.js";
+import { Groups } from "../import/groups.js";
 import { allRecords } from "../records/read.js";
 
 // Each column is named as the importer reads it, so that an export imports back unchanged.
@@ -36,7 +36,7 @@ export const TABLES = {
         columns: [...RESTAURANT, ...CHANNEL, "videoTitle", "videoUrl", "videoDate", "dish", ...IDS],
         read: async (db) => {
             const [places, channels] = [await byKey(db, "places", "placeId"), await byKey(db, "channels")];
-            const recommendations = new Lists();
+            const recommendations = new Groups();
             for (const each of await allRecords(db, "recommendations")) recommendations.add(each.restaurantId, each);
             return (await allRecords(db, "restaurants")).flatMap((restaurant) =>
                 (recommendations.get(restaurant.id) ?? [{}]).map((recommendation) => ({

@@ -3,6 +3,7 @@ import { dateOrderOf } from "./cells/dates.js";
 import { filledText, oneLine } from "./cells/plain.js";
 import { quoted, RowRefusal } from "./errors.js";
 
+const MAX_CELL_LENGTH = 10_000;
 // Pairs of headers that only our own exports have.
 const EXPORT_MARKS = [
     ["hoursUpdatedAt", "placeId"],
@@ -81,13 +82,13 @@ export const readItems = (table, columns, readValues) => {
         const warnings = [];
         const raw = (field) => cellOf(cells, field);
         const text = (field) => {
-            const value = has(field) ? clean(raw(field)) : undefined;
+            if (!has(field)) return undefined;
+            const refusal = (fault) => new RowRefusal(`The ${quoted(table.headers[columns[field][0]])} cell ${fault}.`);
+            const value = clean(raw(field));
+            if (value?.length > MAX_CELL_LENGTH) throw refusal("is far too long. Look for a stray quotation mark");
             // The decoder puts this character where the bytes made no sense.
             if (isExport || !value?.includes("\ufffd")) return value;
-            const header = quoted(table.headers[columns[field][0]]);
-            throw new RowRefusal(
-                `The ${header} cell has damaged characters. Retype them, or give the file's encoding.`,
-            );
+            throw refusal("has damaged characters. Retype them, or give the file's encoding");
         };
         const line = isExport ? text : (field) => oneLine(text(field));
         const row = { text, line, raw, has, dateOrder, isExport, warn: (reason) => warnings.push(reason) };

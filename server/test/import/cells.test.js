@@ -126,6 +126,22 @@ test("a business status is open, temporary or permanent, and a bare closed is no
         ...{ 已歇業: "permanent", "Permanently closed": "permanent", closed: REFUSED, 3: REFUSED },
     }));
 
+test("a note in a name closes the place, and a name that only sounds like one does not", () =>
+    assertColumn("places", "name", "closure", {
+        ...{
+            "老店(已歇業)": "permanent",
+            "老店 已歇業": "permanent",
+            "(暫停服務)老店": "temporary",
+            "老店（搬遷至新址）": "temporary",
+        },
+        ...{
+            "Cafe (closed)": "temporary",
+            不歇業酒吧: undefined,
+            "老店(週一公休)": undefined,
+            "Never Closed Diner": undefined,
+        },
+    }));
+
 test("a phone gets back the zero that a spreadsheet dropped", () =>
     assertColumn("places", "電話", "phone", {
         912345678: "0912345678",

@@ -19,6 +19,25 @@ const STATUSES = [
     ],
 ];
 
+// The hours reader decides, but it is too slow to ask about every name.
+const MAY_NOTE_CLOSURE = /[歇停休搬遷]|結束|收攤|[整裝]修|clos|mov/i;
+const NOTE_BREAK = /[()（）[\]【】|｜/－–-]|(?<=\p{Script=Han})\s/u;
+// Notes that say the shop is not here, but not for how long.
+const NOT_HERE = /^\s*(closed\s*$|已?(搬|遷[至移]|收攤))/i;
+
+/**
+ * The closure that a note in a name tells of, as in 老店(已歇業): `permanent`, `temporary` or undefined.
+ * @param {string} name
+ */
+export const closureInName = (name) => {
+    if (!MAY_NOTE_CLOSURE.test(name)) return undefined;
+    const [first, ...notes] = name.split(NOTE_BREAK);
+    const closures = [first.match(/(已歇業|暫停營業|結束營業)$/)?.[0] ?? "", ...notes].map(
+        (note) => closureOf(note) ?? (NOT_HERE.test(note) && "temporary"),
+    );
+    return closures.find(Boolean);
+};
+
 const statusIn = (text) => STATUSES.find(([, words]) => words.test(wordKey(text)))?.[0];
 
 /**
@@ -31,7 +50,7 @@ export const readClosure = ({ text, isExport, warn }) => {
         readFlag(text("isPaused"), "closed for now"),
     ];
     if (isGone || isPaused) return isGone ? "permanent" : "temporary";
-    const noted = !isExport && closureOf(text("name") ?? "");
+    const noted = !isExport && closureInName(text("name"));
     if (noted) return noted;
     const written = text("businessStatus") ?? text("status");
     const status = written && statusIn(written);

@@ -18,6 +18,7 @@ const LEVEL_WORDS = [
 
 // 1.200 could be either 1,200 or 1.2, so it is no number here.
 const numberIn = (text) => {
+    if (/^\d(\.\d+)?e\+0?\d$/.test(text)) return Number(text);
     const plain = GROUPED.test(text) ? text.replace(/\D(?=\d{3})/g, "") : text;
     return /^\d+(?:[.,]\d{1,2})?$/.test(plain) ? Number(plain.replace(",", ".")) : undefined;
 };

@@ -9,8 +9,8 @@ import { valuesTable } from "./grid.js";
 
 const WORKBOOK_PART = /^xl\/(workbook|styles|sharedStrings|worksheets\/[^/]+|_rels\/workbook)\.xml(\.rels)?$/i;
 const LIST_FILE = /^(?!__MACOSX).*\.(kml|csv|tsv|json|geojson)$/i;
-const FILLED_CELL = /<(?:\w+:)?c\s[^<>]*?\br\s*=\s*["']([A-Z]+)(\d+)["'][^<>]*?(?<!\/)>/g;
-const ROW = /<(?:\w+:)?row\s[^<>]*?\br\s*=\s*["']([^"'<>]*)/g;
+const ROW_OR_CELL = /<(?:\w+:)?(row|c)\s[^<>]*>/g;
+const ADDRESS = /\sr\s*=\s*["']([A-Z]*)([^"']*)/;
 const EXCEL_ROWS = 2 ** 20;
 
 /** @param {Buffer} bytes */
@@ -50,12 +50,14 @@ const columnNumber = (letters) => [...letters].reduce((number, letter) => number
 const areaOf = (part) => {
     const xml = part.toString("latin1");
     let [rows, columns, lastRow] = [0, 0, 0];
-    for (const [, letters, row] of xml.matchAll(FILLED_CELL)) {
+    for (const [tag, name] of xml.matchAll(ROW_OR_CELL)) {
+        const [, letters = "", row = 0] = tag.match(ADDRESS) ?? [];
+        lastRow = Math.max(lastRow, Number(row) || 0);
+        if (name === "row" || tag.endsWith("/>")) continue;
         checkLimit("columns", (columns = Math.max(columns, columnNumber(letters))));
-        checkLimit("rows", (rows = Math.max(rows, Number(row))) - HEADER_SEARCH_ROWS);
+        checkLimit("rows", (rows = Math.max(rows, Number(row) || 0)) - HEADER_SEARCH_ROWS);
     }
-    for (const [, row] of xml.matchAll(ROW)) lastRow = Math.max(lastRow, Number(row));
-    if (!(lastRow <= EXCEL_ROWS)) checkLimit("rows", Infinity);
+    if (lastRow > EXCEL_ROWS) checkLimit("rows", Infinity);
     return Math.max(rows * columns, lastRow);
 };
 

@@ -18,6 +18,16 @@ const LENIENT = {
     ignore_last_delimiters: LIMITS.columns.max + 1,
 };
 
+const QUOTED_OR_NEW_ROW = /"[^"]*"|\n(?=[,;\t ]*[^\s,;])/g;
+
+// Counting is far quicker than parsing, so a file with too many rows is refused at once.
+const checkRowCount = (text) => {
+    let rows = 0;
+    for (const [match] of text.matchAll(QUOTED_OR_NEW_ROW)) {
+        if (match === "\n") checkLimit("rows", ++rows - HEADER_SEARCH_ROWS);
+    }
+};
+
 // The delimiter is the one that gives the best header.
 const dialectOf = (text, scoreHeaders) => {
     const [best] = DELIMITERS.map((delimiter) => {
@@ -37,6 +47,7 @@ const dialectOf = (text, scoreHeaders) => {
  * @returns {import("./readTable.js").Table}
  */
 export const readCsv = (text, scoreHeaders) => {
+    checkRowCount(text);
     const rows = [];
     let [records, cellCount] = [0, 0];
     const keep = (cells, { empty_lines: emptyLines }) => {

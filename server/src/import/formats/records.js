@@ -22,6 +22,7 @@ const visitLeaves = (value, path, visit) => {
 export const recordsTable = (records) => {
     checkLimit("rows", records.length);
     const columns = new Map();
+    let cellCount = 0;
     const rows = records.map((record, index) => {
         const cells = [];
         visitLeaves(record, "", (header, text) => {
@@ -32,6 +33,7 @@ export const recordsTable = (records) => {
             const column = columns.get(header);
             if (text !== "") cells[column] = cells[column] ? `${cells[column]}\n${text}` : text;
         });
+        checkLimit("cells", (cellCount += cells.length));
         return { number: index + 1, cells };
     });
     return { headers: [...columns.keys()], rows };

@@ -1,7 +1,7 @@
 import { countiesNamed } from "../../../../core/src/counties.js";
 import { foldText } from "../../../../core/src/text.js";
-import { closureOf } from "../../hours/parse.js";
 import { readCuisine } from "../cells/cuisines.js";
+import { closureInName } from "../cells/hours.js";
 import { wordKey } from "../cells/plain.js";
 
 const MAX_NAME_LENGTH = 200;
@@ -26,7 +26,7 @@ const fold = (name) =>
  */
 export const nameKey = (name) => {
     const folded = fold(name);
-    return wordKey(folded.replace(BRACKETED, (note) => (closureOf(note) ? "" : note))) || folded;
+    return wordKey(folded.replace(BRACKETED, (note) => (closureInName(note) ? "" : note))) || folded;
 };
 
 // 信義店 and 台北萬豪酒店 say where a restaurant is, when they stand beside its name.

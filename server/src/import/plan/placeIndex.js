@@ -1,5 +1,5 @@
 import { metresBetween } from "../../../../core/src/geo.js";
-import { Lists } from "./lists.js";
+import { Groups } from "../groups.js";
 import { contactOf, doorOf, formsOf, nameKey, namesAgree } from "./names.js";
 
 /** Two listings of one name this close together are one place. */
@@ -11,8 +11,8 @@ const bandOf = ({ lat }) => Math.floor(lat / BAND_DEGREES);
 
 /** Listings by a form of their name and their latitude, so that a chain of any size is searched in constant time. */
 class FormIndex {
-    #anywhere = new Lists();
-    #banded = new Lists();
+    #anywhere = new Groups();
+    #banded = new Groups();
 
     add(form, listing) {
         this.#anywhere.add(form, listing);
@@ -46,8 +46,8 @@ class FormIndex {
 export class PlaceIndex {
     #exact = new FormIndex();
     #alike = new FormIndex();
-    #doors = new Lists();
-    #contacts = new Lists();
+    #doors = new Groups();
+    #contacts = new Groups();
 
     /**
      * @param {{ placeId: string, name: string, address: string, lat: number, lng: number, county?: string }} record

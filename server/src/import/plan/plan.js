@@ -3,7 +3,7 @@ import { parseHours } from "../../hours/parse.js";
 import { attempt } from "../rows.js";
 import { awardStager } from "./awards.js";
 import { Draft } from "./draft.js";
-import { Lists } from "./lists.js";
+import { Groups } from "../groups.js";
 import { nameKey } from "./names.js";
 import { PlaceIndex } from "./placeIndex.js";
 import { productStager } from "./products.js";
@@ -19,7 +19,7 @@ import { stagePlace } from "./stagePlace.js";
  * @property {Draft} draft
  * @property {Sources} sources
  * @property {PlaceIndex} index
- * @property {Lists} restaurantsAt Restaurant ids by `placeId`
+ * @property {Groups} restaurantsAt Restaurant ids by `placeId`
  * @property {Set<string>} keysInFile The `nameKey` of every row
  * @property {Set<string>} placeIdsInFile
  * @property {Map<string, number>} claims The number of the first row for each place, by `placeId`
@@ -85,7 +85,7 @@ export const planImport = async (db, { kind, items, source, options, now }, onPr
         draft: await Draft.load(db, [...ALWAYS_NEEDED, ...needs]),
         sources: await Sources.load(db, source, rows),
         index: new PlaceIndex(),
-        restaurantsAt: new Lists(),
+        restaurantsAt: new Groups(),
         keysInFile: new Set(rows.map(({ key }) => key)),
         placeIdsInFile: new Set(rows.map(({ placeId }) => placeId)),
         claims: new Map(),

@@ -2,7 +2,7 @@ import { CHAIN_LABELS } from "../../../../core/src/labels.js";
 import { RowRefusal } from "../errors.js";
 import { channelStager } from "./channels.js";
 import { correctedFieldsOf } from "./draft.js";
-import { Lists } from "./lists.js";
+import { Groups } from "../groups.js";
 import { nameKey } from "./names.js";
 import { publishing } from "./stageRestaurant.js";
 
@@ -20,7 +20,7 @@ const keysOf = ({ name, chain, channelId, releaseMonth, videoUrl, quote }) => ({
 export const productStager = (plan) => {
     const { draft } = plan;
     const stageChannel = channelStager(plan);
-    const byKey = new Lists();
+    const byKey = new Groups();
     const remember = (product) => Object.values(keysOf(product)).forEach((key) => byKey.add(key, product));
     draft.records.products.forEach(remember);
     const rowsById = new Map();

@@ -1,6 +1,6 @@
 import { channelStager } from "./channels.js";
 import { correctedFieldsOf } from "./draft.js";
-import { Lists } from "./lists.js";
+import { Groups } from "../groups.js";
 import { stageRestaurant } from "./stageRestaurant.js";
 
 /**
@@ -10,7 +10,7 @@ import { stageRestaurant } from "./stageRestaurant.js";
 export const restaurantStager = (plan) => {
     const { draft } = plan;
     const stageChannel = channelStager(plan);
-    const byRestaurant = new Lists();
+    const byRestaurant = new Groups();
     const remember = (recommendation) => byRestaurant.add(recommendation.restaurantId, recommendation);
     draft.records.recommendations.forEach(remember);
     const seenIds = new Set();

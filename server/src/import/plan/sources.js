@@ -1,7 +1,7 @@
 import { crc32 } from "node:zlib";
 import { inBatches } from "../../db/batches.js";
 import { wordKey } from "../cells/plain.js";
-import { Lists } from "./lists.js";
+import { Groups } from "../groups.js";
 
 const DIGESTED = ["name", "address", "lat", "lng", "phone", "hours", "permanentlyClosed"];
 const MAX_ID_LENGTH = 200;
@@ -22,7 +22,7 @@ export const fieldsChangedSince = (link, fields) => {
 
 /** Which place each source's rows are, and a digest of what they last said. */
 export class Sources {
-    #byId = new Lists();
+    #byId = new Groups();
     #changed = new Set();
     #seen = new Set();
     #name;

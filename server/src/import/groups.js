@@ -1,5 +1,5 @@
 /** Lists of values by key. */
-export class Lists extends Map {
+export class Groups extends Map {
     /** The values under a key, which may be none. */
     of(key) {
         return this.get(key) ?? [];
