@@ -3,7 +3,7 @@ import { invalidField, tooLarge } from "../errors.js";
 
 export const MAX_IMAGE_PIXELS = 40_000_000;
 // A progressive image, a GIF or an AVIF is held whole while it is decoded. The others pass through in strips.
-const MAX_HELD_PIXELS = 13_000_000;
+const MAX_HELD_PIXELS = { progressive: 13_000_000, gif: 4_000_000, heif: 4_000_000 };
 const MAX_SIDE = 16_000;
 const STORED_IMAGE_SIDE = 1200;
 const TIME_LIMIT_SECONDS = 20;
@@ -24,7 +24,7 @@ const notImage = () => {
 };
 
 const checkSize = ({ width, height, format, isProgressive }) => {
-    const maxPixels = isProgressive || format === "gif" || format === "heif" ? MAX_HELD_PIXELS : MAX_IMAGE_PIXELS;
+    const maxPixels = MAX_HELD_PIXELS[format] ?? (isProgressive ? MAX_HELD_PIXELS.progressive : MAX_IMAGE_PIXELS);
     if (width * height > maxPixels || Math.max(width, height) > MAX_SIDE) {
         throw tooLarge(`Make this image at most ${maxPixels / 1_000_000} megapixels, and ${MAX_SIDE} pixels a side`);
     }
