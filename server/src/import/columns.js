@@ -7,14 +7,22 @@ const GRADE = { part: 1000, vague: 2000, nested: 4000 };
 
 const keyOf = (text) => text.replace(/[^\p{Letter}\p{Number}]/gu, "").replaceAll("坐標", "座標");
 
-// 店名（必填）, "店名 Name", 店家聯絡電話 and "Monday hours" each hold a name that we know.
+const HOURS_WORD = /^(營業時間|(opening)?hours)|(營業時間|時間|(opening)?hours)$/;
+const OWNER_WORD = /^(店家|餐廳|商店|商家|門市|業者|所在|restaurant|store|shop|place)(?!id$)/;
+const DAYS = new Set(
+    [...Object.values(DAY_FIELDS), "平日 假日 週末 周末 weekdays weekends weekend"].join(" ").split(" "),
+);
+// 餐飲店家名稱 and "company address" end as the plain header does. Hours do not count, since what comes before limits them.
+const ENDING = /(名稱|店名|地址|電話|經度|緯度|座標|address|phone|latitude|longitude)$/;
+
+// 店名（必填）, "店名 Name", 店家聯絡電話 and 營業時間（週一） each hold a name that we know.
 const partsOf = (header) => {
-    const bare = header.replace(/[([【].*?[)\]】]/g, "");
-    const key = keyOf(bare);
-    const parts = [key, key.replace(/^(店家|餐廳|商店|商家|門市|業者|所在|restaurant|store|shop|place)(?!id$)/, "")];
-    const day = key.replace(/^(營業時間|hours)|(營業時間|時間|hours)$/, "");
-    if (day.length > 1 && Object.values(DAY_FIELDS).some((names) => names.split(" ").includes(day))) parts.push(day);
-    return [...parts, key.replace(/[a-z\d]/g, "")];
+    const day = keyOf(header).replace(HOURS_WORD, "");
+    if (day.length > 1 && DAYS.has(day)) return [day];
+    // Hours for some days only must not be taken for those of every day.
+    if (/[週周][一二三四五六日]|星期|平日|假日|[春夏秋冬淡旺]季/.test(header) && /時間/.test(header)) return [];
+    const key = keyOf(header.replace(/[([【].*?[)\]】]/g, ""));
+    return [key, key.replace(OWNER_WORD, ""), key.replace(/[a-z\d]/g, ""), key.replace(/(?<=hours)\d$/, "")];
 };
 
 const namesOf = (text) => {
@@ -37,7 +45,7 @@ const matchesOf = (kind, header) => {
     const folded = foldText(header);
     const parts = partsOf(folded);
     const whole = keyOf(folded);
-    const leaf = /\w\.\w/.test(folded) ? keyOf(folded.split(".").at(-1)) : "";
+    const leaf = /\w\.\w/.test(folded) ? keyOf(folded.split(".").at(-1)) : whole.match(ENDING)?.[0];
     return FIELDS[kind].flatMap(([field, names], order) => {
         const rank = Math.min(
             names.get(whole) ?? Infinity,

@@ -14,6 +14,7 @@ const EXPORT_MARKS = [
  * @typedef {object} Row A table's row, read by field.
  * @property {(field: string) => string | undefined} text Tidied; undefined when blank
  * @property {(field: string) => string | undefined} line As `text`, on one line
+ * @property {(field: string) => string[]} texts What each of the field's columns holds, without repeats
  * @property {(field: string) => string | undefined} raw Exactly as written
  * @property {(field: string) => boolean} has Whether the file has a column for the field
  * @property {(field: string) => "dayFirst" | "monthFirst" | undefined} dateOrder
@@ -67,10 +68,11 @@ const checkCells = ({ headers, isDelimited }, cells, row) => {
 export const readItems = (table, columns, readValues) => {
     const isExport = EXPORT_MARKS.some((marks) => marks.every((header) => table.headers.includes(header)));
     const clean = isExport ? (cell) => tidyText(cell ?? "") || undefined : filledText;
-    const cellOf = (cells, field) => {
+    const columnOf = (cells, field) => {
         const own = columns[field] ?? [];
-        return cells[(own.length > 1 ? own.find((column) => clean(cells[column])) : undefined) ?? own[0]];
+        return (own.length > 1 ? own.find((column) => clean(cells[column])) : undefined) ?? own[0];
     };
+    const cellOf = (cells, field) => cells[columnOf(cells, field)];
     const orders = new Map();
     const dateOrder = (field) => {
         if (!orders.has(field)) orders.set(field, dateOrderOf(table.rows.map(({ cells }) => cellOf(cells, field))));
@@ -81,17 +83,18 @@ export const readItems = (table, columns, readValues) => {
     return table.rows.map(({ number, cells }) => {
         const warnings = [];
         const raw = (field) => cellOf(cells, field);
-        const text = (field) => {
-            if (!has(field)) return undefined;
-            const refusal = (fault) => new RowRefusal(`The ${quoted(table.headers[columns[field][0]])} cell ${fault}.`);
-            const value = clean(raw(field));
+        const textAt = (column) => {
+            const refusal = (fault) => new RowRefusal(`The ${quoted(table.headers[column])} cell ${fault}.`);
+            const value = clean(cells[column]);
             if (value?.length > MAX_CELL_LENGTH) throw refusal("is far too long. Look for a stray quotation mark");
             // The decoder puts this character where the bytes made no sense.
             if (isExport || !value?.includes("\ufffd")) return value;
             throw refusal("has damaged characters. Retype them, or give the file's encoding");
         };
+        const text = (field) => (has(field) ? textAt(columnOf(cells, field)) : undefined);
+        const texts = (field) => [...new Set(columns[field]?.map(textAt))].filter(Boolean);
         const line = isExport ? text : (field) => oneLine(text(field));
-        const row = { text, line, raw, has, dateOrder, isExport, warn: (reason) => warnings.push(reason) };
+        const row = { text, line, texts, raw, has, dateOrder, isExport, warn: (reason) => warnings.push(reason) };
         const item = { number, cells, warnings, name: clean(raw("name")) ?? "" };
         attempt(item, () => {
             checkCells(table, cells, row);

@@ -208,6 +208,13 @@ test("days off, opening and closing times, and weekends may have columns of thei
         shutOnMonday,
     );
     assert.deepEqual(await weekOf({ 營業時間: day, 公休日: "無" }), Array(7).fill(day));
+    assert.deepEqual(await weekOf({ "營業時間(平日)": day, "營業時間(假日)": longDay }), [
+        ...Array(5).fill(day),
+        longDay,
+        longDay,
+    ]);
+    assert.equal((await weekOf({ 營業時間1: "11:00-14:00", 營業時間2: "17:00-21:00" }))[0], "11:00–14:00, 17:00–21:00");
+    assert.equal((await weekOf({ "營業時間(週一至週五)": day }))[5], "unknown");
     assert.deepEqual(await weekOf({ 平日: day, 假日: longDay }), [...Array(5).fill(day), longDay, longDay]);
     assert.deepEqual(
         await weekOf({ 營業時間: day, 休息時間: "14:00-17:00" }),

@@ -25,6 +25,7 @@ test("headers are known in any case, order and language, and with notes", () => 
         lng: " LONGITUDE ",
         name: "店家名稱（必填）",
         phone: "店家聯絡電話",
+        address: "公司登記地址",
         lat: "緯度 Lat",
         price: "Price (NT$)",
         monday: "Monday hours",

@@ -76,9 +76,11 @@ const dayLines = ({ text, raw, has }) => {
     });
 };
 
-const rangeLine = ({ text }) => {
-    const opens = text("opens") ?? text("hours");
-    return text("closes") && TIME.test(opens) ? `${opens}-${text("closes")}` : (text("hours") ?? opens);
+const rangeLine = ({ text, texts }) => {
+    // Lunch and dinner may each have a column.
+    const hours = texts("hours").join("\n") || undefined;
+    const opens = text("opens") ?? hours;
+    return text("closes") && TIME.test(opens) ? `${opens}-${text("closes")}` : (hours ?? opens);
 };
 
 const daysOffLine = (days) => {
