@@ -1,12 +1,12 @@
 import { StatusBar } from "expo-status-bar";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import Toast from "./components/molecules/Toast/Toast";
 import DataProvider from "./data/DataProvider";
 import Navigation from "./navigation/Navigation";
+import { GestureRoot } from "./platform/gestures";
 
 const App = () => (
-    <GestureHandlerRootView>
+    <GestureRoot>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <StatusBar style="light" />
             <DataProvider>
@@ -14,7 +14,7 @@ const App = () => (
                 <Toast />
             </DataProvider>
         </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
 );
 
 export default App;

@@ -1,6 +1,6 @@
 // These libraries are a third of the app's JavaScript, and the first pins need none of it. They load as one file,
 // because Expo puts whatever two lazy files share back into the first load.
-import { useEffect } from "react";
+import { createElement, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { create } from "zustand";
 
@@ -18,7 +18,7 @@ const onceLoaded = (name, renderMeanwhile) => {
     const Loaded = (props) => {
         const Part = useParts((parts) => parts[name]);
         useEffect(() => void (Part || loadGestures()), [Part]);
-        return Part ? <Part {...props} /> : renderMeanwhile?.(props);
+        return Part ? createElement(Part, props) : renderMeanwhile?.(props);
     };
     return Loaded;
 };

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { GestureRoot } from "../../../platform/gestures";
 import { useLayout } from "../../../theme/useLayout";
 import AppText from "../../atoms/AppText/AppText";
 import IconButton from "../../atoms/IconButton/IconButton";
@@ -25,7 +25,7 @@ const Sheet = ({ isOpen, onClose, title, footer, children, ...rest }) => {
     if (!isOpen) return null;
     return (
         <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-            <GestureHandlerRootView style={styles.scrim}>
+            <GestureRoot style={styles.scrim}>
                 <View
                     style={StyleSheet.absoluteFill}
                     onStartShouldSetResponder={() => true}
@@ -50,7 +50,7 @@ const Sheet = ({ isOpen, onClose, title, footer, children, ...rest }) => {
                         {footer && <View style={styles.footer}>{footer}</View>}
                     </SlidingPanel>
                 </KeyboardAvoidingView>
-            </GestureHandlerRootView>
+            </GestureRoot>
         </Modal>
     );
 };

@@ -1,5 +1,5 @@
-import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
 import { View } from "react-native";
+import { BottomSheet, BottomSheetView } from "../../../platform/gestures";
 import { HANDLE_HEIGHT, styles } from "./styles";
 
 const QUICKLY = { duration: 200 };
@@ -27,6 +27,9 @@ const SlidingPanel = ({ onClose, isDraggedByContent = true, onHeight, children, 
         backgroundComponent={null}
         handleComponent={Handle}
         enablePanDownToClose
+        // Room kept for dragging past the top would let a browser scroll the panel out of place.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         enableContentPanningGesture={isDraggedByContent}
         onClose={onClose}
         style={styles.panel}
