@@ -15,6 +15,9 @@ const DAYS = new Set(
 // 餐飲店家名稱 and "company address" end as the plain header does. Hours do not count, since what comes before limits them.
 const ENDING = /(名稱|店名|地址|電話|經度|緯度|座標|address|phone|latitude|longitude)$/;
 
+const OF_SOMETHING_ELSE =
+    /menu|dish|review|owner|author|user|parking|email|電子郵件|負責人|機關|單位|活動|圖片|照片|檔案/;
+
 // 店名（必填）, "店名 Name", 店家聯絡電話 and 營業時間（週一） each hold a name that we know.
 const partsOf = (header) => {
     const day = keyOf(header).replace(HOURS_WORD, "");
@@ -26,10 +29,10 @@ const partsOf = (header) => {
 };
 
 const namesOf = (text) => {
-    const [sure, vague = []] = text.split("|").map((names) => names.trim().split(/\s+/));
+    const [sure, vague = []] = text.split("|").map((names) => names.match(/\S+/g) ?? []);
     return new Map([
         ...vague.map((name, index) => [name, GRADE.vague + index]),
-        ...sure.filter(Boolean).map((name, index) => [name, index]),
+        ...sure.map((name, index) => [name, index]),
     ]);
 };
 
@@ -45,13 +48,15 @@ const matchesOf = (kind, header) => {
     const folded = foldText(header);
     const parts = partsOf(folded);
     const whole = keyOf(folded);
-    const leaf = /\w\.\w/.test(folded) ? keyOf(folded.split(".").at(-1)) : whole.match(ENDING)?.[0];
+    const leaf = OF_SOMETHING_ELSE.test(folded)
+        ? undefined
+        : (folded.match(/\.([^.]+)$/)?.[1] ?? whole.match(ENDING)?.[0]);
     return FIELDS[kind].flatMap(([field, names], order) => {
         const rank = Math.min(
             names.get(whole) ?? Infinity,
             ...parts.map((part) => GRADE.part + (names.get(part) ?? Infinity)),
             // The `id` in `channel.id` is not the row's.
-            field.endsWith("Id") ? Infinity : GRADE.nested + (names.get(leaf) ?? Infinity),
+            field.endsWith("Id") ? Infinity : GRADE.nested + (names.get(keyOf(leaf ?? "")) ?? Infinity),
         );
         return rank < Infinity ? [{ field, rank, order }] : [];
     });

@@ -25,13 +25,13 @@ const PLACE = {
     sourceId:
         "id sourceid uid uuid osmid osmnode poiid storeid shopid 識別碼 唯一識別碼 店家編號 店家代碼 餐廳編號 餐廳代碼",
     lat: "lat latitude 緯度 北緯 py positionlat 纬度 緯度座標 座標緯度 wgs84緯度 wgs84y gpslat | y y座標 座標y 緯",
-    lng: "lng lon long longitude 經度 東經 px positionlon 经度 經度座標 座標經度 wgs84經度 wgs84x gpslng | x x座標 座標x 經",
+    lng: "lng lon long longitude longtitude 經度 東經 px positionlon 经度 經度座標 座標經度 wgs84經度 wgs84x gpslng | x x座標 座標x 經",
     point: `geometry coordinates coordinate coords coord latlng latlon latlong lnglat lonlat latitudelongitude 座標 經緯度 緯經度
         經緯度座標 gps gps座標 座標位置 geolocation geo wkt point`,
     address: `address 地址 住址 add addr fulladdress formattedaddress streetaddress addrfull 店址 店家地址 餐廳地址 營業地址 詳細地址
         完整地址 門市地址 中文地址 | address1 street vicinity addresszh`,
     location: "| location 位置 地點 position",
-    mapLink: `googlemapsurl googlemapurl googlemapslink googlemaps googlemap mapurl mapsurl maplink map 地圖 地圖連結 地圖網址
+    mapLink: `googlemapsurl googlemapurl googlemapslink googlemaps googlemap gmapurl mapurl mapsurl maplink map 地圖 地圖連結 地圖網址
         google地圖 google地圖連結 googlemap連結 googlemaps連結`,
     county: "county 縣市 縣市別 縣市名稱 所在縣市 city 城市 cityname countyname 县市 addrcity | region 地區 區域 area 縣 市 state",
     phone: `phone tel telephone 電話 phonenumber contactphone formattedphonenumber nationalphonenumber 連絡電話 聯絡電話 電話號碼

@@ -39,6 +39,7 @@ test("a vague header goes to the field that has no better one", () => {
     assert.deepEqual(fieldsOf("restaurants", ["Title", "類別"]), { name: "Title", cuisine: "類別" });
     assert.deepEqual(fieldsOf("awards", ["店名", "類別"]), { name: "店名", category: "類別" });
     assert.deepEqual(fieldsOf("awards", ["類別", "獎項"]), { category: "獎項", cuisine: "類別" });
+    assert.deepEqual(fieldsOf("restaurants", ["menu.price", "hours.星期一"]), { monday: "hours.星期一" });
     assert.deepEqual(fieldsOf("places", ["owner.name", "owner.id", "name"]), { name: "name" });
 });
 
