@@ -6,8 +6,8 @@ const FORM_OVERHEAD_BYTES = 64 * 1024;
 
 const readFile = async (request, maxBytes) => {
     const limits = { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024 };
-    const part = await request.file({ limits });
-    return part && { bytes: await part.toBuffer(), filename: part.filename };
+    const part = await request.file({ limits, throwFileSizeLimit: false });
+    return part && { bytes: await part.toBuffer(), filename: part.filename, isCut: part.file.truncated };
 };
 
 /**
@@ -20,9 +20,11 @@ export const uploadedFile = async (request, maxBytes) => {
     if (Number(request.headers["content-length"]) > maxBytes + FORM_OVERHEAD_BYTES) throw overLimit();
     if (!request.isMultipart()) throw invalidField("file", "required");
 
-    const file = await readFile(request, maxBytes).catch((error) => {
-        throw error.code === "FST_REQ_FILE_TOO_LARGE" ? overLimit() : invalid({ file: "The upload is damaged" });
+    const file = await readFile(request, maxBytes).catch(() => {
+        throw invalid({ file: "The upload is damaged" });
     });
     if (!file) throw invalidField("file", "required");
-    return file;
+    // The plugin's own check misses a cut that falls between two chunks, and would pass on half a file.
+    if (file.isCut) throw overLimit();
+    return { bytes: file.bytes, filename: file.filename };
 };

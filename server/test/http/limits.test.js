@@ -1,7 +1,9 @@
 import assert from "node:assert/strict";
 import { once } from "node:events";
 import http from "node:http";
+import { Readable } from "node:stream";
 import test from "node:test";
+import { setImmediate as nextTurn } from "node:timers/promises";
 import sharp from "sharp";
 import { MAX_IMAGE_BYTES } from "../../../core/src/limits.js";
 import { MAX_BODY_BYTES, MAX_JSON_DEPTH } from "../../src/http/validation.js";
@@ -10,6 +12,7 @@ import { spawnServer } from "../support/command.js";
 import { testServer, upload } from "../support/server.js";
 
 const JSON_TYPE = { "content-type": "application/json" };
+const FORM_TYPE = { "content-type": "multipart/form-data; boundary=x" };
 const nested = (depth) => "[".repeat(depth) + "]".repeat(depth);
 
 /** The status of a request that announces a body and never sends it. */
@@ -31,9 +34,8 @@ test("a server with a small heap refuses input past each limit, and carries on",
     };
 
     assert.equal(await statusOfAnnounced(`${url}/events`, JSON_TYPE, MAX_BODY_BYTES + 1), 413);
-    const form = { "content-type": "multipart/form-data; boundary=x" };
-    assert.equal(await statusOfAnnounced(`${url}/curator/images`, { ...form, ...signedIn }, 2 ** 32), 413);
-    assert.equal(await statusOfAnnounced(`${url}/curator/images`, form, MAX_IMAGE_BYTES), 401);
+    assert.equal(await statusOfAnnounced(`${url}/curator/images`, { ...FORM_TYPE, ...signedIn }, 2 ** 32), 413);
+    assert.equal(await statusOfAnnounced(`${url}/curator/images`, FORM_TYPE, MAX_IMAGE_BYTES), 401);
 
     for (const depth of [MAX_JSON_DEPTH, MAX_BODY_BYTES / 2 - 100]) {
         assert.match(await refusal("/events", `{"events": [], "extra": ${nested(depth)}}`), /^413 JSON may nest/);
@@ -50,6 +52,17 @@ test("a server with a small heap refuses input past each limit, and carries on",
     assert.match(await refusal("/curator/images", heavy, signedIn), /^413 .* 10 MB/);
 
     assert.equal((await fetch(`${url}/health`)).status, 200);
+});
+
+test("a file is refused, not cut short, when its limit falls between two chunks", async (t) => {
+    const { curator } = await testServer(t);
+    async function* form() {
+        yield '--x\r\ncontent-disposition: form-data; name="file"; filename="a.png"\r\n\r\n';
+        yield Buffer.alloc(MAX_IMAGE_BYTES);
+        await nextTurn();
+        yield "and more\r\n--x--\r\n";
+    }
+    assert.equal((await curator.post("/curator/images", Readable.from(form()), FORM_TYPE)).status, 413);
 });
 
 test("an address past the rate limit is told when to retry, and cannot pose as another", async (t) => {
