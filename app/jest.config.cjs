@@ -9,6 +9,7 @@ const TO_COMPILE = [
     "@shopify",
     "@gorhom",
     "react-error-boundary",
+    "uuid",
     "zod",
 ];
 
