@@ -45,6 +45,7 @@ browserTest("a draft survives a 401, a reload and a new visit", async (t) => {
     await laterPage.goto("/console");
     await later.signIn(credentials);
     await later.press(/^寫到一半/);
+    await later.see("This is your draft");
     await later.press("Save");
     await later.arriveAt("Curator Console");
     assert.equal(await later.text("Unsaved drafts").count(), 0);

@@ -14,6 +14,7 @@ browserTest("an import is previewed before it writes, its refused rows are saved
     const app = await startApp(t);
     const { page, ui } = await openConsole(app, "/console/import");
     await ui.pickFile("Choose a file", "名單.csv", RESTAURANTS);
+    await ui.see("名單.csv");
     await ui.flip("Publish at once");
     await ui.press("More options");
     await ui.choose(/^\$\$ /);
@@ -53,6 +54,7 @@ browserTest("a file that cannot be read says why, and an award list takes its ye
     const { page, ui } = await openConsole(app, "/console/import");
     await ui.choose("Award winners");
     await ui.pickFile("Choose a file", "winners.csv", "店名,類別,緯度,經度,價位\n測試甜品,甜點,25.04,121.51,1");
+    await ui.see("winners.csv");
     await ui.press("Preview");
     await page.getByRole("alert").getByText(/year/i).first().waitFor();
 

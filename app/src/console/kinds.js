@@ -100,7 +100,7 @@ export const KINDS = {
             dish,
         ],
         title: (recommendation) => recommendation.videoTitle,
-        details: (recommendation) => [recommendation.channelName, recommendation.dish],
+        details: (recommendation) => [[recommendation.channelName, recommendation.dish].filter(Boolean).join(" · ")],
     },
     editions: {
         icon: "calendar-outline",

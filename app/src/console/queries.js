@@ -1,5 +1,6 @@
 import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
 import { queryClient } from "../data/queryClient";
+import { forgetStatuses } from "../data/status/statusCache";
 import { refreshCatalogue } from "../data/useCatalogue";
 import { idOf } from "./kinds";
 import { read, recordPathOf } from "./requests";
@@ -36,8 +37,8 @@ export const recallRecord = (kind, id) => queryClient.getQueryData(recordKey(kin
 export const forgetRecords = () => queryClient.removeQueries({ queryKey: [ROOT] });
 
 /**
- * A write, after which the console's lists and the diner's catalogue are read again. That follows a failure too,
- * since a request that timed out may still have been carried out.
+ * A write, after which the console's lists and the diner's catalogue and statuses are read again. That follows a
+ * failure too, since a request that timed out may still have been carried out.
  * @param {(input: unknown) => Promise<unknown>} write
  */
 export const useWrite = (write) =>
@@ -46,5 +47,6 @@ export const useWrite = (write) =>
         onSettled: () => {
             queryClient.invalidateQueries({ queryKey: [ROOT] });
             refreshCatalogue();
+            forgetStatuses();
         },
     });

@@ -12,6 +12,9 @@ export const addConsoleTexts = () => {
     for (const [language, texts] of Object.entries({ en, zh })) i18n.addResourceBundle(language, "console", texts);
 };
 
+/** One of the importer's sentences, without the command-line option that it may name. */
+export const importerText = (sentence) => sentence.replace(/ \(--[\w-]+\)/g, "");
+
 /**
  * A field's English message, from a schema or from the server, in the curator's language.
  * @param {import("i18next").TFunction} t
@@ -29,7 +32,7 @@ export const problemText = (t, english) => {
  */
 export const errorText = (t, { kind, code, fields }) => {
     if (!kind) return t("console:errors.device");
-    if (fields?.file) return problemText(t, fields.file);
+    if (fields?.file) return importerText(problemText(t, fields.file));
     return t([`console:errors.${code}`, `common:errors.${kind}`]);
 };
 
@@ -40,4 +43,4 @@ export const errorText = (t, { kind, code, fields }) => {
  * @param {string | number} value
  */
 export const optionText = (t, name, value) =>
-    name === "priceLevel" ? `${priceSigns(value)} ${priceBand(t, value)}` : t(`common:${name}.${value}`);
+    name === "priceLevel" ? `${priceSigns(value)} · ${priceBand(t, value)}` : t(`common:${name}.${value}`);

@@ -28,7 +28,7 @@ const DeleteButton = ({ kind, record, onDeleted }) => {
         await deleteRecord(kind, id);
         dropDraft(kind, id);
         setIsAsking(false);
-        showToast({ message: t("remove.done", { name }) });
+        showToast({ message: t("remove.done") });
         onDeleted?.();
     });
 
@@ -42,8 +42,8 @@ const DeleteButton = ({ kind, record, onDeleted }) => {
             <IconButton icon="trash-outline" label={t("remove.label", { name })} disabled={!isOnline} onPress={ask} />
             <ConfirmDialog
                 isOpen={isAsking}
-                title={t("remove.question", { name })}
-                message={t(kind === "restaurants" ? "remove.withRecommendations" : "remove.final")}
+                title={t(`kinds.${kind}.deleteQuestion`)}
+                message={`${name}\n${t([`remove.effects.${kind}`, "remove.final"])}`}
                 confirmTitle={t("remove.confirm")}
                 isBusy={removal.isPending}
                 onConfirm={() => removal.mutate()}

@@ -5,6 +5,7 @@ const kind = (title, one, many, help) => ({
     help,
     new: `New ${one}`,
     edit: `Edit ${one}`,
+    deleteQuestion: `Delete this ${one}?`,
     search: `Search ${many}`,
     empty: `No ${many} yet`,
 });
@@ -26,7 +27,7 @@ export default {
     kinds: {
         channels: kind("Channels", "channel", "channels", "The food-video channels that recommend"),
         restaurants: kind("Restaurants", "restaurant", "restaurants", "Pins and their recommendations"),
-        recommendations: kind("Recommendations", "recommendation", "recommendations"),
+        recommendations: kind("Recommendations", "recommendation", "recommendations", "Videos about a restaurant"),
         editions: kind("Editions", "edition", "editions", "One for each year of the award"),
         awardEntries: kind("Award Entries", "award entry", "award entries", "The winners of each edition"),
         products: kind("Products", "product", "products", "Store products and what the host said"),
@@ -64,11 +65,13 @@ export default {
     },
     remove: {
         label: "Delete {{name}}",
-        question: "Delete {{name}}?",
         final: "This cannot be undone.",
-        withRecommendations: "Its recommendations go with it. This cannot be undone.",
+        effects: {
+            restaurants: "Its recommendations go with it. This cannot be undone.",
+            awardEntries: "The restaurant itself stays.",
+        },
         confirm: "Delete",
-        done: "Deleted {{name}}",
+        done: "Deleted",
     },
     fields: {
         name: "Name",
@@ -110,12 +113,13 @@ export default {
         isLatest: "The Awards tab opens on it. Only one edition can be the latest.",
         categoryLabel: "Each name becomes a filter of its own.",
         quote: "In the host's own words. It is kept exactly as typed.",
-        hours: "As the shop writes them, such as 11:00-14:00, 17:00-21:00 週一公休",
+        hours: "As the shop writes them: 11:00-14:00, 17:00-21:00 週一公休",
         permanentlyClosed: "The pin stays, and tells diners that the place has closed for good.",
     },
     form: {
         optional: "{{label}} (optional)",
         save: "Save",
+        resumed: "This is your draft. It has not been saved yet.",
         saved: "Saved",
         merged: "Saved, together with another curator's changes",
         clashed: "This was saved by someone else meanwhile. Choose what to keep in each marked field.",

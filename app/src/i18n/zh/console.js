@@ -3,6 +3,7 @@ const kind = (title, help) => ({
     help,
     new: `新增${title}`,
     edit: `編輯${title}`,
+    deleteQuestion: `要刪除這筆${title}嗎？`,
     search: `搜尋${title}`,
     empty: `還沒有${title}`,
 });
@@ -24,7 +25,7 @@ export default {
     kinds: {
         channels: kind("頻道", "推薦餐廳與商品的美食頻道"),
         restaurants: kind("餐廳", "地圖上的店家與推薦"),
-        recommendations: kind("推薦"),
+        recommendations: kind("推薦", "介紹餐廳的影片"),
         editions: kind("獎項年度", "每年一份得獎名單"),
         awardEntries: kind("得獎紀錄", "各年度的得獎店家"),
         products: kind("商品", "通路商品與主持人的評語"),
@@ -61,11 +62,13 @@ export default {
     },
     remove: {
         label: "刪除{{name}}",
-        question: "要刪除「{{name}}」嗎？",
         final: "刪除後無法復原。",
-        withRecommendations: "它的推薦會一併刪除，而且無法復原。",
+        effects: {
+            restaurants: "它的推薦會一併刪除，而且無法復原。",
+            awardEntries: "餐廳本身會保留。",
+        },
         confirm: "刪除",
-        done: "已刪除「{{name}}」",
+        done: "已刪除",
     },
     fields: {
         name: "名稱",
@@ -113,6 +116,7 @@ export default {
     form: {
         optional: "{{label}}（選填）",
         save: "儲存",
+        resumed: "這是你先前的草稿，還沒有儲存。",
         saved: "已儲存",
         merged: "已儲存，並保留了另一位編輯的修改",
         clashed: "這筆資料在你編輯時被儲存過，請在標示的欄位選擇要保留的內容。",

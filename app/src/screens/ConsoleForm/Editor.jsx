@@ -13,7 +13,6 @@ import { useGoBack } from "../../navigation/useGoBack";
 import { IMAGE_UPLOAD } from "./controls/ImageUpload";
 import Duplicates from "./Duplicates";
 import Field from "./Field";
-import { handOver } from "./handover";
 import LeaveGuard from "./LeaveGuard";
 import Recommendations from "./Recommendations";
 import { styles } from "./styles";
@@ -31,7 +30,7 @@ const EXTRAS = { restaurants: { name: Duplicates, published: Recommendations } }
 const Editor = ({ start, asker }) => {
     const { t } = useTranslation("console");
     const goBack = useGoBack();
-    const editor = useEditor(start);
+    const editor = useEditor(start, asker);
     const { kind, id, fields, clashes, isDirty, isNew, saving } = editor;
     const { isOnline } = useConnection();
     const isUploading = useIsMutating({ mutationKey: IMAGE_UPLOAD }) > 0;
@@ -44,9 +43,8 @@ const Editor = ({ start, asker }) => {
         if (isDone) goBack();
     }, [isDone, goBack]);
 
-    const finish = ({ outcome, record }) => {
+    const finish = ({ outcome }) => {
         showToast({ message: t(`form.${outcome}`) });
-        if (asker) handOver(asker, record);
         setIsDone(true);
     };
 
@@ -71,6 +69,7 @@ const Editor = ({ start, asker }) => {
     return (
         <ConsolePage title={t(`kinds.${kind}.${isNew ? "new" : "edit"}`)} footer={footer} scrollRef={scroll}>
             <View ref={content} style={styles.form}>
+                {editor.isResumed && <Banner isInset icon="create-outline" message={t("form.resumed")} />}
                 {fields.map((field) => {
                     const Extra = EXTRAS[kind]?.[field.name];
                     return (

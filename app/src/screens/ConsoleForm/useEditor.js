@@ -5,6 +5,7 @@ import { KINDS } from "../../console/kinds";
 import { useWrite } from "../../console/queries";
 import { draftOfRecord, saveDraft } from "../../console/saveDraft";
 import { checkValues, formMessages, isShown, sameValues } from "../../console/values";
+import { handOver } from "./handover";
 
 const errorsOf = (messages = {}) =>
     Object.fromEntries(Object.entries(messages).map(([name, message]) => [name, { type: "rule", message }]));
@@ -12,8 +13,9 @@ const errorsOf = (messages = {}) =>
 /**
  * The state of a record's form. Every change is kept on the device as a draft, until it is saved or discarded.
  * @param {import("../../console/drafts").Draft} start
+ * @param {string} [asker] The field of another form that is given the saved record
  */
-export const useEditor = (start) => {
+export const useEditor = (start, asker) => {
     const { kind, id } = start;
     const [origin, setOrigin] = useState(start);
     const form = useForm({
@@ -59,6 +61,7 @@ export const useEditor = (start) => {
             fill(next.values);
             if (result.draft) return revealFirst(result.draft.clashes);
             dropDraft(kind, id);
+            if (asker) handOver(asker, result.record);
             onSaved(result);
         };
         const send = (checked) => saving.mutate({ ...origin, values: checked }, { onSuccess, onError: showRefusal });
@@ -73,5 +76,6 @@ export const useEditor = (start) => {
     };
 
     const isNew = origin.updatedAt === null;
-    return { kind, id, form, values, fields, clashes, isDirty, isNew, saving, fill, save, settleClash };
+    const isResumed = isDirty && origin === start && !sameValues(start.values, start.base);
+    return { kind, id, form, values, fields, clashes, isDirty, isNew, isResumed, saving, fill, save, settleClash };
 };

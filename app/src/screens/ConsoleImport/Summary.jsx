@@ -8,10 +8,13 @@ import Banner from "../../components/molecules/Banner/Banner";
 import SectionCard from "../../components/molecules/SectionCard/SectionCard";
 import ErrorBanner from "../../console/components/ErrorBanner";
 import { saveCsv } from "../../console/files";
+import { importerText } from "../../console/wording";
 import { styles } from "./styles";
 
 const SHOWN_ROWS = 50;
 const TONES = { created: "open", updated: "info", unchanged: "closed", refused: "danger" };
+
+const reasonOf = ({ reason }) => importerText(reason);
 
 const Rows = ({ icon, title, rows, total = rows.length, textOf, children }) => {
     const { t } = useTranslation("console");
@@ -76,7 +79,7 @@ const Summary = ({ fileName, summary }) => {
                 {caution("hoursNotUnderstood")}
                 {caution("withoutRecommendation")}
             </SectionCard>
-            <Rows icon="close-circle-outline" title={t("transfer.refused")} rows={refused} textOf={(row) => row.reason}>
+            <Rows icon="close-circle-outline" title={t("transfer.refused")} rows={refused} textOf={reasonOf}>
                 <AppText variant="small">{t("transfer.refusedHelp")}</AppText>
                 <Button
                     variant="quiet"
@@ -86,7 +89,7 @@ const Summary = ({ fileName, summary }) => {
                 />
                 <ErrorBanner error={saving.error} />
             </Rows>
-            <Rows icon="warning-outline" title={t("transfer.warnings")} rows={warnings} textOf={(row) => row.reason} />
+            <Rows icon="warning-outline" title={t("transfer.warnings")} rows={warnings} textOf={reasonOf} />
             <Rows
                 icon="list-outline"
                 title={t("transfer.accepted")}

@@ -43,7 +43,7 @@ const ImageUpload = ({ value, onChange, disabled }) => {
     return (
         <>
             <View style={styles.row}>
-                <ProductImage url={shown} />
+                <ProductImage url={shown} size="medium" />
                 <Button
                     variant="quiet"
                     icon="image-outline"

@@ -1,0 +1,158 @@
+import { Platform } from "react-native";
+import { renderApp } from "../../support/renderApp";
+
+jest.mock("expo-crypto", () => ({ getRandomBytes: (length) => require("node:crypto").randomBytes(length) }));
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.mock("expo-file-system", () => {
+    const written = new Map();
+    class File {
+        constructor(folder, name) {
+            this.uri = `${folder}/${name}`;
+        }
+        create() {}
+        write(content) {
+            written.set(this.uri, content);
+        }
+    }
+    return { File, Paths: { cache: "file:///cache" }, written };
+});
+
+const TOKEN = "a-test-token";
+const emptyList = () => ({ items: [], total: 0 });
+const echo = ({ body }) => ({ ...body, updatedAt: "2027-01-01T00:00:00.000Z" });
+
+const ROUTES = {
+    "POST /auth/login": () => ({ token: TOKEN, expiresAt: "2099-01-01T00:00:00.000Z" }),
+    "GET /curator/channels": emptyList,
+    "GET /curator/products": emptyList,
+    "GET /curator/places": emptyList,
+    "POST /curator/channels": echo,
+};
+
+const openConsole = async (path, { routes, ...options } = {}) => {
+    const app = await renderApp({
+        url: `foodmap://console/${path}`,
+        routes: { ...ROUTES, ...routes },
+        prepare: () => {
+            // The timer that forgets a finished mutation would keep Jest from exiting.
+            require("../../../src/data/queryClient").queryClient.getDefaultOptions().mutations.gcTime = Infinity;
+            // A phone's FormData, which takes a file by its uri.
+            global.FormData = require("react-native/Libraries/Network/FormData").default;
+        },
+        ...options,
+    });
+    const { screen, fireEventAsync, server } = app;
+    const press = async (name) => fireEventAsync.press(await screen.findByRole("button", { name, disabled: false }));
+    const type = async (label, text) => fireEventAsync.changeText(await screen.findByLabelText(label), text);
+    const signIn = async (words = ["Username", "Password", "Sign in"]) => {
+        await type(words[0], "editor");
+        await type(words[1], "a long test password");
+        await press(words[2]);
+    };
+    await signIn(options.words);
+    const sent = (route) => server.requests.filter((request) => request.route === route);
+    return { ...app, press, type, signIn, sent };
+};
+
+test("a draft survives a 401 and a restart, and its token stays out of plain storage", async () => {
+    const expire = () => {
+        throw { status: 401, data: { code: "unauthorized" } };
+    };
+    const first = await openConsole("channels", { routes: { "POST /curator/channels": expire } });
+    await first.press("New");
+    await first.type("Name", "寫到一半");
+    expect(require("expo-secure-store").setItemAsync.mock.lastCall[1]).toContain(TOKEN);
+    expect(JSON.stringify(first.disk)).not.toContain(TOKEN);
+    await first.press("Save");
+    await first.signIn();
+    await first.screen.findByDisplayValue("寫到一半");
+    const [{ body: firstTry }] = first.sent("POST /curator/channels");
+
+    const { press, screen, sent, waitFor } = await openConsole("", { disk: first.disk });
+    await press(/寫到一半/);
+    await press("Save");
+    await screen.findByText("Saved");
+    expect(sent("POST /curator/channels").map(({ body }) => body)).toEqual([firstTry]);
+    await waitFor(() => expect(sent("GET /catalogue").length).toBeGreaterThan(1));
+});
+
+test("leaving a changed form asks first", async () => {
+    const { press, type, screen } = await openConsole("channels");
+    await press("New");
+    await type("Name", "Unsaved");
+    await press("Back");
+    await press("Keep editing");
+    await screen.findByDisplayValue("Unsaved");
+    await press("Back");
+    await press("Discard");
+    await screen.findByText("No channels yet");
+    expect(screen.queryByText("Unsaved drafts")).toBeNull();
+});
+
+test("the form's and the server's messages are both translated", async () => {
+    const refuse = () => {
+        throw { status: 422, data: { code: "invalid", fields: { name: "Cannot be changed" } } };
+    };
+    const { press, type, screen } = await openConsole("channels", {
+        language: "zh",
+        words: ["帳號", "密碼", "登入"],
+        routes: { "POST /curator/channels": refuse },
+    });
+    await press("新增");
+    await type("名稱", "𩵚".repeat(61));
+    await press("儲存");
+    await screen.findByText("最多 60 個字");
+    await type("名稱", "𩵚".repeat(60));
+    await press("儲存");
+    await screen.findByText("無法修改");
+});
+
+test("a product's fields bring their keypads, and a photo from the library is uploaded", async () => {
+    const { press, screen, sent } = await openConsole("products", {
+        routes: { "POST /curator/images": () => ({ url: "/images/one.webp" }) },
+    });
+    await press("New");
+    expect(await screen.findByLabelText("Price in NT$ (optional)")).toHaveProp("inputMode", "numeric");
+    expect(screen.getByLabelText("Video link")).toHaveProp("inputMode", "url");
+    expect(screen.getByLabelText("Quote")).toHaveProp("autoCorrect", false);
+    expect(screen.getByLabelText("Release month").props.keyboardType).toBe(
+        { ios: "numbers-and-punctuation", android: undefined }[Platform.OS],
+    );
+
+    const photo = { uri: "file:///photos/1.jpg", fileName: "1.jpg", mimeType: "image/jpeg" };
+    require("expo-image-picker").launchImageLibraryAsync.mockResolvedValue({ assets: [photo] });
+    await press("Upload a photo");
+    await screen.findByDisplayValue("/images/one.webp");
+    const [{ body, headers }] = sent("POST /curator/images");
+    expect(body.getAll("file")).toEqual([{ uri: photo.uri, name: "1.jpg", type: "image/jpeg" }]);
+    expect(headers["Content-Type"]).toBe("multipart/form-data");
+});
+
+test("a tap on the phone's map gives a place its coordinates", async () => {
+    const { press, screen, fireEventAsync, layOutMap } = await openConsole("places");
+    await press("New");
+    await press("Pick on the map");
+    await layOutMap();
+    const coordinate = { latitude: 24.123456789, longitude: 120.6 };
+    await fireEventAsync.press(screen.getByTestId("native-map"), { nativeEvent: { coordinate } });
+    expect(screen.getByLabelText("Coordinates")).toHaveDisplayValue("24.123457, 120.6");
+});
+
+test("an export goes to the share sheet byte for byte, and an oversized import is refused unsent", async () => {
+    const bytes = Uint8Array.from([0xef, 0xbb, 0xbf, 0x61]);
+    const { press, screen, waitFor } = await openConsole("import", {
+        routes: { "GET /curator/export/places": () => bytes.buffer },
+    });
+    await press("Export Places");
+    const uri = "file:///cache/places.csv";
+    await waitFor(() => expect(require("expo-sharing").shareAsync).toHaveBeenCalledWith(uri, expect.anything()));
+    expect(require("expo-file-system").written.get(uri)).toEqual(bytes);
+
+    const huge = { uri: "file:///huge.csv", name: "huge.csv", size: 60 * 1024 * 1024 };
+    require("expo-document-picker").getDocumentAsync.mockResolvedValue({ assets: [huge] });
+    await press("Choose a file");
+    await screen.findByText("That file is too large.");
+    expect(screen.getByRole("button", { name: "Preview" })).toBeDisabled();
+});
