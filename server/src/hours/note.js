@@ -5,7 +5,7 @@ const IN_THE_TABLE = new Set(["hours", "heading", "mealHeading", "noDaysOff"]);
 const WEEKLY_KINDS = new Set(["daysOff", "opensAt", "closesAt", "noBreak"]);
 const OPENING_BRACKETS = /[(（【[《〈「]/g;
 const CLOSING_BRACKETS = /[)）】\]》〉」]/g;
-const LOOSE_ENDS = /^[\s\p{Pd}~～,，、;；:：/|。)）】\]》〉」]+|[\s\p{Pd}~～,，、;；:：/|。(（【[《〈「]+$/gu;
+const LOOSE_ENDS = /^[\s\p{Pd}~～,，、;；:：/|。)）】\]》〉」]+|[\s\p{Pd}~～,，、;；:：/|。(（【[《〈「]{1,20}$/gu;
 
 const isInTheTable = ({ kind, meaning }) =>
     IN_THE_TABLE.has(kind) || (WEEKLY_KINDS.has(kind) && meaning.days.every(({ mask }) => mask > 0));

@@ -15,10 +15,10 @@ const DATES = `${MONTH}(?: ${DATE})?(?: ?- ?(?:${MONTH}(?: ${DATE})?|${DATE}))?`
 const DAYS = String.raw`(?:PH(?: [-+]1 day)?|${WEEKDAY}(?: ?- ?${WEEKDAY}|\[${listOf("(?:-[1-5]|[1-5](?:-[1-5])?)")}\])?)`;
 const TIMES = String.raw`\d\d?:\d\d(?: ?- ?\d\d?:\d\d\+?|\+)`;
 const RULE = new RegExp(
-    ` *(?:(${listOf(DATES)}):? *)?(?:(${listOf(DAYS)}):? *)?(24/7|${listOf(TIMES)})? *(open|off|closed|unknown)? *(?:"([^"]*)")? *([;,]|$)`,
+    ` ?(?:(${listOf(DATES)}):? ?)?(?:(${listOf(DAYS)}):? ?)?(24/7|${listOf(TIMES)})? ?(open|off|closed|unknown)? ?(?:"([^"]*)")? ?([;,]|$)`,
     "y",
 );
-const KEYWORD = new RegExp(String.raw`^ *(?:24/7|off *$|closed *$)|\b(?:${WEEKDAY}|${MONTH}|PH)\b`);
+const KEYWORD = new RegExp(String.raw`^(?:24/7|off$|closed$)|\b(?:${WEEKDAY}|${MONTH}|PH)\b`);
 const UNSUPPORTED = /\b(?:week \d|SH\b|easter|sun(?:rise|set)|dawn|dusk)|\|\|/;
 const ALL_DAY = surely([[0, DAY_MINUTES]]);
 
@@ -74,11 +74,13 @@ const ruleOf = ([, dates, days, times, state, comment], isAdditional) => {
 
 /**
  * Reads OpenStreetMap's `opening_hours` syntax, where a later rule replaces an earlier one.
- * @param {string} text
+ * @param {string} value
  * @returns {{ rules: import("./rules/rule.js").Rule[], comments: string[] } | null} Null for any other text
  */
-export const readOpenStreetMap = (text) => {
-    if (!KEYWORD.test(text)) return null;
+export const readOpenStreetMap = (value) => {
+    if (!KEYWORD.test(value)) return null;
+    // With single spaces, RULE has no run of them to backtrack over.
+    const text = value.replace(/ {2,}/g, " ");
     if (UNSUPPORTED.test(text)) return { rules: UNREAD_RULES, comments: [] };
     const rules = [];
     const comments = [];

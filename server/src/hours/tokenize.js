@@ -31,13 +31,13 @@ const date = ([, year, month, day]) => ({
 
 /** What a run of digits can be, in the order tried. */
 const DIGIT_SHAPES = [
-    [/([0-2]?\d):([0-5]\d)(?!\d)/y, clock],
+    [/([0-2]?\d):([0-5]\d)(?::00)?(?!\d)/y, clock],
     [/24 ?(?:個?小時|h(?:ou)?rs?|h(?![a-z]))(?! ?[前內網客])|24[/x]7(?!\d)/y, () => ({ kind: "allDay" })],
     [/(20\d\d|1[01]\d) ?[-/.年] ?(1[0-2]|0?[1-9]) ?[-/.月] ?([0-3]?\d)(?![\d:]) ?[日號]?/y, date],
     // Telephone numbers: nine digits or more, so that 0900-2100 is not one.
     [/(?:0\d{1,2}[-) ] ?\d{3,4}[- ]?\d{4}|09\d\d[- ]?\d{3}[- ]?\d{3}|0800-\d{3}-?\d{3})(?![\d:])/y, () => OTHER],
     // 11:0014:30 is two times whose dash was lost, but 14:300 is a slip.
-    [/(\d\d?) ?:[ :.~]?([0-5]\d|0)(?=\d\d? ?:|\d{4}|[^\d:]|:(?!\d)|:00(?!\d)|$)(?::00)?/y, clock],
+    [/(\d\d?) ?:[ :.~]?([0-5]\d|0)(?=\d\d? ?:|\d{4}|[^\d:]|:(?!\d)|$)/y, clock],
     [/\d{1,4}:\d{1,3}(?![\d:])/y, () => ({ kind: "clock", hour: NaN, minute: NaN })],
     [
         /(\d\d?)(?:\.([0-5][05])|;([03]0))(?![\d:])/y,

@@ -24,7 +24,10 @@ const MEALS = {
     lateNight: { doubt: [21 * HOUR, END_OF_NIGHT] },
 };
 
-const reshape = ({ open, possible }, change) => ({ open: change(open), possible: change(possible) });
+const reshape = (day, change) => {
+    const open = change(day.open);
+    return { open, possible: unite(open, change(day.possible)) };
+};
 const isClosed = ({ possible }) => possible.length === 0;
 
 /** A heading's hours, on a day that a wider or an equal heading may already have given some. */

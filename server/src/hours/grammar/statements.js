@@ -51,10 +51,10 @@ const OTHER_TIMES = [
 
 const EXCEPTIONS = [
     [
-        "list (asUsual | open | noDaysOff)? gap? other? (postponed | nextDay (?= closed)) (word | few | off){0,6}",
+        "list (asUsual | open | noDaysOff)? gap? other? (postponed | nextDay (?= closed | postponed)) (word | few | off){0,6}",
         postponed,
     ],
-    ["(postponed | nextDay) (word | few){0,3} off (dayCount | spareDays)?", postponed],
+    ["(postponed | nextDay) (word | few){0,3} (off | (?<= nextDay) postponed) (dayCount | spareDays)?", postponed],
     ["except list (excepted | (?! hoursAhead)) off? | list excepted", about("excepted")],
     ["many asUsual (?= gap hoursAhead)", heading],
     ["list (asUsual | noDaysOff) (?! hoursAhead) open?", about("asUsual")],

@@ -23,7 +23,7 @@ const BY_PERIOD = {
 const inPeriod = (time, period) => (isTwentyFourHour(time) ? written(time) : BY_PERIOD[period](written(time) % NOON));
 
 const nextAfter = (minutes, from, step = DAY_MINUTES) =>
-    minutes > from ? minutes : nextAfter(minutes + step, from, step);
+    minutes > from ? minutes : minutes + (Math.floor((from - minutes) / step) + 1) * step;
 
 /** When a shift starts, or NaN when that cannot be told. */
 const startOf = (start, end, { meal, previous }) => {

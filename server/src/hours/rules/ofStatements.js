@@ -65,7 +65,9 @@ const movedTime = (statement) => {
     const when = days.map((selector) =>
         isWeekly(selector) || !block.days ? selector : allOf(selector, anyOf(...block.days)),
     );
-    const details = { minutes: minutesNear(time, usual), keepsLaterShifts: isMidway || isOneShift };
+    const minutes = minutesNear(time, usual);
+    if (minutes > END_OF_NIGHT) return unsettled(statement);
+    const details = { minutes, keepsLaterShifts: isMidway || isOneShift };
     return [...orElse(when, block.hours), ...each(when, kind, RANK.adjustment, details)];
 };
 

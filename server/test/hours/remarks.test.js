@@ -1,0 +1,115 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { MAX_HOURS_LENGTH } from "../../../core/src/limits.js";
+import { closureOf, parseHours } from "../../src/hours/parse.js";
+import { statusAt, weekOf } from "./support.js";
+
+const assertLeavesHours = (hoursKind, clauses) => {
+    for (const clause of clauses) {
+        const text = `11:00-20:00 ${clause}`;
+        assert.equal(weekOf(text), "11:00–20:00", text);
+        assert.equal(statusAt(text).hoursKind, hoursKind, text);
+        assert.equal(statusAt(text, "2027-01-11 21:00").state, "closed", text);
+    }
+};
+
+test("last orders, advice and contact details change nothing", () => {
+    assertLeavesHours("exact", [
+        "(最後點餐19:30)",
+        "19:30最後點餐",
+        "L.O. 19:30",
+        "平日最後點餐19:00，假日最後點餐19:30",
+        "假日建議提前訂位",
+        "採預約制",
+        "全年無休",
+        "平日下午茶 14:00-17:00",
+        "Happy Hour 17:00-19:00",
+        "☎️ 02-2345-6789",
+        "電話 0912-345-678 https://example.com/11-22",
+        "台北市中山路二段20巷 15號2樓",
+        "低消100-300元，6-12歲半價",
+    ]);
+});
+
+test("irregular days off and selling out are a caveat", () => {
+    assertLeavesHours("caveat", [
+        "不定休",
+        "(不定期公休)",
+        "售完為止",
+        "月休四天",
+        "平日不定時休",
+        "公休日請見粉專",
+        "遇颱風暫停營業",
+    ]);
+});
+
+test("the note has what the week cannot say, in the shop's own words", () => {
+    const notes = {
+        "11:00-20:00 週一公休": null,
+        "平日11:00-20:00，假日10:00-21:00，全年無休": null,
+        "１１：００－２０：００（隔周一公休）": "隔周一公休",
+        "𝟏𝟏:𝟎𝟎-𝟐𝟎:𝟎𝟎 週一休，初一、十五公休": "初一、十五公休",
+        "11:00-14:00(最後點餐13:30) 17:00-21:00(售完為止)": "最後點餐13:30；售完為止",
+        "17:00-12:00": "17:00-12:00",
+        "夏季10:00-20:00 冬季10:00-18:00": "夏季10:00-20:00 冬季10:00-18:00",
+        請電話洽詢: "請電話洽詢",
+    };
+    for (const [text, note] of Object.entries(notes)) assert.equal(statusAt(text).note, note, text);
+});
+
+test("a text is understood unless it leaves part of an ordinary week unknown", () => {
+    for (const text of ["11:00-20:00 過年休", "平日9-17 假日9-18 週一休，遇假日順延", "Mo-Fr 09:00-17:00", "已歇業"]) {
+        assert.equal(parseHours(text).understood, true, text);
+    }
+    for (const text of ["", "請電洽", "06:00~售完", "11:00-20:00 隔週一休", "週一公休", "Mo-Su 11:00-09:30"]) {
+        assert.equal(parseHours(text).understood, false, text);
+    }
+});
+
+test("a shop that has closed for good is permanently closed", () => {
+    for (const text of ["已歇業", "11:00-20:00 歇業", "本店已於2024/5/31結束營業", "Permanently closed"]) {
+        assert.equal(statusAt(text, "2027-01-11 12:00").state, "permanently_closed", text);
+    }
+});
+
+test("a shop that has closed for now, or moved, is never open and not permanently closed", () => {
+    for (const text of [
+        "暫停營業",
+        "暫時歇業",
+        "暫停營業\n週一 11:00-20:00",
+        "11:00-20:00 暫停營業",
+        "11:00-20:00(目前暫時停業中)",
+        "11:00-20:00 內部整修",
+        "11:00-20:00 已搬遷至新址",
+        "11:00-20:00(休到3月中旬)",
+        "11:00-20:00 3/31結束營業",
+    ]) {
+        const { state, changes, note } = statusAt(text, "2027-01-11 12:00");
+        assert.deepEqual({ state, changes, note }, { state: "unknown", changes: [], note: text });
+    }
+});
+
+test("a note in a name tells of a closure", () => {
+    const closures = {
+        "阿明小吃(已歇業)": "permanent",
+        "阿明小吃（中正店－結束營業）": "permanent",
+        "阿明小吃（舊址－已搬家）": "temporary",
+        "(暫停服務)阿明咖啡": "temporary",
+        "阿明小吃【暫時歇業】": "temporary",
+        "三日夏天晚餐(歇業)": "permanent",
+        歇心茶樓: null,
+        今日休閒農場: null,
+        "11:00-20:00 售完提早結束營業": null,
+        "11:00-20:00 週一歇業": null,
+    };
+    for (const [text, closure] of Object.entries(closures)) assert.equal(closureOf(text), closure, text);
+});
+
+test("no text, or one over the limit, is unknown", () => {
+    const longest = "11:00-20:00".padEnd(MAX_HOURS_LENGTH, "。");
+    assert.equal(weekOf(longest), "11:00–20:00");
+    for (const text of [null, undefined, "", " \n", `${longest}。`]) {
+        const { state, note } = statusAt(text);
+        assert.deepEqual({ state, note }, { state: "unknown", note: null });
+    }
+});
