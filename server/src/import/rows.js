@@ -55,7 +55,7 @@ const checkCells = ({ headers, isDelimited }, cells, row) => {
         const counts = `${cells.length} cells and the header has ${headers.length}`;
         throw new RowRefusal(`The row has ${counts}. Put quotation marks around a cell that holds a comma.`);
     }
-    if (row.text("name") === undefined) throw new RowRefusal("The name is missing.");
+    if (row.line("name") === undefined) throw new RowRefusal("The name is missing.");
 };
 
 /**

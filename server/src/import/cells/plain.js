@@ -19,7 +19,7 @@ export const filledText = (cell) => {
  * Text on one line, as a name or an address is.
  * @param {string | undefined} text
  */
-export const oneLine = (text) => text?.replace(/[\p{Control}\u00a0]+/gu, " ");
+export const oneLine = (text) => text?.replace(/[\p{Control}\u00a0]+/gu, " ").trim() || undefined;
 
 /**
  * The form in which words are looked up: folded, with letters and digits only.

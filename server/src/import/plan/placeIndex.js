@@ -71,7 +71,9 @@ export class PlaceIndex {
      */
     named(key, point) {
         if (!point) return this.#exact.anywhere(key);
-        return this.#exact.near(key, point).sort((a, b) => metresBetween(point, a) - metresBetween(point, b));
+        return this.#exact
+            .near(key, point)
+            .sort((a, b) => metresBetween(point, a) - metresBetween(point, b) || (a.placeId < b.placeId ? -1 : 1));
     }
 
     /**

@@ -16,6 +16,7 @@ import { stagePlace } from "./stagePlace.js";
  * @property {"places" | "restaurants" | "awards" | "products"} kind
  * @property {import("../options.js").ImportOptions} options
  * @property {number} now Unix milliseconds
+ * @property {object[]} rows The values of every row that could be read
  * @property {Draft} draft
  * @property {Sources} sources
  * @property {PlaceIndex} index
@@ -82,6 +83,7 @@ export const planImport = async (db, { kind, items, source, options, now }, onPr
         kind,
         options,
         now,
+        rows,
         draft: await Draft.load(db, [...ALWAYS_NEEDED, ...needs]),
         sources: await Sources.load(db, source, rows),
         index: new PlaceIndex(),

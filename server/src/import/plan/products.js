@@ -6,12 +6,14 @@ import { Groups } from "../groups.js";
 import { nameKey } from "./names.js";
 import { publishing } from "./stageRestaurant.js";
 
-// A product is one channel's word on one item. Each key finds it when a field that the others need has been changed.
+// A product is one channel's word on one item. The looser keys find it after its video, month or name has changed.
 const keysOf = ({ name, chain, channelId, releaseMonth, videoUrl, quote }) => ({
     listing: [nameKey(name), chain, channelId, releaseMonth].join(" "),
     video: [nameKey(name), chain, videoUrl].join(" "),
     words: [videoUrl, quote].join(" "),
 });
+
+const itemOf = ({ name, chain }) => `${nameKey(name)} ${chain}`;
 
 /**
  * Makes the function that stages a row of products.
@@ -24,6 +26,8 @@ export const productStager = (plan) => {
     const remember = (product) => Object.values(keysOf(product)).forEach((key) => byKey.add(key, product));
     draft.records.products.forEach(remember);
     const rowsById = new Map();
+    const rowsByItem = new Groups();
+    for (const row of plan.rows) rowsByItem.add(itemOf(row), row);
 
     const findProduct = (id, fields) => {
         if (draft.records.products.has(id)) return draft.records.products.get(id);
@@ -35,12 +39,10 @@ export const productStager = (plan) => {
             correctedFieldsOf(product).includes("name");
         // Rows that each bring their own id are separate products, as in an export.
         const listed = byKey.of(keys.listing).filter((product) => !id || isFree(product));
-        return (
-            listed.find(({ videoUrl }) => videoUrl === fields.videoUrl) ??
-            listed.find(isFree) ??
-            byKey.of(keys.video).find(isFree) ??
-            byKey.of(keys.words).find(wasRenamed)
-        );
+        const exact = listed.find(({ videoUrl }) => videoUrl === fields.videoUrl);
+        // When a file has several rows for one item, a near match may be another row's product.
+        if (exact || rowsByItem.of(itemOf(fields)).length > 1) return exact ?? byKey.of(keys.words).find(wasRenamed);
+        return listed.find(isFree) ?? byKey.of(keys.video).find(isFree) ?? byKey.of(keys.words).find(wasRenamed);
     };
 
     return (item) => {
