@@ -98,10 +98,13 @@ browserTest("a failing places service shows the banner until it works again", as
 browserTest("a status request that gets no answer is given up", async (t) => {
     const app = await startWithTwo(t);
     const { page } = await app.open(null);
-    await page.route("/status", () => {}, { times: 1 });
+    // The first request hangs. Any later one fails, which keeps the banner up for as long as the test needs.
+    let attempts = 0;
+    await page.route("/status", (route) => attempts++ > 0 && route.fulfill({ status: 503 }));
     await page.goto("/");
-
     await untilAllUnknown(page);
+
+    await page.unrouteAll();
     await untilRecovered(page);
 });
 

@@ -7,13 +7,14 @@ afterEach(() => jest.useRealTimers());
 
 const fix = ({ lat, lng }, accuracy = 20) => ({ coords: { latitude: lat, longitude: lng, accuracy } });
 
-/** Starts the app with location granted, and a hook that asks where the phone is. */
+/** Starts the app with location granted, and asks where the phone is. */
 const locateWith = async (getPosition, position = TAIPEI) => {
     const prepare = () => require("expo-location").getCurrentPositionAsync.mockImplementation(getPosition);
     const app = await renderSaved({ position, prepare });
-    const { result } = app.renderHook(require("../../../src/data/useLocation").useLocation);
+    const { locate, useLocationStore } = require("../../../src/data/useLocation");
+    await app.act(async () => void locate());
     await app.pass(100);
-    return { ...app, result };
+    return { ...app, location: useLocationStore.getState };
 };
 
 test.each([
@@ -26,32 +27,32 @@ test.each([
         { phase: "unavailable", position: null },
     ],
 ])("%s", async (_, getPosition, expected) => {
-    const { result } = await locateWith(getPosition);
-    expect(result.current).toMatchObject(expected);
+    const { location } = await locateWith(getPosition);
+    expect(location()).toMatchObject(expected);
 });
 
 test("a fix that does not come ends in our own timeout, and is still taken if it comes later", async () => {
     let deliver;
-    const { result, pass, act } = await locateWith(() => new Promise((resolve) => (deliver = resolve)));
+    const { location, pass, act } = await locateWith(() => new Promise((resolve) => (deliver = resolve)));
     await pass(7000);
-    expect(result.current.phase).toBe("locating");
+    expect(location().phase).toBe("locating");
     await pass(1500);
-    expect(result.current).toMatchObject({ phase: "unavailable", position: null });
+    expect(location()).toMatchObject({ phase: "unavailable", position: null });
 
     await act(async () => deliver(fix(TAIPEI)));
-    expect(result.current).toMatchObject({ phase: "found", position: TAIPEI });
+    expect(location()).toMatchObject({ phase: "found", position: TAIPEI });
 });
 
 test("permission given in the system's settings is noticed on return, without asking again", async () => {
-    const { result, setAppState } = await locateWith(async () => fix(TAIPEI), null);
-    expect(result.current.phase).toBe("denied");
+    const { location, setAppState } = await locateWith(async () => fix(TAIPEI), null);
+    expect(location().phase).toBe("denied");
     const Location = require("expo-location");
     Location.getForegroundPermissionsAsync.mockResolvedValue({ status: "granted" });
 
     await setAppState("background");
     await setAppState("active");
 
-    expect(result.current.phase).toBe("found");
+    expect(location().phase).toBe("found");
     expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
 });
 

@@ -134,6 +134,19 @@ test("places are asked for 50 at a time, once each, and no more than fit are sto
     expect(disk.statuses).toContain("place419");
 });
 
+test("rows that scroll into view just after an answer share one request", async () => {
+    const { act, pass, requestsTo } = await renderSaved({ disk: {} });
+    const { watchPlaces } = require("../../../src/data/status/useStatusSync");
+
+    for (const placeId of ["a", "b", "c", "d"]) {
+        await act(async () => watchPlaces([placeId]));
+        await pass(50);
+    }
+    await pass(1000);
+
+    expect(requestsTo(STATUS).map(({ body }) => body.placeIds)).toEqual([["a"], ["b", "c", "d"]]);
+});
+
 test("a screen that is out of sight asks for nothing", async () => {
     const { screen, fireEventAsync, pass, requestsTo } = await renderSaved();
     await screen.findByText("Open now");
