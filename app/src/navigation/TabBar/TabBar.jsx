@@ -25,7 +25,7 @@ const TabBar = ({ state, descriptors, navigation, insets }) => (
                         style={styles.tab}
                     >
                         <Icon name={isCurrent ? icon : `${icon}-outline`} size={sizes.iconLarge} color={color} />
-                        <AppText variant="tag" color={color} style={styles.label}>
+                        <AppText variant="tag" color={color} numberOfLines={1} style={styles.label}>
                             {title}
                         </AppText>
                     </Touchable>

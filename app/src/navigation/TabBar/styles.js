@@ -7,10 +7,11 @@ export const styles = StyleSheet.create({
     tab: {
         flexGrow: 1,
         flexShrink: 1,
+        minWidth: sizes.target + spacing.xxxl,
         alignItems: "center",
         minHeight: sizes.tabBar,
         paddingVertical: spacing.xxs,
         outlineOffset: -spacing.xxs,
     },
-    label: { minWidth: sizes.target + spacing.xxxl, textAlign: "center" },
+    label: { maxWidth: "100%", textAlign: "center" },
 });
