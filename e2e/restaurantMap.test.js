@@ -75,6 +75,20 @@ browserTest("check 4: an open place has a green pin, and its sheet says Open now
     await expectShown(page, "pin-sheet", 0);
 });
 
+browserTest("dragging a pin's sheet down closes it, and opens nothing", async (t) => {
+    const app = await startGuide(t);
+    await app.addShop("Noodles");
+    const { page } = await app.open("/", { position: TAIPEI });
+    await pinOf(page, "Noodles").click();
+    await shown(page, "pin-sheet").getByText("Noodles", { exact: true }).hover();
+
+    await page.mouse.down();
+    await page.mouse.move(100, VIEWPORTS.phone.height - 10, { steps: 10 });
+    await page.mouse.up();
+    await expectShown(page, "pin-sheet", 0);
+    await pinOf(page, "Noodles").waitFor();
+});
+
 browserTest("all of Taiwan is in view, clusters add up, and a tap zooms in", async (t) => {
     const app = await startGuide(t, { sample: 300 });
     const { page } = await app.open("/");

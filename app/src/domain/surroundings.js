@@ -1,19 +1,23 @@
-import { metresBetween } from "@foodmap/core/geo";
 import { itemsIn } from "./area.js";
 
 /** @typedef {{ lat: number, lng: number, zoom: number }} Camera */
 
-const EQUATOR_METRES_PER_PIXEL = 156_543;
-const METRES_PER_DEGREE = 111_195;
-
 const NEARBY_DEGREES = 0.03;
 const ENOUGH_CHOICES = 12;
-// Half a small phone's width, less a pin.
-const REACH_PIXELS = 140;
+// From the middle of a small phone's map to a pin at its edge.
+const REACH_PIXELS = { across: 145, along: 220 };
 const [FURTHEST_ZOOM, CLOSEST_ZOOM, ROUGH_ZOOM] = [13, 16, 12];
 const ABOVE_SHEET_PIXELS = 80;
 
-const metresPerPixel = (lat, zoom) => (EQUATOR_METRES_PER_PIXEL * Math.cos((lat * Math.PI) / 180)) / 2 ** zoom;
+// At zoom 0. Each zoom halves them.
+const LNG_PER_PIXEL = 360 / 256;
+const latPerPixel = (lat) => LNG_PER_PIXEL * Math.cos((lat * Math.PI) / 180);
+
+const closestZoomShowing = (centre, { lat, lng }) => {
+    const across = (REACH_PIXELS.across * LNG_PER_PIXEL) / Math.abs(lng - centre.lng);
+    const along = (REACH_PIXELS.along * latPerPixel(lat)) / Math.abs(lat - centre.lat);
+    return Math.log2(Math.min(across, along, 2 ** CLOSEST_ZOOM));
+};
 
 /**
  * The camera on the diner that shows a dozen choices: a few streets in a city, a whole town in the country.
@@ -31,12 +35,9 @@ export const aroundDiner = (selection, { position, isApproximate }) => {
         south: lat - NEARBY_DEGREES,
         north: lat + NEARBY_DEGREES,
     });
-    const distances = nearby.map((item) => metresBetween(position, item)).sort((a, b) => a - b);
-    const reach = distances.slice(0, ENOUGH_CHOICES).at(-1) ?? Infinity;
-
-    let zoom = CLOSEST_ZOOM;
-    while (zoom > FURTHEST_ZOOM && reach > REACH_PIXELS * metresPerPixel(lat, zoom)) zoom--;
-    return { lat, lng, zoom };
+    const zooms = nearby.map((item) => closestZoomShowing(position, item)).sort((a, b) => b - a);
+    const zoom = Math.floor(zooms.slice(0, ENOUGH_CHOICES).at(-1) ?? FURTHEST_ZOOM);
+    return { lat, lng, zoom: Math.max(FURTHEST_ZOOM, zoom) };
 };
 
 /**
@@ -45,7 +46,7 @@ export const aroundDiner = (selection, { position, isApproximate }) => {
  * @returns {Camera}
  */
 export const clearOfSheet = ({ lat, lng, zoom }) => ({
-    lat: lat - (ABOVE_SHEET_PIXELS * metresPerPixel(lat, zoom)) / METRES_PER_DEGREE,
+    lat: lat - (ABOVE_SHEET_PIXELS * latPerPixel(lat)) / 2 ** zoom,
     lng,
     zoom,
 });

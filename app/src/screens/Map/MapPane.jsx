@@ -8,6 +8,7 @@ import MapCanvas from "../../components/molecules/MapCanvas/MapCanvas";
 import { nearestTo } from "../../domain/area";
 import { expand, markerOf, viewOf } from "../../domain/clusters";
 import { clearOfSheet } from "../../domain/surroundings";
+import { useLayout } from "../../theme/useLayout";
 import LiftedNote from "./LiftedNote";
 import { updateMap } from "./mapState";
 import OpenLine from "./OpenLine";
@@ -37,6 +38,7 @@ const isUnderSheet = ({ lat }, { north, south }) => (north - lat) / (north - sou
 const MapPane = ({ mode, selection, open, selected, isCovered, notice, onOpenDetail }) => {
     const { t } = useTranslation("map");
     const isFocused = useIsFocused();
+    const { isWide } = useLayout();
     const camera = useCamera(mode, selection);
     const view = isCovered ? null : camera.view;
     const { markers, shown, tally } = useMarkers({ selection, view, open, selectedId: selected?.id });
@@ -81,8 +83,8 @@ const MapPane = ({ mode, selection, open, selected, isCovered, notice, onOpenDet
                 onMarkerPress={pressMarker}
                 onMapPress={() => updateMap(mode, { selectedId: null })}
             />
-            <View style={styles.hints}>
-                {Boolean(notice) && <View style={styles.card}>{notice}</View>}
+            <View style={[styles.hints, isWide && styles.besideZoom]}>
+                {Boolean(notice) && <View style={[styles.card, styles.shrink]}>{notice}</View>}
                 <LiftedNote mode={mode} />
                 {tally && selection.count > 0 && (
                     <OpenLine isInset tally={tally} style={styles.card} onZoomIn={zoomIn} />
@@ -97,7 +99,7 @@ const MapPane = ({ mode, selection, open, selected, isCovered, notice, onOpenDet
                     />
                 )}
             </View>
-            {spot && isFocused && (
+            {spot && isFocused && !selected && (
                 <SpotSheet restaurants={spot} at={open.at} onPress={onOpenDetail} onClose={() => setSpot(null)} />
             )}
         </View>

@@ -13,6 +13,8 @@ import { useDistanceText } from "../../i18n/useDistanceText";
 import { priceSigns } from "../../i18n/useFilterLabel";
 import { styles } from "./styles";
 
+const DRAG_DISTANCE = 16;
+
 /**
  * The tappable part of the pin's sheet.
  * @param {object} props
@@ -33,8 +35,22 @@ const PinSummary = ({ restaurant, at, onPress }) => {
         summary.current.focus({ preventScroll: true });
     }, [id]);
 
+    // Dragging the sheet with a mouse ends in a click.
+    const pressedAtY = useRef(NaN);
+    const press = (event) => {
+        const isDrag = Math.abs(event.nativeEvent.pageY - pressedAtY.current) > DRAG_DISTANCE;
+        pressedAtY.current = NaN;
+        if (!isDrag) onPress(restaurant);
+    };
+
     return (
-        <Touchable ref={summary} isCard style={styles.summary} onPress={() => onPress(restaurant)}>
+        <Touchable
+            ref={summary}
+            isCard
+            style={styles.summary}
+            onPressIn={({ nativeEvent }) => (pressedAtY.current = nativeEvent.pageY)}
+            onPress={press}
+        >
             <View style={styles.nameRow}>
                 <AppText variant="title" numberOfLines={2} style={styles.name}>
                     {name}

@@ -48,7 +48,7 @@ const ResultList = ({ selection, filters, isOpenOnly, at, isBesideMap, onOpenDet
                 onEndReached={loadMore}
                 onEndReachedThreshold={1}
                 ListEmptyComponent={
-                    isChecking ? null : <EmptyState icon="moon-outline" message={t("open.allClosed")} />
+                    isOpenOnly && !isChecking ? <EmptyState icon="moon-outline" message={t("open.allClosed")} /> : null
                 }
                 ListFooterComponent={<View style={styles.listEnd}>{isChecking && <Spinner />}</View>}
                 {...(isBesideMap && { numColumns: 1 })}

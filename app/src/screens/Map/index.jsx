@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import Banner from "../../components/molecules/Banner/Banner";
 import FilterSheet from "../../components/molecules/FilterSheet/FilterSheet";
 import { isMapAvailable } from "../../components/molecules/MapCanvas/availability";
@@ -55,7 +55,11 @@ const MapScreen = ({ mode }) => {
     const backToMap = useCallback(() => updateMap(mode, { selectedId: null, isListShown: false }), [mode]);
     useDismissKey(!sheet && (selected || state.isListShown) ? backToMap : null);
 
-    const notice = selection.count === 0 && <NoResults mode={mode} results={results} />;
+    const notice = selection.count === 0 && (
+        <ScrollView contentContainerStyle={styles.grow}>
+            <NoResults mode={mode} results={results} />
+        </ScrollView>
+    );
     const list = notice || (
         <ResultList
             key={edition?.id}

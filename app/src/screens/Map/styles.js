@@ -1,6 +1,8 @@
 import { StyleSheet } from "react-native";
 import { colors, radii, shadows, sizes, spacing } from "../../theme/theme";
 
+const CONTROLS_HEIGHT = sizes.target + spacing.xxxl;
+
 const layer = { position: "absolute", top: 0, bottom: 0, left: 0, right: 0 };
 // Taps between the children of a floating row reach the map.
 const floating = { position: "absolute", left: 0, right: 0, alignItems: "center", pointerEvents: "box-none" };
@@ -13,11 +15,12 @@ export const styles = StyleSheet.create({
     stage: { flex: 1, overflow: "hidden" },
     cover: { ...layer, backgroundColor: colors.page },
     column: { flex: 1, width: "100%", maxWidth: sizes.content, alignSelf: "center" },
-    listEnd: { paddingBottom: sizes.target + spacing.xxxl },
+    listEnd: { paddingBottom: CONTROLS_HEIGHT },
 
     titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
 
-    hints: { ...floating, top: 0, gap: spacing.sm, padding: spacing.sm },
+    hints: { ...floating, top: 0, bottom: CONTROLS_HEIGHT, gap: spacing.sm, padding: spacing.sm },
+    besideZoom: { paddingRight: sizes.target + spacing.xxxl },
     card: {
         width: "100%",
         maxWidth: sizes.dialog,
@@ -25,6 +28,7 @@ export const styles = StyleSheet.create({
         backgroundColor: colors.surface,
         ...shadows.floating,
     },
+    shrink: { flexShrink: 1 },
     hint: { borderRadius: radii.round, backgroundColor: colors.surface, ...shadows.floating },
 
     controls: { ...floating, paddingBottom: spacing.lg, paddingHorizontal: sizes.target + spacing.xxl },
@@ -39,7 +43,6 @@ export const styles = StyleSheet.create({
 
     sheetLayer: { ...layer, alignItems: "center", pointerEvents: "box-none" },
     sheetColumn: { flex: 1, width: "100%", maxWidth: sizes.sheet, pointerEvents: "box-none" },
-    pinSheet: { paddingBottom: spacing.lg },
     summary: {
         gap: spacing.xs,
         paddingHorizontal: spacing.xxl,
@@ -54,7 +57,7 @@ export const styles = StyleSheet.create({
     },
     name: { flexShrink: 1 },
     corner: { position: "absolute", top: 0, right: spacing.xxs, flexDirection: "row" },
-    sheetActions: { paddingHorizontal: spacing.xxl },
+    sheetActions: { paddingHorizontal: spacing.xxl, paddingBottom: spacing.lg },
 
     edition: { flexDirection: "row", alignItems: "center", gap: spacing.lg, paddingVertical: spacing.sm },
     chips: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xs },

@@ -88,7 +88,9 @@ const SummaryCard = ({ restaurant }) => {
                 </IconRow>
             )}
             {status && <HoursWarnings status={status} now={now} />}
-            <RestaurantActions restaurant={restaurant} />
+            <View style={styles.actions}>
+                <RestaurantActions restaurant={restaurant} />
+            </View>
         </SectionCard>
     );
 };

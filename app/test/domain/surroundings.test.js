@@ -1,0 +1,37 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { select } from "../../src/domain/filters.js";
+import { EMPTY_CATALOGUE } from "../../src/domain/mergeCatalogue.js";
+import { yOf } from "../../src/domain/projection.js";
+import { restaurantSource } from "../../src/domain/sources.js";
+import { aroundDiner, clearOfSheet } from "../../src/domain/surroundings.js";
+import { restaurant, TAINAN } from "./support/catalogues.js";
+
+const METRES_PER_DEGREE = 111_195;
+
+const cameraAmong = (distances, isApproximate = false) => {
+    const restaurants = distances.map((metres, index) =>
+        restaurant(`r${index}`, { lat: TAINAN.lat + metres / METRES_PER_DEGREE }),
+    );
+    const selection = select(restaurantSource({ ...EMPTY_CATALOGUE, restaurants }), {});
+    return aroundDiner(selection, { position: TAINAN, isApproximate });
+};
+
+test("a dozen choices close by give a street map, whatever lies further off", () => {
+    assert.deepEqual(cameraAmong([...Array(12).fill(200), 2500]), { ...TAINAN, zoom: 16 });
+    assert.equal(cameraAmong([0]).zoom, 16);
+});
+
+test("the map starts far enough out to take in the few that are near", () => {
+    assert.equal(cameraAmong([100, 1500]).zoom, 14);
+});
+
+test("with nothing near, or only a rough position, the map shows the town", () => {
+    assert.equal(cameraAmong([50_000]).zoom, 13);
+    assert.equal(cameraAmong([100], true).zoom, 12);
+});
+
+test("a chosen pin ends up 80 points above the middle of the map", () => {
+    const { lat } = clearOfSheet({ ...TAINAN, zoom: 19 });
+    assert.ok(Math.abs(yOf(lat) - yOf(TAINAN.lat) - 80) <= 1);
+});

@@ -1,0 +1,114 @@
+import { renderApp } from "../support/renderApp";
+import { NOODLES } from "../support/savedApp";
+
+const HERE = { lat: NOODLES.lat, lng: NOODLES.lng };
+const CAFE = { ...NOODLES, id: "r2", placeId: "p2", name: "Bean Café", cuisine: "cafe", priceLevel: 2, lat: 25.043 };
+const WINNER = { ...NOODLES, id: "r3", placeId: "p3", name: "Old Winner", lat: 25.037 };
+
+const GUIDE = {
+    catalogue: {
+        restaurants: [NOODLES, CAFE, WINNER],
+        editions: [
+            { id: "e1", year: 2025, title: "Old guide", isLatest: false },
+            { id: "e2", year: 2026, title: "New guide", isLatest: true },
+        ],
+        awardEntries: [{ id: "a1", editionId: "e1", restaurantId: WINNER.id, category: "snack" }],
+    },
+    statuses: { p1: { state: "open" }, p2: { state: "closed" }, p3: { state: "open" } },
+};
+
+const renderMap = async (options) => {
+    const app = await renderApp({ ...GUIDE, position: HERE, ...options });
+    const { screen, fireEventAsync } = app;
+    return {
+        ...app,
+        press: async (role, name) => fireEventAsync.press(await screen.findByRole(role, { name })),
+        pressId: async (testID) => fireEventAsync.press(await screen.findByTestId(testID)),
+        rowNames: () =>
+            screen.queryAllByText(/^(Corner Noodles|Bean Café|Old Winner)$/).map(({ children }) => children[0]),
+    };
+};
+
+test("pins show their status, and a pin's sheet leads to the detail", async () => {
+    const { screen, fireEventAsync, layOutMap, pressId } = await renderMap();
+    await layOutMap();
+    await screen.findByTestId("pin-closed");
+    await pressId("pin-open");
+    expect(screen.getByTestId("pin-sheet")).toHaveTextContent(/Corner Noodles.*Noodles · \$.*Open now/);
+
+    await fireEventAsync.press(screen.getByText("Corner Noodles"), { nativeEvent: {} });
+    expect(await screen.findByText("Hours (Taiwan time)")).toBeTruthy();
+});
+
+test("a price pill, Open now and the filter sheet each narrow the map", async () => {
+    const { screen, layOutMap, press, pressId } = await renderMap();
+    await layOutMap();
+    await screen.findByTestId("pin-open");
+    await pressId("price-2");
+    expect(screen.queryByTestId("pin-open")).toBeNull();
+    expect(screen.getByTestId("result-count")).toHaveTextContent("1");
+
+    await pressId("open-now");
+    expect(screen.queryByTestId("pin-closed")).toBeNull();
+    expect(screen.getByText("0 open · 0 unknown · 1 closed (hidden)")).toBeTruthy();
+
+    await press("button", "Filters");
+    await press("checkbox", /^Noodles/);
+    expect(screen.getByText("No matches — remove a filter")).toBeTruthy();
+    await press("button", "Clear");
+    await press("button", /^Apply/);
+    expect(screen.getByTestId("result-count")).toHaveTextContent("2");
+});
+
+test("the list is by name without a position, and Back returns from it to the map", async () => {
+    const backListeners = [];
+    const prepare = () =>
+        jest.spyOn(require("react-native").BackHandler, "addEventListener").mockImplementation((_, listener) => {
+            backListeners.push(listener);
+            return { remove: () => {} };
+        });
+    const { screen, act, pressId, rowNames } = await renderMap({ position: undefined, prepare });
+    await screen.findByTestId("result-count");
+    await pressId("list-toggle");
+    await screen.findByText("Enable location to sort by distance");
+    expect(rowNames()).toEqual(["Bean Café", "Corner Noodles"]);
+
+    await act(async () => backListeners.at(-1)());
+    expect(screen.getByTestId("list-toggle")).toHaveTextContent(/List/);
+});
+
+test("Awards starts on the latest edition, and can switch to an older one", async () => {
+    const { screen, layOutMap, press } = await renderMap({ url: "foodmap://awards" });
+    await layOutMap();
+    await screen.findByText("No award winners yet");
+    await press("button", "Edition 2026");
+    await press("radio", /2025/);
+    expect(await screen.findByLabelText("Old Winner, Open now")).toBeTruthy();
+});
+
+test("search shows the result that is picked on the map", async () => {
+    const { screen, fireEventAsync, layOutMap, press, pressId } = await renderMap();
+    await layOutMap();
+    await press("button", "Search");
+    await fireEventAsync.changeText(await screen.findByPlaceholderText(/^Name, address/), "cafe");
+    await screen.findByText("1 result");
+    await pressId("restaurant-row");
+    expect(await screen.findByTestId("pin-sheet")).toHaveTextContent(/Bean Café/);
+});
+
+test("a build with no map shows the list, says why, and opens search results directly", async () => {
+    const availability = "../../src/components/molecules/MapCanvas/availability";
+    const prepare = () => (require(availability).isMapAvailable = false);
+    const { screen, fireEventAsync, press, pressId } = await renderMap({ prepare });
+    await screen.findByText("330 m");
+    expect(screen.getAllByTestId("restaurant-row")).toHaveLength(2);
+    expect(screen.getByText(/no maps key/)).toBeTruthy();
+    expect(screen.queryByTestId("map", { includeHiddenElements: true })).toBeNull();
+    expect(screen.getByTestId("result-count")).toHaveTextContent("2");
+
+    await press("button", "Search");
+    await fireEventAsync.changeText(await screen.findByPlaceholderText(/^Name, address/), "winner");
+    await screen.findByText("1 result");
+    await pressId("restaurant-row");
+    expect(await screen.findByText("Old guide")).toBeTruthy();
+});
