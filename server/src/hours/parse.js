@@ -43,6 +43,7 @@ const isDoubtful = ({ when, effect, hours }) => {
 };
 
 const isUnderstood = (rules) => {
+    if (!rules.some(isDoubtful)) return true;
     const settled = maskOf(
         rules.flatMap(({ effect, when }) => (effect === "hours" || effect === "closed" ? when : [])),
     );

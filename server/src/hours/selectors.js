@@ -7,6 +7,9 @@ export const WORKING_WEEK = 0b0011111;
 export const WEEKEND = 0b1100000;
 export const WHOLE_WEEK = WORKING_WEEK | WEEKEND;
 
+/** The most days of the week that make a short list, such as a shop's days off. */
+export const FEW_DAYS = 3;
+
 /** Days of the week. Bit 0 of the mask is Monday. */
 export const weekdays = (mask) => ({ kind: "weekdays", mask });
 
@@ -78,15 +81,14 @@ export const SOME_DAYS = someOf(EVERY_DAY);
 /** 過年 with no dates: surely New Year's Day, and perhaps the days around it. */
 export const NEW_YEAR = anyOf(newYearDays(1), someOf(newYearDays(-1, 6)));
 
+const partsOf = ({ of = [] }) => (Array.isArray(of) ? of : [of]);
+
 /** Whether a selector, or one inside it, passes a test. */
-export const involves = (selector, test) =>
-    test(selector) || [selector.of ?? []].flat().some((inner) => involves(inner, test));
+export const involves = (selector, test) => test(selector) || partsOf(selector).some((inner) => involves(inner, test));
 
 /** The weekdays that a selector, or any inside it, names. */
 export const maskWithin = (selector) =>
-    [selector.of ?? []]
-        .flat()
-        .reduce((mask, inner) => mask | (isWeekly(inner) ? maskWithin(inner) : 0), selector.mask ?? 0);
+    partsOf(selector).reduce((mask, inner) => mask | (isWeekly(inner) ? maskWithin(inner) : 0), selector.mask ?? 0);
 
 /** Whether a selector picks out some days of the week. */
 export const isWeekly = (selector) => involves(selector, ({ mask }) => mask > 0 && mask !== WHOLE_WEEK);

@@ -1,4 +1,4 @@
-import { breadthOf, maskOf, SOME_DAYS } from "../selectors.js";
+import { breadthOf, EVERY_DAY, FEW_DAYS, maskOf, SOME_DAYS } from "../selectors.js";
 
 /**
  * @typedef {object} Block The ranges under one heading
@@ -17,6 +17,16 @@ const headingsTrail = (statements, kind) => {
     return sequence[0]?.kind === "hours" && last.kind === kind && isWeekly;
 };
 
+/** What the one heading of a text means, when it trails the hours. */
+const onlyHeading = (heading, run) => {
+    const breadth = breadthOf({ mask: maskOf(heading.days) });
+    // 11:00-20:00(週一) is as likely to name the day off.
+    if (breadth < 2 && !heading.isOpen) return [{ ...heading, days: [SOME_DAYS] }];
+    // In 11:00-21:00、21:00-24:00(週五六) the days may be for the last range alone.
+    const mayBeForLast = breadth <= FEW_DAYS && run.filter(({ kind }) => kind === "hours").length > 1;
+    return mayBeForLast ? [heading, { kind: "trades", days: [EVERY_DAY] }] : [heading];
+};
+
 /** Moves each trailing heading in front of the hours that it belongs to. */
 const putHeadingsFirst = (statements, kind) => {
     if (!headingsTrail(statements, kind)) return statements;
@@ -26,10 +36,8 @@ const putHeadingsFirst = (statements, kind) => {
         const run = runs.at(-1);
         if (statement.kind !== kind || !run.some((earlier) => earlier.kind === "hours")) run.push(statement);
         else {
-            // A lone 11:00-20:00(週一) is as likely to name the day off.
-            const isLoneDay =
-                kind === "heading" && headings.length === 1 && breadthOf({ mask: maskOf(statement.days) }) < 2;
-            runs[runs.length - 1] = [isLoneDay ? { ...statement, days: [SOME_DAYS] } : statement, ...run];
+            const isOnlyOne = kind === "heading" && headings.length === 1;
+            runs[runs.length - 1] = [...(isOnlyOne ? onlyHeading(statement, run) : [statement]), ...run];
             runs.push([]);
         }
     }

@@ -46,7 +46,9 @@ export const daysOff = (tokens) => {
     const statement = about("daysOff")(tokens);
     // 週一公休一天 says nothing more, but 平日休一天 does not say which.
     const isPlain = (meaning) => meaning.count === 1 && !isSweeping(tokens);
-    return allIn(tokens, ...DOUBTS).every(isPlain) ? statement : { ...statement, days: statement.days.map(someOf) };
+    // 週三午休 names a pause, not a whole day.
+    const isSure = allIn(tokens, ...DOUBTS).every(isPlain) && !tokens.at(-1).meaning.isPause;
+    return isSure ? statement : { ...statement, days: statement.days.map(someOf) };
 };
 
 /** 平日下午休息 is a break between shifts, but 週一下午休息 ends the day early. */
@@ -107,10 +109,13 @@ export const closedWithoutDays = (tokens) => ({
 });
 
 /** Days with words that the grammar cannot place. */
-export const commented = (tokens) => {
+export const commented = (tokens, _previous, next) => {
     const changesHours = firstIn(tokens, "closed", "dayOff", "closes", "time", "until");
     const isAdvice = (firstIn(tokens, "advice", "mustBook") || firstIn(tokens, "meal")?.isExtra) && !changesHours;
     const isWarning = firstIn(tokens, "caveat", "irregular") && !firstIn(tokens, "hedge") && isSweeping(tokens);
     const isChatter = tokens.every(({ kind }) => [...DAYS, "and", "other", "meal", "open"].includes(kind));
-    return { ...about(isAdvice || isWarning ? "trades" : "unsettled")(tokens), isChatter };
+    const statement = { ...about(isAdvice || isWarning ? "trades" : "unsettled")(tokens), isChatter };
+    // Hours that follow in the same breath are for those days, if for any.
+    const headsHours = next?.kind === "range" && statement.kind === "unsettled";
+    return headsHours ? [statement, { kind: "heading", days: statement.days.map(someOf) }] : statement;
 };

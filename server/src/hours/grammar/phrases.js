@@ -3,6 +3,8 @@ import {
     allOf,
     anyOf,
     breadthOf,
+    EVERY_DAY,
+    FEW_DAYS,
     maskOf,
     not,
     SOME_DAYS,
@@ -14,7 +16,6 @@ import {
 import { allIn, areJoined, firstIn, rewriter } from "./productions.js";
 import { rangeOfHalves } from "./times.js";
 
-const FEW_DAYS = 3;
 const NEARBY_DAYS = 7;
 
 /** Pieces of a date or a time that turned out to be part of none. */
@@ -22,7 +23,7 @@ const LEFTOVERS = new Set(
     `number digit numeral compact sun oclock half minutes meridiem month monthName monthPart first firstMonth
     dateMark ordinal last nth counter lunar already`.split(/\s+/),
 );
-const SILENT = new Set(["filler", "every", "week", "monthly", "colon", "dash", "before", "later"]);
+const SILENT = new Set(["filler", "otherDays", "every", "week", "monthly", "colon", "dash", "before", "later"]);
 
 const days = (selectors) => ({ kind: "days", selectors });
 const selectorsIn = (tokens, ...kinds) => allIn(tokens, ...kinds).flatMap(({ selectors }) => selectors);
@@ -69,6 +70,8 @@ const ceasedAtTimes = ([token], previous) => {
 const joinPhrases = rewriter(
     { dated: "days | season | newYear | newYearDays", quiet: "(filler | every | monthly | week | colon){0,4}" },
     [
+        // The other days rank lowest, as every day does.
+        ["otherDays (?= quiet (open quiet)? meal? range)", () => days([EVERY_DAY])],
         ["weekendsOff (?= quiet left? days right? (?! quiet range))", () => ({ kind: "dayOff", isWholeDay: true })],
         ["weekendsOff (?! quiet range)", () => [days([weekdays(WEEKEND)]), { kind: "closed" }]],
         ["weekendsOff", () => days([weekdays(WEEKEND)])],

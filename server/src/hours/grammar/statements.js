@@ -22,7 +22,7 @@ const NAMES = {
     when: "season? days | season",
     list: "when ((and | comma)? when){0,12}",
     // A bare comma or space joins only short lists: 週一至週六，週日公休 is two statements.
-    offList: "(few comma? (?= few) | when (and | or)){0,12} when",
+    offList: "(few comma? (?= few) | when (?<! bracketed) (and | or)){0,12} when",
     off: "closed | dayOff",
     gap: "and | comma | stop",
     end: "gap | left | right | $",
@@ -30,7 +30,8 @@ const NAMES = {
     doubt: DOUBTS.join("|"),
     word: `doubt | meal | open | opens | closes | extended | advice | lastOrder | forNow | noBreak | nextDay
         | onlyMeal | excepted | asUsual | otherService | postponed`,
-    hoursAhead: "(meal gap? | onlyMeal | open | other | lastOrder | noBreak | asUsual | left | booking){0,4} range",
+    hoursAhead:
+        "(meal gap? | onlyMeal | open | opens | extended | other | lastOrder | noBreak | asUsual | left | booking){0,4} range",
     // Days that start no statement of their own.
     spareDays: "days (?! gap? hoursAhead | off)",
 };
@@ -101,7 +102,7 @@ const HEADINGS = [
     ["season open? (?= days | hoursAhead | end)", about("seasonHeading")],
     [
         `days ((and | comma)? days ((?= hoursAhead | open end) | (?! off | word{1,3} (end | off)))){0,12}
-            (?! and when) (open? (?= end | days | dayOff | noDaysOff | season) | (?= hoursAhead))`,
+            ((?<= bracketed) | (?! and when)) (open? (?= end | days | dayOff | noDaysOff | season) | (?= hoursAhead))`,
         heading,
     ],
 ];

@@ -46,6 +46,7 @@ export const rulesOfBlock = (block) =>
 
 /** Days that no heading names are closed, unless the text gives a reason to doubt it. */
 export const rulesForUnnamedDays = (blocks, others) => {
+    if (blocks.some(({ days, season, hours }) => !days && !season && hours.possible.length > 0)) return [];
     const headed = blocks.flatMap(({ days }) => days ?? [EVERY_DAY]);
     const off = others.flatMap(({ kind, days }) => (kind === "daysOff" ? days : []));
     // 平日 beside a day off on Monday, or hours for Friday, may not mean Monday to Friday.

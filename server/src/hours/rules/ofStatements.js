@@ -26,6 +26,16 @@ const rankOfDayOff = (selector) => {
 
 const unsettled = ({ days }) => each(days, "unknown", RANK.adjustment);
 
+const commented = ({ days, isChatter, block }) => {
+    const mask = maskOf(days);
+    if (!isChatter || !block || mask === 0) return unsettled({ days });
+    // 假日9:00-21:00(假日有早茶): the hours just given for those very days stand.
+    if (block.days) return mask === maskOf(block.days) ? [] : unsettled({ days });
+    // Several days and an unknown verb, after hours with no days, may be the only days that it opens.
+    const mayBeOnlyDays = breadthOf({ mask }) > 2 && days.every(({ kind }) => kind === "weekdays");
+    return unsettled({ days: mayBeOnlyDays ? [EVERY_DAY] : days });
+};
+
 /** In 平日公休，週五18:00-22:00 the narrower heading is an exception to the days off. */
 const daysOff = ({ days }, { namedByBreadth }) =>
     days.flatMap((selector) => {
@@ -87,11 +97,7 @@ const RULES_OF = {
     daysOff,
     asUsual,
     postponed,
-    // 假日9:00-21:00(假日有早茶): the hours just given for those very days stand.
-    unsettled: ({ days, isChatter, block }) =>
-        isChatter && block?.days && maskOf(days) !== 0 && maskOf(days) === maskOf(block.days)
-            ? []
-            : unsettled({ days }),
+    unsettled: commented,
     opensAt: movedTime,
     closesAt: movedTime,
     trades: ({ days }) => orElse(days, UNKNOWN_DAY),

@@ -48,7 +48,7 @@ const DAY_WORDS = [
     ...[..."一二三四五六日"].flatMap((name, value) => [
         ...words("weekday", `${WEEK}{| }${name}, {${WEEK}|}(${name})`, { value, notBefore: /天(?!氣)|次/y }),
         ...words("weekday", `${WEEK}${value + 1}`, { value, notBefore: /[\d:點]/y }),
-        ...words("weekday", ENGLISH_DAYS[value], { value }),
+        ...words("weekday", `${ENGLISH_DAYS[value]}, ${"月火水木金土日"[value]}曜{日|}`, { value }),
     ]),
     ...words("weekday", `${WEEK}{天|七}`, { value: 6 }),
     ...words("weekday", "we", { value: 2, notBefore: /'| (?!off|close)[a-z]/y }),
@@ -94,6 +94,7 @@ const DAY_WORDS = [
     ...season("寒假", WINTER_BREAK),
     ...season("寒暑假", anyOf(SUMMER_BREAK, WINTER_BREAK)),
     ...season("{旺|淡|產}季", SOME_DAYS),
+    ...words("otherDays", "其{他|它|餘}{日|天|日子|}, other days"),
     ...words("otherSeasons", "其{他|它|餘}{月份|季節}, 非{寒|}暑假"),
 
     ...words("lunar", "農曆, 陰曆, 舊曆"),

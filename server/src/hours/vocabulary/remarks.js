@@ -47,7 +47,7 @@ const REMARK_WORDS = [
         notBefore: /息|假日/y,
     }),
 
-    ...words("open", `${TRADE}{日|日期|中|}, 對外${TRADE}, 供應, 販售, 限定, open{s|ing|}`, {
+    ...words("open", `${TRADE}{日|日期|中|}, 對外${TRADE}, 供應, 販售, 限定, 加開, {擺|出}攤, 開市, open{s|ing|}`, {
         notBefore: /[一二三四五六]?公休/y,
     }),
     ...words("opens", `開始{${TRADE}|供餐|販售|}, 起, 開{門|賣|攤|張}, 開, start{s|}`),
@@ -89,7 +89,7 @@ const REMARK_WORDS = [
     ),
     ...words(
         "hedge",
-        "不一定, 可能, 有時{候|}, {通|經|}常, 大多, 多{為|半}, 未知, 未定, 不詳, 看{心情|天氣|情況}, unknown, sometimes",
+        "不一定, 可能, 有時{候|}, {通|經|}常, 大多, 多{為|半}, 原{本|訂|先}, 未知, 未定, 不詳, 看{心情|天氣|情況}, unknown, sometimes",
     ),
     ...words(
         "caveat",
@@ -114,12 +114,9 @@ const REMARK_WORDS = [
     ),
     ...words(
         "filler",
-        "的, 為, 是, 於, 在, 從, 自, 皆, 均, 都, 則, 會, 有, 各, 僅, 只{有|}, 限, 但, 另{外|}, 並, 逢, 遇{到|上|}",
+        "的, 才, 為, 是, 於, 在, 從, 自, 皆, 均, 都, 則, 會, 有, 各, 僅, 只{有|}, 限, 但, 另{外|}, 並, 逢, 遇{到|上|}",
     ),
-    ...words(
-        "filler",
-        "如{果|}, 若, 約, 大約, 左右, 喔, 唷, 哦, 呦, 啦, 中{間|場}, 每年, {隔|翌|次}年, 提{早|前}, 其{他|它|餘}{日|天|日子|}",
-    ),
+    ...words("filler", "如{果|}, 若, 約, 大約, 左右, 喔, 唷, 哦, 呦, 啦, 中{間|場}, 每年, {隔|翌|次}年, 提{早|前}"),
     ...words("filler", "on, from, at, the, of, are, is, we, we're, only, also"),
 
     // Everyday words that would otherwise be taken for one of the above.
