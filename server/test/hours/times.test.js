@@ -90,6 +90,7 @@ testWeek("a likely slip, or a start with no end, is unknown", "unknown", [
     "09:00–08:00",
     "9:00-5:00",
     "12:30-12:30",
+    "10:00-10:30",
     "pm11:30~8:30",
     "14:300~21:30",
     "25:70-28:00",

@@ -51,6 +51,10 @@ export const daysOff = (tokens) => {
     return isSure ? statement : { ...statement, days: statement.days.map(someOf) };
 };
 
+/** In `10:00-21:00 週六日 / 週三休` the slash parts the days of the hours from the day off. */
+export const daysOffAfterHours = (tokens) =>
+    tokens[1].meaning.word === "," ? daysOff(tokens) : [heading(tokens.slice(0, 1)), daysOff(tokens.slice(2))];
+
 /** 平日下午休息 is a break between shifts, but 週一下午休息 ends the day early. */
 export const mealOff = (tokens) => {
     const { value } = firstIn(tokens, "meal", "onlyMeal");

@@ -5,6 +5,7 @@ import {
     commented,
     daysIn,
     daysOff,
+    daysOffAfterHours,
     DOUBTS,
     heading,
     hours,
@@ -73,6 +74,7 @@ const DAYS_OFF = [
     ["offList meal? off range", breakOrDaysOff],
     ["offList meal (closed | (?= and? offList noBreak? closed)) | off stop? when meal (?! range)", mealOff],
     ["offList onlyMeal open? (?! gap? hoursAhead)", mealOff],
+    ["(?<= range) few comma few closed (?= end)", daysOffAfterHours],
     // 週一及颱風天公休: the first part is sure, whatever the rest is.
     ["offList (?= and doubt (and (when | doubt)){0,6} off)", daysOff],
     [

@@ -18,6 +18,9 @@ const followsOn = (day, hours) => {
     return !overlaps(day.possible, [[Math.min(from + HOUR, to - 1), to]]);
 };
 
+/** A day of 10:00-10:30 has lost its PM. */
+const isHalfAnHour = (spans) => spans.at(-1)[1] - spans[0][0] <= HOUR / 2;
+
 const combine = (read) => {
     const accounts = [];
     let day = CLOSED_DAY;
@@ -33,7 +36,8 @@ const combine = (read) => {
         }
     }
     const hours = accounts.reduce(either, day);
-    return { hours: read.length > 0 && hours.open.length === 0 ? UNKNOWN_DAY : hours, hasRivals: accounts.length > 0 };
+    const saysNothing = read.length > 0 && (hours.open.length === 0 || isHalfAnHour(hours.open));
+    return { hours: saysNothing ? UNKNOWN_DAY : hours, hasRivals: accounts.length > 0 };
 };
 
 const spanOfAll = (read) => withoutGaps(read.reduce((day, { hours }) => both(day, hours), CLOSED_DAY).possible);
