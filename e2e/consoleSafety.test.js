@@ -74,7 +74,7 @@ browserTest("typed text is not left without a question", async (t) => {
 browserTest("offline, a form opens and stays editable, and saving waits for the connection", async (t) => {
     const app = await startApp(t);
     await app.create("channels");
-    const { context, ui } = await openConsole(app, "/console/channels");
+    const { page, context, ui } = await openConsole(app, "/console/channels");
     await ui.see("Test channel");
     await context.setOffline(true);
     await ui.see("Offline — you can keep editing");
@@ -85,6 +85,7 @@ browserTest("offline, a form opens and stays editable, and saving waits for the 
 
     await context.setOffline(false);
     await ui.press("Save");
+    await page.getByRole("alert").getByText("Saved", { exact: true }).waitFor();
     await ui.rows.getByText("Typed offline").waitFor();
 });
 

@@ -36,11 +36,11 @@ const rebase = async ({ kind, id, base, updatedAt }, fields) => {
  * @returns {Promise<{ outcome: "saved" | "merged", record: object } |
  *     { outcome: "clashed" | "deleted", draft: import("./drafts").Draft }>}
  */
-export const saveDraft = async (draft, outcome = "saved") => {
+export const saveDraft = async (draft) => {
     const { kind, id, values, updatedAt } = draft;
     const { value: fields } = checkValues(kind, values);
     try {
-        return { outcome, record: await writeRecord(kind, id, fields, updatedAt) };
+        return { outcome: "saved", record: await writeRecord(kind, id, fields, updatedAt) };
     } catch (error) {
         if (error.kind === "notFound" && updatedAt) {
             return { outcome: "deleted", draft: { ...blankDraft(kind, id), values } };
@@ -52,5 +52,6 @@ export const saveDraft = async (draft, outcome = "saved") => {
     const isSettled = Object.keys(merged.clashes).length === 0 && "value" in checkValues(kind, merged.values);
     if (!isSettled) return { outcome: "clashed", draft: merged };
     const tookTheirs = !sameValues(valuesOf(kind, fields), merged.values);
-    return saveDraft(merged, tookTheirs ? "merged" : outcome);
+    const result = await saveDraft(merged);
+    return tookTheirs && result.record ? { ...result, outcome: "merged" } : result;
 };

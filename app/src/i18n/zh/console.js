@@ -202,7 +202,7 @@ export default {
         refused: "退回的資料列",
         refusedHelp: "存成檔案，補齊後再匯入一次即可。缺少的價位或料理類型也能在「更多選項」指定。",
         saveRefused: "儲存退回的資料列",
-        warnings: "有儲存格被略過的資料列",
+        warnings: "請留意的資料列",
         accepted: "接受的資料列",
         row: "第 {{row}} 列",
         andMore: "還有 {{more}} 筆",

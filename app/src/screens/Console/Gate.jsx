@@ -12,14 +12,15 @@ import SignIn from "../SignIn";
  * 401 the curator is back where they were.
  * @param {object} props
  * @param {string} [props.kind] From the page's address, which anyone can type
+ * @param {boolean} props.isReady
  * @param {() => void} props.onLeave Leaves the console
  */
-const Gate = ({ kind, onLeave, children }) => {
+const Gate = ({ kind, isReady, onLeave, children }) => {
     const { t } = useTranslation("console");
     const { session, isRestoring } = useAuth();
     const isFocused = useIsFocused();
 
-    if (isRestoring) return <Spinner />;
+    if (isRestoring || !isReady) return <Spinner />;
     if (!session) return isFocused && <SignIn onLeave={onLeave} />;
     if (kind === undefined || Object.hasOwn(KINDS, kind)) return children;
     return (

@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { restoreDrafts } from "../../console/drafts";
 import { addConsoleTexts } from "../../console/wording";
 import { useGoBack } from "../../navigation/useGoBack";
@@ -17,13 +17,15 @@ const Stack = createNativeStackNavigator();
 /** The curator console: a stack of its own, which is loaded when it is first opened. */
 const Console = () => {
     const leave = useGoBack();
+    const [isReady, setIsReady] = useState(false);
 
+    // Pages wait for the drafts, which would otherwise push a menu down under the curator's finger.
     useEffect(() => {
-        restoreDrafts();
+        restoreDrafts().then(() => setIsReady(true));
     }, []);
 
     const screenLayout = ({ route, children }) => (
-        <Gate kind={route.params?.kind} onLeave={leave}>
+        <Gate kind={route.params?.kind} isReady={isReady} onLeave={leave}>
             {children}
         </Gate>
     );

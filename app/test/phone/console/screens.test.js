@@ -19,6 +19,9 @@ jest.mock("expo-file-system", () => {
     return { File, Paths: { cache: "file:///cache" }, written };
 });
 
+// A phone's FormData, which takes a file by its uri.
+global.FormData = require("react-native/Libraries/Network/FormData").default;
+
 const TOKEN = "a-test-token";
 const emptyList = () => ({ items: [], total: 0 });
 const echo = ({ body }) => ({ ...body, updatedAt: "2027-01-01T00:00:00.000Z" });
@@ -38,8 +41,6 @@ const openConsole = async (path, { routes, ...options } = {}) => {
         prepare: () => {
             // The timer that forgets a finished mutation would keep Jest from exiting.
             require("../../../src/data/queryClient").queryClient.getDefaultOptions().mutations.gcTime = Infinity;
-            // A phone's FormData, which takes a file by its uri.
-            global.FormData = require("react-native/Libraries/Network/FormData").default;
         },
         ...options,
     });
@@ -137,7 +138,7 @@ test("a tap on the phone's map gives a place its coordinates", async () => {
     await layOutMap();
     const coordinate = { latitude: 24.123456789, longitude: 120.6 };
     await fireEventAsync.press(screen.getByTestId("native-map"), { nativeEvent: { coordinate } });
-    expect(screen.getByLabelText("Coordinates")).toHaveDisplayValue("24.123457, 120.6");
+    await screen.findByDisplayValue("24.123457, 120.6");
 });
 
 test("an export goes to the share sheet byte for byte, and an oversized import is refused unsent", async () => {
