@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import MapView, { Marker } from "react-native-maps";
 import halo from "../../../../assets/pins/halo.png";
 import { cameraFor, regionOf, viewOfRegion } from "./camera";
-import { pinLookOf, testIdOf } from "./markerLooks";
+import { labelOf, pinLookOf, testIdOf } from "./markerLooks";
 import PhoneMarker, { CENTRED } from "./PhoneMarker";
 import { styles } from "./styles";
 import { useLatest } from "./useLatest";
@@ -104,7 +104,7 @@ const MapCanvas = ({ ref, style, ...props }) => {
                             lng={marker.lng}
                             count={marker.count}
                             look={pinLookOf(marker, glyph)}
-                            label={marker.label ?? t("canvas.cluster", { count: marker.count })}
+                            label={labelOf(marker, t)}
                             testID={testIdOf(marker)}
                             onPress={pressMarker}
                         />

@@ -1,4 +1,5 @@
-// Node reads this file too, to draw the phone's pin images, so its import has an extension.
+// Node reads this file too, to draw the phone's pin images, so its imports have extensions.
+import { oncePer } from "../../../domain/memo.js";
 import { colors, fontSizes, sizes } from "../../../theme/theme.js";
 
 const solid = (fill, icon) => ({ fill, icon, ink: colors.onAction, border: colors.surface });
@@ -36,6 +37,16 @@ export const clusterLookOf = (count) => ({
     diameter: count < 100 ? sizes.cluster : sizes.largeCluster,
     fontSize: count < 1000 ? fontSizes.label : fontSizes.tag,
 });
+
+// Translating a label for every cluster was a third of the time that a redraw took.
+const clusterLabels = oncePer(() => ({}));
+
+/**
+ * What a screen reader says for a marker.
+ * @param {{ count: number, label?: string }} marker
+ * @param {Function} t
+ */
+export const labelOf = ({ count, label }, t) => label ?? (clusterLabels(t)[count] ??= t("canvas.cluster", { count }));
 
 /** @param {{ count: number, state?: string }} marker */
 export const testIdOf = ({ count, state = "unknown" }) => (count > 1 ? "cluster" : `pin-${state}`);

@@ -1,7 +1,7 @@
 import * as L from "leaflet";
 import { sizes } from "../../../../theme/theme";
 import { glyphOf } from "../../../atoms/Icon/Icon";
-import { clusterLookOf, PIN_LOOKS, pinLookOf, testIdOf } from "../markerLooks";
+import { clusterLookOf, labelOf, PIN_LOOKS, pinLookOf, testIdOf } from "../markerLooks";
 import { elementOf } from "./elementOf";
 
 const TARGET = L.divIcon({ className: "marker", iconSize: [sizes.target, sizes.target] });
@@ -62,7 +62,7 @@ export const createMarkerLayer = (map, onPress) => {
             const { layer, marker: before } = entry;
             const face = {
                 look: pinLookOf(marker, glyph),
-                label: marker.label ?? t("canvas.cluster", { count: marker.count }),
+                label: labelOf(marker, t),
                 isSelected: marker.key === selectedKey,
                 count: marker.count,
             };
