@@ -70,7 +70,7 @@ export const readBlocks = (statements) => {
             scope.block = { days: heading?.days, season, shifts: [], parent, position: parent?.shifts.length };
             blocks.push(scope.block);
         }
-        scope.block.shifts.push({ ...shift, meal: shift.meal ?? scope.meal, isAside });
+        scope.block.shifts.push(Object.assign(shift, { meal: shift.meal ?? scope.meal, isAside }));
     };
 
     for (const statement of putHeadingsFirst(putHeadingsFirst(statements, "heading"), "seasonHeading")) {

@@ -20,7 +20,7 @@ import { firstIn, rewriter } from "./productions.js";
 
 const NAMES = {
     days: "few | many | bracketed",
-    when: "season? days | season",
+    when: "season? days | season (?! days)",
     list: "when ((and | comma)? when){0,12}",
     // A bare comma or space joins only short lists: 週一至週六，週日公休 is two statements.
     offList: "(few comma? (?= few) | when (?<! bracketed) (and | or)){0,12} when",

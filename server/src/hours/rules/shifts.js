@@ -37,7 +37,7 @@ const combine = (read) => {
     }
     const hours = accounts.reduce(either, day);
     const saysNothing = read.length > 0 && (hours.open.length === 0 || isHalfAnHour(hours.open));
-    return { hours: saysNothing ? UNKNOWN_DAY : hours, hasRivals: accounts.length > 0 };
+    return { hours: saysNothing ? UNKNOWN_DAY : hours, breaks: [], hasRivals: accounts.length > 0 };
 };
 
 const spanOfAll = (read) => withoutGaps(read.reduce((day, { hours }) => both(day, hours), CLOSED_DAY).possible);
@@ -50,7 +50,7 @@ const spanOfAll = (read) => withoutGaps(read.reduce((day, { hours }) => both(day
  */
 export const hoursOfShifts = (shifts, usualSpan) => {
     const read = readEach(shifts);
-    if (!shifts.some(({ isBesideClosed }) => isBesideClosed)) return { ...combine(read), breaks: [] };
+    if (!shifts.some(({ isBesideClosed }) => isBesideClosed)) return combine(read);
 
     const working = read.filter(({ shift }) => !shift.isBesideClosed || shift.mayBeHours);
     const [whole] = working.length > 0 ? spanOfAll(working) : usualSpan;
