@@ -61,7 +61,7 @@ export const createLayer = (selection, zoom) => {
     };
 
     return {
-        /** The markers that show, if only in part, in a box. */
+        /** The markers that show, if only in part, in a box. A follower leaves its tile's list once it is known. */
         markersIn: (boxLeft, boxTop, boxRight, boxBottom) => {
             const margin = reach >> 1;
             const left = boxLeft - margin;
@@ -72,10 +72,12 @@ export const createLayer = (selection, zoom) => {
             const markers = [];
             for (let next = 0; next < tiles.length; next++) {
                 const tile = tiles[next];
-                for (let at = 0, { length } = tile; at < length; at++) {
+                for (let at = tile.length - 1; at >= 0; at--) {
                     const spot = tile[at];
                     if (spot.x < left || spot.x > right || spot.y < top || spot.y > bottom) continue;
-                    if ((spot.leader ?? findLeader(spot)) === spot) markers.push(spot.marker ?? makeMarker(spot));
+                    if (spot.marker !== null) markers.push(spot.marker);
+                    else if (leaderOf(spot) === spot) markers.push(makeMarker(spot));
+                    else tile.splice(at, 1);
                 }
             }
             return markers;
