@@ -1,16 +1,19 @@
-import { inSnapshot } from "../db/batches.js";
+import { inBatches, inSnapshot } from "../db/batches.js";
 import { writeCsv } from "../import/formats/csv.js";
 import { TABLES } from "./tables.js";
 
-const compare = (a = "", b = "") => (a > b) - (a < b);
-
 // The same records give the same file, whatever database they are in.
-const inOrder = (a, b) =>
-    compare(b.year, a.year) ||
-    compare(a.name, b.name) ||
-    compare(a.address, b.address) ||
-    compare(a.placeId, b.placeId) ||
-    compare(a.videoUrl, b.videoUrl);
+const ORDER = ["year", "name", "address", "placeId", "productId", "videoUrl", "channel"];
+
+const cellOf = (records, column) => records.find((record) => record && column in record)?.[column];
+
+const inOrder = (a, b) => {
+    for (const column of ORDER) {
+        const [first, second] = [cellOf(a, column), cellOf(b, column)];
+        if (first !== second) return first < second ? -1 : 1;
+    }
+    return 0;
+};
 
 /**
  * Every record of a kind, published or not, as CSV that imports back unchanged.
@@ -20,5 +23,10 @@ const inOrder = (a, b) =>
 export const exportCsv = async ({ db }, kind) => {
     const { columns, read } = TABLES[kind];
     const rows = (await inSnapshot(db, read)).sort(inOrder);
-    return { count: rows.length, csv: writeCsv([columns, ...rows.map((row) => columns.map((column) => row[column]))]) };
+    const pieces = [writeCsv([columns])];
+    for await (const batch of inBatches(rows)) {
+        const cells = batch.map((records) => columns.map((column) => cellOf(records, column)));
+        pieces.push(writeCsv(cells, { isContinued: true }));
+    }
+    return { count: rows.length, csv: pieces.join("") };
 };

@@ -21,10 +21,10 @@ const LENIENT = {
 const QUOTED_OR_NEW_ROW = /"[^"]*"|\n(?=[,;\t ]*[^\s,;])/g;
 
 // Counting is far quicker than parsing, so a file with too many rows is refused at once.
-const checkRowCount = (text) => {
+const checkRowCount = (text, titleRows) => {
     let rows = 0;
     for (const [match] of text.matchAll(QUOTED_OR_NEW_ROW)) {
-        if (match === "\n") checkLimit("rows", ++rows - HEADER_SEARCH_ROWS);
+        if (match === "\n") checkLimit("rows", ++rows - titleRows);
     }
 };
 
@@ -34,10 +34,11 @@ const dialectOf = (text, scoreHeaders) => {
         const options = { ...LENIENT, delimiter, to: HEADER_SEARCH_ROWS, skip_records_with_error: true };
         const rows = parse(text.slice(0, SAMPLE_LENGTH), options);
         const { index, score } = findHeader(rows, scoreHeaders);
-        return { delimiter, score, header: rows[index] ?? [] };
+        return { delimiter, score, index, header: rows[index] ?? [] };
     }).sort((a, b) => b.score - a.score);
     // Spaces after a delimiter belong to the cell, unless the header shows that they are padding.
-    return { delimiter: best.delimiter, ltrim: best.header.slice(1).every((cell) => cell.startsWith(" ")) };
+    const ltrim = best.header.slice(1).every((cell) => cell.startsWith(" "));
+    return { delimiter: best.delimiter, ltrim, titleRows: best.index };
 };
 
 /**
@@ -47,7 +48,8 @@ const dialectOf = (text, scoreHeaders) => {
  * @returns {import("./readTable.js").Table}
  */
 export const readCsv = (text, scoreHeaders) => {
-    checkRowCount(text);
+    const { titleRows, ...dialect } = dialectOf(text, scoreHeaders);
+    checkRowCount(text, titleRows);
     const rows = [];
     let [records, cellCount] = [0, 0];
     const keep = (cells, { empty_lines: emptyLines }) => {
@@ -59,7 +61,7 @@ export const readCsv = (text, scoreHeaders) => {
         if (!isBlankRow(cells)) rows.push({ number: records + emptyLines, cells: cells.map(restoreFormula) });
     };
     try {
-        parse(text, { ...LENIENT, ...dialectOf(text, scoreHeaders), on_record: keep });
+        parse(text, { ...LENIENT, ...dialect, on_record: keep });
     } catch (error) {
         if (!(error instanceof CsvError)) throw error;
         const row = records + error.empty_lines + 1;
@@ -71,10 +73,11 @@ export const readCsv = (text, scoreHeaders) => {
 /**
  * CSV that Excel opens as UTF-8, and in which no cell is a formula.
  * @param {(string | number | boolean | null | undefined)[][]} rows
+ * @param {{ isContinued?: boolean }} [options] Whether the rows follow others in the same file
  */
-export const writeCsv = (rows) =>
+export const writeCsv = (rows, { isContinued = false } = {}) =>
     stringify(rows, {
-        bom: true,
+        bom: !isContinued,
         record_delimiter: "windows",
         // Where Excel splits at semicolons or tabs, the rest of an unquoted cell could be a formula.
         quoted_match: /[\r\n\t;]|^\s|\s$/,
