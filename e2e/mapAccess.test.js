@@ -125,3 +125,31 @@ browserTest("the keyboard alone can filter, choose a pin, dismiss its sheet and 
     await page.keyboard.press("Enter");
     await page.getByRole("heading", { name: "Dinner" }).waitFor();
 });
+
+browserTest("Tab goes down a long list row by row, and back up", async (t) => {
+    const { page } = await (await startGuide(t, { sample: 100 })).open("/");
+    await shown(page, "list-toggle").click();
+    await shown(page, "restaurant-row").first().focus();
+    const focusedTop = () =>
+        page.evaluate(async () => {
+            // Two frames, for the list to mount the rows that the focus has scrolled towards.
+            for (let frame = 0; frame < 2; frame++) await new Promise(requestAnimationFrame);
+            const row = document.activeElement.closest("[data-testid=restaurant-row]");
+            return row.closest("[style*='top:']").offsetTop;
+        });
+
+    const tops = [await focusedTop()];
+    for (let step = 0; step < 25; step++) {
+        await page.keyboard.press("Tab");
+        tops.push(await focusedTop());
+    }
+    const gaps = tops.slice(1).map((top, index) => top - tops[index]);
+    assert.ok(
+        gaps.every((gap) => gap > 0 && gap < 200),
+        gaps.join(),
+    );
+    for (const top of tops.reverse().slice(1)) {
+        await page.keyboard.press("Shift+Tab");
+        assert.equal(await focusedTop(), top);
+    }
+});

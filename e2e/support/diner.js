@@ -52,12 +52,10 @@ export const expectResults = (page, count) =>
 export const expectText = (locator, pattern) =>
     eventually(async () => assert.match(await locator.textContent(), pattern));
 
-/** The lines of text in each row, from the top. The list reuses its elements, so their order in the page is no guide. */
-export const rowLines = (page) =>
-    shown(page, "restaurant-row").evaluateAll((rows) =>
-        rows
-            .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-            .map((row) => row.innerText.split("\n").filter((line) => /[\p{L}\p{N}]/u.test(line))),
+/** The lines of text in each row. */
+export const rowLines = async (page) =>
+    (await shown(page, "restaurant-row").allInnerTexts()).map((text) =>
+        text.split("\n").filter((line) => /[\p{L}\p{N}]/u.test(line)),
     );
 
 /** Waits until the list has these restaurants, in this order. */

@@ -17,8 +17,14 @@ const GUIDE = {
     statuses: { p1: { state: "open" }, p2: { state: "closed" }, p3: { state: "open" } },
 };
 
-const renderMap = async (options) => {
-    const app = await renderApp({ ...GUIDE, position: HERE, ...options });
+const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+const renderMap = async ({ prepare, ...options } = {}) => {
+    const onPhone = () => {
+        require("react-native").Dimensions.set({ window: PHONE, screen: PHONE });
+        prepare?.();
+    };
+    const app = await renderApp({ ...GUIDE, position: HERE, prepare: onPhone, ...options });
     const { screen, fireEventAsync } = app;
     return {
         ...app,
@@ -36,7 +42,7 @@ test("pins show their status, and a pin's sheet leads to the detail", async () =
     await pressId("pin-open");
     expect(screen.getByTestId("pin-sheet")).toHaveTextContent(/Corner Noodles.*Noodles · \$.*Open now/);
 
-    await fireEventAsync.press(screen.getByText("Corner Noodles"), { nativeEvent: {} });
+    await fireEventAsync.press(screen.getByText(/^Noodles · /), { nativeEvent: {} });
     expect(await screen.findByText("Hours (Taiwan time)")).toBeTruthy();
 });
 
@@ -110,5 +116,5 @@ test("a build with no map shows the list, says why, and opens search results dir
     await fireEventAsync.changeText(await screen.findByPlaceholderText(/^Name, address/), "winner");
     await screen.findByText("1 result");
     await pressId("restaurant-row");
-    expect(await screen.findByText("Old guide")).toBeTruthy();
+    expect(await screen.findByText("2025 Old guide")).toBeTruthy();
 });

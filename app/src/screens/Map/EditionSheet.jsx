@@ -42,9 +42,11 @@ const EditionSheet = ({ chosenId, onClose }) => {
                             />
                             <View style={styles.fill}>
                                 <AppText variant="subtitle">{edition.year}</AppText>
-                                <AppText variant="small" color="muted">
-                                    {edition.title}
-                                </AppText>
+                                {edition.title !== String(edition.year) && (
+                                    <AppText variant="small" color="muted">
+                                        {edition.title}
+                                    </AppText>
+                                )}
                             </View>
                             {edition.isLatest && <Tag title={t("edition.latest")} />}
                         </Touchable>

@@ -7,6 +7,8 @@ import { guideOf } from "../../domain/guide";
 import { categoryOf } from "../../domain/sources";
 import { categoryName } from "../../i18n/useFilterLabel";
 
+const withYear = ({ year, title }) => (title.includes(year) ? title : `${year} ${title}`);
+
 /**
  * The edition behind each badge.
  * @param {object} props
@@ -20,9 +22,9 @@ const AwardsCard = ({ restaurantId }) => {
         <SectionCard icon="trophy" title={t("awards")}>
             {awards.map((award) => (
                 <View key={award.id} accessible>
-                    <AppText weight="bold">{award.edition.title}</AppText>
+                    <AppText weight="bold">{withYear(award.edition)}</AppText>
                     <AppText variant="small" color="muted">
-                        {`${award.edition.year} · ${categoryName(t, categoryOf(award))}`}
+                        {categoryName(t, categoryOf(award))}
                     </AppText>
                 </View>
             ))}

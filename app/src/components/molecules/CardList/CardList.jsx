@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { View } from "react-native";
 import { useCatalogue } from "../../../data/useCatalogue";
 import { useLayout } from "../../../theme/useLayout";
+import Cell from "./Cell";
 import { styles } from "./styles";
 
 /**
@@ -17,6 +18,7 @@ const CardList = ({ renderCard, ...rest }) => {
         <FlashList
             numColumns={columns}
             renderItem={({ item }) => <View style={styles.cell}>{renderCard(item)}</View>}
+            CellRendererComponent={Cell}
             contentContainerStyle={styles.content}
             maintainVisibleContentPosition={{ disabled: true }}
             refreshing={isRefreshing}
