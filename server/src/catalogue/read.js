@@ -1,9 +1,12 @@
 import { CATALOGUE_KINDS } from "../../../core/src/enums.js";
 import { inBatches, inPages } from "../db/batches.js";
 import { KINDS, toRecord } from "../records/kinds.js";
+import { gzipOf, partOf } from "./parts.js";
 
 /** Past this many changes, the full reply, which is already made, costs the server less than a delta. */
 export const MAX_DELTA_SIZE = 10_000;
+
+const COMMA = await partOf(",");
 
 const emptyLists = () => Object.fromEntries(CATALOGUE_KINDS.map((kind) => [kind, []]));
 
@@ -17,39 +20,20 @@ export const emptyDelta = (version) => ({ ...headOf(version, false), ...emptyLis
 
 const membersOf = (value) => JSON.stringify(value).slice(1, -1);
 
-async function* replyText(head, pagesOf, deleted) {
-    yield `{${membersOf(head)}`;
-    for (const kind of CATALOGUE_KINDS) {
-        yield `,"${kind}":[`;
-        let separator = "";
-        for await (const rows of pagesOf(kind)) {
-            yield separator + membersOf(rows.map((row) => toRecord(kind, row, KINDS[kind].apiFields)));
-            separator = ",";
-        }
-        yield "]";
-    }
-    yield `,${membersOf({ deleted })}}`;
-}
+const recordsPart = (kind, rows) => partOf(membersOf(rows.map((row) => toRecord(kind, row, KINDS[kind].apiFields))));
+
+const gzippedReply = async (head, partsByKind, deleted) => {
+    const lists = CATALOGUE_KINDS.flatMap((kind, position) => [
+        partOf(`${position > 0 ? "]" : `{${membersOf(head)}`},"${kind}":[`),
+        ...partsByKind[kind].flatMap((part, index) => (index > 0 ? [COMMA, part] : [part])),
+    ]);
+    return gzipOf(await Promise.all([...lists, partOf(`],${membersOf({ deleted })}}`)]));
+};
 
 const selectRecords = (snapshot, kind) => snapshot.selectFrom(kind).select(KINDS[kind].apiFields);
 
-/**
- * The JSON of everything that diners see, in pieces.
- * @param {import("kysely").Transaction} snapshot
- * @param {import("../db/version.js").Version} version The snapshot's
- */
-export const fullText = (snapshot, version) => {
-    const pagesOf = (kind) => inPages(selectRecords(snapshot, kind).where("syncedAt", "is not", null), "id");
-    return replyText(headOf(version, true), pagesOf, emptyLists());
-};
-
-/**
- * The JSON of what changed for diners after `since`, in pieces, or null when that is over `MAX_DELTA_SIZE`.
- * @param {import("kysely").Transaction} snapshot
- * @param {import("../db/version.js").Version} version The snapshot's
- * @param {number} since Unix milliseconds
- */
-export const deltaText = async (snapshot, version, since) => {
+/** The ids that diners must fetch and drop after `since`, by kind, or null when they are over `MAX_DELTA_SIZE`. */
+const changesSince = async (snapshot, since) => {
     let room = MAX_DELTA_SIZE;
     const changedIn = async (table, stampColumn, columns) => {
         const query = snapshot.selectFrom(table).select(columns).where(stampColumn, ">", since);
@@ -58,16 +42,72 @@ export const deltaText = async (snapshot, version, since) => {
         return rows;
     };
 
-    const deleted = emptyLists();
+    const [changed, deleted] = [emptyLists(), emptyLists()];
     for (const { kind, id } of await changedIn("removals", "removedAt", ["kind", "id"])) deleted[kind].push(id);
-    const changed = {};
-    for (const kind of CATALOGUE_KINDS) changed[kind] = await changedIn(kind, "syncedAt", ["id"]);
-    if (room < 0) return null;
+    for (const kind of CATALOGUE_KINDS) changed[kind] = (await changedIn(kind, "syncedAt", ["id"])).map(({ id }) => id);
+    return room < 0 ? null : { changed, deleted };
+};
 
-    async function* pagesOf(kind) {
-        for await (const ids of inBatches(changed[kind].map(({ id }) => id))) {
-            yield await selectRecords(snapshot, kind).where("id", "in", ids).execute();
+/**
+ * What changed for diners after `since`, as gzipped JSON, or null when that is over `MAX_DELTA_SIZE`.
+ * @param {import("kysely").Transaction} snapshot
+ * @param {import("../db/version.js").Version} version The snapshot's
+ * @param {number} since Unix milliseconds
+ */
+export const readDelta = async (snapshot, version, since) => {
+    const changes = await changesSince(snapshot, since);
+    if (!changes) return null;
+    const partsByKind = emptyLists();
+    for (const kind of CATALOGUE_KINDS) {
+        for await (const ids of inBatches(changes.changed[kind])) {
+            const rows = await selectRecords(snapshot, kind).where("id", "in", ids).execute();
+            partsByKind[kind].push(recordsPart(kind, rows));
         }
     }
-    return replyText(headOf(version, false), pagesOf, deleted);
+    return gzippedReply(headOf(version, false), partsByKind, changes.deleted);
+};
+
+// The full reply keeps each kind on 16 shelves, by the first digit of the id, and an edit redoes only its own shelf.
+const SHELVES = [..."0123456789abcdef"];
+
+const shelvesOf = (ids) => [...new Set(ids.map((id) => id[0]))];
+
+const readShelves = async (snapshot, kind, digits) => {
+    const shelves = Object.fromEntries(digits.map((digit) => [digit, []]));
+    if (digits.length === 0) return shelves;
+    const query = selectRecords(snapshot, kind)
+        .where((eb) => eb(eb.fn("substr", ["id", eb.lit(1), eb.lit(1)]), "in", digits))
+        .where("syncedAt", "is not", null);
+    for await (const rows of inPages(query, "id")) {
+        for (const digit of shelvesOf(rows.map(({ id }) => id))) {
+            const onShelf = rows.filter(({ id }) => id[0] === digit);
+            shelves[digit].push(recordsPart(kind, onShelf));
+        }
+    }
+    return shelves;
+};
+
+/**
+ * @typedef {object} FullCatalogue Everything that diners see.
+ * @property {import("../db/version.js").Version} version
+ * @property {Buffer} gzipped Its JSON
+ * @property {Record<string, Record<string, Promise<import("./parts.js").Part>[]>>} shelves By kind, then by digit
+ */
+
+/**
+ * The full catalogue of a snapshot. What has not changed since an earlier one is not read or compressed again.
+ * @param {import("kysely").Transaction} snapshot
+ * @param {import("../db/version.js").Version} version The snapshot's
+ * @param {FullCatalogue | null} earlier
+ * @returns {Promise<FullCatalogue>}
+ */
+export const readFull = async (snapshot, version, earlier) => {
+    const changes = earlier?.version.epoch === version.epoch && (await changesSince(snapshot, earlier.version.stamp));
+    const [shelves, partsByKind] = [{}, {}];
+    for (const kind of CATALOGUE_KINDS) {
+        const stale = changes ? shelvesOf([...changes.changed[kind], ...changes.deleted[kind]]) : SHELVES;
+        shelves[kind] = { ...earlier?.shelves[kind], ...(await readShelves(snapshot, kind, stale)) };
+        partsByKind[kind] = SHELVES.flatMap((digit) => shelves[kind][digit]);
+    }
+    return { version, shelves, gzipped: await gzippedReply(headOf(version, true), partsByKind, emptyLists()) };
 };

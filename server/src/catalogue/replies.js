@@ -1,17 +1,10 @@
-import { buffer } from "node:stream/consumers";
-import { pipeline } from "node:stream/promises";
-import { createGzip } from "node:zlib";
 import { LRUCache } from "lru-cache";
 import { inSnapshot } from "../db/batches.js";
 import { oneAtATime } from "../db/oneAtATime.js";
 import { selectVersion } from "../db/version.js";
-import { deltaText, emptyDelta, fullText } from "./read.js";
+import { emptyDelta, readDelta, readFull } from "./read.js";
 
 const DELTA_CACHE = { max: 1000, maxSize: 16 * 1024 * 1024, sizeCalculation: ({ gzipped }) => gzipped?.length ?? 1 };
-
-// Compressing happens off the event loop, a few pages behind the reading, so the whole text is never in memory.
-const GZIP = { chunkSize: 256 * 1024, writableHighWaterMark: 2 * 1024 * 1024 };
-const gzip = (pieces) => pipeline(pieces, createGzip(GZIP), buffer);
 
 const covers = (made, wanted) => made?.epoch === wanted.epoch && made.stamp >= wanted.stamp;
 
@@ -30,9 +23,8 @@ export const catalogueReplies = ({ db, currentVersion }) => {
         inSnapshot(db, async (snapshot) => make(snapshot, await selectVersion(snapshot).executeTakeFirst()));
 
     const makeFull = async (snapshot, version) => ({
-        version,
+        ...(await readFull(snapshot, version, full)),
         etag: `W/"${version.epoch}.${version.stamp}"`,
-        gzipped: await gzip(fullText(snapshot, version)),
     });
 
     const fullReply = (version) => {
@@ -43,8 +35,9 @@ export const catalogueReplies = ({ db, currentVersion }) => {
     const deltaReply = async (version, since) => {
         const key = `${version.epoch}.${version.stamp}.${since}`;
         const makeDelta = async (snapshot, current) => {
-            const pieces = current.epoch === version.epoch && (await deltaText(snapshot, current, since));
-            const delta = pieces ? { gzipped: await gzip(pieces) } : {};
+            const delta = {
+                gzipped: current.epoch === version.epoch ? await readDelta(snapshot, current, since) : null,
+            };
             deltas.set(key, delta);
             return delta;
         };

@@ -11,7 +11,7 @@ import { testServer } from "../support/server.js";
 const SEED = 20260304;
 const STEPS = 600;
 // So few ids that records are often shared, moved, deleted and made again.
-const IDS = [0, 1, 2, 3].map((digit) => `00000000-0000-4000-8000-00000000000${digit}`);
+const IDS = [0, 1, 2, 3].map((digit) => `${digit % 3}0000000-0000-4000-8000-00000000000${digit}`);
 
 const anyId = fc.constantFrom(...IDS);
 const anyStep = fc.record({
@@ -96,6 +96,7 @@ test("after random edits, every sync leaves a phone with exactly the published r
         for (const kind of CATALOGUE_KINDS) for (const { id } of expected[kind]) everShown[kind].add(id);
 
         for (const phone of phones.filter((_, number) => step.syncs[number] || index === STEPS - 1)) {
+            if (phone === phones[1]) assert.deepEqual(sorted(await server.sync()), sorted(expected));
             const { deleted } = await phone.sync();
             assert.deepEqual(sorted(phone.catalogue), sorted(expected), `after step ${index}`);
             for (const kind of CATALOGUE_KINDS.filter((each) => deleted[each].length > 0)) {

@@ -3,6 +3,7 @@ import test from "node:test";
 import { gunzipSync } from "node:zlib";
 import { CATALOGUE_KINDS } from "../../../core/src/enums.js";
 import { MAX_DELTA_SIZE } from "../../src/catalogue/read.js";
+import { BATCH_SIZE } from "../../src/db/batches.js";
 import { saveRecords } from "../../src/records/save.js";
 import { write } from "../../src/records/write.js";
 import { testServer } from "../support/server.js";
@@ -140,4 +141,23 @@ test("the full reply is compressed, has an ETag, and follows another instance's 
 
     const restaurant = await (await testServer(t, { env })).create("restaurants");
     assert.deepEqual((await diner.get("/catalogue", { "if-none-match": headers.etag })).body.restaurants, [restaurant]);
+});
+
+test("a full reply that is kept up to date edit by edit equals one made afresh", async (t) => {
+    const server = await testServer(t);
+    const channels = Array.from({ length: BATCH_SIZE + 50 }, () => ({ name: "頻道" }));
+    const [channel, unused] = await write(server, (writing) => saveRecords(writing, "channels", channels));
+    const { restaurantId } = await server.create("recommendations", { channelId: channel.id });
+    const edits = [
+        () => server.update("channels", channel, { name: "Renamed" }),
+        () => server.curator.delete(server.urlOf("channels", unused)),
+        () => server.update("restaurants", { id: restaurantId }, { published: false }),
+        () => server.create("places"),
+        () => server.update("restaurants", { id: restaurantId }, { published: true }),
+    ];
+    await server.sync();
+    for (const edit of edits) {
+        await edit();
+        assert.deepEqual(await server.sync(), await (await testServer(t, { env: server.env })).sync());
+    }
 });
