@@ -5,8 +5,9 @@ const PROMPT_REPLY_MS = 5000;
 const OUTAGE_CODES = new RegExp(
     [
         "^(ECONN|ETIMEDOUT|EPIPE|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)",
-        // PostgreSQL: connection, sign-in, resources, shutdown, no such database, closed to connections, a standby.
-        "^((08|28|53|57)[0-9A-Z]{3}|3D000|55000|25006)$",
+        // PostgreSQL: connection, sign-in, resources, shutdown, no such database, closed to connections, a standby,
+        // a write ended for its silence.
+        "^((08|28|53|57)[0-9A-Z]{3}|3D000|55000|25006|25P03)$",
         "^SQLITE_(BUSY|IOERR|FULL|CANTOPEN|READONLY)",
     ].join("|"),
 );

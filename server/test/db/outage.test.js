@@ -2,11 +2,15 @@ import assert from "node:assert/strict";
 import { once } from "node:events";
 import net from "node:net";
 import test from "node:test";
+import { setTimeout } from "node:timers/promises";
+import { Kysely } from "kysely";
+import { postgresDialect } from "../../src/db/postgres.js";
 import { saveRecords } from "../../src/records/save.js";
 import { write } from "../../src/records/write.js";
 import { cleanUp, freshEnvironment, TEST_DATABASE_URL } from "../support/database.js";
 import { testServer } from "../support/server.js";
 
+const SILENCE_MS = 2000;
 const skip = !TEST_DATABASE_URL && "SQLite has no server to lose";
 
 /** The app, reaching PostgreSQL through a relay that `cut` takes away, `mend` brings back and `freeze` silences. */
@@ -34,6 +38,7 @@ const behindRelay = async (t) => {
     url.host = `127.0.0.1:${port}`;
     return {
         ...(await testServer(t, { env: { ...env, DATABASE_URL: url.href } })),
+        directEnv: env,
         cut,
         freeze,
         mend: () => listen(port),
@@ -78,4 +83,35 @@ test("a database that goes silent fails the health check, and a new connection i
     assert.equal((await diner.get("/health")).status, 503);
     assert.equal((await diner.get("/health")).status, 200);
     cut();
+});
+
+/** Another connection to a server's database, whose writes PostgreSQL ends after `SILENCE_MS` without a word. */
+const impatient = (t, { settings }) => {
+    const db = new Kysely({ dialect: postgresDialect(settings.databaseUrl, SILENCE_MS) });
+    cleanUp(t, () => db.destroy());
+    return { db };
+};
+
+test("an instance that vanishes in the middle of a write gives up the lock", { skip }, async (t) => {
+    const vanishing = await behindRelay(t);
+    const other = await testServer(t, { env: vanishing.directEnv });
+    const abandoned = write(impatient(t, vanishing), async (writing) => {
+        await saveRecords(writing, "channels", [{ name: "Half written" }]);
+        vanishing.freeze();
+        await other.create("channels", { name: "Not held up" }).finally(vanishing.cut);
+    });
+    await assert.rejects(abandoned);
+    assert.deepEqual(
+        (await other.sync()).channels.map(({ name }) => name),
+        ["Not held up"],
+    );
+});
+
+test("a write that is only busy away from the database keeps the lock", { skip }, async (t) => {
+    const server = await testServer(t);
+    await write(impatient(t, server), async (writing) => {
+        await setTimeout(SILENCE_MS * 1.5);
+        await saveRecords(writing, "channels", [{ name: "Slow" }]);
+    });
+    assert.equal((await server.sync()).channels.length, 1);
 });
