@@ -27,6 +27,8 @@ const openHandle = async (file) => {
     const database = new Database(file, { timeout: 0 });
     // Without FULL, WAL mode can lose an acknowledged commit to a power cut.
     await whenUnlocked(() => database.exec("pragma journal_mode = WAL; pragma synchronous = FULL"));
+    // A statement that writes many rows keeps a journal of the pages that it touches, which would otherwise be a file.
+    database.exec("pragma temp_store = MEMORY");
     const statements = new LRUCache({ ...CACHED_STATEMENTS, memoMethod: (sql) => database.prepare(sql) });
 
     const run = (sql, parameters = []) =>

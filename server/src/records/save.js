@@ -25,7 +25,6 @@ const checkOncePerEdition = async (db, batch) => {
 };
 
 const saveEditions = async (writing, batch) => {
-    const ids = batch.map(({ id }) => id);
     const stored = await allRecords(writing.db, "editions");
     const latestId = stored.find(({ isLatest }) => isLatest)?.id;
     const chosenId = batch.findLast(({ id, isLatest }) => isLatest && id !== latestId)?.id;
@@ -40,8 +39,11 @@ const saveEditions = async (writing, batch) => {
     const editions = batch.map((edition) => ({ ...edition, isLatest: edition.id === latestId }));
     await storeRecords(writing, "editions", editions);
     await settleLatestEdition(writing, chosenId ?? newlyPublishedYear(stored, batch)?.id);
-    const saved = await findRecords(writing.db, "editions", ids);
-    return ids.map((id) => saved.find((edition) => edition.id === id));
+    return findRecords(
+        writing.db,
+        "editions",
+        batch.map(({ id }) => id),
+    );
 };
 
 /**
@@ -53,14 +55,14 @@ const saveEditions = async (writing, batch) => {
  */
 export const saveRecords = async (writing, kind, records) => {
     const { key } = KINDS[kind];
-    const saved = [];
-    for await (const slice of inBatches(records)) {
-        const batch = slice.map((record) => (record[key] ? record : { ...record, [key]: randomUUID() }));
+    const withIds = records.map((record) => (record[key] ? record : { ...record, [key]: randomUUID() }));
+    const saved = new Map();
+    // In the order of their ids, a batch touches a few pages of each index and not hundreds.
+    for await (const batch of inBatches(withIds.toSorted((a, b) => (a[key] < b[key] ? -1 : 1)))) {
         await checkReferences(writing.db, kind, batch);
         if (kind === "awardEntries") await checkOncePerEdition(writing.db, batch);
-        saved.push(
-            ...(await (kind === "editions" ? saveEditions(writing, batch) : storeRecords(writing, kind, batch))),
-        );
+        const stored = await (kind === "editions" ? saveEditions(writing, batch) : storeRecords(writing, kind, batch));
+        for (const record of stored) saved.set(record[key], record);
     }
-    return saved;
+    return withIds.map((record) => saved.get(record[key]));
 };
