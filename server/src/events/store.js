@@ -1,6 +1,13 @@
+import { EVENT_PROPERTIES } from "../../../core/src/eventNames.js";
 import { DAY_MS } from "../../../core/src/taipeiTime.js";
 
 export const RETENTION_DAYS = 90;
+
+/** Anyone can send events, so a sum tells apart only this many combinations of name and properties. */
+export const MAX_COMBINATIONS = 500;
+const THE_REST = "(other)";
+
+const declaredProperties = (name) => (Object.hasOwn(EVENT_PROPERTIES, name) ? EVENT_PROPERTIES[name] : []);
 
 const oldestKept = (clock) => clock() - RETENTION_DAYS * DAY_MS;
 
@@ -8,7 +15,7 @@ const oldestKept = (clock) => clock() - RETENTION_DAYS * DAY_MS;
 export const dropOldEvents = ({ db, clock }) => db.deleteFrom("events").where("at", "<", oldestKept(clock)).execute();
 
 /**
- * Stores events, with nothing about who sent them.
+ * Stores events, with only the properties declared for their names and nothing about who sent them.
  * @param {{ db: import("kysely").Kysely, clock: () => number }} context
  * @param {{ name: string, at: string }[]} events As `eventSchema` gives them
  */
@@ -18,7 +25,7 @@ export const recordEvents = async ({ db, clock }, events) => {
         .map(({ name, at, ...rest }) => ({
             name,
             at: Math.min(Date.parse(at), clock()),
-            properties: JSON.stringify(rest),
+            properties: JSON.stringify(rest, declaredProperties(name)),
         }))
         .filter(({ at }) => at >= oldestKept(clock));
     if (rows.length > 0) await db.insertInto("events").values(rows).execute();
@@ -34,10 +41,14 @@ export const sumEvents = async ({ db, clock }, days = RETENTION_DAYS) => {
     const groups = await db
         .selectFrom("events")
         .select(["name", "properties", db.fn.countAll().as("count")])
+        .select((eb) => eb.cast(eb.fn.sum(eb.fn.countAll()).over(), "bigint").as("total"))
         .where("at", ">=", clock() - days * DAY_MS)
         .groupBy(["name", "properties"])
         .orderBy("count", "desc")
+        .limit(MAX_COMBINATIONS)
         .execute();
+    const leftOut = groups.reduce((rest, { count }) => rest - count, groups[0]?.total ?? 0);
+    if (leftOut > 0) groups.push({ name: THE_REST, properties: "{}", count: leftOut });
 
     const sums = new Map();
     for (const { name, properties, count } of groups) {

@@ -1,17 +1,46 @@
 import { createHash } from "node:crypto";
+import { DAY_MS } from "../../../core/src/taipeiTime.js";
+import { inBatches } from "../db/batches.js";
+import { write } from "../records/write.js";
 
 const ID_LENGTH = 32;
+// Also in a full link: a curator may paste the address that the browser shows.
+const ID_IN_URL = /\/images\/(\w+)\.webp/;
 
-/** Stores an image and gives its id, which comes from its bytes: uploading it again stores nothing. */
-export const saveImage = async ({ db, clock }, bytes) => {
-    const id = createHash("sha256").update(bytes).digest("hex").slice(0, ID_LENGTH);
-    await db
-        .insertInto("images")
-        .values({ id, bytes, createdAt: clock() })
-        .onConflict((stored) => stored.doNothing())
+/** How long an upload is kept without a product. A draft in the console may be waiting to be saved with it. */
+export const UNUSED_IMAGE_DAYS = 30;
+
+const dropUnusedImages = async (db, uploadedBefore) => {
+    const products = await db
+        .selectFrom("products")
+        .select("imageUrl")
+        .where("imageUrl", "like", "%/images/%")
         .execute();
-    return id;
+    const used = new Set(products.map(({ imageUrl }) => ID_IN_URL.exec(imageUrl)?.[1]));
+    const images = await db.selectFrom("images").select("id").execute();
+    for await (const ids of inBatches(images.map(({ id }) => id).filter((id) => !used.has(id)))) {
+        await db.deleteFrom("images").where("id", "in", ids).where("createdAt", "<", uploadedBefore).execute();
+    }
 };
+
+/**
+ * Stores an image and gives its id, which comes from its bytes, so uploading it again only renews it.
+ * Old uploads that no product uses are deleted to make room.
+ * @param {{ db: import("kysely").Kysely, clock: () => number }} context
+ * @param {Buffer} bytes
+ */
+export const saveImage = (context, bytes) =>
+    write(context, async ({ db }) => {
+        const id = createHash("sha256").update(bytes).digest("hex").slice(0, ID_LENGTH);
+        const createdAt = context.clock();
+        await db
+            .insertInto("images")
+            .values({ id, bytes, createdAt })
+            .onConflict((stored) => stored.column("id").doUpdateSet({ createdAt }))
+            .execute();
+        await dropUnusedImages(db, createdAt - UNUSED_IMAGE_DAYS * DAY_MS);
+        return id;
+    });
 
 /** A stored image's bytes, or undefined. */
 export const findImage = async (db, id) =>

@@ -28,7 +28,10 @@ export const createRecord = async (writing, kind, input) => {
     return { record: stored, isNew: false };
 };
 
-/** Replaces a record, unless `input.updatedAt` shows that the edit began from an older version. */
+/**
+ * Replaces a record, unless `input.updatedAt` shows that the edit began from an older version. It stays published or
+ * unpublished unless `input` says otherwise.
+ */
 export const updateRecord = async (writing, kind, id, input) => {
     const { key } = KINDS[kind];
     const stored = await existingRecord(writing.db, kind, id);
@@ -36,7 +39,7 @@ export const updateRecord = async (writing, kind, id, input) => {
     if (input.updatedAt && Date.parse(input.updatedAt) !== Date.parse(stored.updatedAt)) {
         throw conflict("stale", "Someone else has changed this record since you opened it");
     }
-    return saveEdit(writing, kind, { ...input, [key]: id }, stored);
+    return saveEdit(writing, kind, { published: stored.published, ...input, [key]: id }, stored);
 };
 
 /** Deletes a record. Throws a 404 when there is none. */

@@ -33,6 +33,8 @@ const filterSchemaOf = (field) =>
 const addRoutes = (app, context, kind) => {
     const url = `/curator/${KIND_PATHS[kind]}`;
     const body = RECORD_SCHEMAS[kind];
+    // A default here would publish a draft edition, or withdraw a restaurant, for a caller who said nothing of it.
+    const replacement = KINDS[kind].isPublishable ? body.extend({ published: flag.optional() }) : body;
     const filters = filtersOf(kind).map((field) => [field, optionalParameter(filterSchemaOf(field).optional())]);
     const querystring = LIST_QUERY.extend(Object.fromEntries(filters));
     const page = z.object({ items: z.array(body), total: z.int() });
@@ -57,7 +59,7 @@ const addRoutes = (app, context, kind) => {
         existingRecord(context.db, kind, idOf(request)).then(forApi),
     );
 
-    app.put(`${url}/:id`, described("Replace", { body, response: { 200: body } }), (request) =>
+    app.put(`${url}/:id`, described("Replace", { body: replacement, response: { 200: body } }), (request) =>
         write(context, (writing) => updateRecord(writing, kind, idOf(request), request.body)).then(forApi),
     );
 

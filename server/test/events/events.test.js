@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import test from "node:test";
 import { DAY_MS } from "../../../core/src/taipeiTime.js";
+import { MAX_COMBINATIONS, recordEvents, sumEvents } from "../../src/events/store.js";
 import { runCommand } from "../support/command.js";
 import { testServer } from "../support/server.js";
 
@@ -9,9 +10,40 @@ const storedEvents = (db) => db.selectFrom("events").selectAll().orderBy("at").e
 
 test("an event is kept with its known properties and nothing about its sender", async (t) => {
     const { diner, db, clock } = await testServer(t);
-    const event = { name: "locate", at: isoOf(clock()), county: "tainan", lat: 22.99, query: "牛肉", installId: "a1" };
+    const event = { name: "located", at: isoOf(clock()), county: "tainan", lat: 22.99, query: "牛肉", installId: "a1" };
     assert.equal((await diner.post("/events", { events: [event] })).status, 204);
-    assert.deepEqual(await storedEvents(db), [{ name: "locate", at: clock(), properties: '{"county":"tainan"}' }]);
+    assert.deepEqual(await storedEvents(db), [{ name: "located", at: clock(), properties: '{"county":"tainan"}' }]);
+});
+
+test("a property is kept only on the event that declares it, and free text is refused", async (t) => {
+    const { diner, db, clock } = await testServer(t);
+    const send = (event) => diner.post("/events", { events: [{ at: isoOf(clock.advance(1)), ...event }] });
+    await send({ name: "search", mode: "awards", screen: "ramen", county: "tainan" });
+    await send({ name: "map.zoom-in", screen: "ramen" });
+    await send({ name: "constructor", mode: "awards" });
+    for (const mode of ["牛肉麵", "beef noodles", "25.0330", 25.033]) {
+        assert.equal((await send({ name: "search", mode })).status, 422);
+    }
+    assert.deepEqual(
+        (await storedEvents(db)).map(({ name, properties }) => `${name} ${properties}`),
+        ['search {"mode":"awards"}', "map.zoom-in {}", "constructor {}"],
+    );
+});
+
+test("a flood of invented names is summed in a bounded number of lines, and still adds up", async (t) => {
+    const server = await testServer(t);
+    const invented = Array.from({ length: MAX_COMBINATIONS + 9 }, (_, index) => `name${index}`);
+    await recordEvents(
+        server,
+        ["call", "call", ...invented].map((name) => ({ name, at: isoOf(server.clock()) })),
+    );
+
+    const sums = await sumEvents(server);
+    assert.equal(sums.length, MAX_COMBINATIONS + 1);
+    assert.deepEqual(sums.slice(0, 2), [
+        { name: "(other)", count: 10, by: {} },
+        { name: "call", count: 2, by: {} },
+    ]);
 });
 
 test("a batch holds at most 50 events", async (t) => {

@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import test from "node:test";
 import sharp from "sharp";
+import { DAY_MS } from "../../../core/src/taipeiTime.js";
+import { findImage, saveImage, UNUSED_IMAGE_DAYS } from "../../src/images/store.js";
 import { testServer, upload } from "../support/server.js";
 
 const picture = (width, height) => sharp({ create: { width, height, channels: 3, background: "tomato" } });
@@ -54,4 +56,25 @@ test("an image that would take too much memory to decode is refused", async (t) 
     assert.equal(await statusOf(picture(4000, 3500).jpeg({ progressive: true })), 413);
     assert.equal(await statusOf(picture(16_001, 1).png()), 413);
     assert.equal(await statusOf(picture(16_000, 1).png()), 201);
+});
+
+test("an old upload that no product uses goes when another comes", async (t) => {
+    const server = await testServer(t);
+    const ids = {};
+    const save = async (name) => (ids[name] = await saveImage(server, Buffer.from(name)));
+    const kept = async () => {
+        const found = await Promise.all(Object.values(ids).map((id) => findImage(server.db, id)));
+        return found.filter(Boolean).map(String);
+    };
+    await server.create("products", { imageUrl: `/images/${await save("in a draft")}.webp`, published: false });
+    await server.create("products", { imageUrl: `https://guide.example/images/${await save("linked")}.webp?v=1` });
+    await save("abandoned");
+    await save("uploaded again");
+
+    server.clock.advance(UNUSED_IMAGE_DAYS * DAY_MS);
+    await save("uploaded again");
+    assert.equal((await kept()).length, 4);
+    server.clock.advance(1);
+    await save("new");
+    assert.deepEqual(await kept(), ["in a draft", "linked", "uploaded again", "new"]);
 });

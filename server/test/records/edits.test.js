@@ -181,3 +181,13 @@ test("unpublishing counts as a correction until the record is published again", 
     assert.equal(await isCorrectedAfter(true), false);
     assert.equal(await isCorrectedAfter(false), true);
 });
+
+test("a PUT that says nothing of publishing leaves a draft hidden and a published record shown", async (t) => {
+    const { curator, create, urlOf } = await testServer(t);
+    for (const kind of ["editions", "restaurants", "products"]) {
+        for (const isPublished of [false, true]) {
+            const { published, ...record } = await create(kind, { published: isPublished });
+            assert.equal((await curator.put(urlOf(kind, record), record)).body.published, published);
+        }
+    }
+});
