@@ -32,12 +32,6 @@ export const itemsIn = ({ source: { items, codes }, rows }, bounds) => {
 };
 
 /**
- * @param {Selection} selection
- * @param {Bounds} bounds
- */
-export const countIn = (selection, bounds) => itemsIn(selection, bounds).length;
-
-/**
  * @param {{ lat: number, lng: number }[]} points At least one
  * @returns {Bounds}
  */

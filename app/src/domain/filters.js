@@ -57,16 +57,12 @@ export const itemsOf = ({ source, rows }) => pick(source.items, rows);
 /**
  * A selection less some items; the same selection when it has none of them.
  * @param {Selection} selection
- * @param {((item: object) => boolean) | Iterable<string>} unwanted A test, or ids
+ * @param {(item: object) => boolean} isUnwanted
  * @returns {Selection}
  */
-export const without = (selection, unwanted) => {
-    if (typeof unwanted !== "function") {
-        const ids = new Set(unwanted);
-        return without(selection, ({ id }) => ids.has(id));
-    }
+export const without = (selection, isUnwanted) => {
     const { source, rows } = selection;
-    const kept = rows.filter((row) => !unwanted(source.items[row]));
+    const kept = rows.filter((row) => !isUnwanted(source.items[row]));
     return kept.length === rows.length ? selection : selectionOf(source, kept);
 };
 

@@ -157,7 +157,13 @@ describe("tapping a cluster", () => {
     test("lists nothing when its restaurants were filtered out under the finger", () => {
         const selection = selectAll(stalls);
         const [cluster] = markersIn(selection, viewAround(TAINAN, 12));
-        assert.deepEqual(expand(without(selection, ["a", "b", "c"]), cluster), { items: [] });
+        assert.deepEqual(
+            expand(
+                without(selection, () => true),
+                cluster,
+            ),
+            { items: [] },
+        );
     });
 });
 
@@ -170,7 +176,7 @@ describe("showing one restaurant", () => {
     });
 
     test("finds no marker for one that is filtered out", () => {
-        const selection = without(selectAll(stalls), ["a"]);
+        const selection = without(selectAll(stalls), ({ id }) => id === "a");
         assert.equal(markerOf(selection, stalls[0], 16), undefined);
         assert.equal(viewOf(selection, stalls[0]).zoom, 16);
     });

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { isWithin, metresBetween } from "@foodmap/core/geo";
 import fc from "fast-check";
-import { boundsOf, countIn, itemsIn, nearestTo } from "../../src/domain/area.js";
+import { boundsOf, itemsIn, nearestTo } from "../../src/domain/area.js";
 import { itemsOf, without } from "../../src/domain/filters.js";
 import { byDistance, byName } from "../../src/domain/sorting.js";
 import {
@@ -25,7 +25,6 @@ test("the restaurants in some bounds are those that checking each gives", () =>
         const bounds = { west: lng - across, east: lng + across, south: lat - up, north: lat + up };
         const inside = itemsOf(selection).filter((item) => isWithin(item, bounds));
         assert.deepEqual(sortedIdsOf(itemsIn(selection, bounds)), sortedIdsOf(inside));
-        assert.equal(countIn(selection, bounds), inside.length);
     }));
 
 test("a selection's bounds just hold it", () => {
@@ -65,7 +64,9 @@ test("the list by name is what the collator gives, with namesakes and after a fi
     const { compare } = new Intl.Collator("zh-Hant-TW");
     const anyName = fc.string({ unit: fc.constantFrom(..."一大麵𩵚aAb1"), minLength: 1, maxLength: 3 });
     forAll(fc.array(anyName, { maxLength: 80, size: "max" }), (names) => {
-        const selection = without(selectAll(names.map((name, at) => restaurant(`r${at}`, { name }))), ["r0", "r3"]);
+        const selection = without(selectAll(names.map((name, at) => restaurant(`r${at}`, { name }))), ({ id }) =>
+            id.endsWith("3"),
+        );
         assert.deepEqual(
             byName(selection),
             itemsOf(selection).sort((a, b) => compare(a.name, b.name)),
