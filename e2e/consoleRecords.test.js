@@ -222,3 +222,21 @@ browserTest("a product takes an uploaded image, and keeps its quote verbatim", a
     assert.deepEqual([product.quote, product.priceTwd], [quote, 1200]);
     assert.equal((await app.diner.get(product.imageUrl)).headers["content-type"], "image/webp");
 });
+
+browserTest("the latest flag cannot be cleared, and passes on when its edition is unpublished", async (t) => {
+    const app = await startApp(t);
+    await app.create("editions", { year: 2025, title: "Last year" });
+    await app.create("editions", { year: 2026, title: "This year", isLatest: true });
+    const { ui } = await openConsole(app, "/console/editions");
+    await ui.press(/^This year/);
+    await ui.flip("Latest edition");
+    await ui.press("Save");
+    await ui.field("isLatest").getByText("Make another edition the latest instead").waitFor();
+
+    await ui.flip("Published");
+    await ui.press("Save");
+    await ui.rows.filter({ hasText: "Last year" }).getByText("Latest").waitFor();
+    await ui.tick("Select This year");
+    await ui.press("Publish");
+    await eventually(async () => assert.equal((await app.sync()).editions.length, 2));
+});
