@@ -1,4 +1,5 @@
-import { MINUTE_MS } from "../../../core/src/taipeiTime.js";
+import { nextChange } from "../../../core/src/status.js";
+import { DAY_MS, MINUTE_MS } from "../../../core/src/taipeiTime.js";
 import { inPages } from "../db/batches.js";
 import { statusOf } from "../hours/evaluate.js";
 import { parseHours } from "../hours/parse.js";
@@ -17,19 +18,25 @@ const selectCandidates = (db) =>
             .as("candidates"),
     );
 
-const findUnknown = async (db, now, calendar) => {
-    const states = new Map();
-    const stateOf = (text) => {
-        if (!states.has(text)) states.set(text, statusOf(parseHours(text), now, calendar).state);
-        return states.get(text);
+const readHours = (text, now, calendar) => {
+    const status = statusOf(parseHours(text), now, calendar);
+    return { isUnknown: status.state === "unknown", from: now, until: nextChange(status, now)?.at ?? now + DAY_MS };
+};
+
+// Reading the texts is most of the work, so each reading is carried over from the last list while it holds.
+const findUnknown = async (db, now, calendar, earlier) => {
+    const readings = new Map();
+    const isUnknown = (text) => {
+        const known = readings.get(text) ?? earlier?.get(text);
+        const reading = known && known.from <= now && now < known.until ? known : readHours(text, now, calendar);
+        readings.set(text, reading);
+        return reading.isUnknown;
     };
-    const unknown = [];
-    for await (const rows of inPages(selectCandidates(db).selectAll(), "id")) {
-        unknown.push(
-            ...rows.filter(({ hours, permanentlyClosed }) => !permanentlyClosed && stateOf(hours) === "unknown"),
-        );
+    const rows = [];
+    for await (const page of inPages(selectCandidates(db).selectAll(), "id")) {
+        rows.push(...page.filter(({ hours, permanentlyClosed }) => !permanentlyClosed && isUnknown(hours)));
     }
-    return unknown.sort((a, b) => b.won - a.won || (a.name > b.name) - (a.name < b.name));
+    return { readings, rows: rows.sort((a, b) => b.won - a.won || (a.name > b.name) - (a.name < b.name)) };
 };
 
 const toItem = ({ id, name, address, placeId, won }) => ({
@@ -53,7 +60,7 @@ export const needsHoursList = ({ db, clock, currentVersion, places, calendar }) 
         const { stamp, epoch } = await currentVersion();
         const now = clock();
         const key = `${epoch} ${stamp} ${Math.floor(now / MINUTE_MS)}`;
-        if (kept?.key !== key) kept = { key, rows: await findUnknown(db, now, calendar) };
+        if (kept?.key !== key) kept = { key, ...(await findUnknown(db, now, calendar, kept?.readings)) };
 
         const words = wordsOf(q);
         const matching = kept.rows.filter(({ searchText }) => words.every((word) => searchText.includes(word)));

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { brotliDecompressSync, gunzipSync } from "node:zlib";
 import { MINUTE_MS } from "../../../core/src/taipeiTime.js";
-import { testServer } from "../support/server.js";
+import { testClock, testServer } from "../support/server.js";
 
 const seconds = (iso) => Date.parse(iso) / 1000;
 
@@ -146,4 +146,14 @@ test("needs-hours lists published restaurants of unknown status, winners first, 
     assert.deepEqual(await list(`q=${encodeURIComponent("台南")}`), [1, "臺南 winner!"]);
     await update("places", winner.place, { hours: "11:00-21:00" });
     assert.deepEqual(await list(), [2, "Absent from the directory", "Blank"]);
+});
+
+test("needs-hours follows the clock, for hours that are known on some days only", async (t) => {
+    const { create, curator, clock } = await testServer(t, { clock: testClock("2026-03-04T23:59:00+08:00") });
+    const { placeId } = await create("places", { hours: "週三 11:00-21:00\n週四 未知" });
+    await create("restaurants", { placeId });
+    const total = async () => (await curator.get("/curator/needs-hours")).body.total;
+    assert.equal(await total(), 0);
+    clock.advance(MINUTE_MS);
+    assert.equal(await total(), 1);
 });
