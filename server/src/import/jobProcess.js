@@ -25,3 +25,6 @@ process.once("message", async (job) => {
 
 // If the server dies first, the transaction is abandoned and rolls back.
 process.once("disconnect", () => process.exit());
+
+// A terminal or a service manager signals the whole group, and the server then waits for this request to finish.
+for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => {});

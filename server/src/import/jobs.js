@@ -5,16 +5,20 @@ import { Refusal, tooLarge } from "../errors.js";
 const JOB_PROCESS = new URL("./jobProcess.js", import.meta.url);
 const MAX_HEAP_MB = 1536;
 const TIME_LIMIT_MS = 10 * 60 * 1000;
+const LOGGED_LENGTH = 2000;
 
 const runInChild = (message) =>
     new Promise((resolve, reject) => {
         const child = fork(JOB_PROCESS, {
             execArgv: [`--max-old-space-size=${MAX_HEAP_MB}`],
             serialization: "advanced",
-            stdio: ["ignore", "ignore", "ignore", "ipc"],
+            stdio: ["ignore", "ignore", "pipe", "ipc"],
             timeout: TIME_LIMIT_MS,
             killSignal: "SIGKILL",
         });
+        // All that is known of a job that cannot start, as when an upgrade is replacing its files.
+        let lastWords = "";
+        child.stderr.setEncoding("utf8").on("data", (text) => (lastWords = (lastWords + text).slice(-LOGGED_LENGTH)));
         child.on("message", ({ result, failure }) => {
             if (!failure) return resolve(result);
             const { status, code, message: text, fields } = failure;
@@ -23,7 +27,7 @@ const runInChild = (message) =>
         child.on("error", reject);
         child.on("close", (code, signal) => {
             const overLimit = tooLarge("The list needs more memory or time than the server allows. Split it");
-            reject(signal ? overLimit : new Error(`The job ended with code ${code}`));
+            reject(signal ? overLimit : new Error(`The job ended with code ${code}: ${lastWords}`));
         });
         child.send(message);
     });
