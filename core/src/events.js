@@ -19,4 +19,8 @@ export const eventSchema = z.object({
 });
 
 /** The body of `POST /events`. */
-export const eventBatchSchema = z.object({ events: z.array(eventSchema).max(EVENT_BATCH_SIZE) });
+export const eventBatchSchema = z.object({
+    events: z
+        .array(eventSchema, "Must be a list of events")
+        .max(EVENT_BATCH_SIZE, `Send at most ${EVENT_BATCH_SIZE} events`),
+});

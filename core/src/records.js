@@ -11,13 +11,13 @@ export const placeId = text(255);
 const name = text(80);
 const dish = orNull(text(200));
 const phone = orNull(field.phone);
-const address = field.optionalText(300).default("");
+const address = z.preprocess((value) => value ?? "", field.optionalText(300)).default("");
 const lat = field.numberIn(TAIWAN_BOUNDS.south, TAIWAN_BOUNDS.north);
 const lng = field.numberIn(TAIWAN_BOUNDS.west, TAIWAN_BOUNDS.east);
 
 // The server makes `id` when none is given. `updatedAt` is the version that an edit started from.
-const updatedAt = field.instant.optional();
-const record = (shape) => z.object({ id: id.optional(), ...shape, updatedAt });
+const updatedAt = field.instant.nullish();
+const record = (shape) => z.object({ id: id.nullish(), ...shape, updatedAt });
 
 /** What a curator may send for each kind of record. One schema serves the form, the route and the importer. */
 export const RECORD_SCHEMAS = {
@@ -70,7 +70,7 @@ export const RECORD_SCHEMAS = {
         published: flag.default(false),
     }),
     places: z.object({
-        placeId: placeId.optional(),
+        placeId: placeId.nullish(),
         name,
         address,
         lat,
@@ -86,8 +86,11 @@ export const RECORD_SCHEMAS = {
  * The first message for each field, as an error's `fields` holds them.
  * @param {{ path: PropertyKey[], message: string }[]} issues A Zod error's issues
  */
-export const fieldMessages = (issues) =>
-    Object.fromEntries(issues.map(({ path, message }) => [path.join("."), message]).reverse());
+export const fieldMessages = (issues) => {
+    const messages = {};
+    for (const { path, message } of issues) messages[path.join(".")] ??= message;
+    return messages;
+};
 
 /**
  * Checks a record, and gives either `{ value }` in its stored form or `{ fields }` with the messages.

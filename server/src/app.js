@@ -4,11 +4,11 @@ import multipart from "@fastify/multipart";
 import rateLimit from "@fastify/rate-limit";
 import swagger from "@fastify/swagger";
 import Fastify, { LogController } from "fastify";
-import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import { versionReader } from "./db/version.js";
 import { notFound, Refusal } from "./errors.js";
 import { requireTokens } from "./http/access.js";
 import { replyWithError } from "./http/errorReplies.js";
+import { OPEN_API } from "./http/openApi.js";
 import { allowEmptyJson, MAX_BODY_BYTES, validatorCompiler } from "./http/validation.js";
 import authRoutes from "./routes/auth.js";
 import catalogueRoutes from "./routes/catalogue.js";
@@ -19,7 +19,6 @@ import placeRoutes from "./routes/places.js";
 import recordRoutes from "./routes/records.js";
 import serviceRoutes from "./routes/service.js";
 import webRoutes from "./routes/web.js";
-import { VERSION } from "./release.js";
 
 const UPLOAD_TIME_LIMIT_MS = 5 * 60 * 1000;
 
@@ -83,14 +82,7 @@ export const buildApp = async ({ clock = Date.now, logStream, ...options }) => {
         });
     }
     requireTokens(app, context);
-    await app.register(swagger, {
-        transform: jsonSchemaTransform,
-        openapi: {
-            openapi: "3.1.0",
-            info: { title: "Food Map Guide", version: VERSION },
-            components: { securitySchemes: { curator: { type: "http", scheme: "bearer" } } },
-        },
-    });
+    await app.register(swagger, OPEN_API);
 
     for (const routes of ROUTES) app.register(routes, context);
     return app;

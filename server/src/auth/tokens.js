@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from "node:crypto";
 
-export const TOKEN_LIFETIME_MS = 12 * 60 * 60 * 1000;
+const TOKEN_LIFETIME_MS = 12 * 60 * 60 * 1000;
 
 /** The form in which a secret is stored. */
 export const digestOf = (secret) => createHash("sha256").update(secret).digest("hex");

@@ -1,14 +1,21 @@
+import * as z from "zod";
+import { flag, instant } from "../../../core/src/fields.js";
 import { foldText } from "../../../core/src/text.js";
 import { RECORD_SCHEMAS } from "../../../core/src/records.js";
 
 const FLAGS = new Set(["published", "isLatest", "permanentlyClosed"]);
 const INSTANTS = new Set(["updatedAt", "createdAt", "hoursUpdatedAt"]);
 
+// What a curator may leave out, or never sends, and a reply always has.
+const ALWAYS_SHOWN = { updatedAt: instant, createdAt: instant, hoursUpdatedAt: instant.nullable(), isLatest: flag };
+
 const describe = (kind, { key = "id", serverFields = [], references = {}, shownWith = [], searched }) => {
     const { shape } = RECORD_SCHEMAS[kind];
     const fields = [...Object.keys(shape), ...serverFields];
     const apiFields = fields.filter((field) => field !== "correctedFields");
-    return { key, fields, apiFields, references, shownWith, searched, isPublishable: "published" in shape };
+    const shownAs = (field) => (field === key ? z.string() : (ALWAYS_SHOWN[field] ?? shape[field]));
+    const apiSchema = z.object(Object.fromEntries(apiFields.map((field) => [field, shownAs(field)])));
+    return { key, fields, apiFields, apiSchema, references, shownWith, searched, isPublishable: "published" in shape };
 };
 
 /**

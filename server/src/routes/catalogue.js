@@ -2,10 +2,10 @@ import { createGunzip } from "node:zlib";
 import * as z from "zod";
 import { CATALOGUE_KINDS } from "../../../core/src/enums.js";
 import { id, instant } from "../../../core/src/fields.js";
-import { RECORD_SCHEMAS } from "../../../core/src/records.js";
 import { catalogueReplies } from "../catalogue/replies.js";
 import { PUBLIC } from "../http/access.js";
 import { optionalParameter } from "../http/queries.js";
+import { KINDS } from "../records/kinds.js";
 
 const listsOf = (schemaOf) => Object.fromEntries(CATALOGUE_KINDS.map((kind) => [kind, z.array(schemaOf(kind))]));
 
@@ -20,7 +20,7 @@ const CATALOGUE = {
             cursor: instant,
             epoch: z.string(),
             full: z.boolean(),
-            ...listsOf((kind) => RECORD_SCHEMAS[kind]),
+            ...listsOf((kind) => KINDS[kind].apiSchema),
             deleted: z.object(listsOf(() => id)),
         }),
     },

@@ -3,11 +3,13 @@ import { MAX_IMAGE_BYTES } from "../../../core/src/limits.js";
 import { notFound } from "../errors.js";
 import { PUBLIC } from "../http/access.js";
 import { CACHE_FOR_GOOD } from "../http/caching.js";
+import { TAKES_FILE } from "../http/openApi.js";
 import { uploadedFile } from "../http/uploadedFile.js";
 import { resizeImage } from "../images/resize.js";
 import { findImage, saveImage } from "../images/store.js";
 
 const UPLOAD = {
+    ...TAKES_FILE,
     summary: "Upload a product image as the multipart field `file`",
     response: { 201: z.object({ url: z.string() }) },
 };

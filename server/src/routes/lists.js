@@ -1,9 +1,11 @@
 import { MAX_IMPORT_BYTES } from "../../../core/src/limits.js";
+import { TAKES_FILE } from "../http/openApi.js";
 import { uploadedFile } from "../http/uploadedFile.js";
 import { jobRunner } from "../import/jobs.js";
 import { IMPORT_OPTIONS, LIST_KINDS } from "../import/options.js";
 
 const IMPORT = {
+    ...TAKES_FILE,
     tags: ["lists"],
     summary: "Import the multipart field `file`, or preview it with dryRun, for a summary",
     querystring: IMPORT_OPTIONS,

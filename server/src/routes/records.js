@@ -32,12 +32,13 @@ const filterSchemaOf = (field) =>
 
 const addRoutes = (app, context, kind) => {
     const url = `/curator/${KIND_PATHS[kind]}`;
+    const { apiSchema, isPublishable } = KINDS[kind];
     const body = RECORD_SCHEMAS[kind];
     // A default here would publish a draft edition, or withdraw a restaurant, for a caller who said nothing of it.
-    const replacement = KINDS[kind].isPublishable ? body.extend({ published: flag.optional() }) : body;
+    const replacement = isPublishable ? body.extend({ published: flag.optional() }) : body;
     const filters = filtersOf(kind).map((field) => [field, optionalParameter(filterSchemaOf(field).optional())]);
     const querystring = LIST_QUERY.extend(Object.fromEntries(filters));
-    const page = z.object({ items: z.array(body), total: z.int() });
+    const page = z.object({ items: z.array(apiSchema.loose()), total: z.int() });
     const described = (summary, parts) => ({ schema: { tags: [kind], summary, ...parts } });
 
     const idOf = (request) => {
@@ -50,16 +51,20 @@ const addRoutes = (app, context, kind) => {
         listRecords(context.db, kind, request.query),
     );
 
-    app.post(url, described("Create", { body, response: { 200: body, 201: body } }), async (request, reply) => {
-        const { record, isNew } = await write(context, (writing) => createRecord(writing, kind, request.body));
-        return reply.code(isNew ? 201 : 200).send(forApi(record));
-    });
+    app.post(
+        url,
+        described("Create", { body, response: { 200: apiSchema, 201: apiSchema } }),
+        async (request, reply) => {
+            const { record, isNew } = await write(context, (writing) => createRecord(writing, kind, request.body));
+            return reply.code(isNew ? 201 : 200).send(forApi(record));
+        },
+    );
 
-    app.get(`${url}/:id`, described("Read", { response: { 200: body } }), (request) =>
+    app.get(`${url}/:id`, described("Read", { response: { 200: apiSchema } }), (request) =>
         existingRecord(context.db, kind, idOf(request)).then(forApi),
     );
 
-    app.put(`${url}/:id`, described("Replace", { body: replacement, response: { 200: body } }), (request) =>
+    app.put(`${url}/:id`, described("Replace", { body: replacement, response: { 200: apiSchema } }), (request) =>
         write(context, (writing) => updateRecord(writing, kind, idOf(request), request.body)).then(forApi),
     );
 
@@ -68,7 +73,7 @@ const addRoutes = (app, context, kind) => {
         return reply.code(204).send();
     });
 
-    if (!KINDS[kind].isPublishable) return;
+    if (!isPublishable) return;
     app.post(`${url}/publish`, described("Publish or unpublish many", { body: PUBLISH_BODY }), async (request) => {
         const { ids, published } = request.body;
         return { updated: await write(context, (writing) => publishRecords(writing, kind, ids, published)) };

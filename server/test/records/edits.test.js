@@ -191,3 +191,20 @@ test("a PUT that says nothing of publishing leaves a draft hidden and a publishe
         }
     }
 });
+
+test("null stands for an id, address or version that is left out", async (t) => {
+    const { create, update } = await testServer(t);
+    for (const [kind, key] of [
+        ["restaurants", "id"],
+        ["places", "placeId"],
+    ]) {
+        const record = await create(kind, { [key]: null, address: null, updatedAt: null });
+        assert.equal(record.address, "");
+        assert.equal((await update(kind, record, { [key]: null, updatedAt: null }))[key], record[key]);
+    }
+});
+
+test("an error's message names its fields in the order of the form", async (t) => {
+    const { body } = await (await testServer(t)).curator.post("/curator/editions", {});
+    assert.equal(body.message, "year: Required; title: Required");
+});
