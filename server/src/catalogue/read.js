@@ -1,6 +1,7 @@
 import { CATALOGUE_KINDS } from "../../../core/src/enums.js";
 import { inBatches, inPages } from "../db/batches.js";
 import { KINDS, toRecord } from "../records/kinds.js";
+import { EVERYTHING } from "../records/visibility.js";
 import { gzipOf, partOf } from "./parts.js";
 
 /** Past this many changes, the full reply, which is already made, costs the server less than a delta. */
@@ -32,7 +33,7 @@ const gzippedReply = async (head, partsByKind, deleted) => {
 
 const selectRecords = (snapshot, kind) => snapshot.selectFrom(kind).select(KINDS[kind].apiFields);
 
-/** The ids that diners must fetch and drop after `since`, by kind, or null when they are over `MAX_DELTA_SIZE`. */
+/** The ids that diners must fetch and drop after `since`, by kind, or null when they should start afresh. */
 const changesSince = async (snapshot, since) => {
     let room = MAX_DELTA_SIZE;
     const changedIn = async (table, stampColumn, columns) => {
@@ -43,13 +44,16 @@ const changesSince = async (snapshot, since) => {
     };
 
     const [changed, deleted] = [emptyLists(), emptyLists()];
-    for (const { kind, id } of await changedIn("removals", "removedAt", ["kind", "id"])) deleted[kind].push(id);
+    for (const { kind, id } of await changedIn("removals", "removedAt", ["kind", "id"])) {
+        if (kind === EVERYTHING) return null;
+        deleted[kind].push(id);
+    }
     for (const kind of CATALOGUE_KINDS) changed[kind] = (await changedIn(kind, "syncedAt", ["id"])).map(({ id }) => id);
     return room < 0 ? null : { changed, deleted };
 };
 
 /**
- * What changed for diners after `since`, as gzipped JSON, or null when that is over `MAX_DELTA_SIZE`.
+ * What changed for diners after `since`, as gzipped JSON, or null after a restore or over `MAX_DELTA_SIZE` changes.
  * @param {import("kysely").Transaction} snapshot
  * @param {import("../db/version.js").Version} version The snapshot's
  * @param {number} since Unix milliseconds

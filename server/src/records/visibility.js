@@ -70,3 +70,13 @@ export const syncVisibility = async (writing, kind, ids) => {
         await show(writing, child, belongs, not(isSynced), isShown(child));
     }
 };
+
+/** The `kind` of a removal that stands for every record. */
+export const EVERYTHING = "everything";
+
+/**
+ * Tells diners to drop all that they hold. Unlike a new epoch, it also reaches a caller who sends only `since`.
+ * @param {import("./write.js").Writing} writing
+ */
+export const withdrawEverything = ({ db, stamp }) =>
+    db.insertInto("removals").values({ kind: EVERYTHING, id: "", removedAt: stamp }).execute();
