@@ -85,5 +85,8 @@ browserTest("winners have a live status, and a badge for every year in both mode
         await expectText(row, badges);
         await row.click();
         await expectText(shown(page, "restaurant-detail"), /2026 Bowl.*2025 Snack.*New guide.*Old guide/);
+        await button(page, "Show on map").click();
+        await page.waitForURL(path);
+        await expectText(shown(page, "pin-sheet"), /Twice/);
     }
 });

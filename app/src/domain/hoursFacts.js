@@ -1,30 +1,34 @@
-import { dayOf } from "@foodmap/core/taipeiTime";
+import { dayOf, weekdayOf } from "@foodmap/core/taipeiTime";
 
 /** @typedef {import("@foodmap/core/status").OpenStatus} OpenStatus */
 
 const MONTH_DAYS = 30;
 const YEAR_DAYS = 365;
 
+const isKnown = (hours) => Boolean(hours) && hours !== "unknown";
+const isInBusiness = (status) => Boolean(status) && status.state !== "permanently_closed";
+
+// What a status from before midnight says of "today" is about the day that has ended.
+const isFromToday = ({ fetchedAt }, now) => dayOf(Date.parse(fetchedAt)) === dayOf(now);
+
 /**
- * A weekday's hours, or undefined when they are not known or the place has closed for good.
+ * Today's hours, or undefined when they are not known or the place has closed for good.
  * @param {OpenStatus | undefined} status
- * @param {number} weekday 0 for Monday
+ * @param {number} now Unix milliseconds
  */
-export const knownHours = (status, weekday) => {
-    const hours = status?.state === "permanently_closed" ? undefined : status?.weeklyHours[weekday];
-    return hours && hours !== "unknown" ? hours : undefined;
+export const hoursToday = (status, now) => {
+    if (!isInBusiness(status)) return undefined;
+    return [isFromToday(status, now) && status.todayHours, status.weeklyHours[weekdayOf(dayOf(now))]].find(isKnown);
 };
 
 /** @param {OpenStatus | undefined} status */
-export const hasAnyHours = (status) => Boolean(status?.weeklyHours.some((_, weekday) => knownHours(status, weekday)));
+export const hasAnyHours = (status) => isInBusiness(status) && status.weeklyHours.some(isKnown);
 
 /**
- * Whether it is a public holiday. A status from before midnight speaks of the day that has ended.
  * @param {OpenStatus} status
  * @param {number} now Unix milliseconds
  */
-export const isHolidayNow = ({ holiday, fetchedAt }, now) =>
-    Boolean(holiday) && dayOf(Date.parse(fetchedAt)) === dayOf(now);
+export const isHolidayNow = (status, now) => Boolean(status.holiday) && isFromToday(status, now);
 
 /**
  * How long ago the hours were confirmed, in the largest unit that fits.

@@ -19,6 +19,7 @@ export default {
     },
     locateFailed: {
         denied: "Location is off for this app",
+        deniedInBrowser: "Allow location in the site settings, beside the address bar",
         unavailable: "Your location could not be found",
         outside: "You are outside Taiwan",
     },

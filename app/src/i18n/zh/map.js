@@ -19,6 +19,7 @@ export default {
     },
     locateFailed: {
         denied: "尚未允許使用定位",
+        deniedInBrowser: "請在網址列旁的網站設定中允許定位",
         unavailable: "無法取得你的位置",
         outside: "你目前不在台灣",
     },

@@ -11,9 +11,11 @@ export const useLocate = () => {
         if (location.phase === "found") return location;
 
         const reason = location.phase === "unasked" ? "denied" : location.phase;
-        const canChange = reason === "denied" && openLocationSettings;
-        const action = canChange ? { title: t("common:settings"), onPress: openLocationSettings } : undefined;
-        showToast({ message: t(`locateFailed.${reason}`), action });
+        const message = t(`locateFailed.${reason}`);
+        if (reason !== "denied") showToast({ message });
+        else if (openLocationSettings)
+            showToast({ message, action: { title: t("common:settings"), onPress: openLocationSettings } });
+        else showToast({ message: t("locateFailed.deniedInBrowser") });
         return location;
     };
 };

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { getFocusedRouteNameFromRoute, useNavigation } from "@react-navigation/native";
 import { useCallback } from "react";
 import { useCatalogue } from "../../data/useCatalogue";
 import { filtersByMode } from "../../data/useFilters";
@@ -26,17 +26,17 @@ export const everyMap = (catalogue, firstMode) => {
 };
 
 /**
- * Gives a function that goes to a restaurant's pin and raises its sheet, on whichever map has it.
+ * Gives a function that goes to a restaurant's pin and raises its sheet, on the map that the diner came from if that has it.
  * Filters that would hide it are removed, and the diner can undo that.
- * @param {import("./mapState").Mode} preferredMode
  */
-export const useShowOnMap = (preferredMode) => {
+export const useShowOnMap = () => {
     const navigation = useNavigation();
     const { catalogue } = useCatalogue();
 
     return useCallback(
         (restaurant) => {
-            const maps = everyMap(catalogue, preferredMode);
+            const tab = getFocusedRouteNameFromRoute(navigation.getState().routes[0]);
+            const maps = everyMap(catalogue, tab === TABS.awards ? "awards" : "restaurants");
             const { mode, editionId, source } = maps.find((map) => map.source.items.includes(restaurant));
             const before = filtersByMode.get()[mode];
             const after = filtersShowing(source, before, restaurant);
@@ -50,6 +50,6 @@ export const useShowOnMap = (preferredMode) => {
             });
             navigation.popTo("Tabs", { screen: TABS[mode] });
         },
-        [catalogue, navigation, preferredMode],
+        [catalogue, navigation],
     );
 };

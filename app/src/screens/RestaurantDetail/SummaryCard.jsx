@@ -1,4 +1,3 @@
-import { dayOf, weekdayOf } from "@foodmap/core/taipeiTime";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "../../components/atoms/AppText/AppText";
@@ -14,7 +13,7 @@ import { useNow } from "../../data/clock";
 import { useCatalogue } from "../../data/useCatalogue";
 import { useStatuses } from "../../data/useStatuses";
 import { guideOf } from "../../domain/guide";
-import { knownHours } from "../../domain/hoursFacts";
+import { hoursToday } from "../../domain/hoursFacts";
 import { dayHoursText } from "../../i18n/statusText";
 import { useDistanceText } from "../../i18n/useDistanceText";
 import { priceBand, priceSigns } from "../../i18n/useFilterLabel";
@@ -36,10 +35,10 @@ const SummaryCard = ({ restaurant }) => {
     const now = useNow();
     const statusOf = useStatuses([placeId]);
     const distance = useDistanceText(restaurant);
-    const showOnMap = useShowOnMap("restaurants");
+    const showOnMap = useShowOnMap();
 
     const status = statusOf(placeId);
-    const todayHours = knownHours(status, weekdayOf(dayOf(now)));
+    const todayHours = hoursToday(status, now);
     const facts = [t(`common:cuisine.${cuisine}`), `${priceSigns(priceLevel)} (${priceBand(t, priceLevel)})`, distance];
     const dishes = new Set([...guide.recommendationsOf(id), ...guide.awardsOf(id)].flatMap(({ dish }) => dish ?? []));
 

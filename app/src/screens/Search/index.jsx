@@ -27,7 +27,7 @@ const Search = () => {
     const mode = useRoute().params?.mode === "awards" ? "awards" : "restaurants";
     const { phase, refresh } = useCatalogue();
     const { hasText, query, found, onChangeText } = useSearch(mode);
-    const showOnMap = useShowOnMap(mode);
+    const showOnMap = useShowOnMap();
     const box = useRef(null);
 
     useEffect(() => navigation.setOptions({ title: t("search.title") }), [navigation, t]);
