@@ -11,7 +11,8 @@ export const savePlan = async (writing, { draft: { records, changedIds }, source
     const total = Object.values(changedIds).reduce((sum, ids) => sum + ids.size, 0);
     let done = 0;
     for (const [kind, changed] of Object.entries(changedIds)) {
-        for await (const ids of inBatches([...changed])) {
+        // Sorted for the same reason as in `saveRecords`, which sees only one batch.
+        for await (const ids of inBatches([...changed].sort())) {
             const batch = ids.map((id) => records[kind].get(id));
             await saveRecords(writing, kind, batch);
             onProgress((done += ids.length), total);
