@@ -5,16 +5,18 @@ import { storeRecords } from "./store.js";
 const newestFirst = (a, b) => b.year - a.year || b.updatedAt.localeCompare(a.updatedAt);
 
 /**
- * The imported edition that is being published with a year newer than the latest's, and so takes the flag. A curator
- * who makes an edition by hand sets the flag by hand.
+ * The edition that is being published with a year newer than the latest's, and so takes the flag. A curator who both
+ * makes and publishes an edition by hand sets the flag by hand.
  * @param {object[]} stored Every edition, before the write
  * @param {object[]} written
+ * @param {boolean} isImport
  */
-export const newlyPublishedYear = (stored, written) => {
+export const newlyPublishedYear = (stored, written, isImport) => {
     const latestYear = stored.find(({ isLatest }) => isLatest)?.year ?? 0;
     const wasPublished = ({ id }) => stored.some((edition) => edition.id === id && edition.published);
     return written
-        .filter((edition) => edition.published && !wasPublished(edition) && !edition.correctedFields?.includes("year"))
+        .filter((edition) => edition.published && !wasPublished(edition))
+        .filter((edition) => isImport || !edition.correctedFields?.includes("year"))
         .sort((a, b) => b.year - a.year)
         .find(({ year }) => year > latestYear);
 };

@@ -24,7 +24,7 @@ const checkOncePerEdition = async (db, batch) => {
     }
 };
 
-const saveEditions = async (writing, batch) => {
+const saveEditions = async (writing, batch, isImport) => {
     const stored = await allRecords(writing.db, "editions");
     const latestId = stored.find(({ isLatest }) => isLatest)?.id;
     const chosenId = batch.findLast(({ id, isLatest }) => isLatest && id !== latestId)?.id;
@@ -38,7 +38,7 @@ const saveEditions = async (writing, batch) => {
 
     const editions = batch.map((edition) => ({ ...edition, isLatest: edition.id === latestId }));
     await storeRecords(writing, "editions", editions);
-    await settleLatestEdition(writing, chosenId ?? newlyPublishedYear(stored, batch)?.id);
+    await settleLatestEdition(writing, chosenId ?? newlyPublishedYear(stored, batch, isImport)?.id);
     return findRecords(
         writing.db,
         "editions",
@@ -52,8 +52,9 @@ const saveEditions = async (writing, batch) => {
  * @param {import("./write.js").Writing} writing
  * @param {keyof typeof KINDS} kind
  * @param {object[]} records Whole records that passed their schema, no id twice. One without an id is given one
+ * @param {{ isImport?: boolean }} [options]
  */
-export const saveRecords = async (writing, kind, records) => {
+export const saveRecords = async (writing, kind, records, { isImport = false } = {}) => {
     const { key } = KINDS[kind];
     const withIds = records.map((record) => (record[key] ? record : { ...record, [key]: randomUUID() }));
     const saved = new Map();
@@ -61,7 +62,9 @@ export const saveRecords = async (writing, kind, records) => {
     for await (const batch of inBatches(withIds.toSorted((a, b) => (a[key] < b[key] ? -1 : 1)))) {
         await checkReferences(writing.db, kind, batch);
         if (kind === "awardEntries") await checkOncePerEdition(writing.db, batch);
-        const stored = await (kind === "editions" ? saveEditions(writing, batch) : storeRecords(writing, kind, batch));
+        const stored = await (kind === "editions"
+            ? saveEditions(writing, batch, isImport)
+            : storeRecords(writing, kind, batch));
         for (const record of stored) saved.set(record[key], record);
     }
     return withIds.map((record) => saved.get(record[key]));

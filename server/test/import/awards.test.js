@@ -58,7 +58,7 @@ test("a list makes its edition and entries, unseen until it is published", async
 });
 
 test("only a newer year that is published becomes the latest", async (t) => {
-    const { run, all, update } = await testImporter(t);
+    const { run, all, create, update } = await testImporter(t);
     const latest = async () => (await all("editions")).find(({ isLatest }) => isLatest).year;
     const latestAfter = async (year, publish) => {
         await run("awards", [winner("A")], { ...PUBLISH, year, publish });
@@ -75,6 +75,8 @@ test("only a newer year that is published becomes the latest", async (t) => {
         { published: true },
     );
     assert.equal(await latest(), 2027);
+    await create("editions", { year: 2028, published: false });
+    assert.equal(await latestAfter(2028, true), 2028);
 });
 
 test("a winner is linked to the restaurant or place that we have when the name agrees and it is close by", async (t) => {

@@ -14,7 +14,7 @@ export const savePlan = async (writing, { draft: { records, changedIds }, source
         // Sorted for the same reason as in `saveRecords`, which sees only one batch.
         for await (const ids of inBatches([...changed].sort())) {
             const batch = ids.map((id) => records[kind].get(id));
-            await saveRecords(writing, kind, batch);
+            await saveRecords(writing, kind, batch, { isImport: true });
             onProgress((done += ids.length), total);
         }
     }
