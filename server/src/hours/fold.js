@@ -3,7 +3,7 @@ import { foldText } from "../../../core/src/text.js";
 /** Simplified characters, variants and common slips, each followed by the form that the vocabulary uses. */
 const VARIANTS = new Map(
     `周週 兩二 两二 时時 点點 营營 业業 间間 礼禮 节節 后後 国國 历曆 歷曆 农農 开開 关關 闭閉 无無 号號 个個 过過 暂暫
-    预預 约約 卖賣 为為 爲為 馆館 睌晚 毎每 ︰: ∶: ꞉: ’' ､、`
+    预預 约約 卖賣 为為 爲為 馆館 睌晚 毎每 ㄧ一 ︰: ∶: ꞉: ’' ､、`
         .split(/\s+/)
         .map((pair) => [...pair]),
 );
@@ -26,8 +26,11 @@ export const foldHours = (text) => {
     const sources = [];
     let folded = "";
     let source = 0;
+    let previous;
     for (const character of text) {
-        folded += character >= " " && character <= "@" ? character : foldCharacter(character);
+        const piece = character >= " " && character <= "@" ? character : foldCharacter(character);
+        if (piece !== " " || previous !== " ") folded += piece;
+        previous = piece;
         while (sources.length < folded.length) sources.push(source);
         source += character.length;
     }

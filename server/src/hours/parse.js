@@ -7,6 +7,7 @@ import { readPhrases } from "./grammar/phrases.js";
 import { readStatements } from "./grammar/statements.js";
 import { readTimes } from "./grammar/times.js";
 import { readWeekdays } from "./grammar/weekdays.js";
+import { withoutMarkup } from "./markup.js";
 import { noteOf } from "./note.js";
 import { readOpenStreetMap } from "./openStreetMap.js";
 import { UNREAD_RULES } from "./rules/rule.js";
@@ -90,8 +91,10 @@ const scheduleOfFreeText = (text) => {
  * @returns {Schedule}
  */
 export const parseHours = (hoursText) => {
-    const text = tidyText(hoursText ?? "");
-    if (text === "" || (text.length > MAX_HOURS_LENGTH && characterCount(text) > MAX_HOURS_LENGTH)) return unread(null);
+    const written = tidyText(hoursText ?? "");
+    if (written.length > MAX_HOURS_LENGTH && characterCount(written) > MAX_HOURS_LENGTH) return unread(null);
+    const text = withoutMarkup(written).trim();
+    if (text === "") return unread(null);
     const mapped = readOpenStreetMap(text);
     return mapped ? scheduleOfOpenStreetMap(mapped, text) : scheduleOfFreeText(text);
 };

@@ -4,6 +4,7 @@
  */
 
 export const WORKING_WEEK = 0b0011111;
+export const SATURDAY = 0b0100000;
 export const WEEKEND = 0b1100000;
 export const WHOLE_WEEK = WORKING_WEEK | WEEKEND;
 

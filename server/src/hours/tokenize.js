@@ -52,7 +52,12 @@ const DIGIT_SHAPES = [
 const OTHER_SHAPES = [
     // 初二十六 is the 2nd and the 16th.
     [/(?<=初)[二三]/y, ([digit]) => numeral(hanValue(digit))],
-    [/([二三])?十([一二三四五六七八九])?/y, ([, tens, ones]) => numeral((hanValue(tens) || 1) * 10 + hanValue(ones))],
+    // In 11:00一14:00 the 一 stands for a dash; before a whole range it is Monday.
+    [/(?<=\d ?)一(?= ?\d\d?:\d\d(?! ?[-~–—至到一]))/y, () => ({ kind: "dash" })],
+    [
+        /([二三]|[四五](?=十五?分))?十([一二三四五六七八九])?/y,
+        ([, tens, ones]) => numeral((hanValue(tens) || 1) * 10 + hanValue(ones)),
+    ],
     [/廿([一二三四五六七八九])?/y, ([, ones]) => numeral(20 + hanValue(ones))],
     [/[一二三四五六七八九]/y, ([digit]) => numeral(hanValue(digit))],
     [/零/y, () => ({ kind: "numeral", value: 0 })],

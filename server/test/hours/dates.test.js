@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { assertStates, statusAt } from "./support.js";
+import { assertStates, statusAt, testWeek } from "./support.js";
 
 /** Asserts the state at noon, on each date, of a shop that is open from 11:00 to 20:00 apart from a clause. */
 const assertAtNoon = (clauses, datesByState) => {
@@ -124,3 +124,17 @@ test("between summer and winter, only the hours that they share are sure", () =>
     });
     assertStates("夏季10:00-20:00", { "2027-07-01 12:00": "open", "2027-01-11 12:00": "unknown" });
 });
+
+test("a weekday may be counted from the end of the month", () => {
+    assertStates("11:00-20:00 每月倒數第二個週一公休", {
+        "2027-01-11 12:00": "open",
+        "2027-01-18 12:00": "closed",
+        "2027-01-25 12:00": "open",
+    });
+});
+
+testWeek("a count of Mondays off does not say which", "Mo unknown; Tu-Su 11:00–20:00", [
+    "11:00-20:00 每月有兩個週一公休",
+    "11:00-20:00 每月其中1-2個週一公休",
+    "11:00-20:00 (每月休其中一個週一)",
+]);

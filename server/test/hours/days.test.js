@@ -109,3 +109,8 @@ testWeeks("days are not taken for closed when the text suggests otherwise", {
     "18:00-23:00 每週二、五、日上工": "unknown",
     "11:00-14:00、17:00-21:00(週六日)": "Mo-Fr unknown; Sa-Su 11:00–14:00, 17:00–21:00",
 });
+
+testWeek("假日 off spares a Saturday that the hours name", "Mo-Sa 09:00–18:00; Su closed", [
+    "週一至週六 09:00-18:00 (例假日休)",
+    "週一至週六 09:00-18:00 週日與國定例假休息",
+]);

@@ -38,6 +38,7 @@ test("irregular days off and selling out are a caveat", () => {
         "售完為止",
         "月休四天",
         "平日不定時休",
+        "平日可能提早閉店",
         "公休日請見粉專",
         "遇颱風暫停營業",
     ]);

@@ -7,7 +7,10 @@ import { breadthOf, EVERY_DAY, FEW_DAYS, maskOf, SOME_DAYS } from "../selectors.
  * @property {object[]} shifts Its `hours` statements
  * @property {Block} [parent] The block inside which it stands in brackets
  * @property {number} [position] How many shifts of the parent come before it
+ * @property {boolean} [isAddition] Its ranges come on top of the usual hours, as in 週六另有午餐
  */
+
+const SEPARATORS = new Set(["and", "comma", "stop"]);
 
 /** 11:00-20:00(平日) 10:00-21:00(假日): hours come first and a heading last, so every heading trails its hours. */
 const headingsTrail = (statements, kind) => {
@@ -17,14 +20,18 @@ const headingsTrail = (statements, kind) => {
     return sequence[0]?.kind === "hours" && last.kind === kind && isWeekly;
 };
 
-/** What the one heading of a text means, when it trails the hours. */
-const onlyHeading = (heading, run) => {
+/** Puts the one heading of a text in front of the hours that it trails. */
+const withOnlyHeading = (heading, run) => {
+    const [first, ...later] = run.filter(({ kind }) => kind === "hours");
+    // In 11:00-21:00 11:00-22:00(週五) the day begins again, and the heading is for that part.
+    const restart = run.indexOf(later.find(({ range }) => Math.abs(range.from.hour - first.range.from.hour) <= 1));
+    if (restart > 0) return run.toSpliced(restart, 0, heading);
     const breadth = breadthOf({ mask: maskOf(heading.days) });
     // 11:00-20:00(週一) is as likely to name the day off.
-    if (breadth < 2 && !heading.isOpen) return [{ ...heading, days: [SOME_DAYS] }];
+    if (breadth < 2 && !heading.isOpen) return [{ ...heading, days: [SOME_DAYS] }, ...run];
     // In 11:00-21:00、21:00-24:00(週五六) the days may be for the last range alone.
-    const mayBeForLast = breadth <= FEW_DAYS && run.filter(({ kind }) => kind === "hours").length > 1;
-    return mayBeForLast ? [heading, { kind: "trades", days: [EVERY_DAY] }] : [heading];
+    const mayBeForLast = breadth <= FEW_DAYS && later.length > 0;
+    return mayBeForLast ? [heading, { kind: "trades", days: [EVERY_DAY] }, ...run] : [heading, ...run];
 };
 
 /** Moves each trailing heading in front of the hours that it belongs to. */
@@ -37,12 +44,17 @@ const putHeadingsFirst = (statements, kind) => {
         if (statement.kind !== kind || !run.some((earlier) => earlier.kind === "hours")) run.push(statement);
         else {
             const isOnlyOne = kind === "heading" && headings.length === 1;
-            runs[runs.length - 1] = [...(isOnlyOne ? onlyHeading(statement, run) : [statement]), ...run];
+            runs[runs.length - 1] = isOnlyOne ? withOnlyHeading(statement, run) : [statement, ...run];
             runs.push([]);
         }
     }
     return runs.flat();
 };
+
+const seasonsWithoutHours = (statements, blocks) =>
+    statements
+        .filter(({ kind, days }) => kind === "seasonHeading" && !blocks.some(({ season }) => season === days[0]))
+        .map(({ days }) => ({ kind: "mentioned", days }));
 
 /**
  * Gives each range the headings that it stands under. A heading in brackets ends with them.
@@ -57,7 +69,8 @@ export const readBlocks = (statements) => {
 
     const dropUnusedHeading = () => {
         const { heading, block } = scope;
-        if (heading && !block && heading !== outer.at(-1)?.heading) others.push({ ...heading, kind: "mentioned" });
+        if (!heading || block || heading.isImplied || heading === outer.at(-1)?.heading) return;
+        others.push({ ...heading, kind: "mentioned" });
     };
     const addShift = (shift) => {
         if (shift.days) return blocks.push({ days: shift.days, season: scope.season, shifts: [shift] });
@@ -67,10 +80,20 @@ export const readBlocks = (statements) => {
         if (!scope.block) {
             const parent = outer.at(-1)?.block;
             const { heading, season } = scope;
-            scope.block = { days: heading?.days, season, shifts: [], parent, position: parent?.shifts.length };
+            const position = parent?.shifts.length;
+            scope.block = {
+                days: heading?.days,
+                season,
+                shifts: [],
+                parent,
+                position,
+                isAddition: heading?.isAddition,
+            };
             blocks.push(scope.block);
         }
-        scope.block.shifts.push(Object.assign(shift, { meal: shift.meal ?? scope.meal, isAside }));
+        shift.meal ??= scope.meal;
+        shift.isAside = isAside;
+        scope.block.shifts.push(shift);
     };
 
     for (const statement of putHeadingsFirst(putHeadingsFirst(statements, "heading"), "seasonHeading")) {
@@ -91,7 +114,7 @@ export const readBlocks = (statements) => {
                 season: statement.days[0],
             };
         } else if (kind === "mealHeading") scope = { season: scope.season, meal: statement.meal };
-        else {
+        else if (!SEPARATORS.has(kind)) {
             // Hours right after 週六日限量供應 may be for those days alone.
             if (kind === "unsettled" && blocks.length === 0 && !scope.heading && maskOf(statement.days) !== 0) {
                 scope.heading = { days: [SOME_DAYS], isImplied: true };
@@ -102,9 +125,5 @@ export const readBlocks = (statements) => {
     }
     outer.length = 0;
     dropUnusedHeading();
-    const seasonsWithHours = new Set(blocks.map(({ season }) => season));
-    for (const { kind, days } of statements) {
-        if (kind === "seasonHeading" && !seasonsWithHours.has(days[0])) others.push({ kind: "mentioned", days });
-    }
-    return { blocks, others: others.filter(({ isImplied }) => !isImplied) };
+    return { blocks, others: [...others, ...seasonsWithoutHours(statements, blocks)] };
 };

@@ -8,6 +8,7 @@ import {
     nthInMonth,
     nthWeek,
     once,
+    SOME_DAYS,
     someOf,
     yearly,
 } from "../selectors.js";
@@ -104,7 +105,8 @@ const listOfDates = (tokens) => {
 
 const positionsInMonth = (tokens) => {
     const counted = tokens.filter((_, index) => tokens[index - 1]?.kind !== "last" || tokens[index].kind === "nth");
-    const positions = allIn(counted, "last", "nth", ...NUMBERS).map(({ value }) => value);
+    const direction = firstIn(tokens, "fromEnd") ? -1 : 1;
+    const positions = allIn(counted, "last", "nth", ...NUMBERS).map(({ value }) => value * direction);
     return { kind: "qualifier", selectors: [(firstIn(tokens, "week") ? nthWeek : nthInMonth)(positions)] };
 };
 
@@ -135,6 +137,12 @@ export const readDates = rewriter(
         ["lunarLead lunarDate ((listed | through)? lunarLead lunarDate){0,9}", lunarDates],
         ["monthly? last n (dayCount | sun)", () => ({ kind: "days", selectors: [monthDays([-1])] })],
         ["monthly? (month? monthPart)? position (listed? position){0,4} (?! other)", positionsInMonth],
+        ["monthly? fromEnd position", positionsInMonth],
+        // 每月兩個週一 says how many, not which.
+        [
+            "monthly? (n dash)? (?<! n listed?) n counter (?= weekday)",
+            () => ({ kind: "qualifier", selectors: [SOME_DAYS] }),
+        ],
         ["monthly n (listed? n){0,4} ((counter | week){1,2} | (?= weekday))", positionsInMonth],
         ["lunar? (date (and number notTime){1,15} | n month n (dateUnit? and n){1,15} dateUnit)", listOfDates],
         ["lunar? (n listed | digit){1,11} n month (?! inMonth | dash)", listOfMonths],

@@ -35,15 +35,16 @@ export const remark = (tokens) => ({
     isLabel: tokens.length === 1 && !isCaveatIn(tokens),
 });
 
-export const heading = (tokens) => ({
+export const heading = (tokens, _previous, next) => ({
     kind: "heading",
     days: daysIn(tokens),
     isOpen: firstIn(tokens, "open") !== undefined,
+    isAddition: next?.meaning.isAddition,
 });
 
 export const daysOff = (tokens) => {
     if (firstIn(tokens, "irregular") && isSweeping(tokens)) return about("trades")(tokens);
-    const statement = about("daysOff")(tokens);
+    const statement = { ...about("daysOff")(tokens), isWholeDay: firstIn(tokens, "closed", "dayOff")?.isWholeDay };
     // 週一公休一天 says nothing more, but 平日休一天 does not say which.
     const isPlain = (meaning) => meaning.count === 1 && !isSweeping(tokens);
     // 週三午休 names a pause, not a whole day.
@@ -68,11 +69,14 @@ export const hours = (tokens, previous, next) => {
         range: firstIn(tokens, "range"),
         meal: firstIn(tokens, "meal"),
         isLabelled: previous?.kind === "other" || previous?.kind === "lastOrder",
-        isExplained: next?.kind === "other",
+        isExplained: ["other", "open", "lastOrder"].includes(next?.kind),
         isBesideClosed: closed !== undefined,
         mayBeHours: closed?.isWholeDay,
     };
 };
+
+/** A range that carries its own days, whatever heading it stands under. */
+export const hoursOnDays = (tokens) => ({ ...hours(tokens), days: daysIn(tokens) });
 
 /** 11:00-14:00 休息 17:00-21:00: the word may belong to either range, or to neither. */
 export const hoursAroundBreak = (tokens) => {
@@ -83,7 +87,7 @@ export const hoursAroundBreak = (tokens) => {
 /** 平日休息14:00-17:00 is a break, but in 週一公休 11:00-20:00 the range is the other days' hours. */
 export const breakOrDaysOff = (tokens) => {
     const { isPause, isWholeDay } = firstIn(tokens, "closed", "dayOff");
-    if (isPause || (!isWholeDay && firstIn(tokens, "many"))) return [{ ...hours(tokens), days: daysIn(tokens) }];
+    if (isPause || (!isWholeDay && firstIn(tokens, "many"))) return hoursOnDays(tokens);
     return [daysOff(tokens), hours(tokens.slice(-1))];
 };
 
@@ -116,7 +120,8 @@ export const closedWithoutDays = (tokens) => ({
 export const commented = (tokens, _previous, next) => {
     const changesHours = firstIn(tokens, "closed", "dayOff", "closes", "time", "until");
     const isAdvice = (firstIn(tokens, "advice", "mustBook") || firstIn(tokens, "meal")?.isExtra) && !changesHours;
-    const isWarning = firstIn(tokens, "caveat", "irregular") && !firstIn(tokens, "hedge") && isSweeping(tokens);
+    const warning = firstIn(tokens, "caveat", "irregular");
+    const isWarning = warning && (warning.isEarlyClose || !firstIn(tokens, "hedge")) && isSweeping(tokens);
     const isChatter = tokens.every(({ kind }) => [...DAYS, "and", "other", "meal", "open"].includes(kind));
     const statement = { ...about(isAdvice || isWarning ? "trades" : "unsettled")(tokens), isChatter };
     // Hours that follow in the same breath are for those days, if for any.

@@ -21,7 +21,7 @@ const NEARBY_DAYS = 7;
 /** Pieces of a date or a time that turned out to be part of none. */
 const LEFTOVERS = new Set(
     `number digit numeral compact sun oclock half minutes meridiem month monthName monthPart first firstMonth
-    dateMark ordinal last nth counter lunar already`.split(/\s+/),
+    dateMark ordinal last fromEnd nth counter lunar already`.split(/\s+/),
 );
 const SILENT = new Set(["filler", "otherDays", "every", "week", "monthly", "colon", "dash", "before", "later"]);
 
@@ -75,7 +75,10 @@ const joinPhrases = rewriter(
         ["weekendsOff (?= quiet left? days right? (?! quiet range))", () => ({ kind: "dayOff", isWholeDay: true })],
         ["weekendsOff (?! quiet range)", () => [days([weekdays(WEEKEND)]), { kind: "closed" }]],
         ["weekendsOff", () => days([weekdays(WEEKEND)])],
-        ["qualifier quiet (qualifier quiet)? (closed dayCount? quiet)? days (?! nextDay)", qualified],
+        [
+            "qualifier quiet (qualifier quiet)? (closed dayCount? quiet)? (days | (?<= closed dayCount?) left days right) (?! nextDay)",
+            qualified,
+        ],
         ["days quiet (qualifier (?! quiet days) | closed? left qualifier closed? right)", qualified],
         [
             "newYear quiet (closed quiet)? (newYearDays | left newYearDays right)",

@@ -10,6 +10,7 @@ import {
     heading,
     hours,
     hoursAroundBreak,
+    hoursOnDays,
     looseTime,
     mealOff,
     movedTime,
@@ -30,11 +31,12 @@ const NAMES = {
     at: "time | until",
     doubt: DOUBTS.join("|"),
     word: `doubt | meal | open | opens | closes | extended | advice | lastOrder | forNow | noBreak | nextDay
-        | onlyMeal | excepted | asUsual | otherService | postponed`,
+        | onlyMeal | excepted | asUsual | otherService | notServing | postponed`,
     hoursAhead:
         "(meal gap? | onlyMeal | open | opens | extended | other | lastOrder | noBreak | asUsual | left | booking){0,4} range",
     // Days that start no statement of their own.
-    spareDays: "days (?! gap? hoursAhead | off)",
+    spareDays: "days (?! gap? hoursAhead | off | staysOpen)",
+    staysOpen: "asUsual | noDaysOff | noBreak (?! off)",
 };
 
 const CLOSURES = [
@@ -47,8 +49,9 @@ const OTHER_TIMES = [
         "otherService (other | open | days | meal){0,3} (range (gap? range){0,3} | at | season) | at otherService",
         remark,
     ],
-    ["list? meal? at other? lastOrder (?! at)", remark],
-    ["list? meal? lastOrder (other | when | meal){0,2} at (gap? (when | meal)? time (?! opens)){0,4}", remark],
+    ["list? meal? (range notServing | notServing range)", remark],
+    ["list? meal? at other? (lastOrder | notServing) (?! at)", remark],
+    ["list? meal? lastOrder (other | when | meal | stop){0,2} at (gap? (when | meal)? time (?! opens)){0,4}", remark],
 ];
 
 const EXCEPTIONS = [
@@ -59,7 +62,7 @@ const EXCEPTIONS = [
     ["(postponed | nextDay) (word | few){0,3} (off | (?<= nextDay) postponed) (dayCount | spareDays)?", postponed],
     ["except list (excepted | (?! hoursAhead)) off? | list excepted", about("excepted")],
     ["many asUsual (?= gap hoursAhead)", heading],
-    ["list (asUsual | noDaysOff) (?! hoursAhead) open?", about("asUsual")],
+    ["list forNow? (asUsual | noDaysOff) (?! hoursAhead) open?", about("asUsual")],
     ["list open? noBreak (open | asUsual | noBreak){0,2} (?! gap? hoursAhead | off)", about("noBreak")],
 ];
 
@@ -78,7 +81,7 @@ const DAYS_OFF = [
     // 週一及颱風天公休: the first part is sure, whatever the rest is.
     ["offList (?= and doubt (and (when | doubt)){0,6} off)", daysOff],
     [
-        `(hedge | irregular)? offList (noBreak | doubt){0,3} (closed | dayOff (?! stop? spareDays) | cross)
+        `(hedge | irregular)? offList (noBreak | doubt){0,3} (closed | dayOff (?! stop? (spareDays | days closed (?= end))) | cross)
             (closed (?! days) | dayCount | hedge (?! off) | left (hedge | irregular) right)?`,
         daysOff,
     ],
@@ -86,7 +89,7 @@ const DAYS_OFF = [
     ["irregular closed spareDays dayCount?", daysOff],
     ["(doubt | forNow) off (?! spareDays | range)", closedWithoutDays],
     [
-        `(dayOff (stop | comma (?= spareDays))? closed? | closed) (hedge | irregular | dayCount (?= spareDays))? (few | season (?! hoursAhead) | (many | bracketed) (?! gap? hoursAhead))
+        `(dayOff (stop | comma (?= spareDays))? closed? | closed) (hedge | irregular | dayCount (?= spareDays))? (?! days staysOpen) (few | season (?! hoursAhead) | (many | bracketed) (?! gap? hoursAhead))
             ((and | or) when (?! hoursAhead) | comma? few (?! gap? hoursAhead | word | at)){0,12} (closed (?! days))?`,
         daysOff,
     ],
@@ -95,13 +98,14 @@ const DAYS_OFF = [
 // Whether a range beside 休息 is a break is settled once all ranges are known.
 const HOURS = [
     ["meal? range gap? off stop? meal? range (?! off)", hoursAroundBreak],
-    ["meal? (range meal? closed (?= end) | off range)", hours],
+    ["meal range bracketed (?= gap? meal range (?! bracketed))", hoursOnDays],
+    ["meal? (range meal? closed (?= end | days staysOpen | many hoursAhead) | off range)", hours],
     ["meal (gap | open | lastOrder){0,2} range | range (meal (?= end) (?! gap? (range | days)))?", hours],
 ];
 
 const HEADINGS = [
     ["meal (?= gap? days)", (tokens) => ({ kind: "mealHeading", meal: firstIn(tokens, "meal") })],
-    ["season open? (?= days | hoursAhead | end)", about("seasonHeading")],
+    ["season open? (?= days | hoursAhead | (?<! other season) end)", about("seasonHeading")],
     [
         `days ((and | comma)? days ((?= hoursAhead | open end) | (?! off | word{1,3} (end | off)))){0,12}
             ((?<= bracketed) | (?! and when)) (open? (?= end | days | dayOff | noDaysOff | season) | (?= hoursAhead))`,

@@ -51,7 +51,8 @@ const range = (tokens, previous, next) => {
     if (tokens.at(-1).kind === "number" && to.hour === 0 && (from.period || previous?.kind === "period")) return null;
     if (firstIn(tokens, "clock", "oclock", "period", "meridiem")) return { kind: "range", from, to };
     // Bare numbers are hours only where they cannot be a price, a head count or an address.
-    const isCounting = next?.kind === "other" && areJoined(tokens.at(-1), next) && !firstIn(tokens, "compact");
+    const isCounting =
+        ["other", "dateMark"].includes(next?.kind) && areJoined(tokens.at(-1), next) && !firstIn(tokens, "compact");
     const isPrice = tokens.some(({ kind, meaning }) => kind === "compact" && meaning.minute % 5 !== 0);
     const isLabelled = previous?.kind === "other" && !(from.isPadded && to.isPadded) && firstIn(tokens, "compact");
     return isCounting || isPrice || isLabelled || from.hour > 24 || to.hour > 30 ? null : { kind: "range", from, to };
@@ -72,22 +73,23 @@ export const readTimes = rewriter(
         lead: "nextDay? (period | meridiem){1,2} (colon | and)? | nextDay",
         spoken: "n oclock (half | n minutes | (numeral | number) (?! oclock | colon | dash n (?! oclock) | month))?",
         exact: "clock oclock? minutes? | spoken",
-        digits: "exact | compact oclock? | number (colon (?= dash))? | (digit | numeral) (?= dash lead? n oclock)",
+        digits: "(exact | number) (colon (?= dash))? | compact oclock? | (digit | numeral) (?= dash lead? n oclock)",
         time: "lead digits | digits meridiem | digits left meridiem right | digits",
         // In `11:00-14:00 PM17:00-PM21:00` the first PM belongs to the time after it.
         endTime: "lead digits | digits meridiem (?! colon? digits dash lead) | digits left meridiem right | digits",
-        clearTime: "lead? exact (meridiem (?! digits))? | number meridiem | meridiem number",
+        clearTime:
+            "lead? exact (meridiem (?! digits))? | number meridiem | meridiem number | compact (?= opens | closes)",
     },
     [
         ["allDay", () => ALL_DAY],
         [
-            `time (or time)? (and | opens | filler)? dash{1,3} filler? endTime (or time (?! dash))? (left nextDay right)?
+            `time (or time)? (and | opens | open | filler)? dash{1,3} filler? endTime (or time (?! dash))? (left nextDay right)?
                 (?! counter | dayCount | minutes)`,
             range,
         ],
         ["(?<! lastOrder colon? dash?) lead? (clock | n oclock) lead? (clock | n oclock) (?! dash)", dashlessRange],
         ["(clearTime | lead number) dash", (tokens) => ({ kind: "range", from: timeOf(tokens) })],
-        ["dash{1,2} clearTime (?! dash)", single("until")],
+        ["dash{1,2} (clearTime | (?<! (number | compact) dash) compact) (?! dash)", single("until")],
         ["clearTime (or clearTime)?", single("time")],
     ],
 );

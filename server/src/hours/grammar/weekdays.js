@@ -56,6 +56,9 @@ export const readWeekdays = rewriter(
         ["(?<= (closed | dayOff) colon?) weekday comma? weekday (?! dash | and | bare)", daysRunning],
         // A range that has lost one of its ends.
         ["week dash weekday | weekday dash week", () => ({ kind: "days", selectors: [SOME_DAYS] })],
-        ["(weekday | bare) run (and? bare run | and weekday (?! dash) | and number (?! dash)){0,13}", listOfWeekdays],
+        [
+            "(weekday | bare) run (and? bare run | and{1,2} weekday (?! dash) | and number (?! dash)){0,13}",
+            listOfWeekdays,
+        ],
     ],
 );

@@ -14,7 +14,7 @@ import {
     WHOLE_WEEK,
     WORKING_WEEK,
 } from "../selectors.js";
-import { UNKNOWN_DAY } from "../spans.js";
+import { overlaps, possibly, UNKNOWN_DAY } from "../spans.js";
 import { orElse, RANK } from "./rule.js";
 
 const isWorkdays = ({ kind }) => kind === "workdays";
@@ -31,16 +31,28 @@ const otherShiftsOf = ({ shifts, parent, position }) => {
     return shifts.length === 1 && (meal || isLabelled || (parent && isExplained)) ? "possible" : "dropped";
 };
 
-/** The rules of the hours and breaks under one heading. */
-export const rulesOfBlock = (block) =>
+/** 週六另有午餐 adds to Saturday's hours. Where it has none, the usual shifts may be meant. */
+const rulesOfAddition = (when, hours, usual) => [
+    ...orElse([when], possibly(usual.filter((span) => !overlaps([span], hours.possible)))),
+    { when, effect: "add", hours, rank: RANK.fallback },
+];
+
+/**
+ * The rules of the hours and breaks under one heading.
+ * @param {import("../grammar/blocks.js").Block} block With its hours worked out
+ * @param {import("../spans.js").Span[][]} breaks
+ * @param {import("../spans.js").Span[]} usual The shifts of the block before
+ */
+export const rulesOfBlock = (block, breaks, usual) =>
     (block.days ?? [EVERY_DAY]).flatMap((selector) => {
-        const { season, hours, breaks, shifts } = block;
+        const { season, hours, shifts } = block;
         const when = season ? allOf(selector, season) : selector;
         const pauses = breaks.map((spans) => ({ when, effect: "pause", spans, rank: RANK.adjustment }));
         if (hours.possible.length === 0) return pauses;
         const rank = rankOfHours(selector, season);
         const isMeal = shifts.every(({ meal }) => meal);
-        if (shifts.every(({ meal }) => meal?.isExtra)) return [{ when, effect: "add", hours, rank: RANK.fallback }];
+        if (block.isAddition) return rulesOfAddition(when, hours, usual);
+        if (shifts.every(({ meal }) => meal?.isExtra)) return rulesOfAddition(when, hours, []);
         return [{ when, effect: "hours", hours, otherShifts: otherShiftsOf(block), isMeal, rank }, ...pauses];
     });
 

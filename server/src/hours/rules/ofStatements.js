@@ -1,28 +1,9 @@
 import { DAY_MINUTES } from "../../../../core/src/taipeiTime.js";
-import {
-    after,
-    allOf,
-    anyOf,
-    breadthOf,
-    EVERY_DAY,
-    involves,
-    isWeekly,
-    maskOf,
-    maskWithin,
-    not,
-    someOf,
-    weekdays,
-} from "../selectors.js";
+import { after, allOf, anyOf, breadthOf, EVERY_DAY, isWeekly, maskOf, not, someOf } from "../selectors.js";
 import { END_OF_NIGHT, HOUR, possibly, UNKNOWN_DAY, withoutGaps } from "../spans.js";
 import { minutesNear } from "./clockReading.js";
+import { daysOff, namedDaysOf, shiftsOffIn } from "./ofDaysOff.js";
 import { each, orElse, RANK } from "./rule.js";
-
-const isMonthly = (selector) => involves(selector, ({ kind }) => kind === "monthDays" || kind === "lunarDays");
-
-const rankOfDayOff = (selector) => {
-    if (isWeekly(selector)) return RANK.weeklyOff;
-    return isMonthly(selector) ? RANK.monthlyOff : RANK.datedOff;
-};
 
 const unsettled = ({ days }) => each(days, "unknown", RANK.adjustment);
 
@@ -35,16 +16,6 @@ const commented = ({ days, isChatter, block }) => {
     const mayBeOnlyDays = breadthOf({ mask }) > 2 && days.every(({ kind }) => kind === "weekdays");
     return unsettled({ days: mayBeOnlyDays ? [EVERY_DAY] : days });
 };
-
-/** In 平日公休，週五18:00-22:00 the narrower heading is an exception to the days off. */
-const daysOff = ({ days }, { namedByBreadth }) =>
-    days.flatMap((selector) => {
-        const ownHours = namedByBreadth.slice(0, breadthOf(selector)).reduce((mask, named) => mask | named, 0);
-        const when = selector.mask & ownHours ? { ...selector, mask: selector.mask & ~ownHours } : selector;
-        // A shop that shuts on some Mondays opens on the others, whether or not it gives their hours.
-        const opensOnOthers = !selector.mask && isWeekly(selector) ? [weekdays(maskWithin(selector))] : [];
-        return [{ when, effect: "closed", rank: rankOfDayOff(selector) }, ...orElse(opensOnOthers, UNKNOWN_DAY)];
-    });
 
 const asUsual = ({ days }, { onlyHours }) => [
     ...orElse(days, onlyHours),
@@ -104,7 +75,10 @@ const RULES_OF = {
     mentioned: ({ days, isOpen }) =>
         isOpen || breadthOf({ mask: maskOf(days) }) > 1 ? orElse(days, UNKNOWN_DAY) : unsettled({ days }),
     looseTime,
-    mealOff: ({ days, period }) => each(days, "mealOff", RANK.adjustment, { period }),
+    mealOff: ({ days, period }, { onlyHours }) => [
+        ...orElse(days, onlyHours),
+        ...each(days, "mealOff", RANK.adjustment, { period }),
+    ],
     noBreak: ({ days, block }) => [
         ...orElse(days, block?.hours.open.length > 1 ? block.hours : UNKNOWN_DAY),
         ...each(days, "noBreak", RANK.adjustment),
@@ -123,11 +97,12 @@ const RULES_OF = {
  * @param {import("../grammar/blocks.js").Block[]} blocks With their hours worked out
  */
 export const rulesOfStatements = (statements, blocks) => {
-    const context = { namedByBreadth: [], onlyHours: blocks.length === 1 ? blocks[0].hours : UNKNOWN_DAY };
-    for (const { days = [], hours } of blocks) {
-        if (hours.possible.length === 0) continue;
-        for (const selector of days) context.namedByBreadth[breadthOf(selector)] |= selector.mask;
-    }
+    if (statements.length === 0) return [];
+    const context = {
+        namedDays: namedDaysOf(blocks),
+        shiftsOff: shiftsOffIn(statements),
+        onlyHours: blocks.length === 1 ? blocks[0].hours : UNKNOWN_DAY,
+    };
     const rules = [];
     for (const statement of statements) {
         if (!(statement.kind in RULES_OF)) continue;

@@ -12,11 +12,13 @@ import { hoursOfShifts } from "./shifts.js";
  */
 export const rulesOf = ({ blocks, others }) => {
     const rules = [];
-    let usualSpan = [];
+    let usual = [];
     for (const block of blocks) {
-        Object.assign(block, hoursOfShifts(block.shifts, usualSpan));
-        if (block.hours.possible.length > 0) usualSpan = withoutGaps(block.hours.possible);
-        rules.push(...rulesOfBlock(block));
+        const { hours, breaks, hasRivals } = hoursOfShifts(block.shifts, withoutGaps(usual));
+        block.hours = hours;
+        block.hasRivals = hasRivals;
+        rules.push(...rulesOfBlock(block, breaks, usual));
+        if (hours.possible.length > 0) usual = hours.possible;
     }
     rules.push(...rulesOfStatements(others, blocks), ...rulesForUnnamedDays(blocks, others));
 

@@ -27,7 +27,8 @@ const combine = (read) => {
     let opener;
     for (const { shift, hours } of read) {
         opener ??= shift;
-        const isSideline = (shift.isAside || shift.isLabelled) && !opener.isLabelled;
+        const isSideline =
+            ((shift.isAside || shift.isLabelled) && !opener.isLabelled) || (shift.isExplained && !opener.isExplained);
         if (followsOn(day, hours) || shift.meal || (opener.meal && !isSideline)) day = both(day, hours);
         else if (isSideline) day = both(day, possibly(hours.possible));
         else {

@@ -47,7 +47,7 @@ const DAY_WORDS = [
     // 每週一天 is one day a week, not every Monday.
     ...[..."一二三四五六日"].flatMap((name, value) => [
         ...words("weekday", `${WEEK}{| }${name}, {${WEEK}|}(${name})`, { value, notBefore: /天(?!氣)|次/y }),
-        ...words("weekday", `${WEEK}${value + 1}`, { value, notBefore: /[\d:點]/y }),
+        ...words("weekday", `{${WEEK}|w}${value + 1}`, { value, notBefore: /[\d:點]/y }),
         ...words("weekday", `${ENGLISH_DAYS[value]}, ${"月火水木金土日"[value]}曜{日|}`, { value }),
     ]),
     ...words("weekday", `${WEEK}{天|七}`, { value: 6 }),
@@ -58,9 +58,9 @@ const DAY_WORDS = [
     ...words("every", "每{逢|個|}, every, each"),
 
     ...days("每{日|天|一天}, 天天, 全週, 平{日|}假日, 一週七天, daily, every{ |}day, 7 days a week", EVERY_DAY),
-    ...days("平{常|}日, 平{時|常}, 週間, 非{例|}假日, {工作|上班}日, weekday{s|}", workdays(WORKING_WEEK)),
+    ...days("平{常| |}日, 平{時|常}, 週間, 非{例|}假日, {工作|上班}日, weekday{s|}, m{-|~}f", workdays(WORKING_WEEK)),
     ...days("週末, 雙休日, weekend{s|}", weekdays(WEEKEND)),
-    ...days("{例|例休|星期|週休|節|國定例|放}假日, 假日, 例假, 假期", weekdays(WEEKEND), HOLIDAY),
+    ...days("{例|例休|星期|週休|節|國定例|放}假日, 假{ |}日, 例假, 假期", weekdays(WEEKEND), HOLIDAY),
     ...days("國{定|訂}{假|節}日, 國{定|}假, 公眾假期, 紅字, 節{日|慶}, ph, {public |national |}holiday{s|}", HOLIDAY),
     ...days("{國定|}連假, {國定|}連續假{日|期}, long weekend{s|}", LONG_WEEKEND),
 
@@ -108,6 +108,7 @@ const DAY_WORDS = [
     ...words("dateMark", "號"),
     ...words("ordinal", "第"),
     ...words("last", "最後{的|}, 最末, last", { value: -1 }),
+    ...words("fromEnd", "倒數"),
     ...["1st, first", "2nd, second", "3rd, third", "4th, fourth"].flatMap((phrases, index) =>
         words("nth", phrases, { value: index + 1 }),
     ),

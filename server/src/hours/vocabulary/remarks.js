@@ -10,11 +10,11 @@ const BEFORE_TIME = /:?\s*\d\d?:/y;
 
 /** The words that say something about days or times. */
 const REMARK_WORDS = [
-    ...words("closed", "{公|店|館|定|排|輪|連}休, 休{館|園|市|店}, 放假, 閉{館|園}", { isWholeDay: true }),
+    ...words("closed", "{公|店|館|定|排|輪|連|特}休, 公 休, 休{館|園|市|店}, 放假, 閉{館|園}", { isWholeDay: true }),
     ...words("closed", "午休, {中間|中場}休息, 休息時{間|段}, 空班, 備料, 準備中, {清潔|清潔消毒|消毒}{時間|}, break", {
         isPause: true,
     }),
-    ...words("closed", `休, 休息, {不|未|無|沒|沒有|不對外}${TRADE}, {沒|不}開, close{d|s|}, off, 暫停供餐`),
+    ...words("closed", `休, 休{ |}息, {不|未|無|沒|沒有|不對外}${TRADE}, {沒|不}開, close{d|s|}, off, 暫停供餐`),
     ...words("closed", "休假", { isWholeDay: true, notBefore: /日:?\s*\d\d?:/y }),
     ...words("dayOff", `${OFF}日{期|}, day{s|} off, closed day{s|}, closing day{s|}`, {
         isWholeDay: true,
@@ -47,12 +47,13 @@ const REMARK_WORDS = [
         notBefore: /息|假日/y,
     }),
 
-    ...words("open", `${TRADE}{日|日期|中|}, 對外${TRADE}, 供應, 販售, 限定, 加開, {擺|出}攤, 開市, open{s|ing|}`, {
+    ...words("open", `${TRADE}{日|日期|中|}, 對外${TRADE}, 供應, 販售, 限定, {擺|出}攤, 開市, open{s|ing|}`, {
         notBefore: /[一二三四五六]?公休/y,
     }),
+    ...words("open", "{另|另外}{有|供應|提供|營業|加開}, {加|增}{開|賣}, 增加", { isAddition: true }),
     ...words("opens", `開始{${TRADE}|供餐|販售|}, 起, 開{門|賣|攤|張}, 開, start{s|}`),
     ...words("closes", "打烊, 關{門|店}, 收{攤|店}, 閉店, 結束, {為|}止"),
-    ...words("extended", `延長{${TRADE}|}`),
+    ...words("extended", `延{長|}{${TRADE}|}`),
     ...words("asUsual", `{照常|正常|照樣|仍|也|亦|皆|均|都}{有|對外|}${TRADE}, 有{開|營業}, 照常, 照開, open as usual`),
     ...words("asUsual", "不{休|公休|店休|休假|休館|休園|休市|打烊}, 停休"),
     ...words(
@@ -62,19 +63,21 @@ const REMARK_WORDS = [
     ...words("noBreak", "全{天|日}{候|}{供餐|供應|}, 全時段{供餐|}, all day"),
     ...words("except", "除{了|}, 排除, 不含, except{ for|}, excluding"),
     ...words("excepted", "除外, 例外, 以外, 之外, 外, excepted"),
-    ...words("postponed", "順延, 延{後|至|到|期}, 補休, 改{為|至|到|成|於|}, 擇日, 遞延"),
+    ...words("postponed", "順延, 延{後|期}, 補休, 改{為|至|到|成|於|}, 擇日, 遞延"),
+    ...words("postponed", "延{至|到}", { notBefore: / ?(?:\d+ ?[:點]|\d{4}|[凌晚下半午])/y }),
 
     ...words("lastOrder", `{最後|最晚|最終|停止|截止}${ORDER}, ${ORDER}截止, {供|共|點|出}餐, 出菜, 收{客|單}, 最晚`),
     ...words(
         "lastOrder",
-        "{不|停止}{供餐|收客|接客|售票}, 售票截止, {可以|可}{坐|用餐}, last {order|orders|call|entry}",
+        "停止供餐, {不|停止}{收客|接客|售票}, 售票截止, {可以|可}{坐|用餐}, last {order|orders|call|entry}",
     ),
     ...words("lastOrder", "l.o{.|}, lo, l/o, kitchen close{s|}, 廚房{收單|打烊}"),
+    ...words("notServing", "不{供|出}餐"),
     ...words("otherService", "{訂|定|住|進|退|入}房, 入住, check{ |-|}{in|out}, 售票, 客服, 線上商店, 網購, 取貨"),
     ...words("otherService", `${BOOK}{專線|時間|電話}, 電話${BOOK}時間, 優惠{時段|日期}, happy hour{s|}, 發放號碼牌`),
     ...words(
         "advice",
-        `{建議|請|要|歡迎|可|可以|務必|最好|無須|不需|免|不接受|不開放|不提供|恕不}{先|事先|提前|提早|}{來電|電話|}${BOOK}`,
+        `{建議|請|要|歡迎|可|可以|務必|最好|無須|不需|免|不接受|開放|不開放|不提供|恕不}{先|事先|提前|提早|}{來電|電話|}${BOOK}`,
     ),
     ...words(
         "advice",
@@ -91,10 +94,8 @@ const REMARK_WORDS = [
         "hedge",
         "不一定, 可能, 有時{候|}, {通|經|}常, 大多, 多{為|半}, 原{本|訂|先}, 未知, 未定, 不詳, 看{心情|天氣|情況}, unknown, sometimes",
     ),
-    ...words(
-        "caveat",
-        "{售|賣}{完|光|罄}{為止|即止|}, 完售{為止|}, 限量, {提早|提前|較早}{打烊|收攤|收店|關店|關門|結束|休息|收}",
-    ),
+    ...words("caveat", "{售|賣}{完|光|罄}{為止|即止|}, 完售{為止|}, 限量"),
+    ...words("caveat", "{提早|提前|較早}{打烊|收攤|收店|關店|閉店|關門|結束|休息|收}", { isEarlyClose: true }),
     ...words(
         "caveat",
         "sold{ |-}out, {sell|sells|selling} out, 天{氣|候}, 颱風{天|}, {下|遇|大}雨{天|}, 雨天, 天災, 天然災害",
@@ -116,7 +117,10 @@ const REMARK_WORDS = [
         "filler",
         "的, 才, 為, 是, 於, 在, 從, 自, 皆, 均, 都, 則, 會, 有, 各, 僅, 只{有|}, 限, 但, 另{外|}, 並, 逢, 遇{到|上|}",
     ),
-    ...words("filler", "如{果|}, 若, 約, 大約, 左右, 喔, 唷, 哦, 呦, 啦, 中{間|場}, 每年, {隔|翌|次}年, 提{早|前}"),
+    ...words(
+        "filler",
+        "如{果|}, 若, 其中, 約, 大約, 左右, 喔, 唷, 哦, 呦, 啦, 中{間|場}, 每年, {隔|翌|次}年, 提{早|前}",
+    ),
     ...words("filler", "on, from, at, the, of, are, is, we, we're, only, also"),
 
     // Everyday words that would otherwise be taken for one of the above.

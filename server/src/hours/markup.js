@@ -1,0 +1,12 @@
+import { decodeHTMLStrict } from "entities";
+
+// Only tags by name, since people also write <closed on Monday>.
+const LINE_BREAKS = /(?:<\/?(?:br|p|div|li|ul|tr)(?:[ /][^<>]*)?>\s*)+/gi;
+const OTHER_TAGS = /<\/?(?:span|strong|b|em|font|a|table|tbody|td)(?: [^<>]*)?>/gi;
+
+/**
+ * A text without the HTML that some open data files carry over from a web page's editor.
+ * @param {string} text
+ */
+export const withoutMarkup = (text) =>
+    /[<&]/.test(text) ? decodeHTMLStrict(text.replace(LINE_BREAKS, "\n").replace(OTHER_TAGS, "")) : text;

@@ -1,0 +1,53 @@
+import { test } from "node:test";
+import { assertStates, testWeek, testWeeks } from "./support.js";
+
+testWeek("an added meal comes on top of the day's hours", "Mo-Fr 17:30–21:00; Sa-Su 11:30–14:00, 17:30–21:00", [
+    "17:30-21:00，週六日另有午餐時段11:30-14:00",
+    "17:30-21:00 (假日加開11:30-14:00)",
+    "午餐11:30-14:00(僅週六日)、晚餐17:30-21:00",
+]);
+
+test("an added meal on a day with no other hours leaves the usual shift unknown", () => {
+    assertStates("週一至週五17:00-22:00，週六日另有午餐時段11:30-14:00", {
+        "2027-01-16 12:00": "open",
+        "2027-01-16 15:00": "closed",
+        "2027-01-16 18:00": "unknown",
+    });
+});
+
+testWeeks("a day off in brackets between shifts is for the shift before it", {
+    "午餐11:30-14:00(週一休) 晚餐17:30-21:00": "Mo 17:30–21:00; Tu-Su 11:30–14:00, 17:30–21:00",
+    "11:30-14:00(週一公休)、17:30-21:00(週二公休)": "Mo 17:30–21:00; Tu 11:30–14:00; We-Su 11:30–14:00, 17:30–21:00",
+});
+
+test("the other shift is unknown when such a day off may be for the whole day", () => {
+    for (const text of ["11:30-14:00(週一休) 17:30-21:00", "午餐11:30-14:00(週一公休) 晚餐17:30-21:00"]) {
+        assertStates(text, { "2027-01-11 12:00": "closed", "2027-01-11 18:00": "unknown" });
+    }
+});
+
+testWeek("a day off after the last shift is for the whole day", "Mo closed; Tu-Su 11:30–14:00, 17:30–21:00", [
+    "午餐11:30-14:00 晚餐17:30-21:00(週一休)",
+    "11:30-14:00(週一休)17:30-21:00(週一休)",
+]);
+
+testWeeks("a day that is named only for one meal keeps that meal", {
+    "週一到週六 11:00-14:00 17:00-20:00 週日只有晚上": "Mo-Sa 11:00–14:00, 17:00–20:00; Su 17:00–20:00",
+});
+
+testWeeks("a break on some days is not a day off on the days named next", {
+    "11:00-21:00 平日14:30-17:00休息 假日不休息": "Mo-Fr 11:00–14:30, 17:00–21:00; Sa-Su 11:00–21:00",
+});
+
+testWeek("a range that words explain leaves the hours around it standing", "11:00–21:00", [
+    "11:00-21:00，14:00-17:00只供應飲料",
+    "11:00-21:00，14:00-17:00廚房休息",
+    "11:00-21:00，下午2點到5點不供餐",
+]);
+
+testWeeks("a range in which nothing is served is not the hours", { 下午2點到5點不供餐: "unknown" });
+
+testWeeks("days that trail a second account of the day are for that account", {
+    "11:00-21:00 / 11:00-22:00(週五、六)": "Mo-Th 11:00–21:00; Fr-Sa 11:00–22:00; Su 11:00–21:00",
+    "11:00-20:00(二~六) 11:00-18:00(日) 公休日：週一公休": "Mo closed; Tu-Sa 11:00–20:00; Su 11:00–18:00",
+});
