@@ -138,3 +138,15 @@ testWeek("a count of Mondays off does not say which", "Mo unknown; Tu-Su 11:00�
     "11:00-20:00 每月其中1-2個週一公休",
     "11:00-20:00 (每月休其中一個週一)",
 ]);
+
+test("hours from a date hold after it, and say nothing before it", () => {
+    assertStates("2027/1/12起 週二至週日 11:00-20:00", {
+        "2027-01-10 12:00": "unknown",
+        "2027-01-12 12:00": "open",
+        "2027-03-01 12:00": "closed",
+    });
+});
+
+test("a loose run of New Year days leaves the rest of the year alone", () => {
+    assertStates("11:00-20:00 休過年前幾天到初四", { "2027-01-11 12:00": "open", "2027-02-04 12:00": "unknown" });
+});

@@ -114,3 +114,17 @@ testWeek("假日 off spares a Saturday that the hours name", "Mo-Sa 09:00–18:0
     "週一至週六 09:00-18:00 (例假日休)",
     "週一至週六 09:00-18:00 週日與國定例假休息",
 ]);
+
+testWeek(
+    "days off may be parted by slashes, marked by a cross or said in a stall's words",
+    "Mo-Tu closed; We-Su 11:00–20:00",
+    [
+        "11:00-20:00 週一 / 週二公休",
+        "11:00-20:00。週一，週二/公休",
+        "11:00-20:00 ❌週一、二",
+        "11:00-20:00 週一二不出攤",
+        "11:00-20:00 周一二没有营业",
+    ],
+);
+
+testWeeks("平日 may run on to Saturday", { "平日~週六 08:00-20:00": "Mo-Sa 08:00–20:00; Su closed" });

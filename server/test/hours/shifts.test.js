@@ -51,3 +51,23 @@ testWeeks("days that trail a second account of the day are for that account", {
     "11:00-21:00 / 11:00-22:00(週五、六)": "Mo-Th 11:00–21:00; Fr-Sa 11:00–22:00; Su 11:00–21:00",
     "11:00-20:00(二~六) 11:00-18:00(日) 公休日：週一公休": "Mo closed; Tu-Sa 11:00–20:00; Su 11:00–18:00",
 });
+
+testWeeks("each line may have its own days off", {
+    "10:00-18:00(咖啡) 週一休\n19:00-23:00(酒吧) 週一二休": "Mo closed; Tu 10:00–18:00; We-Su 10:00–18:00, 19:00–23:00",
+});
+
+testWeeks("休 before an afternoon range is a break, on few days as on many", {
+    "11:00-22:00 (平日休14:00-17:00) (假日休15:00-17:00)":
+        "Mo-Fr 11:00–14:00, 17:00–22:00; Sa-Su 11:00–15:00, 17:00–22:00",
+});
+
+testWeeks("a time may be moved by a length of time", {
+    "10:00-20:00 六日延長半小時": "Mo-Fr 10:00–20:00; Sa-Su 10:00–20:30",
+    "10:00-20:00 週末延後一小時打烊": "Mo-Fr 10:00–20:00; Sa-Su 10:00–21:00",
+    "10:00-20:00 假日提早30分鐘開門": "Mo-Fr 10:00–20:00; Sa-Su 09:30–20:00",
+    "10:00-20:00 (假日提早一小時)": "Mo-Fr 10:00–20:00; Sa-Su unknown",
+});
+
+testWeeks("a moved time keeps to its season", {
+    "4-9月 09:00-17:00(假日到19:00) 10-3月 09:00-16:00": "09:00–16:00",
+});

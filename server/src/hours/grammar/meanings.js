@@ -1,5 +1,5 @@
 // What the productions of statements.js build from the tokens that they match.
-import { allOf, EVERY_DAY, maskOf, someOf, WEEKEND } from "../selectors.js";
+import { allOf, breadthOf, EVERY_DAY, maskOf, someOf, WEEKEND } from "../selectors.js";
 import { allIn, firstIn } from "./productions.js";
 
 const DAYS = ["few", "many", "bracketed"];
@@ -54,7 +54,9 @@ export const daysOff = (tokens) => {
 
 /** In `10:00-21:00 週六日 / 週三休` the slash parts the days of the hours from the day off. */
 export const daysOffAfterHours = (tokens) =>
-    tokens[1].meaning.word === "," ? daysOff(tokens) : [heading(tokens.slice(0, 1)), daysOff(tokens.slice(2))];
+    tokens[1].meaning.word === "," || breadthOf({ mask: maskOf(tokens[0].meaning.selectors) }) === 1
+        ? daysOff(tokens)
+        : [heading(tokens.slice(0, 1)), daysOff(tokens.slice(2))];
 
 /** 平日下午休息 is a break between shifts, but 週一下午休息 ends the day early. */
 export const mealOff = (tokens) => {
@@ -87,7 +89,9 @@ export const hoursAroundBreak = (tokens) => {
 /** 平日休息14:00-17:00 is a break, but in 週一公休 11:00-20:00 the range is the other days' hours. */
 export const breakOrDaysOff = (tokens) => {
     const { isPause, isWholeDay } = firstIn(tokens, "closed", "dayOff");
-    if (isPause || (!isWholeDay && firstIn(tokens, "many"))) return hoursOnDays(tokens);
+    const { from, to } = firstIn(tokens, "range");
+    const isAfternoon = from.hour >= 13 && to?.hour > from.hour && to.hour <= 18;
+    if (isPause || (!isWholeDay && (isAfternoon || firstIn(tokens, "many")))) return hoursOnDays(tokens);
     return [daysOff(tokens), hours(tokens.slice(-1))];
 };
 

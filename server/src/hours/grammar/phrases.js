@@ -6,7 +6,10 @@ import {
     EVERY_DAY,
     FEW_DAYS,
     maskOf,
+    newYearDays,
     not,
+    once,
+    SATURDAY,
     SOME_DAYS,
     someOf,
     weekdays,
@@ -17,6 +20,8 @@ import { allIn, areJoined, firstIn, rewriter } from "./productions.js";
 import { rangeOfHalves } from "./times.js";
 
 const NEARBY_DAYS = 7;
+const LAST_DAY = Number.MAX_SAFE_INTEGER;
+const AROUND_NEW_YEAR = someOf(newYearDays(-14, 15));
 
 /** Pieces of a date or a time that turned out to be part of none. */
 const LEFTOVERS = new Set(
@@ -52,10 +57,23 @@ const nearby = (tokens) => {
     return days([someOf(direction < 0 ? after(feast, -NEARBY_DAYS, -1) : after(feast, 1, NEARBY_DAYS))]);
 };
 
+/** A run between two kinds of day. Only 平日至週六 is exact; one that touches the New Year stays near it. */
+const runOfNamedDays = (tokens) => {
+    const [[first], [last]] = [tokens[0].meaning.selectors, tokens.at(-1).meaning.selectors];
+    if (first.kind === "workdays" && last.mask === SATURDAY) return days([weekdays(first.mask | SATURDAY)]);
+    return days([firstIn(tokens, "newYear", "newYearDays") ? AROUND_NEW_YEAR : SOME_DAYS]);
+};
+
 /** 3/1起公休 and 休到3月 give one end of a closure, and no year. */
 const closedForNow = (tokens) => {
     const isWeekly = maskOf(selectorsIn(tokens, "days")) !== 0;
     return isWeekly ? null : { kind: "gone", closure: "temporary" };
+};
+
+/** 2024/3/1起 opens a season with no end. Nothing is known of the days before it. */
+const fromDate = ([{ meaning }]) => {
+    const [{ kind, from }] = meaning.selectors;
+    return kind === "once" ? { kind: "season", selectors: [{ ...once(from, LAST_DAY), isNamed: true }] } : null;
 };
 
 /** 週一歇業 is a day off, but 3/31結束營業 is not, and may still lie ahead. */
@@ -86,9 +104,9 @@ const joinPhrases = rewriter(
         ],
         ["season quiet (season | left season right)", (tokens) => allIn(tokens, "season").at(-1)],
         ["days (left quiet days right | quiet days (?! quiet closed))", defined],
-        // From one feast to another, or a date with no end: nothing says which days those are.
-        ["dated other? dash quiet dated", () => days([SOME_DAYS])],
+        ["dated ((before | later) dayCount?)? other? opens? dash quiet dated", runOfNamedDays],
         ["(days | season) opens (?= quiet (closed | ceased)) | (closed | ceased) dash (days | season)", closedForNow],
+        ["days and? opens", fromDate],
         ["(days | newYear | newYearDays) (before | later | nextDay (?! closed quiet days)) dayCount?", nearby],
         [
             `(open | opens) quiet time (and | comma | stop)? (closed | closes) quiet time

@@ -85,11 +85,14 @@ const DAYS_OFF = [
             (closed (?! days) | dayCount | hedge (?! off) | left (hedge | irregular) right)?`,
         daysOff,
     ],
-    ["(?<= stop | ^) days gap closed (?= stop | $) | few gap closed (?= end) (?! gap? spareDays)", daysOff],
+    [
+        "(?<= stop | ^) days gap closed (?= stop | $) | (few comma){0,6} few gap closed (?= end) (?! gap? spareDays)",
+        daysOff,
+    ],
     ["irregular closed spareDays dayCount?", daysOff],
     ["(doubt | forNow) off (?! spareDays | range)", closedWithoutDays],
     [
-        `(dayOff (stop | comma (?= spareDays))? closed? | closed) (hedge | irregular | dayCount (?= spareDays))? (?! days staysOpen) (few | season (?! hoursAhead) | (many | bracketed) (?! gap? hoursAhead))
+        `(dayOff (stop | comma (?= spareDays))? closed? | closed | cross) (hedge | irregular | dayCount (?= spareDays))? (?! days staysOpen) (few | season (?! hoursAhead) | (many | bracketed) (?! gap? hoursAhead))
             ((and | or) when (?! hoursAhead) | comma? few (?! gap? hoursAhead | word | at)){0,12} (closed (?! days))?`,
         daysOff,
     ],

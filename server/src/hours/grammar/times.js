@@ -9,6 +9,7 @@ import { allIn, areJoined, firstIn, rewriter } from "./productions.js";
  * @property {boolean} [isPadded] The hour has two digits
  * @property {boolean} [isSpoken] Written with 點, as people speak
  * @property {boolean} [isNextDay]
+ * @property {number} [offset] In place of an hour: minutes after the usual time
  * @property {Time} [or] The second of two, as in 19:00或20:00
  */
 

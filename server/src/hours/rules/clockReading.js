@@ -124,6 +124,7 @@ export const hoursOfRange = ({ from: start, to: end }, context = {}) => {
  * @param {number} usual
  */
 export const minutesNear = (time, usual) => {
+    if (time.offset) return usual + time.offset;
     const minutes = time.period ? inPeriod(time, time.period) : written(time);
     const step = time.period || isTwentyFourHour(time) ? DAY_MINUTES : NOON;
     return minutes + Math.max(0, Math.round((usual - minutes) / step)) * step;

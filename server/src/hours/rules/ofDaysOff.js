@@ -34,10 +34,11 @@ export const shiftsOffIn = (statements) => {
     const shiftsOff = new Map();
     let earlier;
     for (const statement of statements) {
-        const { kind, days, block, position, isAside, isWholeDay } = statement;
-        if (kind !== "daysOff" || !isAside || !block || !days.every(isWeekly)) continue;
+        const { kind, days, block, position, isWholeDay } = statement;
+        if (kind !== "daysOff" || !block || !days.every(({ mask }) => mask)) continue;
         const isPaired = earlier?.block === block && earlier.position < position;
-        const hasLaterShift = block.hours.open.at(-1)?.[0] >= spansBefore(statement).at(-1)[1];
+        const hasLaterShift =
+            position < block.shifts.length && block.hours.open.at(-1)?.[0] >= spansBefore(statement).at(-1)[1];
         if (!isPaired && !hasLaterShift) continue;
         if (isPaired) shiftsOff.set(earlier, true);
         shiftsOff.set(statement, isPaired || (block.shifts[position - 1].meal !== undefined && !isWholeDay));

@@ -39,13 +39,14 @@ const postponed = ({ days, to, isNextDay }, context) => {
 const movedTime = (statement) => {
     const { kind, days, time, block, position, isAside, isBare, isOneShift } = statement;
     const spans = block?.hours.open ?? [];
-    if (spans.length === 0 || (isBare && !isAside) || Number.isNaN(time.hour)) return unsettled(statement);
+    if (spans.length === 0 || (isBare && (!isAside || time.offset)) || Number.isNaN(time.hour))
+        return unsettled(statement);
     const isMidway = position < block.shifts.length;
     const usual = kind === "opensAt" ? spans[0][0] : (isMidway ? (spans[position - 1] ?? spans[0]) : spans.at(-1))[1];
     // (冬季18:00) is about the days of the block that it follows.
-    const when = days.map((selector) =>
-        isWeekly(selector) || !block.days ? selector : allOf(selector, anyOf(...block.days)),
-    );
+    const when = days
+        .map((selector) => (isWeekly(selector) || !block.days ? selector : allOf(selector, anyOf(...block.days))))
+        .map((selector) => (block.season && isWeekly(selector) ? allOf(selector, block.season) : selector));
     const minutes = minutesNear(time, usual);
     if (minutes > END_OF_NIGHT) return unsettled(statement);
     const details = { minutes, keepsLaterShifts: isMidway || isOneShift };

@@ -14,7 +14,10 @@ const REMARK_WORDS = [
     ...words("closed", "午休, {中間|中場}休息, 休息時{間|段}, 空班, 備料, 準備中, {清潔|清潔消毒|消毒}{時間|}, break", {
         isPause: true,
     }),
-    ...words("closed", `休, 休{ |}息, {不|未|無|沒|沒有|不對外}${TRADE}, {沒|不}開, close{d|s|}, off, 暫停供餐`),
+    ...words(
+        "closed",
+        `休, 休{ |}息, {不|未|無|沒|沒有|不對外}${TRADE}, {沒|不}{開|擺攤|出攤}, close{d|s|}, off, 暫停供餐`,
+    ),
     ...words("closed", "休假", { isWholeDay: true, notBefore: /日:?\s*\d\d?:/y }),
     ...words("dayOff", `${OFF}日{期|}, day{s|} off, closed day{s|}, closing day{s|}`, {
         isWholeDay: true,
@@ -69,7 +72,7 @@ const REMARK_WORDS = [
     ...words("lastOrder", `{最後|最晚|最終|停止|截止}${ORDER}, ${ORDER}截止, {供|共|點|出}餐, 出菜, 收{客|單}, 最晚`),
     ...words(
         "lastOrder",
-        "停止供餐, {不|停止}{收客|接客|售票}, 售票截止, {可以|可}{坐|用餐}, last {order|orders|call|entry}",
+        "停止供餐, {不|停止}{收客|接客|售票|接單|接內用}, 售票截止, {可以|可}{坐|用餐}, last {order|orders|call|entry}",
     ),
     ...words("lastOrder", "l.o{.|}, lo, l/o, kitchen close{s|}, 廚房{收單|打烊}"),
     ...words("notServing", "不{供|出}餐"),

@@ -5,6 +5,15 @@ const ONLY = "{只|僅}{有|營業|供應|提供|賣|做|開|}";
 const period = (value, phrases) => words("period", phrases, { value });
 const meal = (value, phrases) => words("meal", phrases, { value });
 
+const DURATIONS = { 30: "{半{個|}小時|30分{鐘|}}", 60: "{一|1}{個|}小時", 120: "{二|2}{個|}小時" };
+
+/** 延長半小時 and 提早一小時 are times, counted from the usual one. */
+const RELATIVE_TIMES = Object.entries(DURATIONS).flatMap(([minutes, duration]) => [
+    ...words("until", `延長{營業|}${duration}`, { time: { offset: +minutes } }),
+    ...words("time", `{延後|晚}${duration}`, { time: { offset: +minutes } }),
+    ...words("time", `{提早|提前}${duration}`, { time: { offset: -minutes } }),
+]);
+
 /** Marks, and the words that times of day are made of. */
 const TIME_WORDS = [
     ...marks("dash", "-~‐‑‒–—―−─━∼〜〰⁓ー→➡➜➔⇒>至到迄"),
@@ -47,6 +56,7 @@ const TIME_WORDS = [
     ...words("clock", "noon", { hour: 12, minute: 0, period: "noon" }),
     ...words("clock", "midnight", { hour: 0, minute: 0, period: "smallHours" }),
     ...words("nextDay", "{隔|翌|次}{日|天}, 隔一{天|日}, 翌, 跨{日|夜}, next day"),
+    ...RELATIVE_TIMES,
 ];
 
 export default TIME_WORDS;
