@@ -4,8 +4,8 @@ import { encloses, metresBetween } from "./geo.js";
 import { COUNTY_LABELS } from "./labels.js";
 import { foldText } from "./text.js";
 
-// The outlines are simplified and leave out islets, so a harbour stall can lie well outside them.
-const MAX_OFFSHORE_METRES = 25_000;
+// The outlines are simplified, so a harbour stall can lie outside them. Any further, and Xiamen would be in Kinmen.
+const MAX_OFFSHORE_METRES = 3000;
 
 // Short forms, and the counties that became cities in 2010 and 2014.
 const OTHER_NAMES = {

@@ -1,4 +1,6 @@
 const INVISIBLE = /[\u00ad\u200b-\u200f\u2028-\u202e\u2060\ufeff]/g;
+// The joiner before a pictograph is part of an emoji, as in 👩‍🔧.
+const STRAY_INVISIBLE = new RegExp(`(?!\\u200d[\\u2190-\\u2bff\\ud83c-\\ud83e])${INVISIBLE.source}`, "g");
 const ACCENTS = /[\u0300-\u036f]/g;
 
 /**
@@ -12,7 +14,7 @@ export const foldText = (text) =>
  * A name or address without the invisible characters and outer spaces that pasting brings along.
  * @param {string} text
  */
-export const tidyText = (text) => text.replace(INVISIBLE, "").trim();
+export const tidyText = (text) => text.replace(STRAY_INVISIBLE, "").trim();
 
 /**
  * Counts characters, so that 𩵚 is one and not two.

@@ -63,4 +63,5 @@ test("a point gives its county, also inside another county and just off the coas
     assert.equal(countyAt({ lat: 24.43, lng: 118.32 }), "kinmen");
     assert.equal(countyAt({ lat: 23.5, lng: 119.52 }), "penghu");
     assert.equal(countyAt({ lat: 22, lng: 118.5 }), null);
+    assert.equal(countyAt({ lat: 24.46, lng: 118.08 }), null, "Xiamen");
 });

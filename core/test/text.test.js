@@ -10,6 +10,10 @@ test("tidying keeps what is visible as it was typed", () => {
     assert.equal(tidyText("\ufeff　臺南 Café\u200b "), "臺南 Café");
 });
 
+test("tidying keeps the joiner within an emoji, and no other", () => {
+    assert.equal(tidyText("👩‍🔧 小\u200d店 ❤️‍🔥\u200d"), "👩‍🔧 小店 ❤️‍🔥");
+});
+
 test("a character outside the basic plane counts once", () => {
     assert.equal(characterCount("𩵚魠魚"), 3);
 });

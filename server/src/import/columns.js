@@ -13,7 +13,12 @@ const DAYS = new Set(
     [...Object.values(DAY_FIELDS), "平日 假日 週末 周末 weekdays weekends weekend"].join(" ").split(" "),
 );
 // 餐飲店家名稱 and "company address" end as the plain header does. Hours do not count, since what comes before limits them.
-const ENDING = /(名稱|店名|地址|電話|經度|緯度|座標|address|phone|latitude|longitude)$/;
+const ENDING = /(名稱|店名|地址|電話|經度|緯度|[xy]?座標[xy]?|address|phone|latitude|longitude)$/;
+
+// X座標 is one half of a 座標.
+const LATIN = /(?<!座標(?=[xy]))(?![xy]座標)[a-z\d]/g;
+// The `id` in `channel.id` is not the row's, nor is a nested day or note.
+const NEVER_NESTED = /Id$|^openDays$|^note$/;
 
 const OF_SOMETHING_ELSE =
     /menu|dish|review|owner|author|user|parking|email|電子郵件|負責人|機關|單位|活動|圖片|照片|檔案/;
@@ -25,7 +30,7 @@ const partsOf = (header) => {
     // Hours for some days only must not be taken for those of every day.
     if (/[週周][一二三四五六日]|星期|平日|假日|[春夏秋冬淡旺]季/.test(header) && /時間/.test(header)) return [];
     const key = keyOf(header.replace(/[([【].*?[)\]】]/g, ""));
-    return [key, key.replace(OWNER_WORD, ""), key.replace(/[a-z\d]/g, ""), key.replace(/(?<=hours)\d$/, "")];
+    return [key, key.replace(OWNER_WORD, ""), key.replace(LATIN, ""), key.replace(/(?<=hours)\d$/, "")];
 };
 
 const namesOf = (text) => {
@@ -55,8 +60,7 @@ const matchesOf = (kind, header) => {
         const rank = Math.min(
             names.get(whole) ?? Infinity,
             ...parts.map((part) => GRADE.part + (names.get(part) ?? Infinity)),
-            // The `id` in `channel.id` is not the row's.
-            field.endsWith("Id") ? Infinity : GRADE.nested + (names.get(keyOf(leaf ?? "")) ?? Infinity),
+            NEVER_NESTED.test(field) ? Infinity : GRADE.nested + (names.get(keyOf(leaf ?? "")) ?? Infinity),
         );
         return rank < Infinity ? [{ field, rank, order }] : [];
     });

@@ -38,11 +38,13 @@ const PLACE = {
         店家電話 訂位電話 电话 mobile 手機 | contact 聯絡方式`,
     hours: `hours openinghours 營業時間 opentime openhours businesshours openingtime opentimes openingtimes operatinghours workinghours
         開放時間 營業時段 服務時間 servicetime servicetimeinfo 营业时间 weekdaytext weekdaydescriptions 供餐時間
+        openinghoursspecification
         | 時間 time opening schedule`,
     opens: "開始營業時間 營業開始時間 開店時間 開門時間 opens opensat | 開始時間 starttime",
     closes: "結束營業時間 營業結束時間 打烊時間 關店時間 關門時間 closes closesat closetime closingtime | 結束時間 endtime",
     daysOff: `公休日 公休 店休日 店休 休息日 休假日 定休日 休業日 公休時間 休息時間 固定公休 dayoff daysoff closedon closeddays closedday
-        closingday closingdays restday restdays offday`,
+        closingday closingdays restday restdays offday 午休 午休時間 中午休息 中間休息 休息時段 breaktime`,
+    openDays: "營業日 營業星期 開放日 opendays openingdays businessdays dayofweek | 星期 day days",
     ...DAY_FIELDS,
     weekdays: "平日 平日營業時間 weekdayhours weekdays",
     weekends: "週末 周末 週末營業時間 weekendhours weekend weekends",
@@ -50,8 +52,10 @@ const PLACE = {
     businessStatus: "businessstatus 營業狀態 營業狀況 營運狀態 營運狀況 經營狀態 是否營業 operatingstatus",
     status: "| status 狀態 現況 servicestatus",
     isGone: "permanentlyclosed 已歇業 歇業 是否歇業 永久停業 永久歇業",
+    goneSince: "歇業日 歇業日期 結束營業日 結束營業日期",
     isPaused: "temporarilyclosed 暫停營業",
     closed: "| closed isclosed",
+    note: "備註 營業備註 備考 附註 註記 note notes remark remarks memo layeranddescription",
     updatedAt: `hoursupdatedat updatetime updatedat updated lastupdated lastupdate changetime modified lastmodified 更新時間 更新日期
         最後更新時間 最後更新日期 資料更新時間 資料更新日期 異動時間 異動日期`,
 };
@@ -72,7 +76,7 @@ const RESTAURANT = {
     price: `price pricelevel 價位 價格 pricerange 價格帶 價格區間 價格範圍 價位等級 價格等級 人均消費 平均消費 人均 均消 人均價格 消費 預算 價錢
         cost budget averageprice avgprice priceperperson 价格 价位`,
     cuisine: `cuisine cuisines cuisinetype 料理 料理類型 料理種類 料理類別 菜系 菜式 餐廳類型 餐廳類別 餐飲類型 餐飲類別 美食類型 美食分類 店家類型
-        foodtype restauranttype | ${ANY_TYPE} folder`,
+        foodtype restauranttype genre | ${ANY_TYPE} folder`,
     dish: DISH,
     published: PUBLISHED,
     url: `| ${ANY_URL}`,

@@ -1,9 +1,12 @@
+import { isDeepStrictEqual } from "node:util";
 import { tidyText } from "../../../core/src/text.js";
 import { dateOrderOf } from "./cells/dates.js";
 import { filledText, oneLine } from "./cells/plain.js";
 import { quoted, RowRefusal } from "./errors.js";
 
 const MAX_CELL_LENGTH = 10_000;
+// Three shifts on each day of the week.
+const MAX_ROWS_OF_HOURS = 21;
 // Pairs of headers that only our own exports have.
 const EXPORT_MARKS = [
     ["hoursUpdatedAt", "placeId"],
@@ -58,6 +61,29 @@ const checkCells = ({ headers, isDelimited }, cells, row) => {
     if (row.line("name") === undefined) throw new RowRefusal("The name is missing.");
 };
 
+const differOnlyInHours = (a, b) =>
+    a?.values &&
+    b.values &&
+    a.name === b.name &&
+    isDeepStrictEqual({ ...a.values, hours: 0 }, { ...b.values, hours: 0 });
+
+// A shop may take a row for each day or shift, often under one merged name. Alone, each row would close it for the rest.
+const joinSplitHours = (items) => {
+    const runs = [];
+    items.forEach((item, index) => {
+        if (differOnlyInHours(items[index - 1], item)) runs.at(-1).push(item);
+        else runs.push([item]);
+    });
+    for (const run of runs.filter(({ length }) => length > 1 && length <= MAX_ROWS_OF_HOURS)) {
+        const texts = [...new Set(run.map(({ values }) => values.hours))].filter(Boolean);
+        if (texts.length < 2) continue;
+        for (const { values } of run) values.hours = texts.join("\n");
+        for (const { warnings } of run.slice(1))
+            warnings.push(`Its hours were added to those of row ${run[0].number}.`);
+    }
+    return items;
+};
+
 /**
  * Reads each row of a table into values, or refuses it.
  * @param {import("./formats/readTable.js").Table} table
@@ -80,7 +106,7 @@ export const readItems = (table, columns, readValues) => {
     };
     const has = (field) => field in columns;
 
-    return table.rows.map(({ number, cells }) => {
+    const items = table.rows.map(({ number, cells }) => {
         const warnings = [];
         const raw = (field) => cellOf(cells, field);
         const textAt = (column) => {
@@ -92,7 +118,7 @@ export const readItems = (table, columns, readValues) => {
             throw refusal("has damaged characters. Retype them, or give the file's encoding");
         };
         const text = (field) => (has(field) ? textAt(columnOf(cells, field)) : undefined);
-        const texts = (field) => [...new Set(columns[field]?.map(textAt))].filter(Boolean);
+        const texts = (field) => (has(field) ? [...new Set(columns[field].map(textAt))].filter(Boolean) : []);
         const line = isExport ? text : (field) => oneLine(text(field));
         const row = { text, line, texts, raw, has, dateOrder, isExport, warn: (reason) => warnings.push(reason) };
         const item = { number, cells, warnings, name: clean(raw("name")) ?? "" };
@@ -102,4 +128,5 @@ export const readItems = (table, columns, readValues) => {
         });
         return item;
     });
+    return joinSplitHours(items);
 };

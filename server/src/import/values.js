@@ -1,8 +1,9 @@
 import { id, phone } from "../../../core/src/fields.js";
 import { readCategory, readChain } from "./cells/choices.js";
+import { readClosure } from "./cells/closure.js";
 import { readCuisine } from "./cells/cuisines.js";
 import { readDate, readInstant, readMonth, readYear } from "./cells/dates.js";
-import { readClosure, readHours } from "./cells/hours.js";
+import { readHours } from "./cells/hours.js";
 import { readLocation } from "./cells/location.js";
 import { readFlag, readLink, readPhone } from "./cells/plain.js";
 import { readAmount, readPriceLevel } from "./cells/prices.js";

@@ -1,8 +1,5 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { loadCalendar } from "../../src/hours/calendar.js";
-import { statusOf } from "../../src/hours/evaluate.js";
-import { parseHours } from "../../src/hours/parse.js";
 import { readFileItems } from "./support/files.js";
 import { csvOf, like } from "./support/importer.js";
 
@@ -22,6 +19,7 @@ const assertColumn = async (kind, header, field, cases, rest) => {
 
 test("a price is a level, signs or an amount", () =>
     assertColumn("restaurants", "價位", "priceLevel", {
+        ...{ "1.2E+03": 3, "2.00E+00": 2 },
         ...{ 1: 1, 4: 4, "2.0": 2, $$$: 3, "＄＄": 2, 199: 1, NT$200: 2, "499元": 2, "1,500": 4, "NT$ 1,200/人": 3 },
         ...{ "$200–400": 2, "$1–200": 1, "200以下": 1, "1500以上": 4, "2000+": 4, "N/A": undefined },
         ...{ 5: REFUSED, 0: REFUSED, "1-2": REFUSED, "1.200": REFUSED, $$$$$: REFUSED, US$30: REFUSED, 時價: REFUSED },
@@ -30,6 +28,8 @@ test("a price is a level, signs or an amount", () =>
 test("a product's price is one whole amount", () =>
     assertColumn("products", "售價", "priceTwd", {
         0: 0,
+        "4.9E+01": 49,
+        "1.10E+02": 110,
         "NT$1,289": 1289,
         "49元": 49,
         49.5: REFUSED,
@@ -160,6 +160,22 @@ test("coordinates come in one column or two, in either order, or in a map link",
     for (const { values } of await readRows("places", rows)) assert.deepEqual(like(values, point), point);
 });
 
+test("a note closes a place only when it says nothing else, and a status outranks it", async () => {
+    await assertColumn("places", "備註", "closure", {
+        已歇業: "permanent",
+        "很好吃，2025/3已結束營業": "permanent",
+        暫停營業中: "temporary",
+        隔壁已歇業: undefined,
+        即將歇業: undefined,
+    });
+    await assertColumn("places", "備註", "closure", { 已歇業: "open" }, { 營業狀態: "營業中" });
+    await assertColumn("places", "歇業日", "closure", { "2025-03-01": "permanent" });
+    await assertColumn("places", "營業狀態", "closure", { 未歇業: REFUSED, 即將歇業: REFUSED });
+});
+
+test("a year may be repeated for each award, but two years are refused", () =>
+    assertColumn("awards", "year", "year", { "2025\n2025": 2025, "2024 2025": REFUSED }));
+
 test("coordinates that are missing, out of range or on another grid are refused", async () => {
     const rows = [{ lng: 121.5 }, { lat: 0, lng: 0 }, { lat: 24.1, lng: 24.1 }, { lat: 2770000, lng: 304000 }];
     assert.deepEqual(
@@ -170,54 +186,5 @@ test("coordinates that are missing, out of range or on another grid are refused"
             'The coordinates "24.1, 24.1" are outside Taiwan',
             'The coordinates "2770000, 304000" cannot be read',
         ],
-    );
-});
-
-const weekOf = async (row) => {
-    const [{ values }] = await readRows("places", [row]);
-    return statusOf(parseHours(values.hours), Date.parse("2027-01-11T00:00+08:00"), loadCalendar()).weeklyHours;
-};
-
-test("with a column a day, a blank day is closed and a doubtful one is unknown", async () => {
-    const row = {
-        週一: "",
-        週二: "11:00-14:00\n17:00-21:00",
-        週三: "X",
-        週四: "?",
-        週五: "24小時",
-        週六: "公休",
-        週日: "9:00-12:00",
-    };
-    assert.deepEqual(await weekOf(row), [
-        "closed",
-        "11:00–14:00, 17:00–21:00",
-        "closed",
-        "unknown",
-        "00:00–24:00",
-        "closed",
-        "09:00–12:00",
-    ]);
-});
-
-test("days off, opening and closing times, and weekends may have columns of their own", async () => {
-    const [day, longDay] = ["11:00–20:00", "10:00–22:00"];
-    const shutOnMonday = ["closed", ...Array(6).fill(day)];
-    assert.deepEqual(await weekOf({ 營業時間: day, 公休日: "週一" }), shutOnMonday);
-    assert.deepEqual(
-        await weekOf({ "Open time": "11:00", "Close time": "20:00", "Closed on": "Monday" }),
-        shutOnMonday,
-    );
-    assert.deepEqual(await weekOf({ 營業時間: day, 公休日: "無" }), Array(7).fill(day));
-    assert.deepEqual(await weekOf({ "營業時間(平日)": day, "營業時間(假日)": longDay }), [
-        ...Array(5).fill(day),
-        longDay,
-        longDay,
-    ]);
-    assert.equal((await weekOf({ 營業時間1: "11:00-14:00", 營業時間2: "17:00-21:00" }))[0], "11:00–14:00, 17:00–21:00");
-    assert.equal((await weekOf({ "營業時間(週一至週五)": day }))[5], "unknown");
-    assert.deepEqual(await weekOf({ 平日: day, 假日: longDay }), [...Array(5).fill(day), longDay, longDay]);
-    assert.deepEqual(
-        await weekOf({ 營業時間: day, 休息時間: "14:00-17:00" }),
-        Array(7).fill("11:00–14:00, 17:00–20:00"),
     );
 });

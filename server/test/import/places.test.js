@@ -121,7 +121,7 @@ test("a place that is closed for now is never open, and has its hours back when 
 
 test("a place that a file lists twice is one place, and conflicting hours are pointed out", async (t) => {
     const { run } = await testImporter(t);
-    const rows = [SHOP, { ...SHOP, hours: "12:00-21:00" }];
+    const rows = [SHOP, { ...SHOP, ...spot(20), hours: "12:00-21:00" }];
     const summary = await run("places", rows);
     assert.deepEqual(countsOf(summary), { created: 1, unchanged: 1 });
     assert.match(summary.warnings[0].reason, /Row 2 is the same place with other hours/);
@@ -137,4 +137,41 @@ test("hours that are not understood are counted, and hours past the limit are re
     );
     assert.equal(summary.hoursNotUnderstood, 1);
     assert.match(summary.refused[0].reason, /at most 2000 characters/);
+});
+
+test("a shop that says it is in business is not closed by its old listing, in either order", async (t) => {
+    const { run, all } = await testImporter(t);
+    const open = { ...spot(), hours: "11:00-20:00", 營業狀態: "營業中" };
+    const rows = [
+        { id: "a1", name: "A", ...spot(), 營業狀態: "已搬遷" },
+        { id: "a2", name: "A", ...open },
+        { id: "b1", name: "B", ...open },
+        { id: "b2", name: "B", ...spot(), 營業狀態: "已歇業" },
+    ];
+    assert.match((await run("places", rows)).warnings[0].reason, /Row 3 .* in business/);
+    assert.deepEqual(countsOf(await run("places", rows)), { unchanged: 4 });
+    assert.deepEqual(
+        (await all("places")).map(({ hours, permanentlyClosed }) => [hours, permanentlyClosed]),
+        Array(2).fill([open.hours, false]),
+    );
+});
+
+test("one phone and house number join near spellings, but not a venue and its restaurant", async (t) => {
+    const { run } = await testImporter(t);
+    const at = (name, number, metres) => ({
+        name,
+        ...spot(metres),
+        address: `範例路${number}號`,
+        phone: `02-2345-678${number}`,
+    });
+    await run("places", [
+        at("月光餐坊 Moonlight House", 1),
+        at("順發牛肉湯", 2),
+        at("範例渡假村", 3),
+        at("山中咖啡", 4),
+    ]);
+    const same = [at("月光餐坊 Moonlight House", 1), at("月光餐坊", 1, 150), at("順發土產牛肉湯", 2)];
+    assert.equal((await run("places", same, { fileName: "same.csv" })).created, 0);
+    const others = [at("範例渡假村-桂花中餐廳", 3), at("山中民宿", 4)];
+    assert.equal((await run("places", others, { fileName: "others.csv" })).created, 2);
 });

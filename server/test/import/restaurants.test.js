@@ -145,3 +145,22 @@ test("a product that a curator renamed is not imported a second time", async (t)
     await update("products", (await all("products"))[0], { name: "Renamed" });
     assert.deepEqual(countsOf(await run("products", [PRODUCT])), { unchanged: 1 });
 });
+
+test("an import that does not publish adds nothing that diners would see", async (t) => {
+    const { run, diner } = await testImporter(t);
+    const [first, second] = ["A", "B"].map((name) => ({ name, ...spot(), price: 2 }));
+    await run("restaurants", [first, second], { publish: true });
+    await run("awards", [first], { year: 2026, publish: true });
+    const imports = [
+        ["restaurants", [{ ...first, channel: "Sample Eats", videoUrl: "https://video.example/1" }]],
+        ["awards", [{ ...second, year: 2026 }]],
+    ];
+    const before = (await diner.get("/catalogue")).body;
+    for (const [kind, rows] of imports) assert.match((await run(kind, rows)).refused[0].reason, /--publish/);
+    assert.deepEqual(countsOf(await run("awards", [second], { year: 2027 })), { created: 1 });
+    assert.deepEqual({ ...(await diner.get("/catalogue")).body, cursor: 0 }, { ...before, cursor: 0 });
+
+    for (const [kind, rows] of imports) await run(kind, rows, { publish: true });
+    const { recommendations, awardEntries } = (await diner.get("/catalogue")).body;
+    assert.deepEqual([recommendations.length, awardEntries.length], [1, 2]);
+});

@@ -108,7 +108,9 @@ export const readMonth = (text, order) => {
 /** @param {string | undefined} text */
 export const readYear = (text) => {
     if (text === undefined) return undefined;
-    const [, year] = foldText(text).match(/^(?:民國)? ?(1\d\d|\d,?\d{3})(?:\.0+)? ?年?度?$/) ?? [];
+    // A winner's several awards may each give the year.
+    const written = [...new Set(foldText(text).split("\n"))].join(" ");
+    const [, year] = written.match(/^(?:民國)? ?(1\d\d|\d,?\d{3})(?:\.0+)? ?年?度?$/) ?? [];
     if (year) return fullYear(year.replace(",", ""));
     throw new RowRefusal(`The year ${quoted(text)} is not clear. Write one year, such as 2026.`);
 };

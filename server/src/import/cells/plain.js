@@ -1,7 +1,7 @@
 import { foldText, tidyText } from "../../../../core/src/text.js";
 import { quoted, RowRefusal } from "../errors.js";
 
-const NOTHING = /^(?:[-–—－]+|[?？/]|#?n\/?a|null|none|undefined|\\n|無|无|暫無|無資料|暫無資料|未提供|不詳|未知)$/i;
+const NOTHING = /^(?:[-–—－]+|[?？/,]|#?n\/?a|null|none|undefined|\\n|無|无|暫無|無資料|暫無資料|未提供|不詳|未知)$/i;
 const YES = /^(true|yes|y|t|1|是|v|✓|✔|有)$/;
 const NO = /^(false|no|n|f|0|否)$/;
 const PHONE_WITHOUT_ZERO = /^(?:[29]\d{8}|[3-8]\d{7,8})$/;
@@ -49,3 +49,12 @@ export const readPhone = (text) => text?.replace(PHONE_WITHOUT_ZERO, "0$&").repl
  * @param {string | undefined} text
  */
 export const readLink = (text) => text?.replace(/^(?=[a-z\d-]+(?:\.[a-z\d-]+){1,5}\/)/i, "https://");
+
+/**
+ * The clauses of a row's notes. A comma after a weekday may be within a list of days.
+ * @param {import("../rows.js").Row} row
+ */
+export const noteClauses = ({ texts }) =>
+    texts("note")
+        .flatMap((note) => note.split(/[\n。；;！!()（）]|(?<![一二三四五六日y])[，,]/))
+        .map((clause) => clause.trim());

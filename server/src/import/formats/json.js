@@ -47,16 +47,13 @@ const listsIn = (value, name) => {
     return Object.entries(value).flatMap(([key, item]) => listsIn(item, name ? `${name}.${key}` : key));
 };
 
-const tableOf = (list, scoreHeaders) => {
-    if (list.every(Array.isArray))
-        return valuesTable(
-            list.map((row) => row.map(plainValue)),
-            scoreHeaders,
-        );
-    return list.some(isFeature) ? featuresTable(list) : recordsTable(list);
-};
-
 const plainValue = (value) => (value && typeof value === "object" ? JSON.stringify(value) : value);
+
+const tableOf = (list, scoreHeaders) => {
+    if (!list.every(Array.isArray)) return list.some(isFeature) ? featuresTable(list) : recordsTable(list);
+    const rows = list.map((row) => row.map(plainValue));
+    return valuesTable(rows, scoreHeaders);
+};
 
 /**
  * The tables in JSON, GeoJSON or an Overpass answer, the longest first.

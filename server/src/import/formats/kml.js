@@ -6,7 +6,9 @@ import { featuresTable } from "./geojson.js";
 
 const TAGS = /<!\[CDATA\[|<!--|<\/|\/>|<(?![!?])(Placemark\b)?/g;
 const SECTION_ENDS = { "<![CDATA[": "]]>", "<!--": "-->" };
-const LABELLED_LINE = /^\s*([^\d:：<>]{1,20})[:：](?!\/\/)(.+)$/;
+const LABELLED_LINE = /^\s*([^\d:：<>]{1,20})[:：](?!\/\/)(.*)$/;
+const MORE_HOURS =
+    /^\s*(週|周|星期|禮拜|每|[平假]日|[午晚]餐|[上中下]午|[早晚]上|[一二三四五六日][\s:：~～至、\d一二三四五六日-]|\d|mon|tue|wed|thu|fri|sat|sun)/i;
 const STYLE = /^(style|icon|label-|stroke|fill|visibility|gx_media)/;
 
 // The parser builds the whole tree, so the limits are checked on the text.
@@ -29,32 +31,33 @@ const checkSize = (text) => {
 };
 
 // Google My Maps keeps what its users type in the description, as lines such as "電話：02-1234-5678".
-const labelledLines = (description) => {
-    const text = String(description?.value ?? description ?? "");
-    const lines = text
+const readDescription = (description, isKnownHeader) => {
+    const lines = String(description?.value ?? description ?? "")
         .split(/<br ?\/?>|<\/p>|\n/i)
         .map((line) => line.replace(/<[^<>]*>/g, "").replaceAll("&nbsp;", " "));
-    const labelled = new Map();
+    const [labelled, others] = [new Map(), []];
     let last;
-    for (const line of lines) {
-        const [, label, value] = line.match(LABELLED_LINE) ?? [];
+    for (const line of lines.filter((each) => each.trim())) {
+        const [, label = "", value] = line.match(LABELLED_LINE) ?? [];
         // Hours often run on over several lines, and a day off that was dropped would read as open.
-        if (last && /時間|hours/i.test(last) && /^\s*(週|周|星期|每|\d|mon|tue|wed|thu|fri|sat|sun)/i.test(line)) {
+        if (/時間|hours/i.test(last) && MORE_HOURS.test(line)) {
             labelled.set(last, `${labelled.get(last)}\n${line}`);
         } else {
-            last = label?.trim();
+            last = label && isKnownHeader(label) ? label.trim() : undefined;
             if (last) labelled.set(last, value);
+            else others.push(line);
         }
     }
-    return labelled;
+    return { labelled, others };
 };
 
 const featuresIn = (node, folder, isKnownHeader) => {
     if (node.children) return node.children.flatMap((child) => featuresIn(child, node.meta?.name, isKnownHeader));
     const { description, ...properties } = node.properties;
     const own = Object.entries(properties).filter(([key]) => !STYLE.test(key));
-    const described = [...labelledLines(description)].filter(([label]) => isKnownHeader(label));
-    return [{ geometry: node.geometry, properties: { folder, ...Object.fromEntries([...described, ...own]) } }];
+    const { labelled, others } = readDescription(description, isKnownHeader);
+    const loose = { folder, "layer and description": [folder, ...others] };
+    return [{ geometry: node.geometry, properties: { ...loose, ...Object.fromEntries([...labelled, ...own]) } }];
 };
 
 const parseKml = (text) => {

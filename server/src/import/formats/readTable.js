@@ -1,10 +1,11 @@
 import { FileError, quoted } from "../errors.js";
 import { checkLimit } from "../limits.js";
-import { isArchive, readSheets, unpack } from "./archive.js";
+import { isArchive, unpack } from "./archive.js";
 import { readCsv } from "./csv.js";
 import { readJson } from "./json.js";
 import { readKml } from "./kml.js";
 import { decodeText } from "./text.js";
+import { readSheets } from "./workbook.js";
 
 /**
  * @typedef {object} Table What every format is read into.

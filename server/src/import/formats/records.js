@@ -1,4 +1,5 @@
 import { checkLimit } from "../limits.js";
+import { rangeIn } from "./ranges.js";
 
 /** @param {unknown} value */
 export const isObject = (value) => typeof value === "object" && value !== null && !Array.isArray(value);
@@ -8,6 +9,8 @@ const visitLeaves = (value, path, visit) => {
     if (Array.isArray(value)) {
         for (const item of value) visitLeaves(item, path, visit);
     } else if (isObject(value)) {
+        const range = path && rangeIn(value);
+        if (range) return visit(range.hasNumberedDay ? `${path}.byDayNumber` : path, range.text);
         for (const [key, item] of Object.entries(value)) visitLeaves(item, path ? `${path}.${key}` : key, visit);
     } else {
         visit(path, String(value ?? ""));

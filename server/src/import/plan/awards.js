@@ -2,7 +2,8 @@ import { CATEGORY_LABELS } from "../../../../core/src/labels.js";
 import { wordKey } from "../cells/plain.js";
 import { quoted, RowRefusal } from "../errors.js";
 import { correctedFieldsOf } from "./draft.js";
-import { publishing, stageRestaurant } from "./stageRestaurant.js";
+import { checkStaysUnseen, publishing } from "./publishing.js";
+import { stageRestaurant } from "./stageRestaurant.js";
 
 const seatOf = ({ editionId, restaurantId }) => `${editionId} ${restaurantId}`;
 const categoryOf = ({ category, categoryLabel }) => categoryLabel ?? CATEGORY_LABELS[category].en;
@@ -50,8 +51,10 @@ export const awardStager = (plan) => {
                 `Row ${number} already has it as ${quoted(categoryOf(stored))}, and an edition lists a restaurant once.`,
             );
         }
-        if (number) item.warnings.push(`It is the same winner as row ${number}.`);
-        if (number) return stored;
+        if (number) {
+            item.warnings.push(`It is the same winner as row ${number}.`);
+            return stored;
+        }
         // A category and its label are one choice.
         if (differs && correctedFieldsOf(stored).some((field) => field.startsWith("category"))) {
             item.warnings.push("Kept what a curator set: category.");
@@ -70,11 +73,7 @@ export const awardStager = (plan) => {
         const seat = { editionId: edition.id, restaurantId: restaurant.id };
         const taken = seats.get(seatOf(seat));
         const entry = stageEntry(item, seat, taken);
-        if (!taken && !plan.options.publish && edition.published && restaurant.published) {
-            item.warnings.push(
-                "Diners see this winner at once, since its edition and its restaurant are already published.",
-            );
-        }
+        if (!taken) checkStaysUnseen(plan, { edition, restaurant });
         item.detail = `${edition.year} ${categoryOf(entry)} · ${item.detail}`;
         draft.whenKept(() => {
             seats.set(seatOf(seat), { entry, number: taken?.number ?? item.number });

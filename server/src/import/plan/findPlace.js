@@ -2,7 +2,7 @@ import { metresBetween } from "../../../../core/src/geo.js";
 import { COUNTY_LABELS } from "../../../../core/src/labels.js";
 import { quoted, RowRefusal } from "../errors.js";
 import { countyOf } from "./county.js";
-import { doorOf, formsOf, nameKey, namesAgree } from "./names.js";
+import { differByInsert, differByTranslation, doorOf, formsOf, nameKey, namesAgree } from "./names.js";
 import { SAME_PLACE_METRES } from "./placeIndex.js";
 import { fieldsChangedSince } from "./sources.js";
 
@@ -60,11 +60,20 @@ const byName = ({ index, placeIdsInFile }, row) => {
 };
 
 // Sources disagree on a shop's spot and on the tail of its name far more often than on its phone and house number.
+const byContact = ({ index }, row) => {
+    const listings = index
+        .withContact(row)
+        .filter(
+            (listing) => metresBetween(listing, row) <= SAME_DOOR_METRES && differByTranslation(listing.key, row.key),
+        );
+    return onePerPlace(listings).length === 1 ? { placeId: listings[0].placeId, by: "likeness" } : undefined;
+};
+
 const sharingContact = ({ index }, row) =>
-    index.withContact(row).filter((listing) => {
-        if (listing.key === row.key) return metresBetween(listing, row) <= SAME_DOOR_METRES;
-        return metresBetween(listing, row) <= SAME_PLACE_METRES && namesAgree(formsOf(listing.name), formsOf(row.name));
-    });
+    index
+        .withContact(row)
+        .filter((listing) => metresBetween(listing, row) <= SAME_PLACE_METRES)
+        .filter(({ name, key }) => differByInsert(key, row.key) || namesAgree(formsOf(name), formsOf(row.name)));
 
 const byLikeness = (plan, row) => {
     const { index, claims, keysInFile } = plan;
@@ -116,7 +125,7 @@ export const findPlace = (plan, row, warn) => {
     const found =
         byName(plan, row) ??
         byLikelyId(plan, row, row.sourceId ? links : { others: [] }) ??
-        (row.placeId ? undefined : byLikeness(plan, row));
+        (row.placeId ? undefined : (byContact(plan, row) ?? byLikeness(plan, row)));
     if (!found?.candidates) return found;
     const doubt = `It could be ${described(found.candidates)}`;
     if (plan.kind === "awards")

@@ -1,14 +1,17 @@
 import { countiesNamed } from "../../../../core/src/counties.js";
 import { foldText } from "../../../../core/src/text.js";
+import { closureInName } from "../cells/closure.js";
 import { readCuisine } from "../cells/cuisines.js";
-import { closureInName } from "../cells/hours.js";
 import { wordKey } from "../cells/plain.js";
 
 const MAX_NAME_LENGTH = 200;
 const BRACKETED = /[([【][^()[\]【】]*[)\]】]/g;
 const VARIANTS = { 舖: "鋪", 焿: "羹", 魯: "滷", 庄: "莊", 麪: "麵", 裏: "裡", 峯: "峰" };
 const CHINESE_RUN = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Mark}ー\d]+/gu;
+// A place that holds several restaurants, and is none of them.
+const VENUE = /([酒飯]店|[渡度]假村|百貨|商場|夜市|市場)$/;
 const LONGEST_BRANCH = 6;
+const LONGEST_INSERT = 2;
 // What is left of a phone number without its country and area codes.
 const PHONE_DIGITS = 7;
 // Words that say what a place is, and not which.
@@ -37,8 +40,8 @@ const isDish = (segment) => segment.length <= 3 && readCuisine(segment) !== "oth
 
 const chineseParts = (folded) => {
     const segments = (folded.match(CHINESE_RUN) ?? []).map(wordKey).filter((segment) => /\D/.test(segment));
-    const isHotel = (segment) => /[酒飯]店$/.test(segment) && (segments.length > 1 || /[a-z]{3}/.test(folded));
-    const branches = segments.filter((segment, index) => isHotel(segment) || (index > 0 && isBranch(segment)));
+    const isVenue = (segment) => VENUE.test(segment) && (segments.length > 1 || /[a-z]{3}/.test(folded));
+    const branches = segments.filter((segment, index) => isVenue(segment) || (index > 0 && isBranch(segment)));
     return { branches, own: segments.filter((segment) => !branches.includes(segment)) };
 };
 
@@ -80,7 +83,7 @@ export const formsOf = (name) => {
             ...beforeBranch(own.join("")),
             ...noted.filter((note) => !isBranch(note)).map(core),
         ].filter(isTelling),
-        branch: [...branches, ...noted.filter(isBranch)].filter((branch) => !/[酒飯]店$/.test(branch)).join(""),
+        branch: [...branches, ...noted.filter(isBranch)].filter((branch) => !VENUE.test(branch)).join(""),
     };
 };
 
@@ -93,6 +96,28 @@ const isWithin = (short, long) => short.whole.some((form) => long.whole.includes
  */
 export const namesAgree = (a, b) =>
     (isWithin(a, b) || isWithin(b, a)) && (a.branch.includes(b.branch) || b.branch.includes(a.branch));
+
+/**
+ * Whether two keys differ only by a character or two put in, as 順發牛肉湯 and 順發土產牛肉湯 do.
+ * @param {string[]} keys From `nameKey`
+ */
+export const differByInsert = (...keys) => {
+    const [short, long] = keys.map((key) => [...key]).sort((a, b) => a.length - b.length);
+    const added = long.length - short.length;
+    const start = long.findIndex((character, index) => character !== short[index]);
+    return added <= LONGEST_INSERT && start < short.length && long.toSpliced(start, added).join() === short.join();
+};
+
+/**
+ * Whether two keys are one name, with or without its translation after it.
+ * @param {string[]} keys From `nameKey`
+ */
+export const differByTranslation = (...keys) => {
+    const [short, long] = keys.sort((a, b) => a.length - b.length);
+    return (
+        short === long || (long.startsWith(short) && /^\p{Script=Han}[a-z]{4,}$/u.test(long.slice(short.length - 1)))
+    );
+};
 
 /**
  * The road and number in a Chinese address, or undefined.

@@ -1,15 +1,15 @@
 import { inBatches } from "../../db/batches.js";
 import { parseHours } from "../../hours/parse.js";
+import { Groups } from "../groups.js";
 import { attempt } from "../rows.js";
 import { awardStager } from "./awards.js";
 import { Draft } from "./draft.js";
-import { Groups } from "../groups.js";
 import { nameKey } from "./names.js";
 import { PlaceIndex } from "./placeIndex.js";
 import { productStager } from "./products.js";
 import { restaurantStager } from "./restaurants.js";
 import { Sources } from "./sources.js";
-import { stagePlace } from "./stagePlace.js";
+import { noteRepeat, stagePlace } from "./stagePlace.js";
 
 /**
  * @typedef {object} Plan What the staging of every row shares.
@@ -23,15 +23,12 @@ import { stagePlace } from "./stagePlace.js";
  * @property {Groups} restaurantsAt Restaurant ids by `placeId`
  * @property {Set<string>} keysInFile The `nameKey` of every row
  * @property {Set<string>} placeIdsInFile
- * @property {Map<string, number>} claims The number of the first row for each place, by `placeId`
+ * @property {Map<string, import("../rows.js").Item>} claims The first row for each place, by `placeId`
  * @property {boolean} matchesLoosely Whether a name may match any place's in another form, and not only a winner's
  * @property {(hours: string | null | undefined) => boolean} isReadable
  */
 
-const placeStager = (plan) => (item) => {
-    const { earlierRow } = stagePlace(plan, item);
-    if (earlierRow && item.warnings.length === 0) item.warnings.push(`It is the same place as row ${earlierRow}.`);
-};
+const placeStager = (plan) => (item) => noteRepeat(item, stagePlace(plan, item).earlierRow);
 
 const STAGING = {
     places: { mainKind: "places", stager: placeStager, needs: [] },
@@ -67,6 +64,10 @@ const indexPlaces = ({ draft: { records }, index, restaurantsAt, matchesLoosely 
     }
 };
 
+// Of a place's rows the first decides, so those that give its status go first, and a shop that reopened before its old
+// listing. A row without coordinates may be a place that a later row brings, so it goes last.
+const turnOf = ({ lat, closure }) => (lat === undefined ? 3 : ({ open: 0, temporary: 1, permanent: 1 }[closure] ?? 2));
+
 /**
  * Works out what a file's rows would change, and writes nothing. Each item gets its outcome or its refusal.
  * @param {import("kysely").Kysely} db
@@ -78,7 +79,6 @@ export const planImport = async (db, { kind, items, source, options, now }, onPr
     const { mainKind, stager, needs } = STAGING[kind];
     const readable = items.filter(({ values }) => values);
     const rows = readable.map(({ values }) => Object.assign(values, { key: nameKey(values.name) }));
-    const unlocated = readable.filter(({ values }) => values.lat === undefined);
     const plan = {
         kind,
         options,
@@ -96,8 +96,7 @@ export const planImport = async (db, { kind, items, source, options, now }, onPr
     };
     if (kind !== "products") indexPlaces(plan);
 
-    // A row without coordinates may be a place that a later row brings, so it waits its turn.
-    const ordered = [...readable.filter(({ values }) => values.lat !== undefined), ...unlocated];
+    const ordered = readable.toSorted((a, b) => turnOf(a.values) - turnOf(b.values));
     const stage = stager(plan);
     let done = 0;
     for await (const batch of inBatches(ordered)) {

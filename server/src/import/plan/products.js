@@ -1,10 +1,10 @@
 import { CHAIN_LABELS } from "../../../../core/src/labels.js";
 import { RowRefusal } from "../errors.js";
+import { Groups } from "../groups.js";
 import { channelStager } from "./channels.js";
 import { correctedFieldsOf } from "./draft.js";
-import { Groups } from "../groups.js";
 import { nameKey } from "./names.js";
-import { publishing } from "./stageRestaurant.js";
+import { publishing } from "./publishing.js";
 
 // A product is one channel's word on one item. The looser keys find it after its video, month or name has changed.
 const keysOf = ({ name, chain, channelId, releaseMonth, videoUrl, quote }) => ({

@@ -1,6 +1,8 @@
+import { Groups } from "../groups.js";
 import { channelStager } from "./channels.js";
 import { correctedFieldsOf } from "./draft.js";
-import { Groups } from "../groups.js";
+import { checkStaysUnseen } from "./publishing.js";
+import { noteRepeat } from "./stagePlace.js";
 import { stageRestaurant } from "./stageRestaurant.js";
 
 /**
@@ -35,19 +37,13 @@ export const restaurantStager = (plan) => {
         const { videoUrl, videoTitle, videoDate, dish } = row;
         const known = byRestaurant.of(restaurant.id).find((each) => each.videoUrl === videoUrl);
         const channelId = stageChannel(row, known?.channelId).id;
-        const fields = {
-            restaurantId: restaurant.id,
-            channelId,
-            videoUrl,
-            videoTitle,
-            videoDate,
-            dish,
-        };
+        const fields = { restaurantId: restaurant.id, channelId, videoUrl, videoTitle, videoDate, dish };
         const stored = findRecommendation(fields);
         if (seenIds.has(stored?.id)) return;
         const recommendation = stored
             ? draft.update("recommendations", stored, fields)
             : draft.create("recommendations", { ...fields, videoTitle: videoTitle ?? restaurant.name });
+        if (!stored) checkStaysUnseen(plan, { restaurant });
         draft.whenKept(() => {
             seenIds.add(recommendation.id);
             if (!stored) remember(recommendation);
@@ -59,7 +55,6 @@ export const restaurantStager = (plan) => {
         const { videoUrl, channel = plan.options.channel } = item.values;
         if (videoUrl) stageRecommendation(restaurant, item.values);
         else if (channel) item.warnings.push("No recommendation was made, since the row has no video link.");
-        else if (earlierRow && item.warnings.length === 0)
-            item.warnings.push(`It is the same place as row ${earlierRow}.`);
+        else noteRepeat(item, earlierRow);
     };
 };

@@ -28,6 +28,9 @@ const hoursDateOf = ({ now }, { hoursDate }) => (hoursDate <= now ? hoursDate : 
 
 const confirmedAt = (plan, row) => new Date(hoursDateOf(plan, row) ?? plan.now).toISOString();
 
+const isOverruled = ({ claims }, { closure = "open" }, { placeId }) =>
+    closure !== "open" && claims.get(placeId)?.values.closure === "open";
+
 // Which fields of a place that we have a row may set.
 const fieldsToOffer = (plan, row, { match, stored, said, restaurant }) => {
     const hasBetterHours = plan.isReadable(said.hours) && !plan.isReadable(stored.hours);
@@ -37,6 +40,7 @@ const fieldsToOffer = (plan, row, { match, stored, said, restaurant }) => {
     const closes = said.permanentlyClosed ? ["permanentlyClosed"] : [];
     // A source that repeats itself does not undo what another has said since.
     const news = match.link ? fieldsChangedSince(match.link, said) : Object.keys(said);
+    if (isOverruled(plan, row, stored)) return [];
     if (plan.claims.has(stored.placeId)) return [...gaps, ...closes].filter((field) => news.includes(field));
     if (match.link) return news;
 
@@ -107,20 +111,33 @@ export const stagePlace = (plan, item) => {
         ? updatePlace(plan, row, { match, stored, said, restaurant: own })
         : createPlace(plan, row, said);
     const followers = there.map((restaurant) => follow(plan, restaurant, stored, place));
-    const earlierRow = claims.get(place.placeId);
+    const earlierRow = claims.get(place.placeId)?.number;
 
-    if (earlierRow && said.hours && said.hours !== place.hours && plan.isReadable(said.hours)) {
+    if (isOverruled(plan, row, place)) {
+        item.warnings.push(
+            `Row ${earlierRow} is the same place and says that it is in business, so it was not closed.`,
+        );
+    } else if (earlierRow && said.hours && said.hours !== place.hours && plan.isReadable(said.hours)) {
         item.warnings.push(`Row ${earlierRow} is the same place with other hours, and those were kept.`);
     }
 
     draft.whenKept(() => {
         const { placeId } = place;
         item.isLinked = !earlierRow && (match?.by === "name" || match?.by === "likeness");
-        if (!earlierRow) claims.set(placeId, item.number);
+        if (!earlierRow) claims.set(placeId, item);
         if (place.name !== stored?.name || place.lat !== stored.lat) index.add(place, plan.matchesLoosely);
         if (match?.by !== "ownId" && draft.records.places.has(placeId))
             sources.remember(sources.identify(row), placeId, said);
     });
     item.detail = place.address || `${place.lat}, ${place.lng}`;
     return { place, restaurant: followers[there.indexOf(own)], match, earlierRow };
+};
+
+/**
+ * Points out a row that only repeats an earlier one.
+ * @param {import("../rows.js").Item} item
+ * @param {number} [earlierRow]
+ */
+export const noteRepeat = ({ warnings }, earlierRow) => {
+    if (earlierRow && warnings.length === 0) warnings.push(`It is the same place as row ${earlierRow}.`);
 };

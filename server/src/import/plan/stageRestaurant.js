@@ -1,14 +1,8 @@
 import { COUNTY_LABELS } from "../../../../core/src/labels.js";
 import { RowRefusal } from "../errors.js";
 import { countyAt, countyOf } from "./county.js";
+import { publishing } from "./publishing.js";
 import { stagePlace } from "./stagePlace.js";
-
-/**
- * `true` when a row is to be published, else undefined: an import never unpublishes.
- * @param {import("./plan.js").Plan} plan
- * @param {boolean | undefined} cell What the row itself says
- */
-export const publishing = ({ options }, cell) => (options.publish && cell !== false) || undefined;
 
 const countyFor = ({ counties }, spot) => {
     const county = counties.length === 1 ? counties[0] : countyOf(spot);
@@ -17,7 +11,7 @@ const countyFor = ({ counties }, spot) => {
     throw new RowRefusal(
         names
             ? `The county could be ${names}, and the coordinates are in neither.`
-            : "The coordinates are at sea. Check them, or add the county.",
+            : "The coordinates are at sea or abroad. Check them, or add the county.",
     );
 };
 
@@ -42,7 +36,7 @@ const createRestaurant = (plan, { values: row, warnings }, { place, match }) => 
     });
     const actual = countyAt(spot);
     if (actual !== restaurant.county) {
-        const where = actual ? `in ${COUNTY_LABELS[actual].en}` : "at sea";
+        const where = actual ? `in ${COUNTY_LABELS[actual].en}` : "at sea or abroad";
         warnings.push(
             `The row says ${COUNTY_LABELS[restaurant.county].en}, but its coordinates are ${where}. Check the pin.`,
         );

@@ -20,6 +20,7 @@ export const zipOf = (files) =>
 
 const cellXml = (value, column, row) => {
     const address = `${String.fromCharCode(65 + column)}${row + 1}`;
+    if (value === "") return "";
     return typeof value === "number"
         ? `<c r="${address}"><v>${value}</v></c>`
         : `<c r="${address}" t="inlineStr"><is><t>${value}</t></is></c>`;
@@ -33,24 +34,25 @@ const rowsXml = (rows) =>
         )
         .join("");
 
-/** The parts of a workbook. Each sheet is rows of values, or the XML of its rows. */
-export const workbookParts = (sheets) => {
+/** The parts of a workbook. Each sheet is rows of values, or the XML of its rows, and may have merged ranges. */
+export const workbookParts = (sheets, merged = {}) => {
     const each = (write) => Object.keys(sheets).map((name, index) => write(name, index + 1));
     const listed = each((name, n) => `<sheet name="${name}" sheetId="${n}" r:id="r${n}"/>`).join("");
     const related = each(
         (_, n) => `<Relationship Id="r${n}" Type="${RELATIONS}/worksheet" Target="worksheets/s${n}.xml"/>`,
     );
-    const sheetXml = (rows) =>
-        `<worksheet xmlns="${MAIN}"><sheetData>${Array.isArray(rows) ? rowsXml(rows) : rows}</sheetData></worksheet>`;
+    const sheetXml = (rows, ranges = []) =>
+        `<worksheet xmlns="${MAIN}"><sheetData>${Array.isArray(rows) ? rowsXml(rows) : rows}</sheetData>` +
+        `<mergeCells>${ranges.map((range) => `<mergeCell ref="${range}"/>`).join("")}</mergeCells></worksheet>`;
     return {
         "xl/workbook.xml": `<workbook xmlns="${MAIN}" xmlns:r="${RELATIONS}"><sheets>${listed}</sheets></workbook>`,
         "xl/_rels/workbook.xml.rels": `<Relationships>${related.join("")}</Relationships>`,
-        ...Object.fromEntries(each((name, n) => [`xl/worksheets/s${n}.xml`, sheetXml(sheets[name])])),
+        ...Object.fromEntries(each((name, n) => [`xl/worksheets/s${n}.xml`, sheetXml(sheets[name], merged[name])])),
     };
 };
 
 /** An .xlsx file. */
-export const workbookOf = (sheets) => zipOf(workbookParts(sheets));
+export const workbookOf = (sheets, merged) => zipOf(workbookParts(sheets, merged));
 
 /** A KML document around some XML. */
 export const kmlOf = (inner) =>

@@ -1,0 +1,70 @@
+import { closureOf } from "../../hours/parse.js";
+import { quoted, RowRefusal } from "../errors.js";
+import { noteClauses, readFlag, wordKey } from "./plain.js";
+
+const STATUSES = [
+    ["temporary", /temp|paus|suspend|moved|relocat|renovat|暫|停業中|^停業$|休業|整修|裝修|搬|遷/],
+    ["permanent", /perm|closeddown|outofbusiness|defunct|歇業|永久|結束|倒閉|收攤|廢止|撤銷|解散/],
+    [
+        "open",
+        /^(open|opened|operational|operating|active|normal|inbusiness|yes|true|是|營業中?|正常(營業|營運)?中?|營運中|開業中?|核准設立)$/,
+    ],
+];
+const NOT_YET = /^(尚?未|非|無|沒|即將|將|預計|not\b)/i;
+// A note may be about anything, such as the shop next door, so it must say nothing else.
+const CLOSURE_NOTE =
+    /^(本店|店家|目前|已?於?\d[\d年月日]*)?已?(永久|暫時)?(歇業|停業|結束營業|暫停營業|休業|搬遷|收攤|倒閉)(中|了|店家|名單)?$|^((permanently|temporarily)closed|closed(permanently|temporarily))$/;
+
+// The hours reader decides, but it is too slow to ask about every name.
+const MAY_NOTE_CLOSURE = /[歇停休搬遷]|結束|收攤|[整裝]修|clos|mov/i;
+const NOTE_BREAK = /[()（）[\]【】|｜/－–-]|(?<=\p{Script=Han})\s/u;
+// Notes that say the shop is not here, but not for how long.
+const NOT_HERE = /^\s*(closed\s*$|已?(搬|遷[至移]|收攤))/i;
+
+/**
+ * The closure that a note in a name tells of, as in 老店(已歇業): `permanent`, `temporary` or undefined.
+ * @param {string} name
+ */
+export const closureInName = (name) => {
+    if (!MAY_NOTE_CLOSURE.test(name)) return undefined;
+    const [first, ...notes] = name.split(NOTE_BREAK);
+    const closures = [first.match(/(已歇業|暫停營業|結束營業)$/)?.[0] ?? "", ...notes].map(
+        (note) => closureOf(note) ?? (NOT_HERE.test(note) && "temporary"),
+    );
+    return closures.find(Boolean);
+};
+
+const statusIn = (text) =>
+    NOT_YET.test(text) ? undefined : STATUSES.find(([, words]) => words.test(wordKey(text)))?.[0];
+
+const closureInNotes = (row) => {
+    const clause = noteClauses(row).find((each) => CLOSURE_NOTE.test(wordKey(each)));
+    return clause && statusIn(clause);
+};
+
+/**
+ * Whether a row's place is in business: `open`, `temporary`, `permanent`, or undefined when the row does not say.
+ * @param {import("../rows.js").Row} row
+ */
+export const readClosure = (row) => {
+    const { text, isExport, warn } = row;
+    const [isGone, isPaused] = [
+        readFlag(text("isGone"), "closed for good"),
+        readFlag(text("isPaused"), "closed for now"),
+    ];
+    if (isGone || isPaused) return isGone ? "permanent" : "temporary";
+    const noted = !isExport && closureInName(text("name"));
+    if (noted) return noted;
+    const written = text("businessStatus") ?? text("status");
+    const status = written && statusIn(written);
+    if (status) return status;
+    // "Closed" alone could mean today, for a while, or for good.
+    const isUnsure = /^(closed|關閉|休息中?|已關)$/i.test(written) || /^(true|yes|y|1)$/i.test(text("closed"));
+    if (text("businessStatus") || isUnsure) {
+        const fix = 'Write "open", "temporarily closed" or "permanently closed"';
+        throw new RowRefusal(`The business status ${quoted(written ?? "closed")} is not clear. ${fix}.`);
+    }
+    if (written) warn(`The status ${quoted(written)} was left out, since it is not a business status.`);
+    if (/\d{3}/.test(text("goneSince"))) return "permanent";
+    return closureInNotes(row) ?? (isGone === false ? "open" : undefined);
+};
