@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 import { useReply } from "./queries";
-import { useDebounced } from "./useDebounced";
+import { useDebounced } from "../hooks/useDebounced";
 
 export const PAGE_SIZE = 30;
 

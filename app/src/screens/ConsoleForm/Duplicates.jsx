@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import Banner from "../../components/molecules/Banner/Banner";
 import { useReply } from "../../console/queries";
-import { useDebounced } from "../../console/useDebounced";
+import { useDebounced } from "../../hooks/useDebounced";
 import { useOpenForm } from "../../console/useOpenForm";
 import { pointOf } from "../../console/values";
 

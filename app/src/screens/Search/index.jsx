@@ -45,7 +45,6 @@ const Search = () => {
         box.current.clear();
         box.current.focus();
         onChangeText("");
-        onChangeText.flush();
     };
 
     const header = (

@@ -1,8 +1,8 @@
-import debounce from "lodash.debounce";
-import { useEffect, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { useCatalogue } from "../../data/useCatalogue";
 import { useLocationStore } from "../../data/useLocation";
 import { search } from "../../domain/search";
+import { useDebounced } from "../../hooks/useDebounced";
 import { everyMap } from "../Map/useShowOnMap";
 
 const PAUSE_MS = 150;
@@ -21,16 +21,16 @@ const searchEveryMap = (catalogue, mode, query, position) => {
 export const useSearch = (mode) => {
     const { catalogue } = useCatalogue();
     const position = useLocationStore((location) => location.position) ?? undefined;
-    const [typed, setTyped] = useState("");
-    const onChangeText = useMemo(() => debounce(setTyped, PAUSE_MS), []);
-    useEffect(() => onChangeText.cancel, [onChangeText]);
+    const [typed, onChangeText] = useState("");
+    const settled = useDebounced(typed.trim(), PAUSE_MS);
+    const wanted = typed === "" ? "" : settled;
 
     const { query, found } = useMemo(() => {
         const outcomeOf = (text) => ({ query: text, found: searchEveryMap(catalogue, mode, text, position) });
-        const whole = outcomeOf(typed.trim());
+        const whole = outcomeOf(wanted);
         // A few names do end in Zhuyin, but mostly it is a character that has not been chosen yet.
         return whole.found.length > 0 ? whole : outcomeOf(whole.query.replace(TRAILING_ZHUYIN, ""));
-    }, [catalogue, mode, typed, position]);
+    }, [catalogue, mode, wanted, position]);
 
     return { hasText: typed !== "", query, found, onChangeText };
 };

@@ -8,7 +8,7 @@ import StatusLine from "../../../components/molecules/StatusLine/StatusLine";
 import WeeklyHours from "../../../components/molecules/WeeklyHours/WeeklyHours";
 import ErrorBanner from "../../../console/components/ErrorBanner";
 import { previewHours } from "../../../console/requests";
-import { useDebounced } from "../../../console/useDebounced";
+import { useDebounced } from "../../../hooks/useDebounced";
 import { serverNow, useNow } from "../../../data/clock";
 
 /**

@@ -9,7 +9,7 @@ import ProductImage from "../../../components/molecules/ProductImage/ProductImag
 import ErrorBanner from "../../../console/components/ErrorBanner";
 import { formPartOf } from "../../../console/files";
 import { upload } from "../../../console/requests";
-import { useDebounced } from "../../../console/useDebounced";
+import { useDebounced } from "../../../hooks/useDebounced";
 import { ApiError } from "../../../data/api";
 import { useConnection } from "../../../data/useConnection";
 import { styles } from "../styles";

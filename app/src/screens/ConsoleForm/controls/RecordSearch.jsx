@@ -10,7 +10,7 @@ import SearchBox from "../../../console/components/SearchBox";
 import { idOf } from "../../../console/kinds";
 import { useReply } from "../../../console/queries";
 import { pathOf } from "../../../console/requests";
-import { useDebounced } from "../../../console/useDebounced";
+import { useDebounced } from "../../../hooks/useDebounced";
 import { styles } from "../styles";
 
 const RECENT_COUNT = 3;
