@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { mkdir, writeFile } from "node:fs/promises";
 import { ownHolidaysFile } from "../hours/calendar.js";
+import { withdrawEverything } from "../records/visibility.js";
 import { write } from "../records/write.js";
 import { readHeader, readPages } from "./file.js";
 import { EMPTIED_TABLES, KEPT_TABLES } from "./tables.js";
@@ -41,6 +42,7 @@ export const restore = async (context, file) => {
         // The backup's machine may have had a faster clock, and a row stamped after the cursor would be missed.
         writing.stamp = Math.max(writing.stamp, stamp);
         writing.hasChanges = true;
+        await withdrawEverything(writing);
 
         if (holidays === null) return;
         await mkdir(context.settings.dataDir, { recursive: true });

@@ -5,7 +5,7 @@ import { unavailable } from "../errors.js";
 import { batchCache } from "../status/batchCache.js";
 
 /** Short of the app's own limit, so that the app gets an answer. */
-export const PROVIDER_TIMEOUT_MS = REQUEST_TIMEOUT_MS - 2000;
+const PROVIDER_TIMEOUT_MS = REQUEST_TIMEOUT_MS - 2000;
 
 const CACHED_ANSWERS = 100_000;
 const CACHED_SEARCHES = 500;

@@ -109,6 +109,7 @@ test("a restore under a running server gives phones a full catalogue, and ends e
     assert.notEqual(after.epoch, before.epoch);
     assert.equal(after.full, true);
     assert.deepEqual(after.restaurants, [restaurant]);
+    assert.deepEqual(await sync({ cursor: before.cursor }), after);
     assert.equal((await curator.get("/curator/restaurants")).status, 401);
 });
 
