@@ -10,6 +10,7 @@ import { readWeekdays } from "./grammar/weekdays.js";
 import { withoutMarkup } from "./markup.js";
 import { noteOf } from "./note.js";
 import { readOpenStreetMap } from "./openStreetMap.js";
+import { readPlainDay } from "./plainDay.js";
 import { UNREAD_RULES } from "./rules/rule.js";
 import { rulesOf } from "./rules/rulesOf.js";
 import { HOLIDAY, involves, maskOf } from "./selectors.js";
@@ -95,6 +96,8 @@ export const parseHours = (hoursText) => {
     if (written.length > MAX_HOURS_LENGTH && characterCount(written) > MAX_HOURS_LENGTH) return unread(null);
     const text = withoutMarkup(written).trim();
     if (text === "") return unread(null);
+    const rules = readPlainDay(text);
+    if (rules) return { rules, understood: true, closure: null, note: null, hoursKind: "exact" };
     const mapped = readOpenStreetMap(text);
     return mapped ? scheduleOfOpenStreetMap(mapped, text) : scheduleOfFreeText(text);
 };

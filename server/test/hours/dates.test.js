@@ -150,3 +150,10 @@ test("hours from a date hold after it, and say nothing before it", () => {
 test("a loose run of New Year days leaves the rest of the year alone", () => {
     assertStates("11:00-20:00 休過年前幾天到初四", { "2027-01-11 12:00": "open", "2027-02-04 12:00": "unknown" });
 });
+
+test("a day off that a holiday displaces may be named in a later clause", () => {
+    assertStates("10:00-18:00 週一休，國定假日照常營業，隔日補休", {
+        "2027-03-01 12:00": "open",
+        "2027-03-02 12:00": "closed",
+    });
+});

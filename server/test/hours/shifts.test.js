@@ -71,3 +71,9 @@ testWeeks("a time may be moved by a length of time", {
 testWeeks("a moved time keeps to its season", {
     "4-9月 09:00-17:00(假日到19:00) 10-3月 09:00-16:00": "09:00–16:00",
 });
+
+testWeek("days in brackets before a mark are for the range before them", "Mo-Fr 08:00–20:00; Sa-Su 10:00–20:00", [
+    "08:00-20:00(平日)；10:00-20:00(週未)",
+    "08:00-20:00(平日)；10:00-20:00(沒上班的時候)",
+    "08:00-20:00 10:00-20:00(六、日)",
+]);

@@ -20,11 +20,14 @@ const headingsTrail = (statements, kind) => {
     return sequence[0]?.kind === "hours" && last.kind === kind && isWeekly;
 };
 
+const startsAgain = (first, { from, to }) =>
+    from.hour === first.from.hour || (from.hour < first.to?.hour && to?.hour > first.from.hour);
+
 /** Puts the one heading of a text in front of the hours that it trails. */
 const withOnlyHeading = (heading, run) => {
     const [first, ...later] = run.filter(({ kind }) => kind === "hours");
     // In 11:00-21:00 11:00-22:00(週五) the day begins again, and the heading is for that part.
-    const restart = run.indexOf(later.find(({ range }) => Math.abs(range.from.hour - first.range.from.hour) <= 1));
+    const restart = run.indexOf(later.find(({ range }) => startsAgain(first.range, range)));
     if (restart > 0) return run.toSpliced(restart, 0, heading);
     const breadth = breadthOf({ mask: maskOf(heading.days) });
     // 11:00-20:00(週一) is as likely to name the day off.

@@ -133,27 +133,38 @@ export const readDates = rewriter(
         dated: "date (weekday | left weekday right)? | n month inMonth? | monthName (number notTime (?! dash number))?",
         position: "(ordinal n (listed? n){0,4} | last n? | nth) (counter | week){0,2}",
     },
+    // 初一、十五 and 除夕至初五
     [
         ["lunarLead lunarDate ((listed | through)? lunarLead lunarDate){0,9}", lunarDates],
+        // 每月最後一天
         ["monthly? last n (dayCount | sun)", () => ({ kind: "days", selectors: [monthDays([-1])] })],
+        // 每月第二、第四個
         ["monthly? (month? monthPart)? position (listed? position){0,4} (?! other)", positionsInMonth],
+        // 倒數第二個
         ["monthly? fromEnd position", positionsInMonth],
         // 每月兩個週一 says how many, not which.
         [
             "monthly? (n dash)? (?<! n listed?) n counter (?= weekday)",
             () => ({ kind: "qualifier", selectors: [SOME_DAYS] }),
         ],
+        // 每月2、4週
         ["monthly n (listed? n){0,4} ((counter | week){1,2} | (?= weekday))", positionsInMonth],
+        // 1/12、13 and 1月12、13日
         ["lunar? (date (and number notTime){1,15} | n month n (dateUnit? and n){1,15} dateUnit)", listOfDates],
+        // 7、8月
         ["lunar? (n listed | digit){1,11} n month (?! inMonth | dash)", listOfMonths],
+        // 4-9月
         ["lunar? n dash dated (?<! date)", runOfDates],
+        // 1/12-1/14 and 3月中旬至10月底
         ["lunar? dated (through lunar? (dated | n dateUnit | (?<= date dash) number notTime))?", runOfDates],
+        // 每月5、20號
         ["(monthly? lunar monthly? | monthly) every? dateList notTime dateUnit?", daysOfMonth],
         // Anywhere else, 15號 is likely an address.
         [
             "(every | (?<= (closed | dayOff) colon?)) markedDates | markedDates (?= filler? (closed | dayOff))",
             daysOfMonth,
         ],
+        // 月底
         ["(monthly month? | month) (monthPart | first | period (?! n | clock))", partOfMonth],
     ],
 );

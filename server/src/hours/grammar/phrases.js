@@ -104,7 +104,7 @@ const joinPhrases = rewriter(
         ],
         ["season quiet (season | left season right)", (tokens) => allIn(tokens, "season").at(-1)],
         ["days (left quiet days right | quiet days (?! quiet closed))", defined],
-        ["dated ((before | later) dayCount?)? other? opens? dash quiet dated", runOfNamedDays],
+        ["dated (before | later)? other? dayCount? opens? dash quiet dated", runOfNamedDays],
         ["(days | season) opens (?= quiet (closed | ceased)) | (closed | ceased) dash (days | season)", closedForNow],
         ["days and? opens", fromDate],
         ["(days | newYear | newYearDays) (before | later | nextDay (?! closed quiet days)) dayCount?", nearby],

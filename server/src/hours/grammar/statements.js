@@ -41,56 +41,79 @@ const NAMES = {
 
 const CLOSURES = [
     ["gone | ceased", ([{ meaning }]) => ({ kind: "gone", closure: meaning.closure })],
+    // 目前休息中
     ["forNow other? closed other? (?= end)", () => ({ kind: "gone", closure: "temporary" })],
 ];
 
 const OTHER_TIMES = [
+    // 訂位專線10:00-17:00
     [
         "otherService (other | open | days | meal){0,3} (range (gap? range){0,3} | at | season) | at otherService",
         remark,
     ],
+    // 14:00-17:00不供餐
     ["list? meal? (range notServing | notServing range)", remark],
+    // 20:30最後點餐
     ["list? meal? at other? (lastOrder | notServing) (?! at)", remark],
+    // 最後點餐13:30、20:30
     ["list? meal? lastOrder (other | when | meal | stop){0,2} at (gap? (when | meal)? time (?! opens)){0,4}", remark],
 ];
 
 const EXCEPTIONS = [
+    // 遇假日順延一天
     [
         "list (asUsual | open | noDaysOff)? gap? other? (postponed | nextDay (?= closed | postponed)) (word | few | off){0,6}",
         postponed,
     ],
+    // 隔日補休
     ["(postponed | nextDay) (word | few){0,3} (off | (?<= nextDay) postponed) (dayCount | spareDays)?", postponed],
+    // 除週一外
     ["except list (excepted | (?! hoursAhead)) off? | list excepted", about("excepted")],
+    // 每天都有營業，11:00-20:00
     ["many asUsual (?= gap hoursAhead)", heading],
+    // 國定假日照常營業
     ["list forNow? (asUsual | noDaysOff) (?! hoursAhead) open?", about("asUsual")],
+    // 假日中午不休息
     ["list open? noBreak (open | asUsual | noBreak){0,2} (?! gap? hoursAhead | off)", about("noBreak")],
 ];
 
 const MOVED_TIMES = [
+    // 假日10:00開始營業
     ["list meal? (at (opens | open) | opens at) open?", movedTime("opensAt")],
+    // 週五六延長至22:00
     ["list meal? (open | extended){0,2} until (closes | closed (?! days))?", movedTime("closesAt")],
+    // 週日18:00打烊
     ["list meal? (open | extended){0,2} time (closes | closed | (?= end))", movedTime("closesAt")],
+    // 週日提早打烊18:00
     ["list meal? (closes | closed | caveat) at (closes | closed)?", movedTime("closesAt")],
 ];
 
 const DAYS_OFF = [
+    // 平日休息14:00-17:00
     ["offList meal? off range", breakOrDaysOff],
+    // 週日晚上休息
     ["offList meal (closed | (?= and? offList noBreak? closed)) | off stop? when meal (?! range)", mealOff],
+    // 週一僅供應晚餐
     ["offList onlyMeal open? (?! gap? hoursAhead)", mealOff],
     ["(?<= range) few comma few closed (?= end)", daysOffAfterHours],
     // 週一及颱風天公休: the first part is sure, whatever the rest is.
     ["offList (?= and doubt (and (when | doubt)){0,6} off)", daysOff],
+    // 週一、二公休
     [
         `(hedge | irregular)? offList (noBreak | doubt){0,3} (closed | dayOff (?! stop? (spareDays | days closed (?= end))) | cross)
             (closed (?! days) | dayCount | hedge (?! off) | left (hedge | irregular) right)?`,
         daysOff,
     ],
+    // 星期二、休息
     [
         "(?<= stop | ^) days gap closed (?= stop | $) | (few comma){0,6} few gap closed (?= end) (?! gap? spareDays)",
         daysOff,
     ],
+    // 不定休週一
     ["irregular closed spareDays dayCount?", daysOff],
+    // 不定期公休
     ["(doubt | forNow) off (?! spareDays | range)", closedWithoutDays],
+    // 公休日：週一、二
     [
         `(dayOff (stop | comma (?= spareDays))? closed? | closed | cross) (hedge | irregular | dayCount (?= spareDays))? (?! days staysOpen) (few | season (?! hoursAhead) | (many | bracketed) (?! gap? hoursAhead))
             ((and | or) when (?! hoursAhead) | comma? few (?! gap? hoursAhead | word | at)){0,12} (closed (?! days))?`,
@@ -101,14 +124,21 @@ const DAYS_OFF = [
 // Whether a range beside 休息 is a break is settled once all ranges are known.
 const HOURS = [
     ["meal? range gap? off stop? meal? range (?! off)", hoursAroundBreak],
+    // Days in brackets are for the range before them, when a mark or a meal parts them from the last range.
     ["meal range bracketed (?= gap? meal range (?! bracketed))", hoursOnDays],
+    ["^ range bracketed (?= gap range (?! gap? range | bracketed | days end))", hoursOnDays],
+    // 14:00-17:00休息
     ["meal? (range meal? closed (?= end | days staysOpen | many hoursAhead) | off range)", hours],
+    // 午餐11:00-14:00, or a range alone
     ["meal (gap | open | lastOrder){0,2} range | range (meal (?= end) (?! gap? (range | days)))?", hours],
 ];
 
 const HEADINGS = [
+    // 午餐 平日… 假日…
     ["meal (?= gap? days)", (tokens) => ({ kind: "mealHeading", meal: firstIn(tokens, "meal") })],
+    // 夏季…
     ["season open? (?= days | hoursAhead | (?<! other season) end)", about("seasonHeading")],
+    // 週一至週五、國定假日…
     [
         `days ((and | comma)? days ((?= hoursAhead | open end) | (?! off | word{1,3} (end | off)))){0,12}
             ((?<= bracketed) | (?! and when)) (open? (?= end | days | dayOff | noDaysOff | season) | (?= hoursAhead))`,

@@ -90,7 +90,7 @@ export const readTimes = rewriter(
         ],
         ["(?<! lastOrder colon? dash?) lead? (clock | n oclock) lead? (clock | n oclock) (?! dash)", dashlessRange],
         ["(clearTime | lead number) dash", (tokens) => ({ kind: "range", from: timeOf(tokens) })],
-        ["dash{1,2} (clearTime | (?<! (number | compact) dash) compact) (?! dash)", single("until")],
+        ["dash{1,2} (clearTime | (?<! (number | compact) dash) compact (?! other)) (?! dash)", single("until")],
         ["clearTime (or clearTime)?", single("time")],
     ],
 );

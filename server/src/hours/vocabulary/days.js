@@ -59,7 +59,7 @@ const DAY_WORDS = [
 
     ...days("每{日|天|一天}, 天天, 全週, 平{日|}假日, 一週七天, daily, every{ |}day, 7 days a week", EVERY_DAY),
     ...days("平{常| |}日, 平{時|常}, 週間, 非{例|}假日, {工作|上班}日, weekday{s|}, m{-|~}f", workdays(WORKING_WEEK)),
-    ...days("週末, 雙休日, weekend{s|}", weekdays(WEEKEND)),
+    ...days("週{末|未}, 雙休日, weekend{s|}", weekdays(WEEKEND)),
     ...days("{例|例休|星期|週休|節|國定例|放}假日, 假{ |}日, 例假, 假期", weekdays(WEEKEND), HOLIDAY),
     ...days("國{定|訂}{假|節}日, 國{定|}假, 公眾假期, 紅字, 節{日|慶}, ph, {public |national |}holiday{s|}", HOLIDAY),
     ...days("{國定|}連假, {國定|}連續假{日|期}, long weekend{s|}", LONG_WEEKEND),
