@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { MAX_HOURS_LENGTH } from "../../../core/src/limits.js";
 import { closureOf, parseHours } from "../../src/hours/parse.js";
-import { statusAt, weekOf } from "./support.js";
+import { statusAt, weekOf, testWeeks } from "./support.js";
 
 const assertLeavesHours = (hoursKind, clauses) => {
     for (const clause of clauses) {
@@ -114,4 +114,11 @@ test("no text, or one over the limit, is unknown", () => {
         const { state, note } = statusAt(text);
         assert.deepEqual({ state, note }, { state: "unknown", note: null });
     }
+});
+
+testWeeks("a break or a day off that is not pinned down is never read as open", {
+    "10:00-20:00(中午午休至1點)": "10:00–11:00, 17:00–20:00",
+    "10:00-20:00（午休兩小時）": "10:00–11:00, 17:00–20:00",
+    "11:00-14:00 17:00-20:00 中間休息": "11:00–14:00, 17:00–20:00",
+    "10:00-20:00 每月逢5休": "Mo-Th 10:00–20:00; Fr unknown; Sa-Su 10:00–20:00",
 });

@@ -21,6 +21,7 @@ const MEALS = {
     evening: { shift: [15 * HOUR, END_OF_NIGHT], doubt: [14 * HOUR, END_OF_NIGHT] },
     afternoon: { shift: [13 * HOUR, END_OF_NIGHT], doubt: [12 * HOUR, END_OF_NIGHT] },
     siesta: { doubt: [14 * HOUR, 17 * HOUR] },
+    midday: { doubt: [11 * HOUR, 17 * HOUR] },
     lateNight: { doubt: [21 * HOUR, END_OF_NIGHT] },
 };
 

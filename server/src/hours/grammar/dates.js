@@ -61,6 +61,12 @@ const daysOfMonth = (tokens) => {
     return { kind: "days", selectors: [(firstIn(tokens, "lunar") ? lunarDays : monthDays)(dates)] };
 };
 
+/** 逢5 is the 5th, and to many also the 15th and the 25th. */
+const datesEndingAlike = (tokens) => {
+    const dates = numbersIn(tokens).flatMap((date) => [date, date + 10, date + 20, date + 30]);
+    return { kind: "days", selectors: [someOf(monthDays(dates.filter((date) => date <= 31)))] };
+};
+
 /** One end of a run of dates: its month, and the earliest and latest date that it can mean. */
 const endOf = (tokens, monthBefore) => {
     const written = firstIn(tokens, "date");
@@ -157,6 +163,8 @@ export const readDates = rewriter(
         ["lunar? n dash dated (?<! date)", runOfDates],
         // 1/12-1/14 and 3月中旬至10月底
         ["lunar? dated (through lunar? (dated | n dateUnit | (?<= date dash) number notTime))?", runOfDates],
+        // 每月逢5、10休
+        ["monthly? upon n (listed n){0,3}", datesEndingAlike],
         // 每月5、20號
         ["(monthly? lunar monthly? | monthly) every? dateList notTime dateUnit?", daysOfMonth],
         // Anywhere else, 15號 is likely an address.

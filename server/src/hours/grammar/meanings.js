@@ -115,10 +115,13 @@ export const postponed = (tokens) => {
 };
 
 /** 休 with no days warns of days off that the text does not name; with a time of day, it describes a break. */
-export const closedWithoutDays = (tokens) => ({
-    kind: "remark",
-    isCaveat: !firstIn(tokens, "meal", "time", "until") && !firstIn(tokens, "closed")?.isPause,
-});
+export const closedWithoutDays = (tokens) => {
+    const isPause = firstIn(tokens, "closed")?.isPause;
+    return {
+        kind: isPause ? "untimedBreak" : "remark",
+        isCaveat: !isPause && !firstIn(tokens, "meal", "time", "until"),
+    };
+};
 
 /** Days with words that the grammar cannot place. */
 export const commented = (tokens, _previous, next) => {

@@ -64,6 +64,12 @@ const looseTime = ({ time, isUntil, block }) => {
     return each(block.days ?? [EVERY_DAY], "add", RANK.adjustment, { hours });
 };
 
+/** 10:00-20:00 午休兩小時 has a break that its one range does not show. */
+const untimedBreak = ({ block }) => {
+    const isHidden = block?.shifts.length === 1;
+    return isHidden ? each(block.days ?? [EVERY_DAY], "mealOff", RANK.adjustment, { period: "midday" }) : [];
+};
+
 /** The rules that each kind of statement gives. */
 const RULES_OF = {
     daysOff,
@@ -76,6 +82,7 @@ const RULES_OF = {
     mentioned: ({ days, isOpen }) =>
         isOpen || breadthOf({ mask: maskOf(days) }) > 1 ? orElse(days, UNKNOWN_DAY) : unsettled({ days }),
     looseTime,
+    untimedBreak,
     mealOff: ({ days, period }, { onlyHours }) => [
         ...orElse(days, onlyHours),
         ...each(days, "mealOff", RANK.adjustment, { period }),

@@ -56,6 +56,7 @@ const DAY_WORDS = [
     ...words("sun", "日"),
     ...words("dayCount", "天, 次, day{s|}"),
     ...words("every", "每{逢|個|}, every, each"),
+    ...words("upon", "逢", { notBefore: /(?!\d\d?(?:[、,]\d\d?){0,3} ?[公店]?休)/y }),
 
     ...days("每{日|天|一天}, 天天, 全週, 平{日|}假日, 一週七天, daily, every{ |}day, 7 days a week", EVERY_DAY),
     ...days("平{常| |}日, 平{時|常}, 週間, 非{例|}假日, {工作|上班}日, weekday{s|}, m{-|~}f", workdays(WORKING_WEEK)),
