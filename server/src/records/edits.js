@@ -1,5 +1,6 @@
 import { conflict, invalidField, notFound } from "../errors.js";
 import { changedFields, withCorrections } from "./corrections.js";
+import { followPlace } from "./followPlace.js";
 import { KINDS } from "./kinds.js";
 import { findRecord, findRecords } from "./read.js";
 import { removeRecord } from "./remove.js";
@@ -9,6 +10,7 @@ import { saveRecords } from "./save.js";
 
 const saveEdit = async (writing, kind, input, stored) => {
     const [saved] = await saveRecords(writing, kind, [withCorrections(writing, kind, input, stored)]);
+    if (kind === "places") await followPlace(writing, saved, stored);
     return findRecord(writing.db, kind, saved[KINDS[kind].key]);
 };
 

@@ -3,7 +3,7 @@ import { flag, instant } from "../../../core/src/fields.js";
 import { foldText } from "../../../core/src/text.js";
 import { RECORD_SCHEMAS } from "../../../core/src/records.js";
 
-const FLAGS = new Set(["published", "isLatest", "permanentlyClosed"]);
+const FLAGS = new Set(["published", "isLatest", "permanentlyClosed", "restaurantPublished"]);
 const INSTANTS = new Set(["updatedAt", "createdAt", "hoursUpdatedAt"]);
 
 // What a curator may leave out, or never sends, and a reply always has.

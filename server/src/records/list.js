@@ -19,7 +19,11 @@ const EXTRAS = {
     },
     recommendations: { restaurantName, channelName },
     editions: { awardCount: countOf("awardEntries", "editionId") },
-    awardEntries: { restaurantName, editionYear: parent("editions", "editionId", "year") },
+    awardEntries: {
+        restaurantName,
+        restaurantPublished: parent("restaurants", "restaurantId", "published"),
+        editionYear: parent("editions", "editionId", "year"),
+    },
     products: { channelName },
     places: {},
 };
@@ -64,6 +68,6 @@ export const listRecords = async (db, kind, { q, limit, offset, ...filters }) =>
         .select((eb) => extras.map(([name, select]) => select(eb).as(name)))
         .execute();
 
-    const extrasOf = (row) => Object.fromEntries(extras.map(([name]) => [name, row[name]]));
-    return { items: rows.map((row) => ({ ...toRecord(kind, row, KINDS[kind].apiFields), ...extrasOf(row) })), total };
+    const shown = [...KINDS[kind].apiFields, ...Object.keys(EXTRAS[kind])];
+    return { items: rows.map((row) => toRecord(kind, row, shown)), total };
 };
