@@ -115,6 +115,7 @@ browserTest("the award form creates its restaurant from a searched place, with a
     await ui.see("This may be a duplicate of 測試米粉");
     await ui.flip("Published");
     await ui.see("Published without a recommendation");
+    await ui.flip("Published");
 
     await ui.fill({ Name: "測試米粉 二店" });
     await ui.choose("Noodles");
@@ -124,6 +125,7 @@ browserTest("the award form creates its restaurant from a searched place, with a
     await ui.choose("Snack");
     await ui.press("Save");
     await ui.rows.getByText("測試米粉 二店").waitFor();
+    await ui.rows.getByText("Hidden until its restaurant is published").waitFor();
     const [{ placeId, address, lat, lng }] = await storedRecords(app, "restaurants");
     assert.deepEqual([placeId, address, lat, lng], [place.placeId, "測試路3號", 24.43, 118.32]);
 });
@@ -163,35 +165,6 @@ browserTest("a list is searched and paged, and many records are published at onc
     await ui.tick("Select Shop 31");
     await ui.press("Unpublish");
     await ui.rows.getByText("Unpublished").waitFor();
-});
-
-browserTest("the needs-hours list leads to the form that sets hours, or closes a place for good", async (t) => {
-    const app = await startApp(t);
-    const place = await app.create("places", { name: "Winner", hours: null });
-    const winner = await app.create("restaurants", { name: "Winner", placeId: place.placeId });
-    await app.create("awardEntries", { restaurantId: winner.id });
-    const unlisted = await app.create("restaurants", { name: "Another", placeId: "elsewhere/1" });
-    const { page, ui } = await openConsole(app, "/console/needs-hours");
-    await ui.rows.first().getByText("Award winner").waitFor();
-    await assertAccessible(page);
-
-    await ui.press(/^Winner/);
-    await ui.fill({ "Opening hours (optional)": "看老闆心情" });
-    await ui.see("could not be read");
-    await ui.fill({ "Opening hours (optional)": "24小時" });
-    await ui.press("Pick on the map");
-    const map = ui.field("coordinates").getByTestId("map");
-    await map.click({ position: { x: 120, y: 60 } });
-    await eventually(async () => assert.match(await ui.box("Coordinates").inputValue(), /^25\.04\d+, 121\.50\d+$/));
-    await ui.press("Save");
-    await ui.see("1–1 of 1");
-
-    await ui.press(/^Another/);
-    await ui.flip("Permanently closed");
-    await ui.press("Save");
-    await ui.see("Every published restaurant has its hours");
-    const { body } = await app.diner.post("/status", { placeIds: [place.placeId, unlisted.placeId] });
-    assert.deepEqual([body[0].state, body[1].state], ["open", "permanently_closed"]);
 });
 
 browserTest("a product takes an uploaded image, and keeps its quote verbatim", async (t) => {

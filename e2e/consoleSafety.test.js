@@ -52,6 +52,32 @@ browserTest("a draft survives a 401, a reload and a new visit", async (t) => {
     assert.equal((await app.sync()).channels[0].name, "寫到一半");
 });
 
+browserTest("a draft is its curator's alone, and signing out removes it after a question", async (t) => {
+    const app = await startApp(t);
+    const channel = await app.create("channels");
+    const { page, ui, credentials } = await openConsole(app, `/console/channels/${channel.id}`);
+    await ui.fill({ Name: "寫到一半" });
+    await app.db.deleteFrom("tokens").execute();
+    await ui.press("Save");
+    await ui.signIn(await app.addCurator("colleague"));
+    assert.equal(await ui.box("Name").inputValue(), "Test channel");
+    await ui.press("Back");
+    await ui.arriveAt("Curator Console");
+    assert.equal(await ui.text("Unsaved drafts").count(), 0);
+    await ui.press(/^Sign out/);
+
+    await ui.signIn({ ...credentials, username: "Editor" });
+    await ui.see("寫到一半");
+    await ui.press(/^Sign out/);
+    await ui.arriveAt("Discard your draft?");
+    await ui.answer("Sign out");
+    await ui.arriveAt("Curator sign-in");
+    await page.reload();
+    await ui.signIn(credentials);
+    await ui.arriveAt("Curator Console");
+    assert.equal(await ui.text("Unsaved drafts").count(), 0);
+});
+
 browserTest("typed text is not left without a question", async (t) => {
     const app = await startApp(t);
     await app.create("channels");
@@ -85,7 +111,7 @@ browserTest("offline, a form opens and stays editable, and saving waits for the 
 
     await context.setOffline(false);
     await ui.press("Save");
-    await page.getByRole("alert").getByText("Saved", { exact: true }).waitFor();
+    await page.getByRole("alert").getByText("Channel saved").waitFor();
     await ui.rows.getByText("Typed offline").waitFor();
 });
 

@@ -60,6 +60,10 @@ browserTest("a file that cannot be read says why, and an award list takes its ye
 
     await ui.fill({ "Award year": "2026" });
     await ui.press("Preview");
+    await ui.see("New 1");
+    await ui.press("Back");
+    assert.equal(await ui.box("Award year").inputValue(), "2026");
+    await ui.press("Preview");
     await ui.press("Import");
     await ui.arriveAt("Imported");
     const [{ restaurantName, editionYear, category }] = await storedRecords(app, "awardEntries");

@@ -1,4 +1,7 @@
+import { foldText } from "@foodmap/core/text";
+import { useMemo } from "react";
 import { createDeviceValue } from "../data/deviceValue";
+import { useAuth } from "../data/useAuth";
 
 /**
  * @typedef {object} Draft An edit that has not been saved.
@@ -12,23 +15,37 @@ import { createDeviceValue } from "../data/deviceValue";
 
 const stored = createDeviceValue("consoleDrafts", { drafts: [] });
 
-const isOf = (kind, id) => (draft) => draft.kind === kind && draft.id === id;
-const without = (drafts, kind, id) => drafts.filter((draft) => !isOf(kind, id)(draft));
+const shelfOf = (curator) => {
+    const isOwn = (draft) => draft.curator === curator;
+    const isOf = (kind, id) => (draft) => isOwn(draft) && draft.kind === kind && draft.id === id;
+    const replace = (isOld, ...added) =>
+        stored.update(({ drafts }) => ({ drafts: [...added, ...drafts.filter((draft) => !isOld(draft))] }));
+    const find = (kind, id) => stored.get().drafts.find(isOf(kind, id));
+    return {
+        isOwn,
+        find,
+        keep: (draft) => replace(isOf(draft.kind, draft.id), { ...draft, curator }),
+        drop: (kind, id) => {
+            if (find(kind, id)) replace(isOf(kind, id));
+        },
+        dropAll: () => replace(isOwn),
+    };
+};
 
 /** Reads the drafts that earlier runs, and other browser tabs, have left. */
 export const restoreDrafts = stored.restore;
 
-/** Every draft, the last one changed first. */
-export const useDrafts = () => stored.useValue().drafts;
-
-/** @returns {Draft | undefined} */
-export const findDraft = (kind, id) => stored.get().drafts.find(isOf(kind, id));
-
-/** @param {Draft} draft */
-export const keepDraft = (draft) =>
-    stored.update(({ drafts }) => ({ drafts: [draft, ...without(drafts, draft.kind, draft.id)] }));
-
-/** Forgets a record's draft, if it has one. */
-export const dropDraft = (kind, id) => {
-    if (findDraft(kind, id)) stored.update(({ drafts }) => ({ drafts: without(drafts, kind, id) }));
+/** Finds, keeps and drops the signed-in curator's drafts, apart from those of others who use the device. */
+export const useDraftShelf = () => {
+    const { username } = useAuth().session;
+    return useMemo(() => shelfOf(foldText(username)), [username]);
 };
+
+/**
+ * The signed-in curator's drafts, the last one changed first.
+ * @returns {Draft[]}
+ */
+export const useDrafts = () => stored.useValue().drafts.filter(useDraftShelf().isOwn);
+
+/** Whether any curator has left a draft on this device. */
+export const useHasDrafts = () => stored.useValue().drafts.length > 0;

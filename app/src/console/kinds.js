@@ -1,8 +1,7 @@
 import { AWARD_CATEGORIES, CHAINS, COUNTIES, CUISINES, PRICE_LEVELS } from "@foodmap/core/enums";
 import { dayOf, isoDateOf } from "@foodmap/core/taipeiTime";
 import { priceSigns } from "../i18n/useFilterLabel";
-import { coordinatesText } from "./coordinatesText";
-import { countyOf } from "./countyOf";
+import { fromPlace } from "./fromPlace";
 
 /**
  * @typedef {object} Field
@@ -13,8 +12,7 @@ import { countyOf } from "./countyOf";
  * @property {(values: object) => boolean} [when] Shown, and saved, only while this holds
  * @property {(string | number)[]} [options] Of a choice
  * @property {string} [kind] What a reference points to
- * @property {(record: object, form: { values: object, previous?: object }) => Promise<object>} [fills] The other
- *     values that picking a record sets
+ * @property {typeof fromPlace} [fills] The other values that picking a record sets
  */
 
 /**
@@ -38,18 +36,6 @@ const dish = { name: "dish", type: "text", optional: true };
 const videoUrl = { name: "videoUrl", type: "link" };
 const channelId = { name: "channelId", type: "reference", kind: "channels" };
 const published = { name: "published", type: "toggle" };
-
-// A name or phone that the curator typed stays. One that came with the place picked before does not.
-const fromPlace = async (place, { values, previous }) => {
-    const ownOr = (key) => (values[key] && values[key] !== previous?.[key] ? values[key] : (place[key] ?? ""));
-    return {
-        name: ownOr("name"),
-        phone: ownOr("phone"),
-        address: place.address ?? "",
-        coordinates: coordinatesText(place),
-        county: (await countyOf(place)) ?? "",
-    };
-};
 
 /** Whether a listed restaurant would be a pin that neither a channel nor an award stands behind. */
 export const isUnendorsed = ({ recommendationCount, awardCount }) => recommendationCount === 0 && awardCount === 0;
@@ -129,6 +115,7 @@ export const KINDS = {
             `${entry.editionYear} · ${entry.categoryLabel ?? t(`common:category.${entry.category}`)}`,
             entry.dish,
         ],
+        tags: (entry) => [entry.restaurantPublished === false && "restaurantUnpublished"],
     },
     products: {
         icon: "basket-outline",
@@ -161,7 +148,7 @@ export const KINDS = {
             { name: "permanentlyClosed", type: "toggle" },
         ],
         title: nameOf,
-        details: (place) => [place.address],
+        details: (place) => [place.address, place.hours],
         tags: (place) => [place.permanentlyClosed && "closedForGood"],
     },
 };

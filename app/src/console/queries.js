@@ -3,7 +3,7 @@ import { queryClient } from "../data/queryClient";
 import { forgetStatuses } from "../data/status/statusCache";
 import { refreshCatalogue } from "../data/useCatalogue";
 import { idOf } from "./kinds";
-import { read, recordPathOf } from "./requests";
+import { read, readRecord, recordPathOf } from "./requests";
 
 const ROOT = "console";
 
@@ -23,9 +23,14 @@ export const useReply = (path, params, options) =>
         ...options,
     });
 
+const recordQuery = (kind, id) => ({ queryKey: recordKey(kind, id), queryFn: () => readRecord(kind, id) });
+
 /** The record that a field refers to. It asks for nothing while `id` is empty. */
-export const useStoredRecord = (kind, id) =>
-    useQuery({ queryKey: recordKey(kind, id), queryFn: () => read(recordPathOf(kind, id)), enabled: id !== "" });
+export const useStoredRecord = (kind, id) => useQuery({ ...recordQuery(kind, id), enabled: id !== "" });
+
+/** A record as it is stored now, or undefined when it cannot be read. */
+export const fetchRecord = (kind, id) =>
+    queryClient.fetchQuery({ ...recordQuery(kind, id), staleTime: 0 }).catch(() => undefined);
 
 /** Keeps a record that came in a list, so that it shows at once and opens offline. */
 export const rememberRecord = (kind, record) => queryClient.setQueryData(recordKey(kind, idOf(kind, record)), record);

@@ -16,6 +16,9 @@ export const recordPathOf = (kind, id) => `${pathOf(kind)}/${encodeURIComponent(
 /** The reply to a GET. */
 export const read = async (path, params) => (await api.get(path, { params })).data;
 
+/** One stored record. */
+export const readRecord = (kind, id) => read(recordPathOf(kind, id));
+
 /** Every record of a kind that matches a list's filters, from all of its pages. */
 export const readAll = async (kind, filters) => {
     const records = [];

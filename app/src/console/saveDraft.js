@@ -1,4 +1,4 @@
-import { read, recordPathOf, writeRecord } from "./requests";
+import { readRecord, writeRecord } from "./requests";
 import { blankValues, checkValues, mergeEdits, sameValues, valuesOf } from "./values";
 
 const CLASH_CODES = ["stale", "duplicate_id"];
@@ -22,7 +22,7 @@ export const blankDraft = (kind, id, seed) => {
 };
 
 const rebase = async ({ kind, id, base, updatedAt }, fields) => {
-    const theirs = draftOfRecord(kind, id, await read(recordPathOf(kind, id)));
+    const theirs = draftOfRecord(kind, id, await readRecord(kind, id));
     // A new record that exists already was saved by an earlier try. No one knows what that held, so every difference
     // is put to the curator.
     const merged = mergeEdits({ base: updatedAt ? base : {}, mine: valuesOf(kind, fields), theirs: theirs.values });

@@ -11,9 +11,9 @@ export const useOpenForm = () => {
         open,
         /** @param {{ name?: string, restaurantId?: string, asker?: string }} [params] See `ConsoleForm` */
         create: (kind, params) => open(kind, newId(), { ...params, isNew: true }),
-        edit: (kind, record) => {
+        edit: (kind, record, params) => {
             rememberRecord(kind, record);
-            open(kind, idOf(kind, record));
+            open(kind, idOf(kind, record), params);
         },
     };
 };

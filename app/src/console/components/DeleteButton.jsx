@@ -4,7 +4,7 @@ import IconButton from "../../components/atoms/IconButton/IconButton";
 import ConfirmDialog from "../../components/molecules/ConfirmDialog/ConfirmDialog";
 import { showToast } from "../../components/molecules/Toast/Toast";
 import { useConnection } from "../../data/useConnection";
-import { dropDraft } from "../drafts";
+import { useDraftShelf } from "../drafts";
 import { idOf, KINDS } from "../kinds";
 import { useWrite } from "../queries";
 import { deleteRecord } from "../requests";
@@ -20,13 +20,14 @@ import ErrorBanner from "./ErrorBanner";
 const DeleteButton = ({ kind, record, onDeleted }) => {
     const { t } = useTranslation("console");
     const { isOnline } = useConnection();
+    const shelf = useDraftShelf();
     const [isAsking, setIsAsking] = useState(false);
     const id = idOf(kind, record);
     const name = KINDS[kind].title(record);
 
     const removal = useWrite(async () => {
         await deleteRecord(kind, id);
-        dropDraft(kind, id);
+        shelf.drop(kind, id);
         setIsAsking(false);
         showToast({ message: t("remove.done") });
         onDeleted?.();

@@ -5,7 +5,13 @@ import Tag from "../../components/atoms/Tag/Tag";
 import { KINDS } from "../kinds";
 import { styles } from "./styles";
 
-const TONES = { published: "open", unpublished: "closed", noRecommendation: "warning", closedForGood: "danger" };
+const TONES = {
+    published: "open",
+    unpublished: "closed",
+    noRecommendation: "warning",
+    restaurantUnpublished: "warning",
+    closedForGood: "danger",
+};
 
 /**
  * The lines that stand for a record, in a list or a picker.

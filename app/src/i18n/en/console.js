@@ -6,6 +6,7 @@ const kind = (title, one, many, help) => ({
     new: `New ${one}`,
     edit: `Edit ${one}`,
     deleteQuestion: `Delete this ${one}?`,
+    saved: `${one[0].toUpperCase()}${one.slice(1)} saved`,
     search: `Search ${many}`,
     empty: `No ${many} yet`,
 });
@@ -23,7 +24,13 @@ export default {
         draftKept: "Sign in to continue. Your draft is kept.",
     },
     home: { catalogue: "Catalogue", tools: "Tools", signOut: "Sign out", signedInAs: "Signed in as {{name}}" },
-    drafts: { title: "Unsaved drafts", untitled: "Untitled" },
+    drafts: {
+        title: "Unsaved drafts",
+        untitled: "Untitled",
+        discardQuestion_one: "Discard your draft?",
+        discardQuestion_other: "Discard your {{count}} drafts?",
+        discardMessage: "Signing out removes unsaved drafts from this device.",
+    },
     kinds: {
         channels: kind("Channels", "channel", "channels", "The food-video channels that recommend"),
         restaurants: kind("Restaurants", "restaurant", "restaurants", "Pins and their recommendations"),
@@ -39,6 +46,7 @@ export default {
         latest: "Latest",
         winner: "Award winner",
         noRecommendation: "No recommendation",
+        restaurantUnpublished: "Hidden until its restaurant is published",
         closedForGood: "Permanently closed",
     },
     list: {
@@ -120,7 +128,6 @@ export default {
         optional: "{{label}} (optional)",
         save: "Save",
         resumed: "This is your draft. It has not been saved yet.",
-        saved: "Saved",
         merged: "Saved, together with another curator's changes",
         clashed: "This was saved by someone else meanwhile. Choose what to keep in each marked field.",
         clashedSaveAgain: "Both edits are merged here. Check them and save again.",

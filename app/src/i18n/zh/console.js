@@ -4,6 +4,7 @@ const kind = (title, help) => ({
     new: `新增${title}`,
     edit: `編輯${title}`,
     deleteQuestion: `要刪除這筆${title}嗎？`,
+    saved: `已儲存${title}`,
     search: `搜尋${title}`,
     empty: `還沒有${title}`,
 });
@@ -21,7 +22,12 @@ export default {
         draftKept: "請登入後繼續，草稿已保留。",
     },
     home: { catalogue: "目錄", tools: "工具", signOut: "登出", signedInAs: "目前登入：{{name}}" },
-    drafts: { title: "尚未儲存的草稿", untitled: "未命名" },
+    drafts: {
+        title: "尚未儲存的草稿",
+        untitled: "未命名",
+        discardQuestion: "要捨棄 {{count}} 份草稿嗎？",
+        discardMessage: "登出後，尚未儲存的草稿會從這部裝置移除。",
+    },
     kinds: {
         channels: kind("頻道", "推薦餐廳與商品的美食頻道"),
         restaurants: kind("餐廳", "地圖上的店家與推薦"),
@@ -37,6 +43,7 @@ export default {
         latest: "最新",
         winner: "得獎店家",
         noRecommendation: "沒有推薦",
+        restaurantUnpublished: "餐廳發布後才會顯示",
         closedForGood: "永久歇業",
     },
     list: {
@@ -117,7 +124,6 @@ export default {
         optional: "{{label}}（選填）",
         save: "儲存",
         resumed: "這是你先前的草稿，還沒有儲存。",
-        saved: "已儲存",
         merged: "已儲存，並保留了另一位編輯的修改",
         clashed: "這筆資料在你編輯時被儲存過，請在標示的欄位選擇要保留的內容。",
         clashedSaveAgain: "兩邊的修改已合併，請確認後再儲存一次。",
@@ -200,7 +206,7 @@ export default {
         hoursNotUnderstood: "無法判讀的營業時間：{{total}} 筆",
         withoutRecommendation: "沒有推薦就發布：{{total}} 筆",
         refused: "退回的資料列",
-        refusedHelp: "存成檔案，補齊後再匯入一次即可。缺少的價位或料理類型也能在「更多選項」指定。",
+        refusedHelp: "退回原因以英文顯示。存成檔案，補齊後再匯入一次即可。缺少的價位或料理類型也能在「更多選項」指定。",
         saveRefused: "儲存退回的資料列",
         warnings: "請留意的資料列",
         accepted: "接受的資料列",

@@ -7,7 +7,6 @@ import Banner from "../../components/molecules/Banner/Banner";
 import { showToast } from "../../components/molecules/Toast/Toast";
 import ConsolePage from "../../console/components/ConsolePage";
 import ErrorBanner from "../../console/components/ErrorBanner";
-import { dropDraft } from "../../console/drafts";
 import { useConnection } from "../../data/useConnection";
 import { useGoBack } from "../../navigation/useGoBack";
 import { IMAGE_UPLOAD } from "./controls/ImageUpload";
@@ -31,7 +30,7 @@ const Editor = ({ start, asker }) => {
     const { t } = useTranslation("console");
     const goBack = useGoBack();
     const editor = useEditor(start, asker);
-    const { kind, id, fields, clashes, isDirty, isNew, saving } = editor;
+    const { kind, fields, clashes, isDirty, isNew, saving } = editor;
     const { isOnline } = useConnection();
     const isUploading = useIsMutating({ mutationKey: IMAGE_UPLOAD }) > 0;
     const [isDone, setIsDone] = useState(false);
@@ -44,7 +43,7 @@ const Editor = ({ start, asker }) => {
     }, [isDone, goBack]);
 
     const finish = ({ outcome }) => {
-        showToast({ message: t(`form.${outcome}`) });
+        showToast({ message: t(outcome === "merged" ? "form.merged" : `kinds.${kind}.saved`) });
         setIsDone(true);
     };
 
@@ -80,7 +79,7 @@ const Editor = ({ start, asker }) => {
                     );
                 })}
             </View>
-            <LeaveGuard isDirty={isDirty && !isDone} onDiscard={() => dropDraft(kind, id)} />
+            <LeaveGuard isDirty={isDirty && !isDone} onDiscard={editor.discard} />
         </ConsolePage>
     );
 };

@@ -1,26 +1,27 @@
-import { findDraft, restoreDrafts } from "../../console/drafts";
+import { restoreDrafts } from "../../console/drafts";
 import { recallRecord } from "../../console/queries";
-import { read, recordPathOf } from "../../console/requests";
+import { readRecord } from "../../console/requests";
 import { blankDraft, draftOfRecord } from "../../console/saveDraft";
 import { valuesOf } from "../../console/values";
 
 /**
  * What a form opens on: the draft that was left, else a blank record, else the stored one.
  * @param {{ kind: string, id: string, isNew?: boolean, name?: string, restaurantId?: string }} params
+ * @param {ReturnType<typeof import("../../console/drafts").useDraftShelf>} shelf
  * @returns {Promise<import("../../console/drafts").Draft>}
  */
-export const firstDraft = async ({ kind, id, isNew, name, restaurantId }) => {
+export const firstDraft = async ({ kind, id, isNew, name, restaurantId }, shelf) => {
     await restoreDrafts();
-    const left = findDraft(kind, id);
+    const left = shelf.find(kind, id);
     if (left) return left;
     if (isNew) return blankDraft(kind, id, { name, restaurantId });
 
     try {
-        return draftOfRecord(kind, id, await read(recordPathOf(kind, id)));
+        return draftOfRecord(kind, id, await readRecord(kind, id));
     } catch (error) {
         // A restaurant may be linked to a place that the directory has yet to get.
         if (error.kind === "notFound" && restaurantId) {
-            return blankDraft(kind, id, valuesOf(kind, await read(recordPathOf("restaurants", restaurantId))));
+            return blankDraft(kind, id, valuesOf(kind, await readRecord("restaurants", restaurantId)));
         }
         const listed = recallRecord(kind, id);
         if (error.kind === "notFound" || !listed?.updatedAt) throw error;

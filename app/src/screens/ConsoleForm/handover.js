@@ -4,7 +4,7 @@ import { create } from "zustand";
 const useHandovers = create(() => ({}));
 
 /**
- * Gives a record that was just created to the field that asked for it.
+ * Gives a record that was just saved to the field that asked for it.
  * @param {string} asker
  * @param {object} record
  */

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import Spinner from "../../components/atoms/Spinner/Spinner";
 import ConsolePage from "../../console/components/ConsolePage";
 import ErrorBanner from "../../console/components/ErrorBanner";
+import { useDraftShelf } from "../../console/drafts";
 import Editor from "./Editor";
 import { firstDraft } from "./firstDraft";
 
@@ -12,10 +13,11 @@ import { firstDraft } from "./firstDraft";
  */
 const ConsoleForm = ({ route: { key, params } }) => {
     const { t } = useTranslation("console");
+    const shelf = useDraftShelf();
     // Read once for each opening: from then on the editor holds the values.
     const { data, error, refetch } = useQuery({
         queryKey: ["firstDraft", key, params.kind, params.id],
-        queryFn: () => firstDraft(params),
+        queryFn: () => firstDraft(params, shelf),
         staleTime: Infinity,
         gcTime: 0,
     });

@@ -1,10 +1,11 @@
-import { useEffect, useState } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { dropDraft, keepDraft } from "../../console/drafts";
+import { useDraftShelf } from "../../console/drafts";
 import { KINDS } from "../../console/kinds";
-import { useWrite } from "../../console/queries";
+import { fetchRecord, useWrite } from "../../console/queries";
 import { draftOfRecord, saveDraft } from "../../console/saveDraft";
-import { checkValues, formMessages, isShown, sameValues } from "../../console/values";
+import { checkValues, formMessages, isShown, mergeEdits, sameValues } from "../../console/values";
 import { handOver } from "./handover";
 
 const errorsOf = (messages = {}) =>
@@ -17,6 +18,8 @@ const errorsOf = (messages = {}) =>
  */
 export const useEditor = (start, asker) => {
     const { kind, id } = start;
+    const navigation = useNavigation();
+    const shelf = useDraftShelf();
     const [origin, setOrigin] = useState(start);
     const form = useForm({
         defaultValues: start.values,
@@ -28,13 +31,16 @@ export const useEditor = (start, asker) => {
     const clashes = Object.fromEntries(
         fields.filter(({ name }) => name in origin.clashes).map(({ name }) => [name, origin.clashes[name]]),
     );
+    const isNew = origin.updatedAt === null;
     const isDirty = !sameValues(values, origin.base);
     const saving = useWrite(saveDraft);
 
     useEffect(() => {
-        if (isDirty) keepDraft({ ...origin, values });
-        else dropDraft(kind, id);
-    }, [isDirty, origin, values, kind, id]);
+        if (isDirty) shelf.keep({ ...origin, values });
+        else shelf.drop(kind, id);
+    }, [isDirty, origin, values, kind, id, shelf]);
+
+    const discard = () => shelf.drop(kind, id);
 
     const revealFirst = (byName) => {
         const first = fields.find(({ name }) => name in byName);
@@ -46,6 +52,21 @@ export const useEditor = (start, asker) => {
             form.setValue(name, value, { shouldValidate: form.getFieldState(name).invalid });
         }
     };
+
+    const catchUp = useEffectEvent((record) => {
+        if (!record || saving.isPending || record.updatedAt <= origin.updatedAt) return;
+        const theirs = draftOfRecord(kind, id, record);
+        const merged = mergeEdits({ base: origin.base, mine: form.getValues(), theirs: theirs.values });
+        setOrigin({ ...theirs, clashes: { ...origin.clashes, ...merged.clashes } });
+        fill(merged.values);
+    });
+
+    // A page opened from this form may change its record, as a place moves its restaurant. Should the read fail,
+    // saving still merges.
+    useEffect(() => {
+        if (isNew) return;
+        return navigation.addListener("focus", () => fetchRecord(kind, id).then(catchUp));
+    }, [navigation, isNew, kind, id]);
 
     const showRefusal = (error) => {
         const errors = errorsOf(formMessages(error.fields ?? {}));
@@ -60,7 +81,7 @@ export const useEditor = (start, asker) => {
             setOrigin(next);
             fill(next.values);
             if (result.draft) return revealFirst(result.draft.clashes);
-            dropDraft(kind, id);
+            discard();
             if (asker) handOver(asker, result.record);
             onSaved(result);
         };
@@ -75,7 +96,21 @@ export const useEditor = (start, asker) => {
         fill({ [name]: value });
     };
 
-    const isNew = origin.updatedAt === null;
     const isResumed = isDirty && origin === start && !sameValues(start.values, start.base);
-    return { kind, id, form, values, fields, clashes, isDirty, isNew, isResumed, saving, fill, save, settleClash };
+    return {
+        kind,
+        id,
+        form,
+        values,
+        fields,
+        clashes,
+        isDirty,
+        isNew,
+        isResumed,
+        saving,
+        fill,
+        save,
+        settleClash,
+        discard,
+    };
 };

@@ -4,13 +4,11 @@ import SettingsRow from "../../components/molecules/SettingsRow/SettingsRow";
 import ConsolePage from "../../console/components/ConsolePage";
 import DraftList from "../../console/components/DraftList";
 import { KINDS, LISTED_KINDS } from "../../console/kinds";
-import { forgetRecords } from "../../console/queries";
-import { useAuth } from "../../data/useAuth";
+import SignOut from "./SignOut";
 
 /** The console's menu. */
 const ConsoleHome = ({ navigation }) => {
     const { t } = useTranslation("console");
-    const { session, signOut } = useAuth();
     return (
         <ConsolePage title={t("title")}>
             <DraftList />
@@ -39,14 +37,7 @@ const ConsoleHome = ({ navigation }) => {
                     onPress={() => navigation.navigate("ConsoleImport")}
                 />
             </SectionCard>
-            <SectionCard isFlush>
-                <SettingsRow
-                    icon="log-out-outline"
-                    title={t("home.signOut")}
-                    help={t("home.signedInAs", { name: session.username })}
-                    onPress={() => signOut().then(forgetRecords)}
-                />
-            </SectionCard>
+            <SignOut />
         </ConsolePage>
     );
 };

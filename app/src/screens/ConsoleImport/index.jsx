@@ -55,7 +55,12 @@ const ConsoleImport = () => {
 
     // Each step has its own key, so that it starts scrolled to the top.
     return (
-        <ConsolePage key={write.data ? "result" : "preview"} title={t("transfer.title")} footer={footer}>
+        <ConsolePage
+            key={write.data ? "result" : "preview"}
+            title={t("transfer.title")}
+            footer={footer}
+            onBack={write.isIdle || write.isError ? startOver : undefined}
+        >
             <View style={styles.column}>
                 <Summary fileName={file.name} summary={summary} />
             </View>

@@ -9,7 +9,7 @@ import Banner from "../../components/molecules/Banner/Banner";
 import FormField from "../../components/molecules/FormField/FormField";
 import ConsolePage from "../../console/components/ConsolePage";
 import ErrorBanner from "../../console/components/ErrorBanner";
-import { useDrafts } from "../../console/drafts";
+import { useHasDrafts } from "../../console/drafts";
 import { useAuth } from "../../data/useAuth";
 import { styles } from "./styles";
 
@@ -41,7 +41,7 @@ const Credential = ({ control, name, ...rest }) => {
 const SignIn = ({ onLeave }) => {
     const { t } = useTranslation("console");
     const { signIn } = useAuth();
-    const hasDrafts = useDrafts().length > 0;
+    const hasDrafts = useHasDrafts();
     const { control, handleSubmit, setFocus } = useForm({ defaultValues: { username: "", password: "" } });
     // The mutation holds the password, so it is not kept a moment longer than this screen.
     const attempt = useMutation({ mutationFn: signIn, gcTime: 0 });

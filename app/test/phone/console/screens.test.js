@@ -74,7 +74,7 @@ test("a draft survives a 401 and a restart, and its token stays out of plain sto
     const { press, screen, sent, waitFor } = await openConsole("", { disk: first.disk });
     await press(/寫到一半/);
     await press("Save");
-    await screen.findByText("Saved");
+    await screen.findByText("Channel saved");
     expect(sent("POST /curator/channels").map(({ body }) => body)).toEqual([firstTry]);
     await waitFor(() => expect(sent("GET /catalogue").length).toBeGreaterThan(1));
 });

@@ -37,7 +37,7 @@ const Toast = () => {
     };
     return (
         <View style={[styles.place, { marginBottom: bottom }]}>
-            <View role="alert" style={styles.toast}>
+            <View role="alert" style={[styles.toast, !toast.action && styles.inert]}>
                 <AppText color="onAction" style={styles.message}>
                     {toast.message}
                 </AppText>

@@ -20,5 +20,6 @@ export const styles = StyleSheet.create({
         backgroundColor: colors.text,
         ...shadows.floating,
     },
+    inert: { pointerEvents: "none" },
     message: { flexShrink: 1, paddingVertical: spacing.lg },
 });

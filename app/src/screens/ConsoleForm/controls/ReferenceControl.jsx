@@ -6,7 +6,7 @@ import Button from "../../../components/atoms/Button/Button";
 import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
 import RecordLine from "../../../console/components/RecordLine";
 import { idOf } from "../../../console/kinds";
-import { rememberRecord, useStoredRecord } from "../../../console/queries";
+import { fetchRecord, rememberRecord, useStoredRecord } from "../../../console/queries";
 import { useOpenForm } from "../../../console/useOpenForm";
 import { useHandover } from "../handover";
 import { styles } from "../styles";
@@ -20,16 +20,33 @@ const ReferenceControl = ({ field: { name, kind, fills }, editor, label, value, 
     const { t } = useTranslation("console");
     const { create, edit } = useOpenForm();
     const [isChanging, setIsChanging] = useState(false);
+    const [beforeEdit, setBeforeEdit] = useState(null);
     const { data: picked, isPending } = useStoredRecord(kind, value);
     const asker = `${editor.id}.${name}`;
+    const editAsker = `${asker}.edit`;
+
+    const fillFrom = async (record, previous, isUpdate) => {
+        if (!fills || editor.form.getValues(name) !== idOf(kind, record)) return;
+        editor.fill(await fills(record, { values: editor.form.getValues(), previous, isUpdate }));
+    };
 
     const pick = async (record) => {
         rememberRecord(kind, record);
         onChange(idOf(kind, record));
         setIsChanging(false);
-        if (fills) editor.fill(await fills(record, { values: editor.values, previous: picked }));
+        await fillFrom(record, picked);
+        // A place search gives no phone number. Our own record of that place may.
+        const whole = !record.updatedAt && (await fetchRecord(kind, idOf(kind, record)));
+        if (whole) await fillFrom(whole, record, true);
     };
+
+    const editPicked = () => {
+        setBeforeEdit(picked);
+        edit(kind, picked, { asker: editAsker });
+    };
+
     useHandover(asker, pick);
+    useHandover(editAsker, (record) => fillFrom(record, beforeEdit, true));
 
     if (value === "" || isChanging) {
         return (
@@ -62,7 +79,7 @@ const ReferenceControl = ({ field: { name, kind, fills }, editor, label, value, 
                 />
                 {/* A place that only an outside provider has is no record of ours, and has no version. */}
                 {Boolean(picked?.updatedAt) && (
-                    <Button variant="plain" title={t(`kinds.${kind}.edit`)} onPress={() => edit(kind, picked)} />
+                    <Button variant="plain" title={t(`kinds.${kind}.edit`)} onPress={editPicked} />
                 )}
             </View>
         </SectionCard>
