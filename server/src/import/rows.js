@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import { tidyText } from "../../../core/src/text.js";
 import { dateOrderOf } from "./cells/dates.js";
+import { joinHours } from "./cells/hours.js";
 import { filledText, oneLine } from "./cells/plain.js";
 import { quoted, RowRefusal } from "./errors.js";
 
@@ -77,7 +78,8 @@ const joinSplitHours = (items) => {
     for (const run of runs.filter(({ length }) => length > 1 && length <= MAX_ROWS_OF_HOURS)) {
         const texts = [...new Set(run.map(({ values }) => values.hours))].filter(Boolean);
         if (texts.length < 2) continue;
-        for (const { values } of run) values.hours = texts.join("\n");
+        const hours = joinHours(texts);
+        for (const { values } of run) values.hours = hours;
         for (const { warnings } of run.slice(1))
             warnings.push(`Its hours were added to those of row ${run[0].number}.`);
     }

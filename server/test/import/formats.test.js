@@ -102,6 +102,22 @@ test("a merged cell counts in every row and column that it covers, unless it is 
     assert.deepEqual(items[0].values.counties, []);
 });
 
+test("a second shift under a merged name is no title", async () => {
+    const rows = [
+        ["店名", "週一", "週二"],
+        ["A", "11:00-14:00", ""],
+        ["", "17:00-20:00", ""],
+    ];
+    const [item] = await readFileItems("places", workbookOf({ List: rows }, { List: ["B3:C3", "A2:A3"] }));
+    assert.match(item.values.hours, /週二 17:00-20:00/);
+    assert.doesNotMatch(item.values.hours, /公休/);
+});
+
+test("the NaN that Python writes in JSON is a blank, except within a text", async () => {
+    const [{ values }] = await readFileItems("places", '[{"name": "\\"A\\": NaN, B", "hours": NaN}]');
+    assert.deepEqual([values.name, values.hours], ['"A": NaN, B', undefined]);
+});
+
 test("a KML layer or description can close a place or give its day off", async () => {
     const placemark = (description) => `<Placemark><name>A</name><description>${description}</description></Placemark>`;
     const items = await readFileItems(

@@ -87,6 +87,8 @@ test("day columns that hold only marks do not close their blank days", async () 
 
 test("a shop with a row for each day or shift has the hours of them all", async () => {
     assert.deepEqual(await weekOf({ hours: "11:00-14:00" }, { hours: "17:00-20:00" }), Array(7).fill(SPLIT));
+    const shifts = [{ ...BLANK_DAYS, monday: "11:00-14:00", tuesday: DAY }, { monday: "17:00-20:00" }];
+    assert.deepEqual((await weekOf(...shifts)).slice(0, 3), [SPLIT, DAY, "closed"]);
     const week = await weekOf({ 星期: "一", 時間: DAY }, { 星期: "二", 時間: "" }, { 星期: "三", 時間: SPLIT });
     assert.deepEqual(week.slice(0, 3), [DAY, "closed", SPLIT]);
     assert.deepEqual(

@@ -173,5 +173,7 @@ test("one phone and house number join near spellings, but not a venue and its re
     const same = [at("月光餐坊 Moonlight House", 1), at("月光餐坊", 1, 150), at("順發土產牛肉湯", 2)];
     assert.equal((await run("places", same, { fileName: "same.csv" })).created, 0);
     const others = [at("範例渡假村-桂花中餐廳", 3), at("山中民宿", 4)];
-    assert.equal((await run("places", others, { fileName: "others.csv" })).created, 2);
+    const { created, warnings } = await run("places", others, { fileName: "others.csv" });
+    assert.equal(created, 2);
+    assert.match(warnings[1].reason, /phone and house number of "山中咖啡"/);
 });

@@ -67,3 +67,15 @@ export const readHours = (row) => {
     const noted = lines.length > 0 ? noteClauses(row).filter((clause) => DAY_OFF_NOTE.test(clause)) : [];
     return [...lines, ...row.texts("daysOff").map(daysOffLine), ...noted].filter(Boolean).join("\n") || undefined;
 };
+
+/**
+ * The hours of several rows as one text. A day that is blank in one shift's row is not closed for the others.
+ * @param {string[]} texts From `readHours`
+ */
+export const joinHours = (texts) => {
+    const lines = texts.flatMap((text) => text.split("\n"));
+    const working = DAY_NAMES.filter((day) =>
+        lines.some((line) => line.startsWith(`${day} `) && line !== `${day} 公休`),
+    );
+    return lines.filter((line) => !working.some((day) => line === `${day} 公休`)).join("\n");
+};

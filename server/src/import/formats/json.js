@@ -8,6 +8,7 @@ import { isObject, recordsTable } from "./records.js";
 // An object or a list takes the memory of several plain values.
 const CELLS_PER_CONTAINER = 3;
 const MAX_LISTS = 100;
+const STRING_OR_NAN = /"[^"\\]*(?:\\.[^"\\]*)*"?|NaN/g;
 
 // JSON.parse cannot be stopped half way, so the limits are checked on the text.
 const checkSize = (text) => {
@@ -29,13 +30,17 @@ const checkSize = (text) => {
     }
 };
 
+// Python writes an empty cell of a data frame as NaN, which is not JSON.
+const withoutNaN = (text) =>
+    text.includes("NaN") ? text.replace(STRING_OR_NAN, (match) => (match === "NaN" ? "null" : match)) : text;
+
 const parseJson = (text) => {
     // JSON Lines has one object a line. In a single document, no line ends an object and the next starts one.
     const asList = /}[ \t]*[\r\n]+{/.test(text) && /^\s*{/.test(text);
     const document = asList ? `[${text.replace(/}[ \t]*[\r\n]+{/g, "},{")}]` : text;
     checkSize(document);
     try {
-        return JSON.parse(document);
+        return JSON.parse(withoutNaN(document));
     } catch (error) {
         throw new FileError(`The file is not valid JSON: ${error.message.replace(/\p{Control}+/gu, " ")}.`);
     }

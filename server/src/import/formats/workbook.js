@@ -48,20 +48,27 @@ const sheetPartsByName = (parts) => {
     return new Map(sheets.map((sheet) => [sheet.getAttribute("name"), targets.get(idOf(sheet))]));
 };
 
+const mergedRangesIn = (part) =>
+    Array.from(part.toString("latin1").matchAll(MERGED_RANGE), ([, left, top, right, bottom], count) => {
+        checkLimit("elements", count);
+        return { top: top - 1, bottom: Number(bottom), left: columnNumber(left) - 1, right: columnNumber(right) };
+    });
+
 // A merged cell is stored once, and means the same in every row and column that it covers.
 const spreadMergedCells = (rows, part = "") => {
-    const isTitle = rows.map((cells) => cells.filter((cell) => cell !== null).length === 1);
+    const ranges = mergedRangesIn(part).filter(({ top, left }) => (rows[top]?.[left] ?? null) !== null);
     let covered = 0;
-    for (const [, firstColumn, firstRow, lastColumn, lastRow] of part.toString("latin1").matchAll(MERGED_RANGE)) {
-        const [top, left] = [firstRow - 1, columnNumber(firstColumn) - 1];
-        const value = rows[top]?.[left] ?? null;
-        if (value === null || (isTitle[top] && firstColumn !== lastColumn)) continue;
-        for (const cells of rows.slice(top, Number(lastRow))) {
-            const right = Math.min(columnNumber(lastColumn), cells.length);
-            checkLimit("cells", (covered += Math.max(1, right - left)));
-            cells.fill(value, left, right);
+    const spread = ({ top, bottom, left, right }) => {
+        for (const cells of rows.slice(top, bottom)) {
+            checkLimit("cells", (covered += Math.max(1, Math.min(right, cells.length) - left)));
+            cells.fill(rows[top][left], left, right);
         }
-    }
+    };
+    const isWide = ({ left, right }) => right - left > 1;
+    ranges.filter((range) => !isWide(range)).forEach(spread);
+    // A wide cell that is alone in its row is a title.
+    const isTitle = rows.map((cells) => cells.filter((cell) => cell !== null).length === 1);
+    ranges.filter((range) => isWide(range) && !isTitle[range.top]).forEach(spread);
     return rows;
 };
 

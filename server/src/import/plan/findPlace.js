@@ -70,10 +70,7 @@ const byContact = ({ index }, row) => {
 };
 
 const sharingContact = ({ index }, row) =>
-    index
-        .withContact(row)
-        .filter((listing) => metresBetween(listing, row) <= SAME_PLACE_METRES)
-        .filter(({ name, key }) => differByInsert(key, row.key) || namesAgree(formsOf(name), formsOf(row.name)));
+    index.withContact(row).filter((listing) => metresBetween(listing, row) <= SAME_PLACE_METRES);
 
 const byLikeness = (plan, row) => {
     const { index, claims, keysInFile } = plan;
@@ -82,9 +79,10 @@ const byLikeness = (plan, row) => {
     // A file that lists both names knows them as two shops.
     const isFree = ({ placeId, key }) => !claims.has(placeId) && (key === row.key || !keysInFile.has(key));
     const atDoor = door ? index.atDoor(row.key, door).filter(isSameDoor) : [];
-    const listings = onePerPlace(
-        [...index.alike(row.name, row), ...atDoor, ...sharingContact(plan, row)].filter(isFree),
+    const respelt = sharingContact(plan, row).filter(
+        ({ name, key }) => differByInsert(key, row.key) || namesAgree(formsOf(name), formsOf(row.name)),
     );
+    const listings = onePerPlace([...index.alike(row.name, row), ...atDoor, ...respelt].filter(isFree));
     const fitting = listings.length > 1 && door ? listings.filter(isSameDoor) : listings;
     if (fitting.length === 1) return { placeId: fitting[0].placeId, by: "likeness" };
     return listings.length > 0 ? { candidates: listings } : undefined;
@@ -109,6 +107,16 @@ const byCounty = ({ index }, { name, key, counties, address }) => {
     );
 };
 
+// One owner may run two shops behind one door, so only a curator can tell.
+const pointOutNeighbours = (plan, row, warn) => {
+    const isStored = ({ placeId }) => plan.draft.records.places.get(placeId)?.updatedAt;
+    const listings = onePerPlace(sharingContact(plan, row).filter(isStored));
+    if (listings.length === 0) return;
+    warn(
+        `It has the phone and house number of ${described(listings)}. If it is that shop, add its placeId to the row.`,
+    );
+};
+
 /**
  * The place that a row is, or undefined for a new one. Refuses a row that could be several, or has no spot and is none.
  * @param {import("./plan.js").Plan} plan
@@ -126,6 +134,7 @@ export const findPlace = (plan, row, warn) => {
         byName(plan, row) ??
         byLikelyId(plan, row, row.sourceId ? links : { others: [] }) ??
         (row.placeId ? undefined : (byContact(plan, row) ?? byLikeness(plan, row)));
+    if (!found) pointOutNeighbours(plan, row, warn);
     if (!found?.candidates) return found;
     const doubt = `It could be ${described(found.candidates)}`;
     if (plan.kind === "awards")

@@ -105,7 +105,9 @@ export const differByInsert = (...keys) => {
     const [short, long] = keys.map((key) => [...key]).sort((a, b) => a.length - b.length);
     const added = long.length - short.length;
     const start = long.findIndex((character, index) => character !== short[index]);
-    return added <= LONGEST_INSERT && start < short.length && long.toSpliced(start, added).join() === short.join();
+    // A word at the end may name another business, as in 山中 and 山中民宿.
+    const most = start < short.length ? LONGEST_INSERT : 1;
+    return added <= most && long.toSpliced(start, added).join() === short.join();
 };
 
 /**
