@@ -4,10 +4,8 @@ import { createInterface } from "node:readline";
 import { backUp } from "../backup/backUp.js";
 import { readHeader } from "../backup/file.js";
 import { checkBackup, holdsData, restore } from "../backup/restore.js";
-import { SQLITE_FILE } from "../db/open.js";
 import { conflict, notFound } from "../errors.js";
-import { readSettings } from "../settings.js";
-import { withDatabase } from "./withDatabase.js";
+import { withDatabase, withExistingDatabase } from "./withDatabase.js";
 
 const contents = (counts) =>
     Object.entries(counts)
@@ -33,13 +31,8 @@ const checkTarget = async (file) => {
 };
 
 const backupAction = async (file) => {
-    // From the wrong folder, a daily job would otherwise replace a good backup with an empty one.
-    const { databaseUrl, dataDir } = readSettings(process.env);
-    if (!databaseUrl && !existsSync(path.join(dataDir, SQLITE_FILE))) {
-        throw notFound(`There is no database in ${dataDir}. Set DATA_DIR or DATABASE_URL`);
-    }
     await checkTarget(file);
-    const counts = await withDatabase((context) => backUp(context, file));
+    const counts = await withExistingDatabase((context) => backUp(context, file));
     console.log(`Backed up to ${file} (${contents(counts)})`);
 };
 

@@ -1,11 +1,11 @@
 import { writeFile } from "node:fs/promises";
 import { Argument } from "commander";
 import { LIST_KINDS } from "../import/options.js";
-import { withDatabase } from "./withDatabase.js";
+import { withExistingDatabase } from "./withDatabase.js";
 
 const runExport = async (kind, file) => {
     const { exportCsv } = await import("../export/exportCsv.js");
-    const { count, csv } = await withDatabase((context) => exportCsv(context, kind));
+    const { count, csv } = await withExistingDatabase((context) => exportCsv(context, kind));
     await writeFile(file, csv);
     console.log(`Wrote ${count.toLocaleString("en")} ${count === 1 ? "row" : "rows"} to ${file}`);
 };

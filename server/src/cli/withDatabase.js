@@ -1,4 +1,7 @@
-import { openDatabase } from "../db/open.js";
+import { existsSync } from "node:fs";
+import path from "node:path";
+import { openDatabase, SQLITE_FILE } from "../db/open.js";
+import { notFound } from "../errors.js";
 import { readSettings } from "../settings.js";
 
 /**
@@ -14,4 +17,17 @@ export const withDatabase = async (work) => {
     } finally {
         await db.destroy();
     }
+};
+
+/**
+ * As `withDatabase`, for a command that copies data out. From the wrong folder, it would otherwise replace a good
+ * file with an empty one.
+ * @type {typeof withDatabase}
+ */
+export const withExistingDatabase = async (work) => {
+    const { databaseUrl, dataDir } = readSettings(process.env);
+    if (!databaseUrl && !existsSync(path.join(dataDir, SQLITE_FILE))) {
+        throw notFound(`There is no database in ${dataDir}. Set DATA_DIR or DATABASE_URL`);
+    }
+    return withDatabase(work);
 };
