@@ -122,3 +122,12 @@ testWeeks("a break or a day off that is not pinned down is never read as open", 
     "11:00-14:00 17:00-20:00，中間休息": "11:00–14:00, 17:00–20:00",
     "10:00-20:00 每月逢5休": "Mo-Th 10:00–20:00; Fr unknown; Sa-Su 10:00–20:00",
 });
+
+testWeeks("days after 休 are never the only days that it opens", {
+    "11:00-21:00\n常態休六日": "Mo-Fr 11:00–21:00; Sa-Su closed",
+    "11:00-21:00 老闆休週末": "Mo-Fr 11:00–21:00; Sa-Su unknown",
+});
+
+test("a shop that closed its old address and moved is not gone for good", () => {
+    assert.equal(closureOf("原址已歇業，搬到對面"), "temporary");
+});

@@ -149,6 +149,8 @@ const HEADINGS = [
 const THE_REST = [
     ["list (word | at | off){1,12}", commented],
     ["hedge? list", about("unsettled")],
+    // 老闆休週末: whatever the word is, the days are not a heading for the hours before them.
+    ["doubt{1,3} off (?= spareDays) list", (tokens) => ({ ...about("unsettled")(tokens), isChatter: true })],
     ["(word | at){0,6} off ((word | at){1,8} (?! range))?", closedWithoutDays],
     ["open (?! word) | (lastOrder | noBreak | onlyMeal) (?= range) | cross", () => []],
     ["at", looseTime],
