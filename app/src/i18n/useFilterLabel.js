@@ -1,4 +1,6 @@
 import { PRICE_BANDS } from "@foodmap/core/enums";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 import { useTranslation } from "react-i18next";
 import { useCatalogue } from "../data/useCatalogue";
 import { guideOf } from "../domain/guide";
@@ -40,7 +42,7 @@ export const useFilterLabel = () => {
         price: priceSigns,
         category: (value) => categoryName(t, value),
         channel: (id) => guideOf(catalogue).channelById(id)?.name ?? t("removedChannel"),
-        month: (value) => t("month", { year: value.slice(0, 4), name: t(`monthName.${Number(value.slice(5))}`) }),
+        month: (value) => format(parseISO(value), t("monthPattern")),
     };
     return (group, value) => labels[group]?.(value) ?? t(`common:${group}.${value}`);
 };
