@@ -49,9 +49,9 @@ browserTest("an import is previewed before it writes, its refused rows are saved
     assert.ok(await ui.button("Import").isDisabled());
 });
 
-browserTest("a file that cannot be read says why, and an award list takes its year", async (t) => {
+browserTest("a file that cannot be read says why, and an award list keeps its year past Back and a 401", async (t) => {
     const app = await startApp(t);
-    const { page, ui } = await openConsole(app, "/console/import");
+    const { page, ui, credentials } = await openConsole(app, "/console/import");
     await ui.choose("Award winners");
     await ui.pickFile("Choose a file", "winners.csv", "店名,類別,緯度,經度,價位\n測試甜品,甜點,25.04,121.51,1");
     await ui.see("winners.csv");
@@ -62,10 +62,17 @@ browserTest("a file that cannot be read says why, and an award list takes its ye
     await ui.press("Preview");
     await ui.see("New 1");
     await ui.press("Back");
+    await app.db.deleteFrom("tokens").where("curator", "=", credentials.username).execute();
+    await ui.press("Preview");
+    await ui.signIn(credentials);
     assert.equal(await ui.box("Award year").inputValue(), "2026");
     await ui.press("Preview");
     await ui.press("Import");
     await ui.arriveAt("Imported");
     const [{ restaurantName, editionYear, category }] = await storedRecords(app, "awardEntries");
     assert.deepEqual([restaurantName, editionYear, category], ["測試甜品", 2026, "dessert"]);
+
+    await ui.press("Back");
+    await ui.press(/^Import and export/);
+    await ui.button("Choose a file").waitFor();
 });

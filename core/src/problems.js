@@ -17,6 +17,8 @@ export const PROBLEM_MESSAGES = {
     notInstant: "Must be an ISO 8601 time",
     notPhone: "Must be a phone number",
     notCoordinates: "Must be a latitude and longitude in Taiwan, such as 25.0330, 121.5654",
+    linkWithoutPoint:
+        "This link holds no coordinates. Open it in a browser and copy the long address, or copy the pin's coordinates",
     labelNeedsOther: "Only the category Other takes a label",
     notFound: "This record no longer exists",
     cannotChange: "Cannot be changed",

@@ -55,12 +55,17 @@ export const valuesOf = (kind, record) =>
         return field.type === "whole" ? String(value) : value;
     });
 
+// A map app's Share button gives a short link, which holds no point.
+const coordinatesProblem = (text) =>
+    /https?:\/\//i.test(text) && !parseCoordinates(text) ? "linkWithoutPoint" : "notCoordinates";
+
 /**
  * Moves messages from a record's fields to the form's, where latitude and longitude are one.
  * @param {Record<string, string>} fields
+ * @param {string} [typed] What the coordinates field holds
  */
-export const formMessages = ({ lat, lng, ...fields }) =>
-    lat || lng ? { ...fields, coordinates: PROBLEM_MESSAGES.notCoordinates } : fields;
+export const formMessages = ({ lat, lng, ...fields }, typed = "") =>
+    lat || lng ? { ...fields, coordinates: PROBLEM_MESSAGES[coordinatesProblem(typed)] } : fields;
 
 /**
  * Checks a form by its schema in core, and gives either `{ value }` to send or `{ fields }` with the messages.
@@ -73,7 +78,7 @@ export const checkValues = (kind, values) => {
         return READERS[field.type]?.(values[field.name]) ?? values[field.name];
     });
     const { value, fields } = checkRecord(kind, { ...input, ...(coordinates && pointOf(coordinates)) });
-    return fields ? { fields: formMessages(fields) } : { value };
+    return fields ? { fields: formMessages(fields, coordinates) } : { value };
 };
 
 /** Whether two sets of values agree in every field. */

@@ -11,7 +11,7 @@ import { errorText } from "../wording";
 const ErrorBanner = ({ error, onRetry }) => {
     const { t } = useTranslation();
     if (!error) return null;
-    const action = onRetry && { title: t("retry"), onPress: () => onRetry() };
+    const action = onRetry && error.kind !== "notFound" ? { title: t("retry"), onPress: () => onRetry() } : undefined;
     return <Banner isInset tone="danger" icon="alert-circle-outline" message={errorText(t, error)} action={action} />;
 };
 

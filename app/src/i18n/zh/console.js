@@ -232,6 +232,7 @@ export default {
         notInstant: "必須是 ISO 8601 格式的時間",
         notPhone: "必須是電話號碼",
         notCoordinates: "必須是台灣境內的緯度與經度，例如 25.0330, 121.5654",
+        linkWithoutPoint: "這個連結沒有座標。請用瀏覽器開啟後複製完整網址，或直接複製地圖標記的座標",
         labelNeedsOther: "只有「其他」類別可以自訂名稱",
         notFound: "這筆資料已不存在",
         cannotChange: "無法修改",

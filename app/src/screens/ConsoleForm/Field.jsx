@@ -1,7 +1,7 @@
-import { useImperativeHandle, useRef } from "react";
+import { useEffect, useImperativeHandle, useRef } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import Toggle from "../../components/atoms/Toggle/Toggle";
 import FormField from "../../components/molecules/FormField/FormField";
 import { problemText } from "../../console/wording";
@@ -22,6 +22,7 @@ import { styles } from "./styles";
  * @property {unknown} value
  * @property {(value: unknown) => void} onChange
  * @property {boolean} isInvalid
+ * @property {React.Ref} [inputRef] For its text box
  * @property {boolean} disabled While saving, so that nothing typed then is lost
  */
 
@@ -50,6 +51,14 @@ const Field = ({ field, editor, onReveal }) => {
             onReveal(view.current);
         },
     }));
+
+    // At the top of the page, a field and what it shows below it, such as search results, are clear of the keyboard.
+    useEffect(() => {
+        const opening = Keyboard.addListener("keyboardDidShow", () => {
+            if (input.current?.isFocused()) onReveal(view.current);
+        });
+        return () => opening.remove();
+    }, [onReveal]);
 
     const label = t(`fields.${name}`);
     const error = problemText(t, fieldState.error?.message);

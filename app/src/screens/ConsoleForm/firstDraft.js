@@ -1,5 +1,6 @@
 import { restoreDrafts } from "../../console/drafts";
-import { recallRecord } from "../../console/queries";
+import { claimNewId } from "../../console/newId";
+import { fetchRecord, recallRecord } from "../../console/queries";
 import { readRecord } from "../../console/requests";
 import { blankDraft, draftOfRecord } from "../../console/saveDraft";
 import { valuesOf } from "../../console/values";
@@ -14,7 +15,11 @@ export const firstDraft = async ({ kind, id, isNew, name, restaurantId }, shelf)
     await restoreDrafts();
     const left = shelf.find(kind, id);
     if (left) return left;
-    if (isNew) return blankDraft(kind, id, { name, restaurantId });
+    if (isNew) {
+        // The browser's Forward button returns to a "new" form whose record has since been saved.
+        const saved = !claimNewId(id) && (await fetchRecord(kind, id));
+        return saved ? draftOfRecord(kind, id, saved) : blankDraft(kind, id, { name, restaurantId });
+    }
 
     try {
         return draftOfRecord(kind, id, await readRecord(kind, id));

@@ -59,6 +59,7 @@ export const useEditor = (start, asker) => {
         const merged = mergeEdits({ base: origin.base, mine: form.getValues(), theirs: theirs.values });
         setOrigin({ ...theirs, clashes: { ...origin.clashes, ...merged.clashes } });
         fill(merged.values);
+        revealFirst(merged.clashes);
     });
 
     // A page opened from this form may change its record, as a place moves its restaurant. Should the read fail,

@@ -18,7 +18,7 @@ const ConsoleImport = () => {
     const { file, preview, write, startOver } = job;
     const summary = write.data ?? preview.data;
 
-    if (!summary) {
+    if (!summary || !file) {
         return (
             <ConsolePage key="options" title={t("transfer.title")}>
                 <View style={styles.column}>

@@ -1,12 +1,18 @@
 import { MAX_IMPORT_BYTES } from "@foodmap/core/limits";
+import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { getDocumentAsync } from "expo-document-picker";
-import { useState } from "react";
+import { useEffect } from "react";
+import { create } from "zustand";
 import { formPartOf } from "../../console/files";
 import { useWrite } from "../../console/queries";
 import { upload } from "../../console/requests";
 import { ApiError } from "../../data/api";
 import { FIRST_OPTIONS, queryOf } from "./options";
+
+// Kept outside the page, which sign-in replaces after a 401.
+const useChoices = create(() => ({ options: FIRST_OPTIONS, file: null }));
+const forgetChoices = () => useChoices.setState(useChoices.getInitialState());
 
 // Any type is offered, since phones label CSV and KML files in many ways. The server goes by the content.
 const pickFile = async () => {
@@ -17,11 +23,13 @@ const pickFile = async () => {
 
 /** An import, from its file to its result. Any change drops the preview, so what is written is what was shown. */
 export const useImport = () => {
-    const [options, setOptions] = useState(FIRST_OPTIONS);
-    const [file, setFile] = useState(null);
+    const navigation = useNavigation();
+    const { options, file } = useChoices();
     const send = (extra) => upload(`/curator/import/${options.kind}`, file.part, { ...queryOf(options), ...extra });
     const preview = useMutation({ mutationFn: () => send({ dryRun: true }) });
     const write = useWrite(() => send());
+
+    useEffect(() => navigation.addListener("beforeRemove", forgetChoices), [navigation]);
 
     const startOver = () => {
         preview.reset();
@@ -32,13 +40,13 @@ export const useImport = () => {
         mutationFn: pickFile,
         onSuccess: (picked) => {
             if (!picked) return;
-            setFile(picked);
+            useChoices.setState({ file: picked });
             startOver();
         },
     });
 
     const setOption = (name, value) => {
-        setOptions({ ...options, [name]: value });
+        useChoices.setState({ options: { ...options, [name]: value } });
         startOver();
     };
 

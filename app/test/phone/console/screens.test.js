@@ -131,6 +131,21 @@ test("a product's fields bring their keypads, and a photo from the library is up
     expect(headers["Content-Type"]).toBe("multipart/form-data");
 });
 
+test("the field being typed in is scrolled clear of the keyboard", async () => {
+    const { press, screen } = await openConsole("products");
+    await press("New");
+    await screen.findByText("No channels yet");
+    const { DeviceEventEmitter, ScrollView, TextInput, View } = require("react-native");
+    TextInput.prototype.isFocused.mockImplementation(function () {
+        return this.props["aria-label"] === "Search channels";
+    });
+    View.prototype.measureLayout.mockImplementation(function (_parent, onMeasured) {
+        onMeasured(0, this.props.testID === "field-channelId" ? 480 : 0);
+    });
+    DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates: { screenY: 500, height: 300 } });
+    expect(ScrollView.prototype.scrollTo.mock.calls).toEqual([[{ y: 480 }]]);
+});
+
 test("a tap on the phone's map gives a place its coordinates", async () => {
     const { press, screen, fireEventAsync, layOutMap } = await openConsole("places");
     await press("New");

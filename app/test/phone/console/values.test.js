@@ -19,6 +19,11 @@ test.each(["", "north of the station", "35.68, 139.77"])("coordinates of %j are 
     });
 });
 
+test("a short map link is refused with the way to its coordinates", () => {
+    const { fields } = check("places", { name: "Stall", coordinates: "https://maps.app.goo.gl/abcdef" });
+    expect(fields.coordinates).toMatch(/holds no coordinates/);
+});
+
 test.each(["1.5", "12,34", "-3", "free"])("a price of %j is refused, not read as some other number", (priceTwd) => {
     expect(check("products", { priceTwd }).fields.priceTwd).toMatch(/whole number/);
 });

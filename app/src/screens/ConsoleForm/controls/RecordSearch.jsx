@@ -33,11 +33,12 @@ const useMatches = (kind, q) => {
  * @param {object} props
  * @param {string} props.kind
  * @param {boolean} props.isInvalid
+ * @param {React.Ref} props.inputRef
  * @param {(record: object) => void} props.onPick
  * @param {(search: string) => void} props.onCreate
  * @param {() => void} [props.onCancel]
  */
-const RecordSearch = ({ kind, isInvalid, onPick, onCreate, onCancel }) => {
+const RecordSearch = ({ kind, isInvalid, inputRef, onPick, onCreate, onCancel }) => {
     const { t } = useTranslation("console");
     const [search, setSearch] = useState("");
     const q = useDebounced(search.trim());
@@ -50,7 +51,13 @@ const RecordSearch = ({ kind, isInvalid, onPick, onCreate, onCancel }) => {
 
     return (
         <>
-            <SearchBox label={t(`kinds.${kind}.search`)} value={search} onChange={setSearch} isInvalid={isInvalid} />
+            <SearchBox
+                ref={inputRef}
+                label={t(`kinds.${kind}.search`)}
+                value={search}
+                onChange={setSearch}
+                isInvalid={isInvalid}
+            />
             {!records && <ErrorBanner error={error} onRetry={refetch} />}
             {records?.length === 0 && note(t(q === "" ? `kinds.${kind}.empty` : "form.nothingFound"))}
             {records?.length > 0 && (

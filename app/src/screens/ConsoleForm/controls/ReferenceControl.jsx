@@ -16,7 +16,8 @@ import RecordSearch from "./RecordSearch";
  * A field that points to another record: the one picked, or a search for one.
  * @param {import("../Field").ControlProps} props
  */
-const ReferenceControl = ({ field: { name, kind, fills }, editor, label, value, onChange, isInvalid, disabled }) => {
+const ReferenceControl = ({ field, editor, label, value, onChange, isInvalid, disabled, inputRef }) => {
+    const { name, kind, fills } = field;
     const { t } = useTranslation("console");
     const { create, edit } = useOpenForm();
     const [isChanging, setIsChanging] = useState(false);
@@ -52,6 +53,7 @@ const ReferenceControl = ({ field: { name, kind, fills }, editor, label, value, 
         return (
             <RecordSearch
                 kind={kind}
+                inputRef={inputRef}
                 isInvalid={isInvalid}
                 onPick={pick}
                 onCreate={(search) => create(kind, { name: search || undefined, asker })}

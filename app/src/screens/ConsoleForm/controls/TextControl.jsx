@@ -19,7 +19,7 @@ const INPUT_BY_TYPE = {
 
 /**
  * A text box with the keypad that its field needs.
- * @param {import("../Field").ControlProps & { inputRef: React.Ref }} props
+ * @param {import("../Field").ControlProps} props
  */
 const TextControl = ({ field, label, value, onChange, isInvalid, disabled, inputRef }) => (
     <Input
