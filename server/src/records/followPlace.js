@@ -1,4 +1,4 @@
-import { countyOf } from "../import/plan/county.js";
+import { countyOf } from "../places/county.js";
 import { changedFields, withCorrections } from "./corrections.js";
 import { findRecords } from "./read.js";
 import { saveRecords } from "./save.js";

@@ -1,7 +1,7 @@
 import { metresBetween } from "../../../../core/src/geo.js";
 import { COUNTY_LABELS } from "../../../../core/src/labels.js";
 import { quoted, RowRefusal } from "../errors.js";
-import { countyOf } from "./county.js";
+import { countyOf } from "../../places/county.js";
 import { differByInsert, differByTranslation, doorOf, formsOf, nameKey, namesAgree } from "./names.js";
 import { SAME_PLACE_METRES } from "./placeIndex.js";
 import { fieldsChangedSince } from "./sources.js";

@@ -1,6 +1,6 @@
 import { dayOf } from "../../../../core/src/taipeiTime.js";
 import { closureOf } from "../../hours/parse.js";
-import { countyOf } from "./county.js";
+import { countyOf } from "../../places/county.js";
 import { findPlace } from "./findPlace.js";
 import { fieldsChangedSince } from "./sources.js";
 

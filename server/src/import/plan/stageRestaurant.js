@@ -1,6 +1,6 @@
 import { COUNTY_LABELS } from "../../../../core/src/labels.js";
 import { RowRefusal } from "../errors.js";
-import { countyAt, countyOf } from "./county.js";
+import { countyAt, countyOf } from "../../places/county.js";
 import { publishing } from "./publishing.js";
 import { stagePlace } from "./stagePlace.js";
 

@@ -1,5 +1,5 @@
 import { createRequire } from "node:module";
-import { countyFromAddress, countyLocator } from "../../../../core/src/counties.js";
+import { countyFromAddress, countyLocator } from "../../../core/src/counties.js";
 
 let locate;
 
