@@ -1,10 +1,12 @@
 import { TAIWAN_BOUNDS } from "@foodmap/core/geo";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { createRef } from "react";
+import { Image, Platform } from "react-native";
 import MapCanvas from "../../src/components/molecules/MapCanvas/MapCanvas";
 import { PIN_LOOKS } from "../../src/components/molecules/MapCanvas/markerLooks";
 import { PIN_IMAGES } from "../../src/components/molecules/MapCanvas/pinImages";
 import "../../src/i18n/i18n";
+import { nativeMap } from "../support/mapsMock";
 
 const PIN = { key: "pin", lat: 25.04, lng: 121.51, count: 1, label: "Noodles", state: "open" };
 const CLUSTER = { key: "cluster", lat: 23, lng: 120.2, count: 12 };
@@ -33,12 +35,29 @@ test("a move asked for before the map is ready still happens, and reports the zo
     expect(onViewChange).toHaveBeenLastCalledWith(expect.objectContaining({ lat: 23, lng: 120.2, zoom: 16 }));
 });
 
-test("a pin is an image whose tap does not reach the map", () => {
+test("a map that is ready again, as Android's is after another screen, keeps its view and finishes its move", () => {
+    const [ref, onViewChange] = [createRef(), jest.fn()];
+    renderCanvas({ ref, onViewChange });
+    layOut();
+    act(() => ref.current.moveTo({ lat: 23, lng: 120.2, zoom: 16 }));
+    fireEvent(screen.getByTestId("native-map"), "mapReady");
+    expect(onViewChange).toHaveBeenLastCalledWith(expect.objectContaining({ lat: 23, zoom: 16 }));
+
+    nativeMap.isDetached = true;
+    act(() => ref.current.moveTo({ lat: 24, lng: 120.6, zoom: 15 }));
+    nativeMap.isDetached = false;
+    fireEvent(screen.getByTestId("native-map"), "mapReady");
+    expect(onViewChange).toHaveBeenLastCalledWith(expect.objectContaining({ lat: 24, zoom: 15 }));
+});
+
+test("a pin is an image, in a view on iOS, whose tap does not reach the map", () => {
     const onMarkerPress = jest.fn();
     renderCanvas({ markers: [PIN], onMarkerPress });
     layOut();
     const pin = screen.getByTestId("pin-open");
-    expect(pin.props).toMatchObject({ image: PIN_IMAGES.restaurantOpen, stopPropagation: true });
+    const drawn = { asProp: pin.props.image, asView: screen.UNSAFE_queryByType(Image)?.props.source };
+    expect(drawn).toEqual({ [Platform.OS === "ios" ? "asView" : "asProp"]: PIN_IMAGES.restaurantOpen });
+    expect(pin.props.stopPropagation).toBe(true);
     fireEvent.press(pin);
     expect(onMarkerPress).toHaveBeenCalledWith(PIN);
 });

@@ -1,11 +1,12 @@
-import { useCallback, useEffect, useImperativeHandle, useRef, useState } from "react";
+import { useCallback, useImperativeHandle, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import MapView, { Marker } from "react-native-maps";
+import MapView from "react-native-maps";
 import halo from "../../../../assets/pins/halo.png";
 import { cameraFor, regionOf, viewOfRegion } from "./camera";
+import ImageMarker from "./ImageMarker";
 import { labelOf, pinLookOf, testIdOf } from "./markerLooks";
-import PhoneMarker, { CENTRED } from "./PhoneMarker";
+import PhoneMarker from "./PhoneMarker";
 import { styles } from "./styles";
 import { useLatest } from "./useLatest";
 
@@ -33,21 +34,16 @@ const MapCanvas = ({ ref, style, ...props }) => {
     const latest = useLatest(props);
     const map = useRef(null);
     const [size, setSize] = useState(null);
-    const [isReady, setReady] = useState(false);
-    // A move asked for before the map is ready would be dropped, so it waits here.
-    const [target, setTarget] = useState(null);
-    const latestSize = useLatest(size);
+    const isReady = useRef(false);
+    // A map that is not ready drops a move, so the target is kept until the map has come to rest.
+    const unfinished = useRef(null);
 
-    useImperativeHandle(
-        ref,
-        () => ({ moveTo: (camera) => setTarget({ ...camera }), fitBounds: (bounds) => setTarget({ bounds }) }),
-        [],
-    );
-
-    useEffect(() => {
-        if (!isReady || !target) return;
-        map.current.animateToRegion(regionOf(cameraFor(target, latestSize.current), latestSize.current), MOVE_MS);
-    }, [isReady, target, latestSize]);
+    const regionFor = (target) => regionOf(cameraFor(target, size), size);
+    const moveTo = (target) => {
+        unfinished.current = target;
+        if (isReady.current) map.current.animateToRegion(regionFor(target), MOVE_MS);
+    };
+    useImperativeHandle(ref, () => ({ moveTo, fitBounds: (bounds) => moveTo({ bounds }) }));
 
     const pressMarker = useCallback(
         (key) => {
@@ -59,7 +55,19 @@ const MapCanvas = ({ ref, style, ...props }) => {
 
     const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setSize(layout);
     const report = (region) => props.onViewChange?.(viewOfRegion(region, size));
-    const initialRegion = size && regionOf(cameraFor(initialView, size), size);
+    const initialRegion = size && regionFor(initialView);
+
+    // Android's map is ready anew, where it was left, each time that its screen returns to the front.
+    const start = () => {
+        if (!isReady.current) report(initialRegion);
+        isReady.current = true;
+        if (unfinished.current) moveTo(unfinished.current);
+    };
+    const settle = (region) => {
+        if (isReady.current) unfinished.current = null;
+        report(region);
+    };
+
     const selected = markers.find(({ key }) => key === selectedKey);
 
     return (
@@ -78,23 +86,14 @@ const MapCanvas = ({ ref, style, ...props }) => {
                     moveOnMarkerPress={false}
                     rotateEnabled={false}
                     pitchEnabled={false}
-                    onMapReady={() => {
-                        setReady(true);
-                        report(initialRegion);
-                    }}
-                    onRegionChangeComplete={report}
+                    onMapReady={start}
+                    onRegionChangeComplete={settle}
                     onPress={({ nativeEvent: { coordinate } }) =>
                         onMapPress?.({ lat: coordinate.latitude, lng: coordinate.longitude })
                     }
                 >
                     {selected && (
-                        <Marker
-                            coordinate={{ latitude: selected.lat, longitude: selected.lng }}
-                            image={halo}
-                            anchor={CENTRED}
-                            tracksViewChanges={false}
-                            stopPropagation
-                        />
+                        <ImageMarker coordinate={{ latitude: selected.lat, longitude: selected.lng }} image={halo} />
                     )}
                     {markers.map((marker) => (
                         <PhoneMarker

@@ -2,11 +2,10 @@ import { memo, useState } from "react";
 import { View } from "react-native";
 import { Marker } from "react-native-maps";
 import AppText from "../../atoms/AppText/AppText";
+import ImageMarker, { CENTRED } from "./ImageMarker";
 import { clusterLookOf } from "./markerLooks";
 import { PIN_IMAGES } from "./pinImages";
 import { styles } from "./styles";
-
-export const CENTRED = { x: 0.5, y: 0.5 };
 
 /**
  * A pin or a cluster on the phone's map. Its props are plain values, so that it is redrawn only when one changes.
@@ -26,17 +25,15 @@ const PhoneMarker = ({ markerKey, lat, lng, count, look, label, testID, onPress 
         accessibilityLabel: label,
         accessibilityRole: "button",
         coordinate: { latitude: lat, longitude: lng },
-        anchor: CENTRED,
         zIndex: 1,
-        stopPropagation: true,
         onPress: () => onPress(markerKey),
     };
-    if (count === 1) return <Marker key="pin" {...common} image={PIN_IMAGES[look]} tracksViewChanges={false} />;
+    if (count === 1) return <ImageMarker {...common} image={PIN_IMAGES[look]} />;
 
     const { diameter, fontSize } = clusterLookOf(count);
     return (
         // A view that is not tracked until it has been drawn stays invisible.
-        <Marker key="cluster" {...common} tracksViewChanges={drawnCount !== count}>
+        <Marker {...common} stopPropagation anchor={CENTRED} tracksViewChanges={drawnCount !== count}>
             <View key={count} collapsable={false} style={styles.target} onLayout={() => setDrawnCount(count)}>
                 <View style={[styles.cluster, { width: diameter, height: diameter }]}>
                     <AppText weight="bold" color="onAction" allowFontScaling={false} style={{ fontSize }}>

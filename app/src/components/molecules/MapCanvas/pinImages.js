@@ -7,7 +7,7 @@ import restaurantClosing from "../../../../assets/pins/restaurantClosing.png";
 import restaurantOpen from "../../../../assets/pins/restaurantOpen.png";
 import restaurantUnknown from "../../../../assets/pins/restaurantUnknown.png";
 
-/** `PIN_LOOKS` as drawn by `npm run draw`. Image markers do not lag or flicker on Android as views do. */
+/** `PIN_LOOKS` as drawn by `npm run draw`. */
 export const PIN_IMAGES = {
     awardClosing,
     awardOpen,
