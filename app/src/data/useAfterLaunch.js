@@ -1,22 +1,18 @@
 import { useEffect } from "react";
-import { nearestTo } from "../domain/area";
-import { select } from "../domain/filters";
-import { restaurantSource } from "../domain/sources";
 import { loadGestures } from "../platform/gestures";
 import { keepAppOffline } from "../platform/offlineCopy";
 import { track } from "./analytics";
-import { useCatalogueStore } from "./catalogue/catalogueStore";
+import { countyAt } from "./countyAt";
 import { useCatalogue } from "./useCatalogue";
 import { useLocationStore } from "./useLocation";
+import { preferences } from "./usePreferences";
 
 const AFTER_FIRST_PINS_MS = 1000;
 
-// The nearest restaurant's county is near enough for a count, and needs no outlines on the phone.
-const trackCounty = () => {
+const trackCounty = async () => {
     const { position } = useLocationStore.getState();
-    const nearest =
-        position && nearestTo(select(restaurantSource(useCatalogueStore.getState().catalogue), {}), position);
-    if (nearest) track("located", { county: nearest.county });
+    const county = position && preferences.get().analytics && (await countyAt(position));
+    if (county) track("located", { county });
 };
 
 const useSoonAfter = (isDue, job) =>

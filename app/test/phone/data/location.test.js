@@ -56,11 +56,11 @@ test("permission given in the system's settings is noticed on return, without as
     expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
 });
 
-test("only the county leaves the phone, and nothing of the position is stored", async () => {
-    const { pass, server, disk, requestsTo } = await locateWith(async () => fix(TAIPEI));
+test("only the diner's own county leaves the phone, and nothing of the position is stored", async () => {
+    const { pass, server, disk, requestsTo } = await locateWith(async () => fix({ lat: 22.993, lng: 120.203 }));
     await pass(20_000);
 
     const events = requestsTo("POST /events").flatMap(({ body }) => body.events);
-    expect(events).toContainEqual({ name: "located", at: expect.any(String), county: "taipei" });
-    expect(JSON.stringify([server.requests, disk])).not.toMatch(/25\.041|121\.517/);
+    expect(events).toContainEqual({ name: "located", at: expect.any(String), county: "tainan" });
+    expect(JSON.stringify([server.requests, disk])).not.toMatch(/22\.993|120\.203/);
 });
