@@ -23,6 +23,10 @@ afterEach(quit);
 export const renderApp = async ({ position, url = null, language = "en", disk = {}, prepare, ...options } = {}) => {
     quit();
     jest.resetModules();
+    // Loading the testing library puts a fake clock back to the real time.
+    const startedAt = Date.now();
+    const library = require("@testing-library/react-native/pure");
+    if (Date.isFake) jest.setSystemTime(startedAt);
     const server = options.server ?? fakeServer(options);
 
     const Location = require("expo-location");
@@ -38,7 +42,6 @@ export const renderApp = async ({ position, url = null, language = "en", disk = 
     require("../../src/data/api").api.defaults.adapter = server.adapter;
     prepare?.();
 
-    const library = require("@testing-library/react-native/pure");
     library.configure({ asyncUtilTimeout: 10_000 });
     const { createElement } = require("react");
     const { queryClient } = require("../../src/data/queryClient");

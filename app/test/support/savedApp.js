@@ -47,19 +47,12 @@ export const diskWithSaved = (...records) => {
  * Starts the app on the Saved tab, which shows a restaurant, its status and a product without needing the map.
  * @param {object} [options] For `renderApp`
  */
-export const renderSaved = async ({ prepare, ...options } = {}) => {
-    const startedAt = Date.now();
+export const renderSaved = async (options) => {
     const app = await renderApp({
         url: "foodmap://saved",
         catalogue: CATALOGUE,
         statuses: { p1: { state: "open" } },
         disk: diskWithSaved(NOODLES, PUDDING),
-        prepare: () => {
-            // Loading the testing library puts a fake clock back to the real time.
-            require("@testing-library/react-native/pure");
-            if (Date.isFake) jest.setSystemTime(startedAt);
-            prepare?.();
-        },
         ...options,
     });
     const { AppState } = require("react-native");

@@ -90,6 +90,8 @@ export const nextExpiry = (placeIds) => {
     const [{ answers }, now] = [useStatusCache.getState(), serverNow()];
     return placeIds.reduce((soonest, placeId) => {
         const answer = answers.get(placeId);
-        return answer ? Math.min(soonest, isUsable(answer, now) ? staleAt(answer) : dueAt(answer)) : soonest;
+        if (!answer) return soonest;
+        if (isFromFuture(answer, now)) return Math.min(soonest, now);
+        return Math.min(soonest, isUsable(answer, now) ? staleAt(answer) : dueAt(answer));
     }, Infinity);
 };

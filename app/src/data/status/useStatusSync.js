@@ -2,7 +2,7 @@ import { STATUS_BATCH_SIZE } from "@foodmap/core/limits";
 import { useQuery } from "@tanstack/react-query";
 import { create } from "zustand";
 import { api, ApiError } from "../api";
-import { correctClock, serverNow } from "../clock";
+import { correctClock, serverNow, useNow } from "../clock";
 import { retryDelay } from "../queryClient";
 import { createTurns } from "../turns";
 import { useConnection } from "../useConnection";
@@ -51,6 +51,8 @@ const askForVisible = async () => {
 /** Keeps the status of every visible place fresh, and tries again after a failure. */
 export const useStatusSync = () => {
     useWatchers();
+    // Timers stand still while a device sleeps, so the wait is worked out again each minute.
+    useNow();
     const { isOnline } = useConnection();
     const placeIds = visibleIds();
 

@@ -50,6 +50,18 @@ test("a status that went stale in the background is not shown on return", async 
     expect(screen.queryByText("Open now")).toBeNull();
 });
 
+test.each([
+    ["sleeps for an hour", 60 * MINUTE],
+    ["has its clock put back", -60 * MINUTE],
+])("a device that %s with the app in front asks again within a minute", async (_, jump) => {
+    const { screen, pass, requestsTo } = await renderSaved();
+    await screen.findByText("Open now");
+    jest.setSystemTime(NOON + jump);
+    await pass(MINUTE + 2000);
+    expect(requestsTo(STATUS)).toHaveLength(2);
+    expect(screen.getByText("Open now")).toBeTruthy();
+});
+
 test("a shop closes on the minute, with no request", async () => {
     const changes = [[(NOON + MINUTE) / 1000, "closed"]];
     const { screen, pass, requestsTo } = await renderSaved({ statuses: openSince(NOON, { changes }) });
