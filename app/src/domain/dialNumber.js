@@ -19,3 +19,12 @@ export const dialNumber = (phone) => {
     // The tourism data writes some mobile numbers as 886-9-0912-345678.
     return number.replace(/^\+?886(90(?=9\d{8}$)|0)?(?=\d{7})/, "+886");
 };
+
+/**
+ * A phone field as people in Taiwan write it, without the country code that government files put first.
+ * @param {string} phone
+ */
+export const localNumber = (phone) =>
+    dialNumber(phone).startsWith("+886")
+        ? phone.replace(/^\+?886[-\s]*(9-(?=09))?(\(0\)|0)?/, "0").replace(/^09-/, "09")
+        : phone;

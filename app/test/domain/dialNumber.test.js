@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { dialNumber } from "../../src/domain/dialNumber.js";
+import { dialNumber, localNumber } from "../../src/domain/dialNumber.js";
 
 for (const [phone, dialled] of [
     ["02-2321-8928", "0223218928"],
@@ -19,4 +19,15 @@ for (const [phone, dialled] of [
     ["1999", "1999"],
 ]) {
     test(`${phone} is dialled as ${dialled}`, () => assert.equal(dialNumber(phone), dialled));
+}
+
+for (const [phone, shown] of [
+    ["886-6-2223333#12", "06-2223333#12"],
+    ["+886 (0)2 2321 8928", "02 2321 8928"],
+    ["886-9-12345678", "0912345678"],
+    ["886-9-0912-345678", "0912-345678"],
+    ["(06) 222-3333", "(06) 222-3333"],
+    ["886-1234", "886-1234"],
+]) {
+    test(`${phone} is shown as ${shown}`, () => assert.equal(localNumber(phone), shown));
 }

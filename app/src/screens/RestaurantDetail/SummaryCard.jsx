@@ -12,6 +12,7 @@ import StatusLine from "../../components/molecules/StatusLine/StatusLine";
 import { useNow } from "../../data/clock";
 import { useCatalogue } from "../../data/useCatalogue";
 import { useStatuses } from "../../data/useStatuses";
+import { localNumber } from "../../domain/dialNumber";
 import { guideOf } from "../../domain/guide";
 import { hoursToday } from "../../domain/hoursFacts";
 import { dayHoursText } from "../../i18n/statusText";
@@ -83,7 +84,7 @@ const SummaryCard = ({ restaurant }) => {
             </View>
             {Boolean(phone) && (
                 <IconRow icon="call-outline" {...FACT}>
-                    {phone}
+                    {localNumber(phone)}
                 </IconRow>
             )}
             {status && <HoursWarnings status={status} now={now} />}
