@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { STATUS_BATCH_SIZE } from "../core/src/limits.js";
+import { MINUTE_MS } from "../core/src/taipeiTime.js";
 import { browserTest } from "./support/app.js";
 import {
     button,
-    checkbox,
     expectResults,
     expectRows,
     expectShown,
@@ -59,11 +59,15 @@ browserTest("Open at takes a time in the coming week, and refuses one that has p
     await page.getByRole("radio", { name: "Fri" }).click();
     await page.getByLabel("Exact time").fill("1845");
     await button(page, "Apply").click();
+    // The pins no longer tell of the present, so the time must be in plain sight.
+    await expectText(shown(page, "open-line"), /Fri 18:45 · \d open/);
+    const chip = button(page, "Remove filter: Open at 18:45, Fri");
+    assert.ok((await chip.boundingBox()).x >= 0);
     await pinOf(page, "Dinner, Open").click();
     await expectText(shown(page, "pin-sheet"), /Open · until 22:00/);
     assert.equal(await pinOf(page, "Lunch").count(), 0);
 
-    await checkbox(page, "Open at 18:45, Fri").click();
+    await chip.click();
     await pinOf(page, "Dinner, Closed now").waitFor();
 });
 
@@ -91,4 +95,19 @@ browserTest("past 300 in view the map asks to zoom in, and the list fills as it 
     await expectText(shown(page, "open-line"), /\d+ open/);
     await expectShown(page, "pin-closed", 0);
     assert.ok(statusBatches(requests).every((batch) => batch.length <= STATUS_BATCH_SIZE));
+});
+
+browserTest("a quarter of an hour later, the list does not count rows that it has not asked about again", async (t) => {
+    const app = await startGuide(t);
+    for (let index = 0; index < 15; index++) await app.addShop(`Shop ${index}`, { hours: "06:00-22:00" });
+    const { page } = await app.open(null);
+    await page.clock.install({ time: app.clock() });
+    await page.goto("/");
+    await shown(page, "list-toggle").click();
+    await shown(page, "open-now").click();
+    await expectText(shown(page, "open-line"), /15 open · 0 unknown/);
+
+    app.clock.advance(16 * MINUTE_MS);
+    await page.clock.fastForward(16 * MINUTE_MS);
+    await expectText(shown(page, "open-line"), /(?<!\d)\d open · 0 unknown/);
 });

@@ -5,6 +5,7 @@ import { createRequire } from "node:module";
 export const VIEWPORTS = {
     small: { width: 320, height: 568 },
     phone: { width: 390, height: 844 },
+    sideways: { width: 844, height: 390 },
     desktop: { width: 1280, height: 800 },
 };
 

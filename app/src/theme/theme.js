@@ -73,6 +73,7 @@ export const sizes = {
     largeCluster: 42,
     userDot: 16,
     wideFrom: 600,
+    shortBelow: 480,
     content: 960,
 };
 

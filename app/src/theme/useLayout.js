@@ -5,5 +5,7 @@ import { sizes } from "./theme";
 export const useLayout = () => {
     const { width, height } = useWindowDimensions();
     const isWide = width >= sizes.wideFrom;
-    return { width, height, isWide, columns: isWide ? 2 : 1 };
+    // A phone on its side.
+    const isShort = height < sizes.shortBelow && width > height;
+    return { width, height, isWide, isShort, columns: isWide ? 2 : 1 };
 };

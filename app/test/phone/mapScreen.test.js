@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import { renderApp } from "../support/renderApp";
 import { NOODLES } from "../support/savedApp";
 
@@ -102,9 +103,37 @@ test("search shows the result that is picked on the map", async () => {
     expect(await screen.findByTestId("pin-sheet")).toHaveTextContent(/Bean Café/);
 });
 
-test("a build with no map shows the list, says why, and opens search results directly", async () => {
-    const availability = "../../src/components/molecules/MapCanvas/availability";
-    const prepare = () => (require(availability).isMapAvailable = false);
+test("a sheet shrinks to what the keyboard leaves, so that Apply stays in view", async () => {
+    const { screen, fireEventAsync, press } = await renderMap();
+    await press("button", "Open at…");
+    const room = await screen.findByTestId("sheet-room");
+    await fireEventAsync(room, "layout", { nativeEvent: { layout: { width: 390, height: 300 } } });
+    const [panel] = room.findAll(({ props }) => props.style?.maxHeight);
+    expect(panel.props.style.maxHeight).toBeLessThan(300);
+});
+
+test("a sheet stays sideways on a phone that is, and Android's Back closes it", async () => {
+    const { screen, act, press } = await renderMap();
+    await press("button", "Filters");
+    const modal = screen.UNSAFE_getByType(require("react-native").Modal);
+    expect(modal.props.supportedOrientations).toContain("landscape");
+    await act(async () => modal.props.onRequestClose());
+    expect(screen.queryByText("Clear")).toBeNull();
+});
+
+const withoutMapsKey = () => (require("expo-constants").default.expoConfig.extra.hasAndroidMapsKey = false);
+
+test("only Android needs a maps key", async () => {
+    const { screen } = await renderMap({ prepare: withoutMapsKey });
+    await screen.findByTestId("result-count");
+    expect(screen.queryAllByTestId("map", { includeHiddenElements: true })).toHaveLength(Platform.OS === "ios" ? 1 : 0);
+});
+
+test("an Android build with no maps key shows the list, says why, and opens search results directly", async () => {
+    const prepare = () => {
+        require("react-native").Platform.OS = "android";
+        withoutMapsKey();
+    };
     const { screen, fireEventAsync, press, pressId } = await renderMap({ prepare });
     await screen.findByText("330 m");
     expect(screen.getAllByTestId("restaurant-row")).toHaveLength(2);

@@ -13,5 +13,6 @@ export const styles = StyleSheet.create({
         paddingVertical: spacing.xxs,
         outlineOffset: -spacing.xxs,
     },
+    shortTab: { flexDirection: "row", gap: spacing.xs, minHeight: sizes.target },
     label: { maxWidth: "100%", textAlign: "center" },
 });

@@ -15,7 +15,9 @@ const LiftedNote = ({ mode }) => {
     const [filters, setFilters] = useFilters(mode);
     if (lifted?.restaurantId !== selectedId || lifted.after !== filters) return null;
     const action = { title: t("common:undo"), onPress: () => setFilters(lifted.before) };
-    return <Banner isInset icon="options-outline" message={t("filtersLifted")} action={action} style={styles.card} />;
+    return (
+        <Banner isInset icon="options-outline" message={t("filtersLifted")} action={action} style={styles.sheetNote} />
+    );
 };
 
 export default LiftedNote;

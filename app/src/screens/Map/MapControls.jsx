@@ -15,7 +15,7 @@ import { useLocate } from "./useLocate";
  * @param {import("./mapState").Mode} props.mode
  * @param {import("../../domain/filters").Selection} props.selection
  * @param {boolean} props.isListShown
- * @param {boolean} props.hasCount False until there is a catalogue, and while the filter sheet shows the count
+ * @param {boolean} props.hasCount False while the catalogue loads, and while the filter sheet shows the count
  * @param {number} props.lift The height of the sheet under them
  */
 const MapControls = ({ mode, selection, isListShown, hasCount, lift }) => {

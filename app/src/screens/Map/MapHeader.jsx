@@ -1,4 +1,3 @@
-import { clockText, dayOf, minuteOf } from "@foodmap/core/taipeiTime";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -7,10 +6,9 @@ import IconButton from "../../components/atoms/IconButton/IconButton";
 import Pill from "../../components/atoms/Pill/Pill";
 import FilterBar from "../../components/molecules/FilterBar/FilterBar";
 import Header from "../../components/molecules/Header/Header";
-import { useNow } from "../../data/clock";
 import { withOpen } from "../../domain/openFilter";
-import { dayName } from "../../i18n/statusText";
 import { styles } from "./styles";
+import { useChosenTime } from "./useChosenTime";
 
 const QUICK_GROUPS = { restaurants: ["price"], awards: ["price", "category"] };
 
@@ -25,12 +23,12 @@ const QUICK_GROUPS = { restaurants: ["price"], awards: ["price", "category"] };
 const MapHeader = ({ mode, results: { source, filters, changeFilters, open }, edition, onOpenSheet }) => {
     const { t } = useTranslation("map");
     const navigation = useNavigation();
-    const today = dayOf(useNow());
+    const when = useChosenTime(open.at);
     const title = t(`common:tabs.${mode}`);
 
     const titleWithEdition = edition && (
         <View style={styles.titleRow}>
-            <AppText role="heading" variant="title" color="onAction">
+            <AppText role="heading" variant="header" color="onAction">
                 {title}
             </AppText>
             <Pill
@@ -44,20 +42,22 @@ const MapHeader = ({ mode, results: { source, filters, changeFilters, open }, ed
         </View>
     );
 
-    const when = open.at !== null && { day: dayName(t, dayOf(open.at), today), time: clockText(minuteOf(open.at)) };
-    const openPill = !when ? (
+    const isOpenNow = open.isOn && !when;
+    const openPill = (
         <Pill
             testID="open-now"
             title={t("open.now")}
-            isOn={open.isOn}
-            onPress={() => changeFilters(withOpen(filters, open.isOn ? null : "now"))}
+            isOn={isOpenNow}
+            onPress={() => changeFilters(withOpen(filters, isOpenNow ? null : "now"))}
         />
-    ) : (
+    );
+    const timeChip = when && (
         <Pill
             isOn
+            role="button"
             icon="time-outline"
             title={t("open.when", when)}
-            label={t("open.atTime", when)}
+            label={t("filters:remove", { name: t("open.atTime", when) })}
             trailingIcon="close"
             onPress={() => changeFilters(withOpen(filters, null))}
         />
@@ -73,6 +73,7 @@ const MapHeader = ({ mode, results: { source, filters, changeFilters, open }, ed
                 filters={filters}
                 quickGroups={QUICK_GROUPS[mode]}
                 before={openPill}
+                firstChip={timeChip}
                 after={
                     <Pill role="button" icon="time-outline" title={t("open.at")} onPress={() => onOpenSheet("time")} />
                 }

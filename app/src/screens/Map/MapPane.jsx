@@ -1,5 +1,4 @@
 import { isWithin } from "@foodmap/core/geo";
-import { useIsFocused } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -9,7 +8,6 @@ import { nearestTo } from "../../domain/area";
 import { expand, markerOf, viewOf } from "../../domain/clusters";
 import { clearOfSheet } from "../../domain/surroundings";
 import { useLayout } from "../../theme/useLayout";
-import LiftedNote from "./LiftedNote";
 import { updateMap } from "./mapState";
 import OpenLine from "./OpenLine";
 import SpotSheet from "./SpotSheet";
@@ -30,14 +28,13 @@ const isUnderSheet = ({ lat }, { north, south }) => (north - lat) / (north - sou
  * @param {import("./mapState").Mode} props.mode
  * @param {import("../../domain/filters").Selection} props.selection
  * @param {{ isOn: boolean, at: number | null }} props.open
- * @param {object} [props.selected] The restaurant whose sheet is up
+ * @param {object} [props.selected] The restaurant whose sheet is up. The hints make way for it
  * @param {boolean} props.isCovered By the list: the map keeps its place, but draws and asks for nothing
  * @param {React.ReactNode} [props.notice] Why there is nothing to show
  * @param {(restaurant: object) => void} props.onOpenDetail
  */
 const MapPane = ({ mode, selection, open, selected, isCovered, notice, onOpenDetail }) => {
     const { t } = useTranslation("map");
-    const isFocused = useIsFocused();
     const { isWide } = useLayout();
     const camera = useCamera(mode, selection);
     const view = isCovered ? null : camera.view;
@@ -85,11 +82,10 @@ const MapPane = ({ mode, selection, open, selected, isCovered, notice, onOpenDet
             />
             <View style={[styles.hints, isWide && styles.besideZoom]}>
                 {Boolean(notice) && <View style={[styles.card, styles.shrink]}>{notice}</View>}
-                <LiftedNote mode={mode} />
-                {tally && selection.count > 0 && (
-                    <OpenLine isInset tally={tally} style={styles.card} onZoomIn={zoomIn} />
+                {tally && selection.count > 0 && !selected && (
+                    <OpenLine isInset tally={tally} at={open.at} style={styles.card} onZoomIn={zoomIn} />
                 )}
-                {isViewEmpty && (
+                {isViewEmpty && !selected && (
                     <Button
                         variant="quiet"
                         icon="navigate"
@@ -99,7 +95,7 @@ const MapPane = ({ mode, selection, open, selected, isCovered, notice, onOpenDet
                     />
                 )}
             </View>
-            {spot && isFocused && !selected && (
+            {spot && !selected && (
                 <SpotSheet restaurants={spot} at={open.at} onPress={onOpenDetail} onClose={() => setSpot(null)} />
             )}
         </View>

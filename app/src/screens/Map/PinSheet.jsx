@@ -6,6 +6,7 @@ import RestaurantActions from "../../components/molecules/RestaurantActions/Rest
 import SaveButton from "../../components/molecules/SaveButton/SaveButton";
 import SlidingPanel from "../../components/molecules/SlidingPanel/SlidingPanel";
 import { sizes } from "../../theme/theme";
+import LiftedNote from "./LiftedNote";
 import PinSummary from "./PinSummary";
 import { styles } from "./styles";
 
@@ -15,13 +16,14 @@ const KEPT_CLEAR = 2 * sizes.target;
 /**
  * The chosen pin's restaurant, at the bottom of the map. Tapping it opens the detail.
  * @param {object} props
+ * @param {import("./mapState").Mode} props.mode
  * @param {object} props.restaurant
  * @param {number | null} props.at The time that the diner chose in place of now
  * @param {(restaurant: object) => void} props.onPress
  * @param {() => void} props.onClose
  * @param {(height: number) => void} props.onHeight
  */
-const PinSheet = ({ restaurant, at, onPress, onClose, onHeight }) => {
+const PinSheet = ({ mode, restaurant, at, onPress, onClose, onHeight }) => {
     const { t } = useTranslation();
     const [room, setRoom] = useState(Infinity);
     const [contentHeight, setContentHeight] = useState(0);
@@ -40,10 +42,13 @@ const PinSheet = ({ restaurant, at, onPress, onClose, onHeight }) => {
                         style={isTall && { maxHeight: room }}
                         onContentSizeChange={(_, height) => setContentHeight(height)}
                     >
-                        <PinSummary restaurant={restaurant} at={at} onPress={onPress} />
-                        <View style={styles.corner}>
-                            <SaveButton kind="restaurant" record={restaurant} />
-                            <IconButton icon="close" label={t("close")} onPress={onClose} />
+                        <LiftedNote mode={mode} />
+                        <View>
+                            <PinSummary restaurant={restaurant} at={at} onPress={onPress} />
+                            <View style={styles.corner}>
+                                <SaveButton kind="restaurant" record={restaurant} />
+                                <IconButton icon="close" label={t("close")} onPress={onClose} />
+                            </View>
                         </View>
                         <View style={styles.sheetActions}>
                             <RestaurantActions isBrief restaurant={restaurant} />

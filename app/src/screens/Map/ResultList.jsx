@@ -39,7 +39,7 @@ const ResultList = ({ selection, filters, isOpenOnly, at, isBesideMap, onOpenDet
     return (
         <>
             <LocationNote />
-            {tally && !isBesideMap && <OpenLine tally={tally} />}
+            {tally && !isBesideMap && <OpenLine tally={tally} at={at} />}
             <RestaurantList
                 ref={list}
                 restaurants={rows}

@@ -104,11 +104,12 @@ const MapScreen = ({ mode }) => {
                         mode={mode}
                         isListShown={isListShown}
                         selection={selection}
-                        hasCount={phase === "ready" && sheet !== "filters"}
+                        hasCount={phase !== "loading" && sheet !== "filters"}
                         lift={selected ? pinSheetHeight : 0}
                     />
                     {selected && (
                         <PinSheet
+                            mode={mode}
                             restaurant={selected}
                             at={open.at}
                             onPress={openDetail}

@@ -43,6 +43,7 @@ export const styles = StyleSheet.create({
 
     sheetLayer: { ...layer, alignItems: "center", pointerEvents: "box-none" },
     sheetColumn: { flex: 1, width: "100%", maxWidth: sizes.sheet, pointerEvents: "box-none" },
+    sheetNote: { marginHorizontal: spacing.xxl },
     summary: {
         gap: spacing.xs,
         paddingHorizontal: spacing.xxl,

@@ -45,10 +45,13 @@ export const useOpenRows = (sorted, { isOn, at }) => {
     if (answered > progress.checked) setProgress({ ...progress, checked: answered });
 
     const isChecking = batch.length > 0;
+    // A row whose status has lapsed is asked about again only once it is on screen, and is not counted until then.
+    const counted = states.filter((_, index) => !statusOf.isPending(sorted[index].placeId));
+    const isUncounted = isChecking ? rows.length === 0 : counted.length === 0 && states.length > 0;
     return {
         rows,
         isChecking,
-        tally: isOn ? (isChecking && rows.length === 0 ? "checking" : tallyOf(states)) : null,
+        tally: isOn ? (isUncounted ? "checking" : tallyOf(counted)) : null,
         loadMore: () => isOn && setProgress({ ...progress, wanted: rows.length + ROWS_AHEAD }),
     };
 };

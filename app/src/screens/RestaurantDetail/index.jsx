@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import IconButton from "../../components/atoms/IconButton/IconButton";
 import CatalogueWait from "../../components/molecules/CatalogueWait/CatalogueWait";
 import EmptyState from "../../components/molecules/EmptyState/EmptyState";
@@ -9,15 +10,18 @@ import Screen from "../../components/molecules/Screen/Screen";
 import { useRecord } from "../../data/useRecord";
 import { useGoBack } from "../../navigation/useGoBack";
 import { shareLink } from "../../platform/links";
+import { useLayout } from "../../theme/useLayout";
 import AwardsCard from "./AwardsCard";
 import HoursCard from "./HoursCard";
 import RecommendationsCard from "./RecommendationsCard";
+import { styles } from "./styles";
 import SummaryCard from "./SummaryCard";
 
 /** Everything about one restaurant. A link may open it before the catalogue has come, or after it was removed. */
 const RestaurantDetail = ({ navigation, route }) => {
     const { t } = useTranslation("restaurant");
     const goBack = useGoBack();
+    const { isWide } = useLayout();
     const { id } = route.params;
     const { record: restaurant, phase, refresh } = useRecord("restaurants", id);
     const title = restaurant?.name ?? t("title");
@@ -48,10 +52,16 @@ const RestaurantDetail = ({ navigation, route }) => {
 
     return (
         <Screen testID="restaurant-detail" header={header}>
-            <SummaryCard restaurant={restaurant} />
-            <RecommendationsCard restaurantId={id} />
-            <HoursCard restaurant={restaurant} />
-            <AwardsCard restaurantId={id} />
+            <View style={[styles.cards, isWide && styles.columns]}>
+                <View style={[styles.cards, isWide && styles.fill]}>
+                    <SummaryCard restaurant={restaurant} />
+                    <RecommendationsCard restaurantId={id} />
+                </View>
+                <View style={[styles.cards, isWide && styles.fill]}>
+                    <HoursCard restaurant={restaurant} />
+                    <AwardsCard restaurantId={id} />
+                </View>
+            </View>
         </Screen>
     );
 };

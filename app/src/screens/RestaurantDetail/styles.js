@@ -3,6 +3,8 @@ import { spacing } from "../../theme/theme";
 
 export const styles = StyleSheet.create({
     fill: { flex: 1 },
+    cards: { gap: spacing.lg },
+    columns: { flexDirection: "row" },
     withButton: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
     // Its target overhangs the line of text, so that the lines stay evenly spaced.
     lineButton: { marginVertical: -spacing.lg },

@@ -1,16 +1,22 @@
 import { Text } from "react-native";
-import { colorStyles, styles, weightStyles } from "./styles";
+import { BAR_TEXT_SCALE, colorStyles, styles, weightStyles } from "./styles";
+
+const MOST_GROWTH = { header: BAR_TEXT_SCALE, tab: BAR_TEXT_SCALE };
 
 /**
  * All of the app's text. Other props go to `Text`.
  * @param {object} props
- * @param {"display" | "title" | "subtitle" | "heading" | "body" | "small" | "caption" | "tag"} [props.variant]
+ * @param {"display" | "title" | "subtitle" | "heading" | "body" | "small" | "caption" | "tag" | "header" | "tab"} [props.variant]
  *     `heading` is the uppercase label over a field or a group
  * @param {string} [props.color] A key of the theme's `colors`
  * @param {"regular" | "semibold" | "bold"} [props.weight] In place of the variant's own
  */
 const AppText = ({ variant = "body", color, weight, style, ...rest }) => (
-    <Text style={[styles[variant], colorStyles[color], weightStyles[weight], style]} {...rest} />
+    <Text
+        maxFontSizeMultiplier={MOST_GROWTH[variant]}
+        style={[styles[variant], colorStyles[color], weightStyles[weight], style]}
+        {...rest}
+    />
 );
 
 export default AppText;

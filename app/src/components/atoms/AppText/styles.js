@@ -6,12 +6,15 @@ import { colors, fontSizes } from "../../../theme/theme";
 // Tall enough that Chinese characters are not clipped.
 const LINE_HEIGHT = 1.4;
 
-const type = (size, fontWeight) => ({
+/** The most that text grows in a header or the tab bar, where a word has no second line to go to. */
+export const BAR_TEXT_SCALE = 1.5;
+
+const type = (size, fontWeight, most) => ({
     color: colors.text,
     fontFamily,
-    fontSize: scaleText(size),
+    fontSize: scaleText(size, most),
     fontWeight,
-    lineHeight: scaleText(Math.round(size * LINE_HEIGHT)),
+    lineHeight: scaleText(Math.round(size * LINE_HEIGHT), most),
 });
 
 export const styles = StyleSheet.create({
@@ -23,6 +26,8 @@ export const styles = StyleSheet.create({
     small: type(fontSizes.label, "400"),
     caption: type(fontSizes.caption, "400"),
     tag: type(fontSizes.tag, "600"),
+    header: type(fontSizes.title, "700", BAR_TEXT_SCALE),
+    tab: type(fontSizes.tag, "600", BAR_TEXT_SCALE),
 });
 
 export const weightStyles = StyleSheet.create({

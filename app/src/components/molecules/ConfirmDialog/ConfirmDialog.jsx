@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { sizes } from "../../../theme/theme";
 import AppText from "../../atoms/AppText/AppText";
 import Button from "../../atoms/Button/Button";
 import Icon from "../../atoms/Icon/Icon";
+import Overlay from "../../atoms/Overlay/Overlay";
 import { styles } from "./styles";
 
 /**
@@ -35,7 +36,7 @@ const ConfirmDialog = ({
     const { t } = useTranslation();
     if (!isOpen) return null;
     return (
-        <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onCancel}>
+        <Overlay label={title} onDismiss={onCancel}>
             <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
                 <View style={styles.dialog}>
                     <View style={styles.iconCircle}>
@@ -67,7 +68,7 @@ const ConfirmDialog = ({
                     </View>
                 </View>
             </ScrollView>
-        </Modal>
+        </Overlay>
     );
 };
 

@@ -20,10 +20,11 @@ const offeredValues = (source, group) => (group === "price" ? PRICE_LEVELS : val
  * @param {string[]} [props.quickGroups] Groups with a one-tap pill for each value. Only the first is in the first row
  * @param {React.ReactNode} [props.before] Pills after the filter button
  * @param {React.ReactNode} [props.after] Pills at the end of the first row
+ * @param {React.ReactNode} [props.firstChip] A removable filter that is not one of the source's groups
  */
-const FilterBar = ({ source, filters, onChange, onOpenSheet, quickGroups = [], before, after }) => {
+const FilterBar = ({ source, filters, onChange, onOpenSheet, quickGroups = [], before, after, firstChip }) => {
     const { t } = useTranslation("filters");
-    const { isWide } = useLayout();
+    const { isWide, isShort } = useLayout();
     const labelOf = useFilterLabel();
     const toggle = (group, value) => () => onChange(toggleValue(filters, group, value));
 
@@ -57,17 +58,25 @@ const FilterBar = ({ source, filters, onChange, onOpenSheet, quickGroups = [], b
                 />
             )),
     );
-    const secondRow = [...chips, ...otherPills.flat()];
+    const hasSecondRow = Boolean(firstChip) || chips.length + otherPills.flat().length > 0;
+    const secondRow = (
+        <>
+            {firstChip}
+            {chips}
+            {otherPills.flat()}
+        </>
+    );
 
     return (
-        <View style={isWide && styles.wrapping}>
+        <View style={isWide && !isShort && styles.wrapping}>
             <PillRow>
                 <Pill role="button" icon="options-outline" label={t("title")} onPress={onOpenSheet} />
                 {before}
                 {firstPills}
                 {after}
+                {isShort && secondRow}
             </PillRow>
-            {secondRow.length > 0 && <PillRow>{secondRow}</PillRow>}
+            {!isShort && hasSecondRow && <PillRow>{secondRow}</PillRow>}
         </View>
     );
 };

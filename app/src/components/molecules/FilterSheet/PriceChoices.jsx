@@ -21,25 +21,24 @@ const PriceChoices = ({ chosen, counts, onToggle }) => {
                 const isOn = chosen.includes(level);
                 const quietInk = isOn ? "onAction" : "muted";
                 return (
-                    <Touchable
-                        key={level}
-                        role="checkbox"
-                        aria-checked={isOn}
-                        style={[styles.tile, isOn && styles.tileOn]}
-                        onPress={() => onToggle(level)}
-                    >
-                        <View style={styles.tileWords}>
+                    <View key={level} style={styles.cell}>
+                        <Touchable
+                            role="checkbox"
+                            aria-checked={isOn}
+                            style={[styles.tile, isOn && styles.tileOn]}
+                            onPress={() => onToggle(level)}
+                        >
                             <AppText weight="bold" color={isOn ? "onAction" : "text"}>
                                 {priceSigns(level)}
                             </AppText>
                             <AppText variant="caption" color={quietInk}>
                                 {priceBand(t, level)}
                             </AppText>
-                        </View>
-                        <AppText variant="caption" color={quietInk}>
-                            {counts[level] ?? 0}
-                        </AppText>
-                    </Touchable>
+                            <AppText variant="caption" color={quietInk} style={styles.tileCount}>
+                                {counts[level] ?? 0}
+                            </AppText>
+                        </Touchable>
+                    </View>
                 );
             })}
         </View>

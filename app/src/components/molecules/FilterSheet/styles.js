@@ -4,12 +4,10 @@ import { colors, radii, sizes, spacing } from "../../../theme/theme";
 export const styles = StyleSheet.create({
     group: { gap: spacing.xs },
     chips: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xs },
-    tiles: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+    tiles: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.xxs },
+    // Two to a row, or one when large text needs the room.
+    cell: { flexGrow: 1, flexShrink: 1, minWidth: "50%", padding: spacing.xxs },
     tile: {
-        flexGrow: 1,
-        flexBasis: "40%",
-        flexDirection: "row",
-        alignItems: "flex-start",
         paddingHorizontal: spacing.md,
         paddingVertical: spacing.xs,
         borderWidth: sizes.border,
@@ -17,7 +15,7 @@ export const styles = StyleSheet.create({
         borderRadius: radii.input,
     },
     tileOn: { borderColor: colors.action, backgroundColor: colors.action },
-    tileWords: { flex: 1 },
+    tileCount: { position: "absolute", top: spacing.sm, right: spacing.md },
     buttons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
     clear: { flexGrow: 1 },
     apply: { flexGrow: 3, flexShrink: 1, flexWrap: "wrap", alignContent: "center", columnGap: spacing.xxs },

@@ -12,4 +12,6 @@ export const styles = StyleSheet.create({
         paddingHorizontal: spacing.sm,
     },
     title: { flex: 1, paddingHorizontal: spacing.xxs },
+    shortTitle: { paddingLeft: spacing.xxs },
+    pills: { flex: 1 },
 });

@@ -4,6 +4,9 @@ import { colors, radii, sizes, spacing } from "../../../theme/theme";
 export const styles = StyleSheet.create({
     row: {
         flexDirection: "row",
+        // With large text, a wide control goes under the words.
+        flexWrap: "wrap",
+        justifyContent: "flex-end",
         alignItems: "center",
         gap: spacing.lg,
         paddingHorizontal: spacing.xxl,
@@ -18,5 +21,5 @@ export const styles = StyleSheet.create({
         borderRadius: radii.tag,
         backgroundColor: colors.actionTint,
     },
-    lines: { flex: 1 },
+    lines: { flexGrow: 1, flexBasis: "40%" },
 });
