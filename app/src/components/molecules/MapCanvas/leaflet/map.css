@@ -73,7 +73,8 @@
 
 .food-map .area-name {
     position: absolute;
-    translate: -50% -50%;
+    /* A little high, since the diner's own dot is often at the very middle. */
+    translate: -50% -170%;
     color: var(--mapLabel);
     font-size: var(--caption-size);
     white-space: nowrap;
