@@ -1,3 +1,4 @@
+import { oneAtATime } from "@foodmap/core/oneAtATime";
 import { EVENT_PROPERTIES } from "@foodmap/core/eventNames";
 import { EVENT_BATCH_SIZE } from "@foodmap/core/limits";
 import { focusManager, onlineManager } from "@tanstack/react-query";
@@ -6,7 +7,6 @@ import { useEffect } from "react";
 import { Platform } from "react-native";
 import { api } from "./api";
 import { serverNow } from "./clock";
-import { createTurns } from "./turns";
 import { preferences } from "./usePreferences";
 
 const SEND_EVERY_MS = 5000;
@@ -14,7 +14,7 @@ const MAX_QUEUED = 10 * EVENT_BATCH_SIZE;
 
 // In memory only: a count that is a little low costs less than a record of what someone did on their phone.
 let queue = [];
-const inTurn = createTurns();
+const inTurn = oneAtATime();
 
 const sendQueue = async () => {
     // The diner may have opted out in another browser tab.

@@ -1,6 +1,6 @@
+import { oneAtATime } from "@foodmap/core/oneAtATime";
 import { create } from "zustand";
 import { storage } from "./storage";
-import { createTurns } from "./turns";
 
 /**
  * A small JSON object that is kept on the device.
@@ -15,7 +15,7 @@ import { createTurns } from "./turns";
  */
 export const createDeviceValue = (key, initial) => {
     const useValue = create(() => initial);
-    const inTurn = createTurns();
+    const inTurn = oneAtATime();
     let unwritten = [];
 
     const read = async () => {

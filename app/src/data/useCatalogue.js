@@ -1,11 +1,11 @@
+import { oneAtATime } from "@foodmap/core/oneAtATime";
 import { useQuery } from "@tanstack/react-query";
 import { useCallback, useEffect, useState } from "react";
 import { restoreProducts, syncCatalogue, useCatalogueStore } from "./catalogue/catalogueStore";
 import { queryClient, retryDelay } from "./queryClient";
-import { createTurns } from "./turns";
 import { countingFailures, failuresOf, useHasSyncFailed } from "./useIsDegraded";
 
-const inTurn = createTurns();
+const inTurn = oneAtATime();
 
 const SYNC_QUERY = {
     queryKey: ["catalogue"],

@@ -1,6 +1,6 @@
 import { LRUCache } from "lru-cache";
+import { oneAtATime } from "../../../core/src/oneAtATime.js";
 import { inSnapshot } from "../db/batches.js";
-import { oneAtATime } from "../db/oneAtATime.js";
 import { selectVersion } from "../db/version.js";
 import { emptyDelta, readDelta, readFull } from "./read.js";
 

@@ -1,6 +1,6 @@
 import { CompiledQuery, PostgresDialect, PostgresDriver } from "kysely";
 import pg from "pg";
-import { oneAtATime } from "./oneAtATime.js";
+import { oneAtATime } from "../../../core/src/oneAtATime.js";
 import { isOutage } from "./outage.js";
 
 const CONNECT_TIMEOUT_MS = 5000;

@@ -1,4 +1,4 @@
-import { oneAtATime } from "../db/oneAtATime.js";
+import { oneAtATime } from "../../../core/src/oneAtATime.js";
 import { invalidField, tooLarge } from "../errors.js";
 
 export const MAX_IMAGE_PIXELS = 40_000_000;

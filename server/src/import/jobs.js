@@ -1,5 +1,5 @@
 import { fork } from "node:child_process";
-import { oneAtATime } from "../db/oneAtATime.js";
+import { oneAtATime } from "../../../core/src/oneAtATime.js";
 import { Refusal, tooLarge } from "../errors.js";
 
 const JOB_PROCESS = new URL("./jobProcess.js", import.meta.url);

@@ -1,4 +1,4 @@
-import { oneAtATime } from "../db/oneAtATime.js";
+import { oneAtATime } from "../../../core/src/oneAtATime.js";
 
 /**
  * @typedef {object} Writing An open write transaction.

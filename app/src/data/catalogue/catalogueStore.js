@@ -1,8 +1,8 @@
+import { oneAtATime } from "@foodmap/core/oneAtATime";
 import { CATALOGUE_KINDS } from "@foodmap/core/enums";
 import { create } from "zustand";
 import { EMPTY_CATALOGUE, mergeCatalogue, touches } from "../../domain/mergeCatalogue";
 import { storage } from "../storage";
-import { createTurns } from "../turns";
 import { downloadCatalogue } from "./download";
 import { createStoredCopy } from "./storedCopy";
 
@@ -17,7 +17,7 @@ export const useCatalogueStore = create(() => ({ catalogue: EMPTY_CATALOGUE, kin
 
 const { getState, setState } = useCatalogueStore;
 const copy = createStoredCopy(storage);
-const inTurn = createTurns();
+const inTurn = oneAtATime();
 /** True from a full reply until it is stored, since the chunks on disk are of no use to it. */
 let isCopyObsolete = false;
 

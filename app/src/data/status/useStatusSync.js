@@ -1,10 +1,10 @@
+import { oneAtATime } from "@foodmap/core/oneAtATime";
 import { STATUS_BATCH_SIZE } from "@foodmap/core/limits";
 import { useQuery } from "@tanstack/react-query";
 import { create } from "zustand";
 import { api, ApiError } from "../api";
 import { correctClock, serverNow, useNow } from "../clock";
 import { retryDelay } from "../queryClient";
-import { createTurns } from "../turns";
 import { useConnection } from "../useConnection";
 import { countingFailures, failuresOf } from "../useIsDegraded";
 import { expireStatuses, nextExpiry, rememberStatuses, useStatusCache } from "./statusCache";
@@ -12,7 +12,7 @@ import { expireStatuses, nextExpiry, rememberStatuses, useStatusCache } from "./
 const GATHER_MS = 250;
 
 const useWatchers = create(() => ({ lists: [] }));
-const inTurn = createTurns();
+const inTurn = oneAtATime();
 /** Ends a little after the last answer, so that rows which scroll into view one by one share a request. */
 let gathering = Promise.resolve();
 
