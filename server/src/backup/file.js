@@ -7,7 +7,7 @@ import { pipeline } from "node:stream/promises";
 import { createGunzip, createGzip } from "node:zlib";
 import { MIGRATIONS } from "../db/migrate.js";
 import { Refusal } from "../errors.js";
-import { KEPT_TABLES } from "./tables.js";
+import { EMPTIED_TABLES, KEPT_TABLES } from "./tables.js";
 
 const FORMAT = "foodmap-backup";
 
@@ -17,7 +17,16 @@ const mapBytes = ({ table, rows }, convert) => ({
 });
 
 const refusal = (file, reason) => new Refusal(422, "invalid", `${file} ${reason}. Nothing was changed`);
-const damaged = (file) => refusal(file, "is damaged, or is not a foodmap backup");
+
+/** The refusal of a file that cannot be restored. */
+export const damaged = (file) => refusal(file, "is damaged, or is not a foodmap backup");
+
+/** Whether a backup with this header has today's tables. */
+export const isCurrent = ({ migrations }) => Object.keys(MIGRATIONS).every((name) => migrations.includes(name));
+
+// An older backup may hold a table that has since been renamed or dropped.
+const mayHold = (header, table) =>
+    isCurrent(header) ? KEPT_TABLES.some(({ name }) => name === table) : !EMPTIED_TABLES.includes(table);
 
 /**
  * Writes a backup that only its owner can read. It takes the file's name once it is whole and on the disk.
@@ -79,10 +88,11 @@ export const readHeader = async (file) => {
  * @param {string} file
  */
 export async function* readPages(file) {
+    const header = await readHeader(file);
     let last;
     for await (last of entriesIn(file)) {
         if (last?.format || last?.end) continue;
-        if (!KEPT_TABLES.some(({ name }) => name === last?.table) || !Array.isArray(last.rows)) throw damaged(file);
+        if (!Array.isArray(last?.rows) || !mayHold(header, last.table)) throw damaged(file);
         yield mapBytes(last, (base64) => Buffer.from(base64, "base64"));
     }
     if (!last?.end) throw damaged(file);

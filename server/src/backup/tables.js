@@ -32,3 +32,13 @@ export async function* pagesOf(db, { name, order, pageSize }) {
         rows = await all.where(first, ">=", last).offset(ties).execute();
     }
 }
+
+/**
+ * Every page of every table in a backup.
+ * @param {import("kysely").Kysely} db
+ */
+export async function* keptPages(db) {
+    for (const table of KEPT_TABLES) {
+        for await (const rows of pagesOf(db, table)) yield { table: table.name, rows };
+    }
+}
