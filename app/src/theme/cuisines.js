@@ -1,0 +1,19 @@
+import PICTURES from "../../assets/cuisines";
+import { CUISINE_LOOKS, TINTS } from "./cuisineLooks";
+
+// A newer server may know a cuisine that this app does not.
+const getLook = (cuisine) => CUISINE_LOOKS[cuisine] ?? CUISINE_LOOKS.other;
+
+/**
+ * A cuisine's picture, on a clear ground. It is sharp up to 96 points.
+ * @param {string} cuisine
+ * @returns {import("react-native").ImageSourcePropType}
+ */
+export const getCuisinePicture = (cuisine) => PICTURES[getLook(cuisine).emoji];
+
+/**
+ * The colour behind a cuisine's picture.
+ * @param {string} cuisine
+ * @param {boolean} isDark
+ */
+export const getCuisineTint = (cuisine, isDark) => TINTS[getLook(cuisine).tint][isDark ? "dark" : "light"];
