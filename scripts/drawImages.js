@@ -3,7 +3,7 @@ import { mkdir } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { fileURLToPath } from "node:url";
 import sharp from "sharp";
-import { PIN_LOOKS } from "../app/src/components/molecules/MapCanvas/markerLooks.js";
+import { PIN_LOOKS } from "../app/src/map/canvas/markerLooks.js";
 import { colors, fontSizes, gradients, sizes } from "../app/src/theme/theme.js";
 
 const require = createRequire(import.meta.url);

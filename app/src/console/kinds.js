@@ -1,6 +1,6 @@
 import { AWARD_CATEGORIES, CHAINS, COUNTIES, CUISINES, PRICE_LEVELS } from "@foodmap/core/enums";
 import { dayOf, isoDateOf } from "@foodmap/core/taipeiTime";
-import { priceSigns } from "../i18n/useFilterLabel";
+import { priceSigns } from "../i18n/filterText";
 import { fromPlace } from "./fromPlace";
 
 /**

@@ -2,7 +2,7 @@ import { problemOf } from "@foodmap/core/fields";
 import { PROBLEM_MESSAGES } from "@foodmap/core/problems";
 import en from "../i18n/en/console";
 import i18n from "../i18n/i18n";
-import { priceBand, priceSigns } from "../i18n/useFilterLabel";
+import { priceBand, priceSigns } from "../i18n/filterText";
 import zh from "../i18n/zh/console";
 
 const PROBLEMS_BY_MESSAGE = new Map(Object.entries(PROBLEM_MESSAGES).map(([problem, text]) => [text, { problem }]));

@@ -13,7 +13,7 @@ import { onForeground, useConnectionWatch } from "./useConnection";
 import { filtersByMode } from "./useFilters";
 import { useLocationWatch } from "./useLocation";
 import { preferences } from "./usePreferences";
-import { savedItems } from "./useSaved";
+import { savedItems } from "./savedItems";
 
 // Another browser tab may have changed these.
 const restoreChoices = () => Promise.all([preferences.restore(), savedItems.restore()]);

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { recordsById } from "../domain/lookups";
+import { recordsById } from "../domain/catalogue/lookups";
 import { refreshCatalogue, useCatalogue } from "./useCatalogue";
 import { useHasSyncFailed } from "./useIsDegraded";
 

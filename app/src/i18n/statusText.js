@@ -3,7 +3,7 @@ import { weekdayOf } from "@foodmap/core/taipeiTime";
 /**
  * The two parts of a status in the diner's language, such as "Open now" and "until 21:00".
  * @param {import("i18next").TFunction} t
- * @param {import("../domain/statusPhrase").StatusPhrase} phrase
+ * @param {import("../domain/status/statusPhrase").StatusPhrase} phrase
  * @returns {{ headline: string, detail: string | null }}
  */
 export const statusText = (t, { headline, detail }) => {

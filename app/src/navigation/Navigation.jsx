@@ -4,7 +4,7 @@ import { hide as hideSplash } from "expo-splash-screen";
 import { lazy, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { track } from "../data/analytics";
-import { useAppLanguage } from "../i18n/useAppLanguage";
+import { useAppLanguage } from "../hooks/useAppLanguage";
 import ProductDetail from "../screens/ProductDetail";
 import RestaurantDetail from "../screens/RestaurantDetail";
 import Search from "../screens/Search";
@@ -15,7 +15,7 @@ import ScreenBoundary from "./ScreenBoundary";
 import Tabs from "./Tabs";
 
 // Diners never download the console, nor the schemas that it brings.
-const Console = lazy(() => import("../screens/Console"));
+const Console = lazy(() => import("../console"));
 
 const Stack = createNativeStackNavigator();
 

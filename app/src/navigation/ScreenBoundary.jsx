@@ -5,7 +5,7 @@ import Spinner from "../components/atoms/Spinner/Spinner";
 import EmptyState from "../components/molecules/EmptyState/EmptyState";
 import Header from "../components/molecules/Header/Header";
 import Screen from "../components/molecules/Screen/Screen";
-import { useGoBack } from "./useGoBack";
+import { useGoBack } from "../hooks/useGoBack";
 
 const Crashed = ({ resetErrorBoundary }) => {
     const { t } = useTranslation();

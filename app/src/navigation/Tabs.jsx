@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
-import MapScreen from "../screens/Map";
+import MapScreen from "../map/screen";
 import Products from "../screens/Products";
 import Saved from "../screens/Saved";
 import TabBar from "./TabBar/TabBar";

@@ -2,9 +2,9 @@ import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 import { isWithin, TAIWAN_BOUNDS } from "@foodmap/core/geo";
 import fc from "fast-check";
-import { expand, markerOf, markersIn, membersOf, viewOf } from "../../src/domain/clusters.js";
-import { itemsOf, select, without } from "../../src/domain/filters.js";
-import { restaurantSource } from "../../src/domain/sources.js";
+import { expand, markerOf, markersIn, membersOf, viewOf } from "../../src/map/domain/clusters.js";
+import { itemsOf, select, without } from "../../src/domain/filters/filters.js";
+import { restaurantSource } from "../../src/domain/catalogue/sources.js";
 import { anySelection, catalogueOf, forAll, restaurant, selectAll, sortedIdsOf, TAINAN } from "./support/catalogues.js";
 
 const TARGET = 44;

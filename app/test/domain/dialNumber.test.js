@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { dialNumber, localNumber } from "../../src/domain/dialNumber.js";
+import { dialNumber, localNumber } from "../../src/domain/catalogue/dialNumber.js";
 
 for (const [phone, dialled] of [
     ["02-2321-8928", "0223218928"],

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { bestRemoval, countValues, itemsOf, select, toggleValue, without } from "../../src/domain/filters.js";
-import { restaurantSource } from "../../src/domain/sources.js";
+import { bestRemoval, countValues, itemsOf, select, toggleValue, without } from "../../src/domain/filters/filters.js";
+import { restaurantSource } from "../../src/domain/catalogue/sources.js";
 import {
     anyCatalogue,
     anyFilters,

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { ageOfHours, hasAnyHours, hoursToday, isHolidayNow } from "../../src/domain/hoursFacts.js";
+import { ageOfHours, hasAnyHours, hoursToday, isHolidayNow } from "../../src/domain/status/hoursFacts.js";
 
 const NOW = Date.parse("2027-01-11T00:05+08:00");
 const WEEK = ["closed", "11:00–21:00", ...Array(5).fill("unknown")];

@@ -2,9 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { isWithin, metresBetween } from "@foodmap/core/geo";
 import fc from "fast-check";
-import { boundsOf, itemsIn, nearestTo } from "../../src/domain/area.js";
-import { itemsOf, without } from "../../src/domain/filters.js";
-import { byDistance, byName } from "../../src/domain/sorting.js";
+import { boundsOf, itemsIn, nearestTo } from "../../src/map/domain/area.js";
+import { itemsOf, without } from "../../src/domain/filters/filters.js";
+import { byDistance, byName } from "../../src/domain/catalogue/sorting.js";
 import {
     anyPoint,
     anySelection,

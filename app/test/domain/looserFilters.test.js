@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { clearFilters, filtersShowing } from "../../src/domain/looserFilters.js";
-import { EMPTY_CATALOGUE } from "../../src/domain/mergeCatalogue.js";
-import { restaurantSource } from "../../src/domain/sources.js";
+import { clearFilters, filtersShowing } from "../../src/domain/filters/looserFilters.js";
+import { EMPTY_CATALOGUE } from "../../src/domain/catalogue/mergeCatalogue.js";
+import { restaurantSource } from "../../src/domain/catalogue/sources.js";
 import { restaurant } from "./support/catalogues.js";
 
 const ramen = restaurant("ramen", { cuisine: "ramen", priceLevel: 2 });

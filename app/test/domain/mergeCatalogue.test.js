@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { EMPTY_CATALOGUE, mergeCatalogue } from "../../src/domain/mergeCatalogue.js";
+import { EMPTY_CATALOGUE, mergeCatalogue } from "../../src/domain/catalogue/mergeCatalogue.js";
 
 const reply = (fields, deleted) => ({
     full: false,

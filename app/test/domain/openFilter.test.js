@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { dayOf } from "@foodmap/core/taipeiTime";
-import { openFilterOf, readOpenAt, tallyOf, withOpen } from "../../src/domain/openFilter.js";
+import { openFilterOf, readOpenAt, tallyOf, withOpen } from "../../src/map/domain/openFilter.js";
 
 const taipei = (date, time) => Date.parse(`2027-01-${date}T${time}+08:00`);
 const NOW = taipei(11, "12:00:30");

@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { foldText } from "@foodmap/core/text";
 import fc from "fast-check";
-import { search } from "../../src/domain/search.js";
-import { awardSource, restaurantSource } from "../../src/domain/sources.js";
+import { search } from "../../src/domain/search/search.js";
+import { awardSource, restaurantSource } from "../../src/domain/catalogue/sources.js";
 import { award, catalogueOf, forAll, idsOf, restaurant, sortedIdsOf, TAINAN, video } from "./support/catalogues.js";
 
 const catalogue = catalogueOf({

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { countValues, itemsOf, select, valuesOf } from "../../src/domain/filters.js";
-import { guideOf } from "../../src/domain/guide.js";
-import { awardSource, customLabelOf, productSource, restaurantSource } from "../../src/domain/sources.js";
+import { countValues, itemsOf, select, valuesOf } from "../../src/domain/filters/filters.js";
+import { guideOf } from "../../src/domain/catalogue/guide.js";
+import { awardSource, customLabelOf, productSource, restaurantSource } from "../../src/domain/catalogue/sources.js";
 import { award, catalogueOf, idsOf, restaurant, sortedIdsOf, video } from "./support/catalogues.js";
 
 const product = (id, chain, releaseMonth) => ({ id, chain, releaseMonth, channelId: "alpha" });

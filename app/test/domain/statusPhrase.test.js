@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
-import { isClosingSoon, shownState, statusPhrase } from "../../src/domain/statusPhrase.js";
+import { isClosingSoon, shownState, statusPhrase } from "../../src/domain/status/statusPhrase.js";
 
 // 2027-01-11 is a Monday.
 const taipei = (date, time) => Date.parse(`2027-01-${date}T${time}+08:00`);

@@ -1,10 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { select } from "../../src/domain/filters.js";
-import { EMPTY_CATALOGUE } from "../../src/domain/mergeCatalogue.js";
-import { yOf } from "../../src/domain/projection.js";
-import { restaurantSource } from "../../src/domain/sources.js";
-import { aroundDiner, clearOfSheet } from "../../src/domain/surroundings.js";
+import { select } from "../../src/domain/filters/filters.js";
+import { EMPTY_CATALOGUE } from "../../src/domain/catalogue/mergeCatalogue.js";
+import { yOf } from "../../src/domain/geometry/projection.js";
+import { restaurantSource } from "../../src/domain/catalogue/sources.js";
+import { aroundDiner, clearOfSheet } from "../../src/map/domain/surroundings.js";
 import { restaurant, TAINAN } from "./support/catalogues.js";
 
 const METRES_PER_DEGREE = 111_195;

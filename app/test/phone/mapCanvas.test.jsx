@@ -2,9 +2,9 @@ import { TAIWAN_BOUNDS } from "@foodmap/core/geo";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { createRef } from "react";
 import { Image, Platform } from "react-native";
-import MapCanvas from "../../src/components/molecules/MapCanvas/MapCanvas";
-import { PIN_LOOKS } from "../../src/components/molecules/MapCanvas/markerLooks";
-import { PIN_IMAGES } from "../../src/components/molecules/MapCanvas/pinImages";
+import MapCanvas from "../../src/map/canvas/MapCanvas";
+import { PIN_LOOKS } from "../../src/map/canvas/markerLooks";
+import { PIN_IMAGES } from "../../src/map/canvas/pinImages";
 import "../../src/i18n/i18n";
 import { nativeMap } from "../support/mapsMock";
 

@@ -37,7 +37,7 @@ test("a save that the disk refuses is reported, and is stored with the next chan
 
     await fireEventAsync.press(heart);
     await screen.findByText(/could not be stored/);
-    await act(() => require("../../src/data/useSaved").savedItems.update(() => ({})));
+    await act(() => require("../../src/data/savedItems").savedItems.update(() => ({})));
 
     expect(JSON.parse(disk.saved).items).toMatchObject([{ kind: "product", refId: "d1", name: "Milk Pudding" }]);
 });

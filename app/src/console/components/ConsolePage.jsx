@@ -5,7 +5,7 @@ import Banner from "../../components/molecules/Banner/Banner";
 import Header from "../../components/molecules/Header/Header";
 import Screen from "../../components/molecules/Screen/Screen";
 import { useConnection } from "../../data/useConnection";
-import { useGoBack } from "../../navigation/useGoBack";
+import { useGoBack } from "../../hooks/useGoBack";
 
 /**
  * A page of the console: its title, the way back, and a banner while offline. Other props go to `Screen`.

@@ -1,7 +1,7 @@
 import { oneAtATime } from "@foodmap/core/oneAtATime";
 import { CATALOGUE_KINDS } from "@foodmap/core/enums";
 import { create } from "zustand";
-import { EMPTY_CATALOGUE, mergeCatalogue, touches } from "../../domain/mergeCatalogue";
+import { EMPTY_CATALOGUE, mergeCatalogue, touches } from "../../domain/catalogue/mergeCatalogue";
 import { storage } from "../storage";
 import { downloadCatalogue } from "./download";
 import { createStoredCopy } from "./storedCopy";

@@ -3,11 +3,11 @@ import { View } from "react-native";
 import AppText from "../../components/atoms/AppText/AppText";
 import Button from "../../components/atoms/Button/Button";
 import IconRow from "../../components/atoms/IconRow/IconRow";
-import ProductImage from "../../components/molecules/ProductImage/ProductImage";
-import { useProductFacts } from "../../components/molecules/ProductRow/useProductFacts";
-import SaveButton from "../../components/molecules/SaveButton/SaveButton";
+import ProductImage from "../../components/organisms/ProductImage/ProductImage";
+import { useProductFacts } from "../../components/organisms/ProductRow/useProductFacts";
+import SaveButton from "../../components/organisms/SaveButton/SaveButton";
 import SectionCard from "../../components/molecules/SectionCard/SectionCard";
-import { openVideo } from "../../platform/links";
+import { openVideo } from "../../actions/links";
 import { styles } from "./styles";
 
 /**

@@ -6,8 +6,8 @@ import EmptyState from "../../components/molecules/EmptyState/EmptyState";
 import Header from "../../components/molecules/Header/Header";
 import Screen from "../../components/molecules/Screen/Screen";
 import { useRecord } from "../../data/useRecord";
-import { useGoBack } from "../../navigation/useGoBack";
-import { shareLink } from "../../platform/links";
+import { useGoBack } from "../../hooks/useGoBack";
+import { shareLink } from "../../actions/links";
 import ProductCards from "./ProductCards";
 
 /** One product, opened from a list or a link. */

@@ -3,9 +3,9 @@ import { View } from "react-native";
 import AppText from "../../components/atoms/AppText/AppText";
 import SectionCard from "../../components/molecules/SectionCard/SectionCard";
 import { useCatalogue } from "../../data/useCatalogue";
-import { guideOf } from "../../domain/guide";
-import { categoryOf } from "../../domain/sources";
-import { categoryName } from "../../i18n/useFilterLabel";
+import { guideOf } from "../../domain/catalogue/guide";
+import { categoryOf } from "../../domain/catalogue/sources";
+import { categoryName } from "../../i18n/filterText";
 
 const withYear = ({ year, title }) => (title.includes(year) ? title : `${year} ${title}`);
 

@@ -4,7 +4,7 @@ import SectionCard from "../../components/molecules/SectionCard/SectionCard";
 import WeeklyHours from "../../components/molecules/WeeklyHours/WeeklyHours";
 import { useNow } from "../../data/clock";
 import { useStatuses } from "../../data/useStatuses";
-import { ageOfHours, hasAnyHours } from "../../domain/hoursFacts";
+import { ageOfHours, hasAnyHours } from "../../domain/status/hoursFacts";
 
 /**
  * The week's hours, what the shop adds to them, and how old they are.

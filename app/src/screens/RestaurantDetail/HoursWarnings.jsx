@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import Banner from "../../components/molecules/Banner/Banner";
-import { isHolidayNow } from "../../domain/hoursFacts";
+import { isHolidayNow } from "../../domain/status/hoursFacts";
 
 /**
  * The reasons to doubt today's hours.

@@ -5,8 +5,8 @@ import Icon from "../../components/atoms/Icon/Icon";
 import Touchable from "../../components/atoms/Touchable/Touchable";
 import SectionCard from "../../components/molecules/SectionCard/SectionCard";
 import { useCatalogue } from "../../data/useCatalogue";
-import { guideOf } from "../../domain/guide";
-import { openVideo } from "../../platform/links";
+import { guideOf } from "../../domain/catalogue/guide";
+import { openVideo } from "../../actions/links";
 import { styles } from "./styles";
 
 /**

@@ -1,12 +1,12 @@
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import CardList from "../../components/molecules/CardList/CardList";
+import CardList from "../../components/organisms/CardList/CardList";
 import EmptyState from "../../components/molecules/EmptyState/EmptyState";
 import Header from "../../components/molecules/Header/Header";
-import OfflineBanner from "../../components/molecules/OfflineBanner/OfflineBanner";
+import OfflineBanner from "../../components/organisms/OfflineBanner/OfflineBanner";
 import Screen from "../../components/molecules/Screen/Screen";
 import { showToast } from "../../components/molecules/Toast/Toast";
-import { useSaved } from "../../data/useSaved";
+import { useSaved } from "../../hooks/useSaved";
 import { useStatuses } from "../../data/useStatuses";
 import SavedRow from "./SavedRow";
 import { useSavedEntries } from "./useSavedEntries";

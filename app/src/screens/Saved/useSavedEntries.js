@@ -1,13 +1,13 @@
 import { useMemo } from "react";
 import { useCatalogue } from "../../data/useCatalogue";
-import { useSaved } from "../../data/useSaved";
-import { guideOf } from "../../domain/guide";
+import { useSaved } from "../../hooks/useSaved";
+import { guideOf } from "../../domain/catalogue/guide";
 
 /**
  * @typedef {object} SavedEntry
  * @property {string} key
  * @property {string} name
- * @property {import("../../data/useSaved").SavedItem} item
+ * @property {import("../../data/savedItems").SavedItem} item
  * @property {object} [record] Missing when the device's catalogue does not have it
  * @property {boolean} isWithdrawn Never true just because the catalogue itself is missing
  */

@@ -7,13 +7,13 @@ import Input from "../../components/atoms/Input/Input";
 import CatalogueWait from "../../components/molecules/CatalogueWait/CatalogueWait";
 import EmptyState from "../../components/molecules/EmptyState/EmptyState";
 import Header from "../../components/molecules/Header/Header";
-import { isMapAvailable } from "../../components/molecules/MapCanvas/availability";
-import RestaurantList from "../../components/molecules/RestaurantList/RestaurantList";
+import { isMapAvailable } from "../../map/canvas/availability";
+import RestaurantList from "../../components/organisms/RestaurantList/RestaurantList";
 import Screen from "../../components/molecules/Screen/Screen";
 import { track } from "../../data/analytics";
 import { useCatalogue } from "../../data/useCatalogue";
-import { useGoBack } from "../../navigation/useGoBack";
-import { useShowOnMap } from "../Map/useShowOnMap";
+import { useGoBack } from "../../hooks/useGoBack";
+import { useShowOnMap } from "../../map/screen/useShowOnMap";
 import { styles } from "./styles";
 import { useSearch } from "./useSearch";
 

@@ -1,9 +1,9 @@
 import { useMemo, useState } from "react";
 import { useCatalogue } from "../../data/useCatalogue";
 import { useLocationStore } from "../../data/useLocation";
-import { search } from "../../domain/search";
+import { search } from "../../domain/search/search";
 import { useDebounced } from "../../hooks/useDebounced";
-import { everyMap } from "../Map/useShowOnMap";
+import { everyMap } from "../../map/screen/useShowOnMap";
 
 const PAUSE_MS = 150;
 const TRAILING_ZHUYIN = /[\u3105-\u312fˊˇˋ˙]+$/;
@@ -16,7 +16,7 @@ const searchEveryMap = (catalogue, mode, query, position) => {
 /**
  * Searches both maps once the typing pauses, with the given mode's results first.
  * Only the query waits: the box keeps its own text, so that an input method is never interrupted.
- * @param {import("../Map/mapState").Mode} mode
+ * @param {import("../../map/screen/mapState").Mode} mode
  */
 export const useSearch = (mode) => {
     const { catalogue } = useCatalogue();

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import Icon from "../../components/atoms/Icon/Icon";
 import SectionCard from "../../components/molecules/SectionCard/SectionCard";
 import SettingsRow from "../../components/molecules/SettingsRow/SettingsRow";
-import { openWebPage } from "../../platform/links";
+import { openWebPage } from "../../actions/links";
 
 const SOURCES = [
     { key: "tourism", icon: "restaurant-outline", url: "https://data.gov.tw/dataset/7779" },

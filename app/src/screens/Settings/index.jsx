@@ -12,7 +12,7 @@ import { useAuth } from "../../data/useAuth";
 import { useCatalogue } from "../../data/useCatalogue";
 import { failuresOf } from "../../data/useIsDegraded";
 import { usePreferences } from "../../data/usePreferences";
-import { useGoBack } from "../../navigation/useGoBack";
+import { useGoBack } from "../../hooks/useGoBack";
 import Credits from "./Credits";
 import LocationRow from "./LocationRow";
 import { styles } from "./styles";

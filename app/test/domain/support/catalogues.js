@@ -1,8 +1,8 @@
 import { COUNTIES, CUISINES, PRICE_LEVELS } from "@foodmap/core/enums";
 import { TAIWAN_BOUNDS } from "@foodmap/core/geo";
 import fc from "fast-check";
-import { select } from "../../../src/domain/filters.js";
-import { restaurantSource } from "../../../src/domain/sources.js";
+import { select } from "../../../src/domain/filters/filters.js";
+import { restaurantSource } from "../../../src/domain/catalogue/sources.js";
 
 export const TAINAN = { lat: 22.997, lng: 120.213 };
 

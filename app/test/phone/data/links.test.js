@@ -1,7 +1,7 @@
 import { openURL } from "expo-linking";
 import { Platform, Share } from "react-native";
 import { showToast } from "../../../src/components/molecules/Toast/Toast";
-import { callPhone, openDirections, openVideo, shareLink } from "../../../src/platform/links";
+import { callPhone, openDirections, openVideo, shareLink } from "../../../src/actions/links";
 
 jest.mock("../../../src/components/molecules/Toast/Toast", () => ({ showToast: jest.fn() }));
 jest.mock("../../../src/data/analytics", () => ({ track: jest.fn() }));

@@ -1,6 +1,6 @@
 import { CATALOGUE_KINDS } from "@foodmap/core/enums";
 import { createStoredCopy } from "../../../src/data/catalogue/storedCopy";
-import { EMPTY_CATALOGUE, mergeCatalogue } from "../../../src/domain/mergeCatalogue";
+import { EMPTY_CATALOGUE, mergeCatalogue } from "../../../src/domain/catalogue/mergeCatalogue";
 import { androidStorage } from "../../support/androidStorage";
 
 const FIRST = { cursor: "1", epoch: "a" };

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
-import { EMPTY_CATALOGUE } from "../../../src/domain/mergeCatalogue";
+import { EMPTY_CATALOGUE } from "../../../src/domain/catalogue/mergeCatalogue";
 import { fakeServer } from "../../support/fakeServer";
 import { CATALOGUE, NOODLES, PUDDING, renderSaved } from "../../support/savedApp";
 

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { statusPhrase } from "../../../domain/statusPhrase";
+import { statusPhrase } from "../../../domain/status/statusPhrase";
 import { statusText } from "../../../i18n/statusText";
 import AppText from "../../atoms/AppText/AppText";
 import Tag from "../../atoms/Tag/Tag";

@@ -1,0 +1,22 @@
+import { useTranslation } from "react-i18next";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsDegraded } from "../../../data/useIsDegraded";
+import Banner from "../../molecules/Banner/Banner";
+
+/** Shows while the server cannot be reached or gives no status. */
+const OfflineBanner = () => {
+    const { t } = useTranslation();
+    const { left, right } = useSafeAreaInsets();
+    if (!useIsDegraded()) return null;
+    return (
+        <Banner
+            testID="offline-banner"
+            tone="warning"
+            icon="cloud-offline-outline"
+            message={t("offline")}
+            style={{ marginLeft: left, marginRight: right }}
+        />
+    );
+};
+
+export default OfflineBanner;

@@ -1,0 +1,45 @@
+import { useTranslation } from "react-i18next";
+import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
+import SettingsRow from "../../../components/molecules/SettingsRow/SettingsRow";
+import ConsolePage from "../../components/ConsolePage";
+import DraftList from "../../components/DraftList";
+import { KINDS, LISTED_KINDS } from "../../kinds";
+import SignOut from "./SignOut";
+
+/** The console's menu. */
+const ConsoleHome = ({ navigation }) => {
+    const { t } = useTranslation("console");
+    return (
+        <ConsolePage title={t("title")}>
+            <DraftList />
+            <SectionCard isFlush icon="albums-outline" title={t("home.catalogue")}>
+                {LISTED_KINDS.map((kind) => (
+                    <SettingsRow
+                        key={kind}
+                        icon={KINDS[kind].icon}
+                        title={t(`kinds.${kind}.title`)}
+                        help={t(`kinds.${kind}.help`)}
+                        onPress={() => navigation.navigate("ConsoleList", { kind })}
+                    />
+                ))}
+            </SectionCard>
+            <SectionCard isFlush icon="construct-outline" title={t("home.tools")}>
+                <SettingsRow
+                    icon="time-outline"
+                    title={t("needsHours.title")}
+                    help={t("needsHours.help")}
+                    onPress={() => navigation.navigate("ConsoleNeedsHours")}
+                />
+                <SettingsRow
+                    icon="swap-vertical-outline"
+                    title={t("transfer.title")}
+                    help={t("transfer.help")}
+                    onPress={() => navigation.navigate("ConsoleImport")}
+                />
+            </SectionCard>
+            <SignOut />
+        </ConsolePage>
+    );
+};
+
+export default ConsoleHome;

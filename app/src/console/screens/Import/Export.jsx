@@ -1,0 +1,45 @@
+import { useMutation } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import AppText from "../../../components/atoms/AppText/AppText";
+import Button from "../../../components/atoms/Button/Button";
+import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
+import ErrorBanner from "../../components/ErrorBanner";
+import { saveCsv } from "../../files";
+import { download } from "../../requests";
+import { useConnection } from "../../../data/useConnection";
+import { TRANSFER_KINDS } from "./options";
+import { styles } from "./styles";
+
+const exportKind = async (kind) => saveCsv(`${kind}.csv`, await download(`/curator/export/${kind}`));
+
+/** Saves a kind of record as a CSV file. */
+const Export = () => {
+    const { t } = useTranslation("console");
+    const { isOnline } = useConnection();
+    const { mutate, isPending, variables, error } = useMutation({ mutationFn: exportKind });
+    return (
+        <SectionCard icon="download-outline" title={t("transfer.export")}>
+            <AppText variant="small" color="muted">
+                {t("transfer.exportHelp")}
+            </AppText>
+            <View style={styles.buttons}>
+                {TRANSFER_KINDS.map((kind) => (
+                    <Button
+                        key={kind}
+                        variant="quiet"
+                        title={t(`transfer.kinds.${kind}`)}
+                        label={t("transfer.exportKind", { kind: t(`transfer.kinds.${kind}`) })}
+                        isBusy={isPending && variables === kind}
+                        disabled={!isOnline || isPending}
+                        onPress={() => mutate(kind)}
+                        style={styles.button}
+                    />
+                ))}
+            </View>
+            <ErrorBanner error={error} />
+        </SectionCard>
+    );
+};
+
+export default Export;

@@ -1,0 +1,54 @@
+import { MAX_IMPORT_BYTES } from "@foodmap/core/limits";
+import { useNavigation } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
+import { getDocumentAsync } from "expo-document-picker";
+import { useEffect } from "react";
+import { create } from "zustand";
+import { formPartOf } from "../../files";
+import { useWrite } from "../../queries";
+import { upload } from "../../requests";
+import { ApiError } from "../../../data/api";
+import { FIRST_OPTIONS, queryOf } from "./options";
+
+// Kept outside the page, which sign-in replaces after a 401.
+const useChoices = create(() => ({ options: FIRST_OPTIONS, file: null }));
+const forgetChoices = () => useChoices.setState(useChoices.getInitialState());
+
+// Any type is offered, since phones label CSV and KML files in many ways. The server goes by the content.
+const pickFile = async () => {
+    const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
+    if (asset?.size > MAX_IMPORT_BYTES) throw new ApiError("tooLarge");
+    return asset ? { name: asset.name, part: await formPartOf(asset) } : null;
+};
+
+/** An import, from its file to its result. Any change drops the preview, so what is written is what was shown. */
+export const useImport = () => {
+    const navigation = useNavigation();
+    const { options, file } = useChoices();
+    const send = (extra) => upload(`/curator/import/${options.kind}`, file.part, { ...queryOf(options), ...extra });
+    const preview = useMutation({ mutationFn: () => send({ dryRun: true }) });
+    const write = useWrite(() => send());
+
+    useEffect(() => navigation.addListener("beforeRemove", forgetChoices), [navigation]);
+
+    const startOver = () => {
+        preview.reset();
+        write.reset();
+    };
+
+    const picking = useMutation({
+        mutationFn: pickFile,
+        onSuccess: (picked) => {
+            if (!picked) return;
+            useChoices.setState({ file: picked });
+            startOver();
+        },
+    });
+
+    const setOption = (name, value) => {
+        useChoices.setState({ options: { ...options, [name]: value } });
+        startOver();
+    };
+
+    return { options, setOption, file, picking, preview, write, startOver };
+};

@@ -1,0 +1,63 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import AppText from "../../../components/atoms/AppText/AppText";
+import Button from "../../../components/atoms/Button/Button";
+import Banner from "../../../components/molecules/Banner/Banner";
+import { showToast } from "../../../components/molecules/Toast/Toast";
+import ErrorBanner from "../../components/ErrorBanner";
+import { isUnendorsed } from "../../kinds";
+import { useWrite } from "../../queries";
+import { publishRecords } from "../../requests";
+import { useConnection } from "../../../data/useConnection";
+import { styles } from "./styles";
+
+/**
+ * Publishes or unpublishes the ticked records.
+ * @param {object} props
+ * @param {string} props.kind
+ * @param {ReturnType<typeof import("./useSelection").useSelection>} props.selection
+ */
+const PublishBar = ({ kind, selection: { records, clear } }) => {
+    const { t } = useTranslation("console");
+    const { isOnline } = useConnection();
+    const ids = records.map(({ id }) => id);
+    const unendorsed = records.filter(isUnendorsed).length;
+
+    const change = useWrite(async (published) => {
+        await publishRecords(kind, ids, published);
+        showToast({ message: t(published ? "publish.published" : "publish.unpublished", { count: ids.length }) });
+        clear();
+    });
+
+    const button = (published, variant) => (
+        <Button
+            variant={variant}
+            title={t(published ? "publish.publish" : "publish.unpublish")}
+            isBusy={change.isPending && change.variables === published}
+            disabled={!isOnline || change.isPending}
+            onPress={() => change.mutate(published)}
+            style={styles.button}
+        />
+    );
+
+    return (
+        <>
+            <ErrorBanner error={change.error} />
+            {unendorsed > 0 && (
+                <Banner isInset tone="warning" message={t("publish.unendorsed", { count: unendorsed })} />
+            )}
+            <View style={styles.tools}>
+                <AppText role="status" weight="bold" style={styles.count}>
+                    {t("publish.selected", { count: ids.length })}
+                </AppText>
+                <Button variant="plain" title={t("publish.clear")} onPress={clear} />
+            </View>
+            <View style={styles.buttons}>
+                {button(false, "quiet")}
+                {button(true, "primary")}
+            </View>
+        </>
+    );
+};
+
+export default PublishBar;

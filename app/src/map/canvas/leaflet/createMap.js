@@ -1,0 +1,116 @@
+import { TAIWAN_BOUNDS } from "@foodmap/core/geo";
+import * as L from "leaflet";
+import "leaflet/dist/leaflet.css";
+import { MAX_ZOOM, MIN_ZOOM } from "../../../domain/geometry/projection";
+import { fontFamily } from "../../../theme/fonts";
+import { colors, fontSizes, shadows, sizes } from "../../../theme/theme";
+import { cameraFor, ZOOM_STEP } from "../camera";
+import { elementOf } from "./elementOf";
+import "./map.css";
+import { createMarkerLayer } from "./markerLayer";
+import { addOutlines } from "./outlines";
+
+const { south, west, north, east } = TAIWAN_BOUNDS;
+const ROAMING_BOUNDS = L.latLngBounds([south, west], [north, east]).pad(1.5);
+
+const THEME_VARIABLES = {
+    font: fontFamily,
+    "pin-shadow": shadows.pin.boxShadow,
+    ...colors,
+    ...Object.fromEntries(
+        Object.entries({ ...sizes, ...fontSizes }).map(([name, size]) => [`${name}-size`, `${size}px`]),
+    ),
+};
+
+const viewOf = (map) => {
+    const bounds = map.getBounds();
+    return {
+        ...map.getCenter(),
+        zoom: map.getZoom(),
+        bounds: { west: bounds.getWest(), south: bounds.getSouth(), east: bounds.getEast(), north: bounds.getNorth() },
+    };
+};
+
+/**
+ * Puts a Leaflet map in an element, and returns the ways to change it.
+ * @param {HTMLElement} element
+ * @param {{ current: object }} props The newest props of `MapCanvas`
+ */
+export const createMap = (element, props) => {
+    element.classList.add("food-map");
+    for (const [name, value] of Object.entries(THEME_VARIABLES)) element.style.setProperty(`--${name}`, value);
+
+    const map = L.map(element, {
+        minZoom: MIN_ZOOM,
+        maxZoom: MAX_ZOOM,
+        zoomSnap: ZOOM_STEP,
+        maxBounds: ROAMING_BOUNDS,
+        zoomControl: false,
+        attributionControl: false,
+        trackResize: false,
+        zoomAnimation: !matchMedia("(prefers-reduced-motion)").matches,
+    });
+    const outlines = addOutlines(map);
+    const user = L.marker([0, 0], {
+        icon: L.divIcon({ className: "user-dot", iconSize: [sizes.userDot, sizes.userDot] }),
+        interactive: false,
+        keyboard: false,
+        pane: "shadowPane",
+    });
+    L.control.scale({ imperial: false, position: "bottomleft" }).addTo(map);
+
+    // Leaflet stays blank if it is placed while hidden, and drops a move during a zoom, so a move waits its turn.
+    let waiting = props.current.initialView;
+    let isZooming = false;
+    const moveIfAble = () => {
+        const size = { width: element.clientWidth, height: element.clientHeight };
+        if (!waiting || isZooming || size.width === 0 || size.height === 0) return;
+        const { lat, lng, zoom } = cameraFor(waiting, size);
+        waiting = null;
+        map.setView([lat, lng], zoom);
+    };
+    map.on({
+        zoomanim: () => (isZooming = true),
+        moveend: () => {
+            isZooming = false;
+            props.current.onViewChange?.(viewOf(map));
+            if (waiting) queueMicrotask(moveIfAble);
+        },
+        click: ({ latlng }) => props.current.onMapPress?.({ ...latlng }),
+    });
+    const resizes = new ResizeObserver(([{ contentRect }]) => {
+        if (contentRect.width === 0 || contentRect.height === 0) return;
+        map.invalidateSize();
+        moveIfAble();
+    });
+    resizes.observe(element);
+
+    return {
+        moveTo: (target) => {
+            waiting = target;
+            moveIfAble();
+        },
+        showMarkers: createMarkerLayer(map, (marker) => props.current.onMarkerPress?.(marker)),
+        showUser: (point) => void (point ? user.setLatLng(point).addTo(map) : user.remove()),
+        showLanguage: (language, t) => {
+            outlines.setLanguage(language);
+            const buttons = L.control
+                .zoom({ position: "topright", zoomInTitle: t("canvas.zoomIn"), zoomOutTitle: t("canvas.zoomOut") })
+                .addTo(map);
+            return () => void buttons.remove();
+        },
+        showTiles: ({ url, attribution }) => {
+            outlines.remove();
+            const tiles = L.tileLayer(url, { maxZoom: MAX_ZOOM }).addTo(map);
+            const credit = L.control.attribution({ prefix: elementOf("credit", attribution).outerHTML }).addTo(map);
+            return () => [tiles, credit].forEach((part) => part.remove());
+        },
+        remove: () => {
+            resizes.disconnect();
+            outlines.remove();
+            // A zoom that is still animating would otherwise finish on a map that is gone.
+            if (isZooming) map.off("moveend").once("moveend", () => map.remove());
+            else map.remove();
+        },
+    };
+};

@@ -1,0 +1,42 @@
+import { create } from "zustand";
+import { guideOf } from "../../domain/catalogue/guide";
+import { awardSource, restaurantSource } from "../../domain/catalogue/sources";
+
+/**
+ * @typedef {"restaurants" | "awards"} Mode
+ *
+ * @typedef {object} MapState What one map shows besides its filters. It lasts until the app closes.
+ * @property {string | null} editionId Null follows the latest edition
+ * @property {string | null} selectedId The restaurant whose sheet is up
+ * @property {boolean} isListShown
+ * @property {{ lat: number, lng: number, zoom: number } | { bounds: object } | null} target Where the map was last sent
+ * @property {{ restaurantId: string, before: object, after: object } | null} lifted Filters removed to show a restaurant
+ */
+const UNTOUCHED = { editionId: null, selectedId: null, isListShown: false, target: null, lifted: null };
+
+/** Each mode's `MapState`. It is kept outside the screen so that Search and Detail can show a restaurant on it. */
+export const useMapStore = create(() => ({ restaurants: UNTOUCHED, awards: UNTOUCHED }));
+
+/**
+ * @param {Mode} mode
+ * @param {Partial<MapState>} change
+ */
+export const updateMap = (mode, change) => useMapStore.setState((all) => ({ [mode]: { ...all[mode], ...change } }));
+
+/**
+ * The edition to show: the chosen one while it is published, else the latest.
+ * @param {object} catalogue
+ * @param {string | null} editionId
+ */
+export const editionOf = (catalogue, editionId) => {
+    const { editions, latestEdition } = guideOf(catalogue);
+    return editions.find(({ id }) => id === editionId) ?? latestEdition;
+};
+
+/**
+ * @param {object} catalogue
+ * @param {Mode} mode
+ * @param {string | null} editionId
+ */
+export const sourceFor = (catalogue, mode, editionId) =>
+    mode === "awards" ? awardSource(catalogue, editionOf(catalogue, editionId)?.id) : restaurantSource(catalogue);
