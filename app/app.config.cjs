@@ -1,6 +1,6 @@
 const path = require("node:path");
 const english = require("./assets/locales/en.json");
-const { colors, gradients } = require("./src/theme/theme.js");
+const { colors, gradients } = require("./src/theme/light.js").light;
 
 const APP_ID = process.env.APP_ID ?? "tw.foodmapguide.app";
 const androidMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
@@ -16,7 +16,7 @@ module.exports = {
     version: "1.0.0",
     scheme: "foodmap",
     icon: "./assets/icon.png",
-    userInterfaceStyle: "light",
+    userInterfaceStyle: "automatic",
     locales: { en: "./assets/locales/en.json", "zh-Hant": "./assets/locales/zh-Hant.json" },
     ios: {
         bundleIdentifier: APP_ID,

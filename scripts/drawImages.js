@@ -4,7 +4,10 @@ import { createRequire } from "node:module";
 import { fileURLToPath } from "node:url";
 import sharp from "sharp";
 import { PIN_LOOKS } from "../app/src/map/canvas/markerLooks.js";
-import { colors, fontSizes, gradients, sizes } from "../app/src/theme/theme.js";
+import { light } from "../app/src/theme/light.js";
+import { fontSizes, sizes } from "../app/src/theme/theme.js";
+
+const { colors, gradients } = light;
 
 const require = createRequire(import.meta.url);
 const ICONS = "@expo/vector-icons/build/vendor/react-native-vector-icons";

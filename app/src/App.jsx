@@ -4,15 +4,18 @@ import Toast from "./components/molecules/Toast/Toast";
 import DataProvider from "./data/DataProvider";
 import Navigation from "./navigation/Navigation";
 import { GestureRoot } from "./platform/gestures";
+import ThemeProvider from "./theme/ThemeProvider";
 
 const App = () => (
     <GestureRoot>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <StatusBar style="light" />
-            <DataProvider>
-                <Navigation />
-                <Toast />
-            </DataProvider>
+            <ThemeProvider>
+                <DataProvider>
+                    <Navigation />
+                    <Toast />
+                </DataProvider>
+            </ThemeProvider>
         </SafeAreaProvider>
     </GestureRoot>
 );

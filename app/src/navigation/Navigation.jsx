@@ -4,12 +4,13 @@ import { hide as hideSplash } from "expo-splash-screen";
 import { lazy, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { track } from "../data/analytics";
+import { oncePer } from "../domain/collections/memo";
 import { useAppLanguage } from "../hooks/useAppLanguage";
 import ProductDetail from "../screens/ProductDetail";
 import RestaurantDetail from "../screens/RestaurantDetail";
 import Search from "../screens/Search";
 import Settings from "../screens/Settings";
-import { colors } from "../theme/theme";
+import { useTheme } from "../theme/useTheme";
 import { linking } from "./linking";
 import ScreenBoundary from "./ScreenBoundary";
 import Tabs from "./Tabs";
@@ -19,13 +20,18 @@ const Console = lazy(() => import("../console"));
 
 const Stack = createNativeStackNavigator();
 
-const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, primary: colors.action, background: colors.page } };
+const navigationTheme = oncePer(({ name, colors }) => ({
+    ...DefaultTheme,
+    dark: name === "dark",
+    colors: { ...DefaultTheme.colors, primary: colors.action, background: colors.page, card: colors.surface },
+}));
 
 const screenLayout = ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>;
 
 /** Every screen, and the links that lead to them. */
 const Navigation = () => {
     useAppLanguage();
+    const theme = useTheme();
     const { t } = useTranslation();
     const formatter = (options) => [options?.title, t("appName")].filter(Boolean).join(" · ");
     const container = useNavigationContainerRef();
@@ -45,7 +51,7 @@ const Navigation = () => {
         <NavigationContainer
             ref={container}
             linking={linking}
-            theme={THEME}
+            theme={navigationTheme(theme)}
             documentTitle={{ formatter }}
             onReady={start}
             onStateChange={trackScreen}

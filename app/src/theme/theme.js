@@ -1,42 +1,4 @@
-/** Every colour, named for its use. Each text colour has a contrast of 4.5 or more on the ground it is used on. */
-export const colors = {
-    action: "#0B5CDD",
-    actionTint: "#E7EFFC",
-    selection: "#7284FD",
-    selectionTint: "#F1F3FF",
-    selectionHalo: "rgba(114, 132, 253, 0.55)",
-    heading: "#384684",
-    text: "#272727",
-    muted: "#707070",
-    onAction: "#FFFFFF",
-    toastAction: "#93D9F4",
-    page: "#F5F5F5",
-    surface: "#FFFFFF",
-    divider: "#E6E6E6",
-    inputBorder: "#919191",
-    headerControl: "rgba(0, 0, 0, 0.15)",
-    scrim: "rgba(0, 0, 0, 0.5)",
-    open: "#177E23",
-    openTint: "#DDFBDF",
-    closed: "#5C5C5C",
-    closedTint: "#EDEDED",
-    warning: "#BB4C02",
-    warningTint: "#FFF2C5",
-    warningDot: "#F5A300",
-    danger: "#D70000",
-    dangerTint: "#FFF0F0",
-    sea: "#CFE6F5",
-    land: "#F7F5EF",
-    countyBorder: "#ABA799",
-    townBorder: "#D9D5C8",
-    mapLabel: "#6E6B61",
-};
-
-export const gradients = {
-    behindText: ["#475EFC", "#1079A2"],
-    // White text on this one is unreadable.
-    stripe: ["#7284FD", "#93D9F4"],
-};
+// What is the same in both themes. Colours are in light.js and dark.js.
 
 /** Pass these through `scaleText` in a style. `AppText` already does. */
 export const fontSizes = { tag: 11, caption: 12, label: 13, body: 14, subtitle: 16, title: 18, display: 22 };
@@ -78,9 +40,3 @@ export const sizes = {
 };
 
 export const opacities = { pressed: 0.85, pressedPlain: 0.6, disabled: 0.45 };
-
-export const shadows = {
-    card: { boxShadow: "0 2px 8px rgba(0, 0, 0, 0.08)" },
-    floating: { boxShadow: "0 2px 10px rgba(0, 0, 0, 0.22)" },
-    pin: { boxShadow: "0 1px 3px rgba(0, 0, 0, 0.35)" },
-};

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import Chip from "../../components/atoms/Chip/Chip";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 /**
  * One value out of a few, as chips.
@@ -11,19 +11,22 @@ import { styles } from "./styles";
  * @param {unknown} props.value
  * @param {(option: unknown) => void} props.onChange
  */
-const Choices = ({ label, options, titleOf, value, onChange, disabled }) => (
-    <View role="radiogroup" aria-label={label} style={styles.row}>
-        {options.map((option) => (
-            <Chip
-                key={String(option)}
-                role="radio"
-                title={titleOf(option)}
-                isOn={option === value}
-                disabled={disabled}
-                onPress={() => onChange(option)}
-            />
-        ))}
-    </View>
-);
+const Choices = ({ label, options, titleOf, value, onChange, disabled }) => {
+    const styles = useStyles();
+    return (
+        <View role="radiogroup" aria-label={label} style={styles.row}>
+            {options.map((option) => (
+                <Chip
+                    key={String(option)}
+                    role="radio"
+                    title={titleOf(option)}
+                    isOn={option === value}
+                    disabled={disabled}
+                    onPress={() => onChange(option)}
+                />
+            ))}
+        </View>
+    );
+};
 
 export default Choices;

@@ -7,9 +7,10 @@ import EmptyState from "../../components/molecules/EmptyState/EmptyState";
 import { useLayout } from "../../theme/useLayout";
 import { PAGE_SIZE } from "../usePagedList";
 import ErrorBanner from "./ErrorBanner";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 const Pager = ({ offset, total, onTurn }) => {
+    const styles = useStyles();
     const { t } = useTranslation("console");
     const to = Math.min(offset + PAGE_SIZE, total);
     const turner = (icon, label, pages, disabled) =>
@@ -36,6 +37,7 @@ const Pager = ({ offset, total, onTurn }) => {
  * @param {object} props.empty Props for the `EmptyState` of a list that nothing narrows
  */
 const PagedCards = ({ list: { query, isNarrowed, offset, turnPage }, keyOf, renderCard, empty }) => {
+    const styles = useStyles();
     const { t } = useTranslation("console");
     const { isWide } = useLayout();
     const { data, error, refetch } = query;

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import Touchable from "../../components/atoms/Touchable/Touchable";
 import RecordSummary from "./RecordSummary";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 /**
  * A record as a row of a flush `SectionCard`.
@@ -12,6 +12,7 @@ import { styles } from "./styles";
  * @param {React.ReactNode} [props.children] Controls on its right
  */
 const RecordLine = ({ kind, record, onPress, children }) => {
+    const styles = useStyles();
     const Body = onPress ? Touchable : View;
     return (
         <View style={styles.line}>

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import AppText from "../../components/atoms/AppText/AppText";
 import Tag from "../../components/atoms/Tag/Tag";
 import { KINDS } from "../kinds";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 const TONES = {
     published: "open",
@@ -20,6 +20,7 @@ const TONES = {
  * @param {object} props.record
  */
 const RecordSummary = ({ kind, record }) => {
+    const styles = useStyles();
     const { t } = useTranslation("console");
     const { title, details, tags, publishable } = KINDS[kind];
     const state = publishable && (record.published ? "published" : "unpublished");

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import Icon from "../../components/atoms/Icon/Icon";
 import IconButton from "../../components/atoms/IconButton/IconButton";
 import Input from "../../components/atoms/Input/Input";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 const MAX_LENGTH = 100;
 
@@ -15,6 +15,7 @@ const MAX_LENGTH = 100;
  * @param {(text: string) => void} props.onChange
  */
 const SearchBox = ({ label, value, onChange, ...rest }) => {
+    const styles = useStyles();
     const { t } = useTranslation("console");
     return (
         <View style={styles.search}>

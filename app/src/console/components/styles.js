@@ -1,7 +1,7 @@
-import { StyleSheet } from "react-native";
-import { colors, sizes, spacing } from "../../theme/theme";
+import { makeStyles } from "../../theme/makeStyles";
+import { sizes, spacing } from "../../theme/theme";
 
-export const styles = StyleSheet.create({
+export const useStyles = makeStyles(({ colors }) => ({
     row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
     tags: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xxs },
     stack: { gap: spacing.md },
@@ -28,4 +28,4 @@ export const styles = StyleSheet.create({
         paddingVertical: spacing.sm,
         outlineOffset: -spacing.xxs,
     },
-});
+}));

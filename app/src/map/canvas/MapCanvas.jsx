@@ -7,7 +7,7 @@ import { cameraFor, regionOf, viewOfRegion } from "./camera";
 import ImageMarker from "./ImageMarker";
 import { labelOf, pinLookOf, testIdOf } from "./markerLooks";
 import PhoneMarker from "./PhoneMarker";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 import { useLatest } from "./useLatest";
 
 const MOVE_MS = 300;
@@ -29,6 +29,7 @@ const WITHOUT_SHOPS = [{ featureType: "poi.business", stylers: [{ visibility: "o
  * @param {(point: { lat: number, lng: number }) => void} [props.onMapPress]
  */
 const MapCanvas = ({ ref, style, ...props }) => {
+    const styles = useStyles();
     const { markers, glyph = "restaurant", selectedKey, userLocation, initialView, onMapPress } = props;
     const { t } = useTranslation();
     const latest = useLatest(props);

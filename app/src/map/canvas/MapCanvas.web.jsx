@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { api } from "../../data/api";
 import { createMap } from "./leaflet/createMap";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 import { useLatest } from "./useLatest";
 
 const CONFIG_QUERY = {
@@ -15,6 +15,7 @@ const CONFIG_QUERY = {
 
 /** The web's map, on Leaflet. Its props are described in `MapCanvas.jsx`. */
 const MapCanvas = ({ ref, style, ...props }) => {
+    const styles = useStyles();
     const { markers, glyph = "restaurant", selectedKey, userLocation } = props;
     const { t, i18n } = useTranslation();
     const tiles = useQuery(CONFIG_QUERY).data?.tiles;

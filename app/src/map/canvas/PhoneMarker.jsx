@@ -5,7 +5,7 @@ import AppText from "../../components/atoms/AppText/AppText";
 import ImageMarker, { CENTRED } from "./ImageMarker";
 import { clusterLookOf } from "./markerLooks";
 import { PIN_IMAGES } from "./pinImages";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 /**
  * A pin or a cluster on the phone's map. Its props are plain values, so that it is redrawn only when one changes.
@@ -19,6 +19,7 @@ import { styles } from "./styles";
  * @param {(key: string) => void} props.onPress
  */
 const PhoneMarker = ({ markerKey, lat, lng, count, look, label, testID, onPress }) => {
+    const styles = useStyles();
     const [drawnCount, setDrawnCount] = useState(null);
     const common = {
         testID,

@@ -1,6 +1,9 @@
 // Node reads this file too, to draw the phone's pin images, so its imports have extensions.
 import { oncePer } from "../../domain/collections/memo.js";
-import { colors, fontSizes, sizes } from "../../theme/theme.js";
+import { light } from "../../theme/light.js";
+import { fontSizes, sizes } from "../../theme/theme.js";
+
+const { colors } = light;
 
 const solid = (fill, icon) => ({ fill, icon, ink: colors.onAction, border: colors.surface });
 const hollow = (icon) => ({ fill: colors.surface, icon, ink: colors.muted, border: colors.muted });

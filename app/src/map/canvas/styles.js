@@ -1,7 +1,7 @@
-import { StyleSheet } from "react-native";
-import { colors, radii, sizes } from "../../theme/theme";
+import { makeStyles } from "../../theme/makeStyles";
+import { radii, sizes } from "../../theme/theme";
 
-export const styles = StyleSheet.create({
+export const useStyles = makeStyles(({ colors }) => ({
     // The z-index keeps Leaflet's panes under whatever floats over the map.
     canvas: { flex: 1, zIndex: 0, backgroundColor: colors.sea },
     target: { width: sizes.target, height: sizes.target, alignItems: "center", justifyContent: "center" },
@@ -11,6 +11,6 @@ export const styles = StyleSheet.create({
         borderWidth: sizes.pinBorder,
         borderColor: colors.surface,
         borderRadius: radii.round,
-        backgroundColor: colors.action,
+        backgroundColor: colors.actionFill,
     },
-});
+}));

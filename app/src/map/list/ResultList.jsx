@@ -8,7 +8,7 @@ import { useLocation } from "../../data/useLocation";
 import { byDistance, byName } from "../../domain/catalogue/sorting";
 import LocationNote from "../screen/LocationNote";
 import OpenLine from "../screen/OpenLine";
-import { styles } from "../screen/styles";
+import { useStyles } from "../screen/styles";
 import { useOpenRows } from "../screen/useOpenRows";
 
 /**
@@ -22,6 +22,7 @@ import { useOpenRows } from "../screen/useOpenRows";
  * @param {(restaurant: object) => void} props.onOpenDetail
  */
 const ResultList = ({ selection, filters, isOpenOnly, at, isBesideMap, onOpenDetail }) => {
+    const styles = useStyles();
     const { t } = useTranslation("map");
     const { position } = useLocation();
     const sorted = useMemo(

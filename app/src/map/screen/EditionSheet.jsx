@@ -8,7 +8,7 @@ import Sheet from "../../components/molecules/Sheet/Sheet";
 import { useCatalogue } from "../../data/useCatalogue";
 import { guideOf } from "../../domain/catalogue/guide";
 import { updateMap } from "./mapState";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 /**
  * The award's editions from the newest. One tap picks one.
@@ -17,6 +17,7 @@ import { styles } from "./styles";
  * @param {() => void} props.onClose
  */
 const EditionSheet = ({ chosenId, onClose }) => {
+    const styles = useStyles();
     const { t } = useTranslation("map");
     const { editions } = guideOf(useCatalogue().catalogue);
     const pick = ({ id, isLatest }) => {

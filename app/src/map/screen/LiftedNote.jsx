@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import Banner from "../../components/molecules/Banner/Banner";
 import { useFilters } from "../../data/useFilters";
 import { useMapStore } from "./mapState";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 /**
  * Says that filters were removed to show the chosen restaurant, and offers them back, until either changes.
@@ -10,6 +10,7 @@ import { styles } from "./styles";
  * @param {import("./mapState").Mode} props.mode
  */
 const LiftedNote = ({ mode }) => {
+    const styles = useStyles();
     const { t } = useTranslation("map");
     const { lifted, selectedId } = useMapStore((all) => all[mode]);
     const [filters, setFilters] = useFilters(mode);

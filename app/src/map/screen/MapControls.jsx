@@ -6,7 +6,7 @@ import IconButton from "../../components/atoms/IconButton/IconButton";
 import { isMapAvailable } from "../canvas/availability";
 import { aroundDiner } from "../domain/surroundings";
 import { updateMap } from "./mapState";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 import { useLocate } from "./useLocate";
 
 /**
@@ -19,6 +19,7 @@ import { useLocate } from "./useLocate";
  * @param {number} props.lift The height of the sheet under them
  */
 const MapControls = ({ mode, selection, isListShown, hasCount, lift }) => {
+    const styles = useStyles();
     const { t } = useTranslation("map");
     const locate = useLocate();
     const { count } = selection;

@@ -7,7 +7,7 @@ import Pill from "../../components/atoms/Pill/Pill";
 import FilterBar from "../../components/organisms/FilterBar/FilterBar";
 import Header from "../../components/molecules/Header/Header";
 import { withOpen } from "../domain/openFilter";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 import { useChosenTime } from "./useChosenTime";
 
 const QUICK_GROUPS = { restaurants: ["price"], awards: ["price", "category"] };
@@ -21,6 +21,7 @@ const QUICK_GROUPS = { restaurants: ["price"], awards: ["price", "category"] };
  * @param {(sheet: "filters" | "edition" | "time") => void} props.onOpenSheet
  */
 const MapHeader = ({ mode, results: { source, filters, changeFilters, open }, edition, onOpenSheet }) => {
+    const styles = useStyles();
     const { t } = useTranslation("map");
     const navigation = useNavigation();
     const when = useChosenTime(open.at);

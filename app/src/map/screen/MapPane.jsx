@@ -11,7 +11,7 @@ import { useLayout } from "../../theme/useLayout";
 import { updateMap } from "./mapState";
 import OpenLine from "./OpenLine";
 import SpotSheet from "./SpotSheet";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 import { useCamera } from "./useCamera";
 import { useMarkers } from "./useMarkers";
 
@@ -34,6 +34,7 @@ const isUnderSheet = ({ lat }, { north, south }) => (north - lat) / (north - sou
  * @param {(restaurant: object) => void} props.onOpenDetail
  */
 const MapPane = ({ mode, selection, open, selected, isCovered, notice, onOpenDetail }) => {
+    const styles = useStyles();
     const { t } = useTranslation("map");
     const { isWide } = useLayout();
     const camera = useCamera(mode, selection);

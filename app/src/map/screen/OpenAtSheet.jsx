@@ -11,7 +11,7 @@ import Sheet from "../../components/molecules/Sheet/Sheet";
 import { useNow } from "../../data/clock";
 import { readOpenAt } from "../domain/openFilter";
 import { dayName } from "../../i18n/statusText";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 const MEALS = { breakfast: "08:00", lunch: "12:00", tea: "15:00", dinner: "18:30", late: "22:30" };
 const HOUR_MS = 60 * MINUTE_MS;
@@ -26,6 +26,7 @@ const nextWholeHour = (now) => now - (now % HOUR_MS) + HOUR_MS;
  * @param {() => void} props.onClose
  */
 const OpenAtSheet = ({ at, onChoose, onClose }) => {
+    const styles = useStyles();
     const { t } = useTranslation("map");
     const now = useNow();
     const start = at ?? nextWholeHour(now);

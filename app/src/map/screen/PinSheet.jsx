@@ -8,7 +8,7 @@ import SlidingPanel from "../../components/molecules/SlidingPanel/SlidingPanel";
 import { sizes } from "../../theme/theme";
 import LiftedNote from "./LiftedNote";
 import PinSummary from "./PinSummary";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 // For the handle, and the buttons that float above it.
 const KEPT_CLEAR = 2 * sizes.target;
@@ -24,6 +24,7 @@ const KEPT_CLEAR = 2 * sizes.target;
  * @param {(height: number) => void} props.onHeight
  */
 const PinSheet = ({ mode, restaurant, at, onPress, onClose, onHeight }) => {
+    const styles = useStyles();
     const { t } = useTranslation();
     const [room, setRoom] = useState(Infinity);
     const [contentHeight, setContentHeight] = useState(0);

@@ -11,7 +11,7 @@ import { useNow } from "../../data/clock";
 import { useStatuses } from "../../data/useStatuses";
 import { useDistanceText } from "../../hooks/useDistanceText";
 import { priceSigns } from "../../i18n/filterText";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 const DRAG_DISTANCE = 16;
 
@@ -23,6 +23,7 @@ const DRAG_DISTANCE = 16;
  * @param {(restaurant: object) => void} props.onPress
  */
 const PinSummary = ({ restaurant, at, onPress }) => {
+    const styles = useStyles();
     const { t } = useTranslation();
     const { id, name, cuisine, priceLevel, placeId } = restaurant;
     const now = useNow();

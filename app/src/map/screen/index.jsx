@@ -20,7 +20,7 @@ import NoResults from "./NoResults";
 import OpenAtSheet from "./OpenAtSheet";
 import PinSheet from "./PinSheet";
 import ResultList from "../list/ResultList";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 import { useDismissKey } from "./useDismissKey";
 import { useResults } from "./useResults";
 
@@ -30,6 +30,7 @@ import { useResults } from "./useResults";
  * @param {import("./mapState").Mode} props.mode
  */
 const MapScreen = ({ mode }) => {
+    const styles = useStyles();
     const { t } = useTranslation("map");
     const navigation = useNavigation();
     const { isWide } = useLayout();

@@ -1,5 +1,5 @@
-import { StyleSheet } from "react-native";
-import { colors, radii, shadows, sizes, spacing } from "../../theme/theme";
+import { makeStyles } from "../../theme/makeStyles";
+import { radii, sizes, spacing } from "../../theme/theme";
 
 const CONTROLS_HEIGHT = sizes.target + spacing.xxxl;
 
@@ -7,7 +7,7 @@ const layer = { position: "absolute", top: 0, bottom: 0, left: 0, right: 0 };
 // Taps between the children of a floating row reach the map.
 const floating = { position: "absolute", left: 0, right: 0, alignItems: "center", pointerEvents: "box-none" };
 
-export const styles = StyleSheet.create({
+export const useStyles = makeStyles(({ colors, shadows }) => ({
     fill: { flex: 1 },
     grow: { flexGrow: 1 },
     panes: { flex: 1, flexDirection: "row" },
@@ -38,7 +38,7 @@ export const styles = StyleSheet.create({
         paddingHorizontal: spacing.xxl,
         paddingVertical: spacing.sm,
         borderRadius: radii.round,
-        backgroundColor: colors.heading,
+        backgroundColor: colors.floatingFill,
     },
 
     sheetLayer: { ...layer, alignItems: "center", pointerEvents: "box-none" },
@@ -63,4 +63,4 @@ export const styles = StyleSheet.create({
     edition: { flexDirection: "row", alignItems: "center", gap: spacing.lg, paddingVertical: spacing.sm },
     chips: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xs },
     buttons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-});
+}));

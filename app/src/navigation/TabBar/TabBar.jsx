@@ -4,13 +4,14 @@ import Icon from "../../components/atoms/Icon/Icon";
 import Touchable from "../../components/atoms/Touchable/Touchable";
 import { sizes } from "../../theme/theme";
 import { useLayout } from "../../theme/useLayout";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 /**
  * The four mode tabs. The navigator's own bar has a fixed height, which clips Chinese and enlarged labels.
  * @param {import("@react-navigation/bottom-tabs").BottomTabBarProps} props
  */
 const TabBar = ({ state, descriptors, navigation, insets }) => {
+    const styles = useStyles();
     const { isShort } = useLayout();
     return (
         <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>

@@ -1,7 +1,7 @@
-import { StyleSheet } from "react-native";
-import { colors, sizes, spacing } from "../../theme/theme";
+import { makeStyles } from "../../theme/makeStyles";
+import { sizes, spacing } from "../../theme/theme";
 
-export const styles = StyleSheet.create({
+export const useStyles = makeStyles(({ colors }) => ({
     bar: { borderTopWidth: sizes.border, borderTopColor: colors.divider, backgroundColor: colors.surface },
     tabs: { flexDirection: "row", width: "100%", maxWidth: sizes.sheet, alignSelf: "center" },
     tab: {
@@ -15,4 +15,4 @@ export const styles = StyleSheet.create({
     },
     shortTab: { flexDirection: "row", gap: spacing.xs, minHeight: sizes.target },
     label: { maxWidth: "100%", textAlign: "center" },
-});
+}));

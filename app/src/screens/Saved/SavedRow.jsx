@@ -12,20 +12,26 @@ import RestaurantRow from "../../components/organisms/RestaurantRow/RestaurantRo
 import { useNow } from "../../data/clock";
 import { Swipeable } from "../../platform/gestures";
 import { sizes } from "../../theme/theme";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 const KINDS = {
     restaurant: { screen: "RestaurantDetail", icon: "restaurant" },
     product: { screen: "ProductDetail", icon: "basket" },
 };
 
-const renderBin = () => (
-    <View style={styles.bin}>
-        <Icon name="trash-outline" size={sizes.iconLarge} color="danger" />
-    </View>
-);
+const Bin = () => {
+    const styles = useStyles();
+    return (
+        <View style={styles.bin}>
+            <Icon name="trash-outline" size={sizes.iconLarge} color="danger" />
+        </View>
+    );
+};
+
+const renderBin = () => <Bin />;
 
 const Card = ({ entry: { item, record, isWithdrawn }, statusOf, ...rest }) => {
+    const styles = useStyles();
     const { t } = useTranslation("saved");
     const now = useNow();
     if (!record) {
@@ -62,6 +68,7 @@ const Card = ({ entry: { item, record, isWithdrawn }, statusOf, ...rest }) => {
  * @param {() => void} props.onRemove
  */
 const SavedRow = ({ entry, statusOf, onRemove }) => {
+    const styles = useStyles();
     const { t } = useTranslation("saved");
     const navigation = useNavigation();
     const { kind, refId } = entry.item;

@@ -1,7 +1,7 @@
-import { StyleSheet } from "react-native";
-import { colors, radii, shadows, spacing } from "../../theme/theme";
+import { makeStyles } from "../../theme/makeStyles";
+import { radii, spacing } from "../../theme/theme";
 
-export const styles = StyleSheet.create({
+export const useStyles = makeStyles(({ colors, shadows }) => ({
     // It clips the card, and so has to carry the card's shadow.
     swipeable: { flexGrow: 1, borderRadius: radii.card, ...shadows.card },
     bin: {
@@ -14,4 +14,4 @@ export const styles = StyleSheet.create({
     fill: { flexGrow: 1 },
     tags: { flexDirection: "row" },
     remove: { marginRight: spacing.xxs },
-});
+}));

@@ -14,13 +14,14 @@ import { track } from "../../data/analytics";
 import { useCatalogue } from "../../data/useCatalogue";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useShowOnMap } from "../../map/screen/useShowOnMap";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 import { useSearch } from "./useSearch";
 
 const MAX_QUERY_LENGTH = 200;
 
 /** Searches the device's copy of the catalogue. Picking a result shows it on the map. */
 const Search = () => {
+    const styles = useStyles();
     const { t } = useTranslation("map");
     const navigation = useNavigation();
     const goBack = useGoBack();

@@ -1,7 +1,7 @@
-import { StyleSheet } from "react-native";
-import { colors, radii, spacing } from "../../theme/theme";
+import { makeStyles } from "../../theme/makeStyles";
+import { radii, spacing } from "../../theme/theme";
 
-export const styles = StyleSheet.create({
+export const useStyles = makeStyles(({ colors }) => ({
     box: { paddingHorizontal: spacing.xxl, borderColor: colors.surface, borderRadius: radii.round },
     count: { paddingHorizontal: spacing.xxl, paddingTop: spacing.lg },
-});
+}));

@@ -1,5 +1,5 @@
 import { Text } from "react-native";
-import { BAR_TEXT_SCALE, colorStyles, styles, weightStyles } from "./styles";
+import { BAR_TEXT_SCALE, styles, useColorStyles, weightStyles } from "./styles";
 
 const MOST_GROWTH = { header: BAR_TEXT_SCALE, tab: BAR_TEXT_SCALE };
 
@@ -11,12 +11,15 @@ const MOST_GROWTH = { header: BAR_TEXT_SCALE, tab: BAR_TEXT_SCALE };
  * @param {string} [props.color] A key of the theme's `colors`
  * @param {"regular" | "semibold" | "bold"} [props.weight] In place of the variant's own
  */
-const AppText = ({ variant = "body", color, weight, style, ...rest }) => (
-    <Text
-        maxFontSizeMultiplier={MOST_GROWTH[variant]}
-        style={[styles[variant], colorStyles[color], weightStyles[weight], style]}
-        {...rest}
-    />
-);
+const AppText = ({ variant = "body", color = variant === "heading" ? "heading" : "text", weight, style, ...rest }) => {
+    const colorStyles = useColorStyles();
+    return (
+        <Text
+            maxFontSizeMultiplier={MOST_GROWTH[variant]}
+            style={[styles[variant], colorStyles[color], weightStyles[weight], style]}
+            {...rest}
+        />
+    );
+};
 
 export default AppText;

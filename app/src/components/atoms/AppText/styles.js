@@ -1,7 +1,8 @@
 import { StyleSheet } from "react-native";
 import { fontFamily } from "../../../theme/fonts";
+import { makeStyles } from "../../../theme/makeStyles";
 import { scaleText } from "../../../theme/scaleText";
-import { colors, fontSizes } from "../../../theme/theme";
+import { fontSizes } from "../../../theme/theme";
 
 // Tall enough that Chinese characters are not clipped.
 const LINE_HEIGHT = 1.4;
@@ -10,7 +11,6 @@ const LINE_HEIGHT = 1.4;
 export const BAR_TEXT_SCALE = 1.5;
 
 const type = (size, fontWeight, most) => ({
-    color: colors.text,
     fontFamily,
     fontSize: scaleText(size, most),
     fontWeight,
@@ -21,7 +21,7 @@ export const styles = StyleSheet.create({
     display: type(fontSizes.display, "700"),
     title: type(fontSizes.title, "700"),
     subtitle: type(fontSizes.subtitle, "700"),
-    heading: { ...type(fontSizes.label, "700"), color: colors.heading, textTransform: "uppercase" },
+    heading: { ...type(fontSizes.label, "700"), textTransform: "uppercase" },
     body: type(fontSizes.body, "400"),
     small: type(fontSizes.label, "400"),
     caption: type(fontSizes.caption, "400"),
@@ -36,6 +36,6 @@ export const weightStyles = StyleSheet.create({
     bold: { fontWeight: "700" },
 });
 
-export const colorStyles = StyleSheet.create(
+export const useColorStyles = makeStyles(({ colors }) =>
     Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
 );

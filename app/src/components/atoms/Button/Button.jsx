@@ -1,10 +1,10 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { colors } from "../../../theme/theme";
+import { useTheme } from "../../../theme/useTheme";
 import AppText from "../AppText/AppText";
 import Gradient from "../Gradient/Gradient";
 import Icon from "../Icon/Icon";
 import Touchable from "../Touchable/Touchable";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 const INKS = { primary: "onAction", quiet: "action", plain: "action", danger: "onAction", floating: "onAction" };
 
@@ -18,6 +18,8 @@ const INKS = { primary: "onAction", quiet: "action", plain: "action", danger: "o
  * @param {React.ReactNode} [props.children] Shown after the title
  */
 const Button = ({ title, variant = "primary", icon, isBusy = false, disabled, style, children, ...rest }) => {
+    const { colors } = useTheme();
+    const styles = useStyles();
     const ink = INKS[variant];
     return (
         <Touchable

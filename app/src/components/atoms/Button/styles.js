@@ -1,7 +1,7 @@
-import { StyleSheet } from "react-native";
-import { colors, radii, shadows, spacing } from "../../../theme/theme";
+import { makeStyles } from "../../../theme/makeStyles";
+import { radii, spacing } from "../../../theme/theme";
 
-export const styles = StyleSheet.create({
+export const useStyles = makeStyles(({ colors, shadows }) => ({
     button: {
         flexDirection: "row",
         alignItems: "center",
@@ -10,13 +10,13 @@ export const styles = StyleSheet.create({
         paddingVertical: spacing.sm,
         borderRadius: radii.button,
     },
-    primary: { backgroundColor: colors.action },
+    primary: { backgroundColor: colors.actionFill },
     gradient: { borderRadius: radii.button },
     quiet: { backgroundColor: colors.actionTint },
     plain: { paddingHorizontal: spacing.sm },
-    danger: { backgroundColor: colors.danger },
+    danger: { backgroundColor: colors.dangerFill },
     floating: {
-        backgroundColor: colors.heading,
+        backgroundColor: colors.floatingFill,
         borderRadius: radii.round,
         paddingHorizontal: spacing.xxl,
         ...shadows.floating,
@@ -24,4 +24,4 @@ export const styles = StyleSheet.create({
     // Positioned, so that the web paints them over the gradient.
     icon: { position: "relative" },
     title: { position: "relative", flexShrink: 1, textAlign: "center" },
-});
+}));

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import AppText from "../AppText/AppText";
 import Touchable from "../Touchable/Touchable";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 /**
  * A value to choose on a white ground. It is a checkbox unless given another `role`. Other props go to `Touchable`.
@@ -11,6 +11,7 @@ import { styles } from "./styles";
  * @param {number} [props.count] How many results the value has; at 0 the chip is drawn faint
  */
 const Chip = ({ title, isOn = false, count, role = "checkbox", style, ...rest }) => {
+    const styles = useStyles();
     const isFaint = count === 0 && !isOn;
     const quietInk = isOn ? "onAction" : "muted";
     return (

@@ -1,7 +1,7 @@
-import { StyleSheet } from "react-native";
-import { colors, radii, sizes, spacing } from "../../../theme/theme";
+import { makeStyles } from "../../../theme/makeStyles";
+import { radii, sizes, spacing } from "../../../theme/theme";
 
-export const styles = StyleSheet.create({
+export const useStyles = makeStyles(({ colors }) => ({
     target: { maxWidth: "100%", paddingVertical: spacing.xxs },
     chip: {
         flexDirection: "row",
@@ -15,7 +15,7 @@ export const styles = StyleSheet.create({
         borderRadius: radii.pill,
         backgroundColor: colors.surface,
     },
-    on: { borderColor: colors.action, backgroundColor: colors.action },
+    on: { borderColor: colors.actionFill, backgroundColor: colors.actionFill },
     faint: { borderColor: colors.divider },
     title: { flexShrink: 1 },
-});
+}));

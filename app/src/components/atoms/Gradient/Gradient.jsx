@@ -1,5 +1,5 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { gradients } from "../../../theme/theme";
+import { useTheme } from "../../../theme/useTheme";
 
 const START = { x: 0, y: 0 };
 const ENDS = { behindText: { x: 1, y: 0 }, stripe: { x: 0, y: 1 } };
@@ -9,8 +9,9 @@ const ENDS = { behindText: { x: 1, y: 0 }, stripe: { x: 0, y: 1 } };
  * @param {object} props
  * @param {"behindText" | "stripe"} [props.kind]
  */
-const Gradient = ({ kind = "behindText", ...rest }) => (
-    <LinearGradient colors={gradients[kind]} start={START} end={ENDS[kind]} {...rest} />
-);
+const Gradient = ({ kind = "behindText", ...rest }) => {
+    const { gradients } = useTheme();
+    return <LinearGradient colors={gradients[kind]} start={START} end={ENDS[kind]} {...rest} />;
+};
 
 export default Gradient;

@@ -1,5 +1,6 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import { colors, sizes } from "../../../theme/theme";
+import { sizes } from "../../../theme/theme";
+import { useTheme } from "../../../theme/useTheme";
 
 /** The character that draws an icon in the icon font. */
 export const glyphOf = (name) => String.fromCodePoint(Ionicons.glyphMap[name]);
@@ -11,8 +12,9 @@ export const glyphOf = (name) => String.fromCodePoint(Ionicons.glyphMap[name]);
  * @param {number} [props.size] One of the theme's `sizes`
  * @param {string} [props.color] A key of the theme's `colors`
  */
-const Icon = ({ name, size = sizes.icon, color = "muted", style }) => (
-    <Ionicons aria-hidden name={name} size={size} color={colors[color]} style={style} />
-);
+const Icon = ({ name, size = sizes.icon, color = "muted", style }) => {
+    const { colors } = useTheme();
+    return <Ionicons aria-hidden name={name} size={size} color={colors[color]} style={style} />;
+};
 
 export default Icon;

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { sizes } from "../../../theme/theme";
 import Icon from "../Icon/Icon";
 import Touchable from "../Touchable/Touchable";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 const INKS = { header: "onAction", plain: "muted", quiet: "action", floating: "action" };
 
@@ -14,12 +14,15 @@ const INKS = { header: "onAction", plain: "muted", quiet: "action", floating: "a
  * @param {"header" | "plain" | "quiet" | "floating"} [props.variant]
  * @param {string} [props.color] A key of the theme's `colors`, in place of the variant's own
  */
-const IconButton = ({ icon, variant = "plain", color = INKS[variant], style, ...rest }) => (
-    <Touchable style={[styles.target, style]} {...rest}>
-        <View style={[styles.face, styles[variant]]}>
-            <Icon name={icon} size={sizes.iconLarge} color={color} />
-        </View>
-    </Touchable>
-);
+const IconButton = ({ icon, variant = "plain", color = INKS[variant], style, ...rest }) => {
+    const styles = useStyles();
+    return (
+        <Touchable style={[styles.target, style]} {...rest}>
+            <View style={[styles.face, styles[variant]]}>
+                <Icon name={icon} size={sizes.iconLarge} color={color} />
+            </View>
+        </Touchable>
+    );
+};
 
 export default IconButton;

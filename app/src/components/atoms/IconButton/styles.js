@@ -1,7 +1,7 @@
-import { StyleSheet } from "react-native";
-import { colors, radii, shadows, sizes } from "../../../theme/theme";
+import { makeStyles } from "../../../theme/makeStyles";
+import { radii, sizes } from "../../../theme/theme";
 
-export const styles = StyleSheet.create({
+export const useStyles = makeStyles(({ colors, shadows }) => ({
     target: { alignItems: "center" },
     face: {
         width: sizes.target,
@@ -13,4 +13,4 @@ export const styles = StyleSheet.create({
     header: { width: sizes.headerButton, height: sizes.headerButton, backgroundColor: colors.headerControl },
     quiet: { backgroundColor: colors.actionTint, borderRadius: radii.button },
     floating: { backgroundColor: colors.surface, ...shadows.floating },
-});
+}));

@@ -1,6 +1,6 @@
 import { TextInput } from "react-native";
-import { colors } from "../../../theme/theme";
-import { styles } from "./styles";
+import { useTheme } from "../../../theme/useTheme";
+import { useStyles } from "./styles";
 
 /**
  * A text box. Other props, `ref` among them, go to `TextInput`.
@@ -8,15 +8,19 @@ import { styles } from "./styles";
  * @param {string} props.label What a screen reader says
  * @param {boolean} [props.isInvalid]
  */
-const Input = ({ label, isInvalid = false, multiline, style, ...rest }) => (
-    <TextInput
-        aria-label={label}
-        aria-invalid={isInvalid}
-        multiline={multiline}
-        placeholderTextColor={colors.muted}
-        style={[styles.input, multiline && styles.multiline, isInvalid && styles.invalid, style]}
-        {...rest}
-    />
-);
+const Input = ({ label, isInvalid = false, multiline, style, ...rest }) => {
+    const { colors } = useTheme();
+    const styles = useStyles();
+    return (
+        <TextInput
+            aria-label={label}
+            aria-invalid={isInvalid}
+            multiline={multiline}
+            placeholderTextColor={colors.muted}
+            style={[styles.input, multiline && styles.multiline, isInvalid && styles.invalid, style]}
+            {...rest}
+        />
+    );
+};
 
 export default Input;

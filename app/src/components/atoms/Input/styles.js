@@ -1,9 +1,9 @@
-import { StyleSheet } from "react-native";
 import { fontFamily } from "../../../theme/fonts";
 import { scaleText } from "../../../theme/scaleText";
-import { colors, fontSizes, radii, sizes, spacing } from "../../../theme/theme";
+import { makeStyles } from "../../../theme/makeStyles";
+import { fontSizes, radii, sizes, spacing } from "../../../theme/theme";
 
-export const styles = StyleSheet.create({
+export const useStyles = makeStyles(({ colors }) => ({
     input: {
         minWidth: 0,
         minHeight: sizes.target,
@@ -20,4 +20,4 @@ export const styles = StyleSheet.create({
     },
     multiline: { minHeight: sizes.multilineInput, textAlignVertical: "top" },
     invalid: { borderColor: colors.danger },
-});
+}));

@@ -3,7 +3,7 @@ import { sizes } from "../../../theme/theme";
 import AppText from "../AppText/AppText";
 import Icon from "../Icon/Icon";
 import Touchable from "../Touchable/Touchable";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 /**
  * A filter under a header's title. It is a checkbox unless given another `role`. Other props go to `Touchable`.
@@ -14,7 +14,8 @@ import { styles } from "./styles";
  * @param {string} [props.trailingIcon] After the title, such as "close" or "chevron-down"
  */
 const Pill = ({ title, isOn = false, icon, trailingIcon, role = "checkbox", ...rest }) => {
-    const ink = isOn ? "action" : "onAction";
+    const styles = useStyles();
+    const ink = isOn ? "actionFill" : "onAction";
     return (
         <Touchable role={role} aria-checked={role === "button" ? undefined : isOn} {...rest}>
             <View style={[styles.pill, isOn && styles.on]}>

@@ -1,7 +1,7 @@
-import { StyleSheet } from "react-native";
-import { colors, radii, sizes, spacing } from "../../../theme/theme";
+import { makeStyles } from "../../../theme/makeStyles";
+import { radii, sizes, spacing } from "../../../theme/theme";
 
-export const styles = StyleSheet.create({
+export const useStyles = makeStyles(({ colors }) => ({
     pill: {
         flexDirection: "row",
         alignItems: "center",
@@ -12,5 +12,5 @@ export const styles = StyleSheet.create({
         borderRadius: radii.round,
         backgroundColor: colors.headerControl,
     },
-    on: { backgroundColor: colors.surface },
-});
+    on: { backgroundColor: colors.onAction },
+}));

@@ -1,9 +1,9 @@
-import { StyleSheet } from "react-native";
-import { colors, radii, sizes, spacing } from "../../../theme/theme";
+import { makeStyles } from "../../../theme/makeStyles";
+import { radii, sizes, spacing } from "../../../theme/theme";
 
 const filled = (color) => ({ backgroundColor: color, borderColor: color });
 
-export const styles = StyleSheet.create({
+export const useStyles = makeStyles(({ colors }) => ({
     tag: {
         flexDirection: "row",
         alignItems: "center",
@@ -20,5 +20,6 @@ export const styles = StyleSheet.create({
     unknown: { borderColor: colors.inputBorder },
     warning: filled(colors.warningTint),
     danger: filled(colors.dangerTint),
+    award: filled(colors.awardTint),
     info: filled(colors.selectionTint),
-});
+}));

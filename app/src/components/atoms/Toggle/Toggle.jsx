@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import Touchable from "../Touchable/Touchable";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 /**
  * An on/off switch with a full-size target. Other props go to `Touchable`.
@@ -9,12 +9,15 @@ import { styles } from "./styles";
  * @param {boolean} props.value
  * @param {(value: boolean) => void} props.onChange
  */
-const Toggle = ({ value, onChange, ...rest }) => (
-    <Touchable role="switch" aria-checked={value} onPress={() => onChange(!value)} {...rest}>
-        <View style={[styles.track, value && styles.on]}>
-            <View style={styles.thumb} />
-        </View>
-    </Touchable>
-);
+const Toggle = ({ value, onChange, ...rest }) => {
+    const styles = useStyles();
+    return (
+        <Touchable role="switch" aria-checked={value} onPress={() => onChange(!value)} {...rest}>
+            <View style={[styles.track, value && styles.on]}>
+                <View style={styles.thumb} />
+            </View>
+        </Touchable>
+    );
+};
 
 export default Toggle;

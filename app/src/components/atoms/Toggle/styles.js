@@ -1,18 +1,18 @@
-import { StyleSheet } from "react-native";
-import { colors, radii, sizes, spacing } from "../../../theme/theme";
+import { makeStyles } from "../../../theme/makeStyles";
+import { radii, sizes, spacing } from "../../../theme/theme";
 
-export const styles = StyleSheet.create({
+export const useStyles = makeStyles(({ colors }) => ({
     track: {
         width: sizes.header,
         padding: spacing.xxs,
         borderRadius: radii.round,
         backgroundColor: colors.inputBorder,
     },
-    on: { alignItems: "flex-end", backgroundColor: colors.action },
+    on: { alignItems: "flex-end", backgroundColor: colors.actionFill },
     thumb: {
         width: sizes.iconLarge,
         height: sizes.iconLarge,
         borderRadius: radii.round,
-        backgroundColor: colors.surface,
+        backgroundColor: colors.onAction,
     },
-});
+}));

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import AppText from "../../atoms/AppText/AppText";
 import Button from "../../atoms/Button/Button";
 import Icon from "../../atoms/Icon/Icon";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 const INKS = { info: "heading", warning: "warning", danger: "danger" };
 
@@ -15,18 +15,21 @@ const INKS = { info: "heading", warning: "warning", danger: "danger" };
  * @param {{ title: string, onPress: () => void }} [props.action] Props for a `Button`
  * @param {boolean} [props.isInset] Rounded, for use inside a card or form
  */
-const Banner = ({ message, tone = "info", icon, action, isInset = false, style, ...rest }) => (
-    <View
-        role={tone === "danger" ? "alert" : "status"}
-        style={[styles.banner, styles[tone], isInset && styles.inset, style]}
-        {...rest}
-    >
-        {Boolean(icon) && <Icon name={icon} color={INKS[tone]} />}
-        <AppText variant="small" color={INKS[tone]} style={styles.message}>
-            {message}
-        </AppText>
-        {action && <Button variant="plain" style={styles.action} {...action} />}
-    </View>
-);
+const Banner = ({ message, tone = "info", icon, action, isInset = false, style, ...rest }) => {
+    const styles = useStyles();
+    return (
+        <View
+            role={tone === "danger" ? "alert" : "status"}
+            style={[styles.banner, styles[tone], isInset && styles.inset, style]}
+            {...rest}
+        >
+            {Boolean(icon) && <Icon name={icon} color={INKS[tone]} />}
+            <AppText variant="small" color={INKS[tone]} style={styles.message}>
+                {message}
+            </AppText>
+            {action && <Button variant="plain" style={styles.action} {...action} />}
+        </View>
+    );
+};
 
 export default Banner;

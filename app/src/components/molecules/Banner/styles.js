@@ -1,7 +1,7 @@
-import { StyleSheet } from "react-native";
-import { colors, radii, spacing } from "../../../theme/theme";
+import { makeStyles } from "../../../theme/makeStyles";
+import { radii, spacing } from "../../../theme/theme";
 
-export const styles = StyleSheet.create({
+export const useStyles = makeStyles(({ colors }) => ({
     banner: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingHorizontal: spacing.lg },
     inset: { borderRadius: radii.input },
     info: { backgroundColor: colors.selectionTint },
@@ -9,4 +9,4 @@ export const styles = StyleSheet.create({
     danger: { backgroundColor: colors.dangerTint },
     message: { flex: 1, paddingVertical: spacing.sm },
     action: { maxWidth: "45%" },
-});
+}));

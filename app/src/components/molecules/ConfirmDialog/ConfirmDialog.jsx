@@ -5,7 +5,7 @@ import AppText from "../../atoms/AppText/AppText";
 import Button from "../../atoms/Button/Button";
 import Icon from "../../atoms/Icon/Icon";
 import Overlay from "../../atoms/Overlay/Overlay";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 /**
  * Asks before something that cannot be undone.
@@ -33,6 +33,7 @@ const ConfirmDialog = ({
     onCancel,
     children,
 }) => {
+    const styles = useStyles();
     const { t } = useTranslation();
     if (!isOpen) return null;
     return (

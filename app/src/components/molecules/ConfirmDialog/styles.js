@@ -1,7 +1,7 @@
-import { StyleSheet } from "react-native";
-import { colors, radii, sizes, spacing } from "../../../theme/theme";
+import { makeStyles } from "../../../theme/makeStyles";
+import { radii, sizes, spacing } from "../../../theme/theme";
 
-export const styles = StyleSheet.create({
+export const useStyles = makeStyles(({ colors }) => ({
     scrim: { backgroundColor: colors.scrim },
     centre: { flexGrow: 1, alignItems: "center", justifyContent: "center", paddingVertical: spacing.xxxl },
     dialog: {
@@ -24,4 +24,4 @@ export const styles = StyleSheet.create({
     line: { textAlign: "center" },
     buttons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
     button: { flexGrow: 1 },
-});
+}));

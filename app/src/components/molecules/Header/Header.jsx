@@ -6,7 +6,7 @@ import { useLayout } from "../../../theme/useLayout";
 import AppText from "../../atoms/AppText/AppText";
 import Gradient from "../../atoms/Gradient/Gradient";
 import IconButton from "../../atoms/IconButton/IconButton";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 /**
  * The gradient band at the top of every screen.
@@ -19,6 +19,7 @@ import { styles } from "./styles";
  * @param {React.ReactNode} [props.children] A full-width row under the title, for pills. Beside it on a short screen
  */
 const Header = ({ title, center, onBack, actions, hasSettings = false, children }) => {
+    const styles = useStyles();
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { top, left, right } = useSafeAreaInsets();

@@ -1,8 +1,8 @@
-import { StyleSheet } from "react-native";
-import { colors, sizes, spacing } from "../../../theme/theme";
+import { makeStyles } from "../../../theme/makeStyles";
+import { sizes, spacing } from "../../../theme/theme";
 
-export const styles = StyleSheet.create({
-    header: { paddingBottom: spacing.xxs, backgroundColor: colors.action },
+export const useStyles = makeStyles(({ colors }) => ({
+    header: { paddingBottom: spacing.xxs, backgroundColor: colors.actionFill },
     row: {
         flexDirection: "row",
         alignItems: "center",
@@ -14,4 +14,4 @@ export const styles = StyleSheet.create({
     title: { flex: 1, paddingHorizontal: spacing.xxs },
     shortTitle: { paddingLeft: spacing.xxs },
     pills: { flex: 1 },
-});
+}));

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import Gradient from "../../atoms/Gradient/Gradient";
 import Icon from "../../atoms/Icon/Icon";
 import Touchable from "../../atoms/Touchable/Touchable";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 /**
  * A row of a list: a striped card that opens something. Other props go to its `Touchable`.
@@ -14,22 +14,25 @@ import { styles } from "./styles";
  * @param {boolean} [props.isSelected]
  * @param {React.ReactNode} props.children The lines of text
  */
-const ListCard = ({ icon, picture, leading, trailing, isSelected = false, style, children, ...rest }) => (
-    <View style={[styles.card, isSelected && styles.selected, style]}>
-        <Gradient kind="stripe" style={styles.stripe} />
-        {leading}
-        <Touchable isCard style={styles.body} {...rest}>
-            {picture}
-            {Boolean(icon) && (
-                <View style={styles.avatar}>
-                    <Icon name={icon} color="action" />
-                </View>
-            )}
-            <View style={styles.lines}>{children}</View>
-            {!trailing && <Icon name="chevron-forward" />}
-        </Touchable>
-        {trailing}
-    </View>
-);
+const ListCard = ({ icon, picture, leading, trailing, isSelected = false, style, children, ...rest }) => {
+    const styles = useStyles();
+    return (
+        <View style={[styles.card, isSelected && styles.selected, style]}>
+            <Gradient kind="stripe" style={styles.stripe} />
+            {leading}
+            <Touchable isCard style={styles.body} {...rest}>
+                {picture}
+                {Boolean(icon) && (
+                    <View style={styles.avatar}>
+                        <Icon name={icon} color="action" />
+                    </View>
+                )}
+                <View style={styles.lines}>{children}</View>
+                {!trailing && <Icon name="chevron-forward" />}
+            </Touchable>
+            {trailing}
+        </View>
+    );
+};
 
 export default ListCard;

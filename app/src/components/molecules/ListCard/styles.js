@@ -1,7 +1,7 @@
-import { StyleSheet } from "react-native";
-import { colors, radii, shadows, sizes, spacing } from "../../../theme/theme";
+import { makeStyles } from "../../../theme/makeStyles";
+import { radii, sizes, spacing } from "../../../theme/theme";
 
-export const styles = StyleSheet.create({
+export const useStyles = makeStyles(({ colors, shadows }) => ({
     card: {
         flexDirection: "row",
         alignItems: "center",
@@ -32,4 +32,4 @@ export const styles = StyleSheet.create({
         backgroundColor: colors.selectionTint,
     },
     lines: { flex: 1, gap: spacing.xxs },
-});
+}));

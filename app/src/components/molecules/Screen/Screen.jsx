@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useContext } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 /**
  * A page under its header, clear of the keyboard and the home bar, and at most 960 wide.
@@ -14,6 +14,7 @@ import { styles } from "./styles";
  * @param {React.Ref} [props.scrollRef]
  */
 const Screen = ({ header, layout = "scroll", footer, scrollRef, children, ...rest }) => {
+    const styles = useStyles();
     const { bottom, left, right } = useSafeAreaInsets();
     const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
     const insets = { paddingBottom: isAboveTabBar ? 0 : bottom, paddingLeft: left, paddingRight: right };

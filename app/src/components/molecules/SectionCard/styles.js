@@ -1,7 +1,7 @@
-import { StyleSheet } from "react-native";
-import { colors, radii, shadows, spacing } from "../../../theme/theme";
+import { makeStyles } from "../../../theme/makeStyles";
+import { radii, spacing } from "../../../theme/theme";
 
-export const styles = StyleSheet.create({
+export const useStyles = makeStyles(({ colors, shadows }) => ({
     card: { overflow: "hidden", borderRadius: radii.card, backgroundColor: colors.surface, ...shadows.card },
     band: {
         flexDirection: "row",
@@ -9,8 +9,8 @@ export const styles = StyleSheet.create({
         gap: spacing.xs,
         paddingHorizontal: spacing.xl,
         paddingVertical: spacing.md,
-        backgroundColor: colors.action,
+        backgroundColor: colors.actionFill,
     },
     title: { flex: 1 },
     body: { padding: spacing.xl, gap: spacing.sm },
-});
+}));

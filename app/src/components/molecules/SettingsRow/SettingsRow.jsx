@@ -2,7 +2,7 @@ import { View } from "react-native";
 import AppText from "../../atoms/AppText/AppText";
 import Icon from "../../atoms/Icon/Icon";
 import Touchable from "../../atoms/Touchable/Touchable";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 /**
  * A row of a flush `SectionCard`, with a control on its right, or with a chevron when it has `onPress`.
@@ -14,6 +14,7 @@ import { styles } from "./styles";
  * @param {React.ReactNode} [props.children] The control
  */
 const SettingsRow = ({ icon, title, help, children, ...rest }) => {
+    const styles = useStyles();
     const Row = rest.onPress ? Touchable : View;
     return (
         <Row style={styles.row} {...rest}>

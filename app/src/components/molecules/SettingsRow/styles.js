@@ -1,7 +1,7 @@
-import { StyleSheet } from "react-native";
-import { colors, radii, sizes, spacing } from "../../../theme/theme";
+import { makeStyles } from "../../../theme/makeStyles";
+import { radii, sizes, spacing } from "../../../theme/theme";
 
-export const styles = StyleSheet.create({
+export const useStyles = makeStyles(({ colors }) => ({
     row: {
         flexDirection: "row",
         // With large text, a wide control goes under the words.
@@ -22,4 +22,4 @@ export const styles = StyleSheet.create({
         backgroundColor: colors.actionTint,
     },
     lines: { flexGrow: 1, flexBasis: "40%" },
-});
+}));

@@ -10,7 +10,7 @@ import IconButton from "../../atoms/IconButton/IconButton";
 import Overlay from "../../atoms/Overlay/Overlay";
 import SlidingPanel from "../SlidingPanel/SlidingPanel";
 import { HANDLE_HEIGHT } from "../SlidingPanel/styles";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 const TALLEST = 0.85;
 
@@ -23,6 +23,7 @@ const TALLEST = 0.85;
  * @param {React.ReactNode} [props.footer] Stays in view under the content
  */
 const Sheet = ({ isOpen, onClose, title, footer, children, ...rest }) => {
+    const styles = useStyles();
     const { t } = useTranslation();
     const { height } = useLayout();
     const { top, bottom } = useSafeAreaInsets();

@@ -1,7 +1,7 @@
-import { StyleSheet } from "react-native";
-import { colors, sizes, spacing } from "../../../theme/theme";
+import { makeStyles } from "../../../theme/makeStyles";
+import { sizes, spacing } from "../../../theme/theme";
 
-export const styles = StyleSheet.create({
+export const useStyles = makeStyles(({ colors }) => ({
     scrim: { flex: 1, alignItems: "center", backgroundColor: colors.scrim },
     column: { flex: 1, width: "100%", maxWidth: sizes.sheet, pointerEvents: "box-none" },
     titleRow: { flexDirection: "row", alignItems: "center", paddingLeft: spacing.xxl, paddingRight: spacing.xs },
@@ -14,4 +14,4 @@ export const styles = StyleSheet.create({
         borderTopWidth: sizes.border,
         borderTopColor: colors.divider,
     },
-});
+}));

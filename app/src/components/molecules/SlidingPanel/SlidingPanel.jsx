@@ -1,15 +1,18 @@
 import { View } from "react-native";
 import { BottomSheet, BottomSheetView } from "../../../platform/gestures";
-import { HANDLE_HEIGHT, styles } from "./styles";
+import { HANDLE_HEIGHT, useStyles } from "./styles";
 
 const QUICKLY = { duration: 200 };
 
 // The library's own handle and background announce themselves as sliders, in English.
-const Handle = () => (
-    <View style={styles.handle}>
-        <View style={styles.grip} />
-    </View>
-);
+const Handle = () => {
+    const styles = useStyles();
+    return (
+        <View style={styles.handle}>
+            <View style={styles.grip} />
+        </View>
+    );
+};
 
 /**
  * A panel as tall as its content, which slides up from the bottom of its parent and can be dragged away.
@@ -18,28 +21,31 @@ const Handle = () => (
  * @param {boolean} [props.isDraggedByContent] Otherwise only by its handle, so that the content can scroll
  * @param {(height: number) => void} [props.onHeight]
  */
-const SlidingPanel = ({ onClose, isDraggedByContent = true, onHeight, children, ...rest }) => (
-    <BottomSheet
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        animationConfigs={QUICKLY}
-        backgroundComponent={null}
-        handleComponent={Handle}
-        enablePanDownToClose
-        // Room kept for dragging past the top would let a browser scroll the panel out of place.
-        enableOverDrag={false}
-        overDragResistanceFactor={0}
-        enableContentPanningGesture={isDraggedByContent}
-        onClose={onClose}
-        style={styles.panel}
-    >
-        <BottomSheetView>
-            <View onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height + HANDLE_HEIGHT)} {...rest}>
-                {children}
-            </View>
-        </BottomSheetView>
-    </BottomSheet>
-);
+const SlidingPanel = ({ onClose, isDraggedByContent = true, onHeight, children, ...rest }) => {
+    const styles = useStyles();
+    return (
+        <BottomSheet
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+            animationConfigs={QUICKLY}
+            backgroundComponent={null}
+            handleComponent={Handle}
+            enablePanDownToClose
+            // Room kept for dragging past the top would let a browser scroll the panel out of place.
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
+            enableContentPanningGesture={isDraggedByContent}
+            onClose={onClose}
+            style={styles.panel}
+        >
+            <BottomSheetView>
+                <View onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height + HANDLE_HEIGHT)} {...rest}>
+                    {children}
+                </View>
+            </BottomSheetView>
+        </BottomSheet>
+    );
+};
 
 export default SlidingPanel;

@@ -1,9 +1,9 @@
-import { StyleSheet } from "react-native";
-import { colors, radii, shadows, sizes, spacing } from "../../../theme/theme";
+import { makeStyles } from "../../../theme/makeStyles";
+import { radii, sizes, spacing } from "../../../theme/theme";
 
 export const HANDLE_HEIGHT = spacing.xxxl;
 
-export const styles = StyleSheet.create({
+export const useStyles = makeStyles(({ colors, shadows }) => ({
     panel: {
         borderTopLeftRadius: radii.pill,
         borderTopRightRadius: radii.pill,
@@ -12,4 +12,4 @@ export const styles = StyleSheet.create({
     },
     handle: { height: HANDLE_HEIGHT, alignItems: "center", justifyContent: "center" },
     grip: { width: sizes.avatar, height: spacing.xxs, borderRadius: radii.round, backgroundColor: colors.divider },
-});
+}));

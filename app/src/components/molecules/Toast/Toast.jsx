@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
 import AppText from "../../atoms/AppText/AppText";
 import Touchable from "../../atoms/Touchable/Touchable";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 const SHOWN_MS = 3000;
 const SHOWN_WITH_ACTION_MS = 8000;
@@ -20,6 +20,7 @@ export const showToast = (toast) => useToast.setState({ toast });
 
 /** Draws the current toast. The app mounts it once. */
 const Toast = () => {
+    const styles = useStyles();
     const { toast } = useToast();
     const { bottom } = useSafeAreaInsets();
 

@@ -1,7 +1,7 @@
-import { StyleSheet } from "react-native";
-import { colors, radii, shadows, sizes, spacing } from "../../../theme/theme";
+import { makeStyles } from "../../../theme/makeStyles";
+import { radii, sizes, spacing } from "../../../theme/theme";
 
-export const styles = StyleSheet.create({
+export const useStyles = makeStyles(({ colors, shadows }) => ({
     place: {
         position: "absolute",
         left: spacing.lg,
@@ -17,9 +17,9 @@ export const styles = StyleSheet.create({
         maxWidth: "100%",
         paddingHorizontal: spacing.xxl,
         borderRadius: radii.button,
-        backgroundColor: colors.text,
+        backgroundColor: colors.toastFill,
         ...shadows.floating,
     },
     inert: { pointerEvents: "none" },
     message: { flexShrink: 1, paddingVertical: spacing.lg },
-});
+}));

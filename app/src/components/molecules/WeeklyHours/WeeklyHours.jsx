@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { dayHoursText } from "../../../i18n/statusText";
 import AppText from "../../atoms/AppText/AppText";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 /**
  * The week's hours from Monday, with today in Taipei marked.
@@ -12,6 +12,7 @@ import { styles } from "./styles";
  * @param {number} props.now Unix milliseconds
  */
 const WeeklyHours = ({ status, now }) => {
+    const styles = useStyles();
     const { t } = useTranslation("status");
     const today = weekdayOf(dayOf(now));
     return (

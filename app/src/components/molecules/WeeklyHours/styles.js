@@ -1,7 +1,7 @@
-import { StyleSheet } from "react-native";
-import { colors, radii, spacing } from "../../../theme/theme";
+import { makeStyles } from "../../../theme/makeStyles";
+import { radii, spacing } from "../../../theme/theme";
 
-export const styles = StyleSheet.create({
+export const useStyles = makeStyles(({ colors }) => ({
     day: {
         flexDirection: "row",
         flexWrap: "wrap",
@@ -13,4 +13,4 @@ export const styles = StyleSheet.create({
     },
     today: { backgroundColor: colors.actionTint },
     hours: { flexGrow: 1, flexShrink: 1, textAlign: "right", fontVariant: ["tabular-nums"] },
-});
+}));

@@ -7,7 +7,7 @@ import { useFilterLabel } from "../../../hooks/useFilterLabel";
 import AppText from "../../atoms/AppText/AppText";
 import Button from "../../atoms/Button/Button";
 import Chip from "../../atoms/Chip/Chip";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 const SHOWN_AT_FIRST = 9;
 
@@ -27,6 +27,7 @@ const byYear = (months) =>
  * @param {(value: string) => void} props.onToggle
  */
 const ChipChoices = ({ source, group, chosen, counts, onToggle }) => {
+    const styles = useStyles();
     const { t } = useTranslation("filters");
     const labelOf = useFilterLabel();
     const [isExpanded, setIsExpanded] = useState(group === "county");

@@ -9,9 +9,10 @@ import NoMatches from "../NoMatches/NoMatches";
 import Sheet from "../../molecules/Sheet/Sheet";
 import ChipChoices from "./ChipChoices";
 import PriceChoices from "./PriceChoices";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 const DraftSheet = ({ source, filters, onApply, onClose }) => {
+    const styles = useStyles();
     const { t } = useTranslation("filters");
     const [draft, setDraft] = useState(filters);
     const { count } = select(source, draft);

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { priceBand, priceSigns } from "../../../i18n/filterText";
 import AppText from "../../atoms/AppText/AppText";
 import Touchable from "../../atoms/Touchable/Touchable";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 /**
  * A tile for each price level, with its band in NT$.
@@ -14,6 +14,7 @@ import { styles } from "./styles";
  * @param {(level: number) => void} props.onToggle
  */
 const PriceChoices = ({ chosen, counts, onToggle }) => {
+    const styles = useStyles();
     const { t } = useTranslation();
     return (
         <View style={styles.tiles}>

@@ -1,7 +1,7 @@
-import { StyleSheet } from "react-native";
-import { colors, radii, sizes, spacing } from "../../../theme/theme";
+import { makeStyles } from "../../../theme/makeStyles";
+import { radii, sizes, spacing } from "../../../theme/theme";
 
-export const styles = StyleSheet.create({
+export const useStyles = makeStyles(({ colors }) => ({
     group: { gap: spacing.xs },
     chips: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xs },
     tiles: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.xxs },
@@ -14,11 +14,11 @@ export const styles = StyleSheet.create({
         borderColor: colors.inputBorder,
         borderRadius: radii.input,
     },
-    tileOn: { borderColor: colors.action, backgroundColor: colors.action },
+    tileOn: { borderColor: colors.actionFill, backgroundColor: colors.actionFill },
     tileCount: { position: "absolute", top: spacing.sm, right: spacing.md },
     buttons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
     clear: { flexGrow: 1 },
     apply: { flexGrow: 3, flexShrink: 1, flexWrap: "wrap", alignContent: "center", columnGap: spacing.xxs },
     // Positioned, so that the web paints it over the button's gradient.
     total: { position: "relative" },
-});
+}));

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { absoluteUrl } from "../../../data/api";
 import { sizes } from "../../../theme/theme";
 import Icon from "../../atoms/Icon/Icon";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 const ICON_SIZES = { small: sizes.icon, medium: sizes.iconTile, large: sizes.iconEmpty };
 
@@ -16,6 +16,7 @@ const ICON_SIZES = { small: sizes.icon, medium: sizes.iconTile, large: sizes.ico
  * @param {"small" | "medium" | "large"} props.size
  */
 const ProductImage = ({ url, size }) => {
+    const styles = useStyles();
     const [brokenUrl, setBrokenUrl] = useState(null);
     const hasPicture = Boolean(url) && url !== brokenUrl;
     return (

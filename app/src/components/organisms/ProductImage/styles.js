@@ -1,7 +1,7 @@
-import { StyleSheet } from "react-native";
-import { colors, radii, sizes } from "../../../theme/theme";
+import { makeStyles } from "../../../theme/makeStyles";
+import { radii, sizes } from "../../../theme/theme";
 
-export const styles = StyleSheet.create({
+export const useStyles = makeStyles(({ colors }) => ({
     frame: {
         alignItems: "center",
         justifyContent: "center",
@@ -13,4 +13,4 @@ export const styles = StyleSheet.create({
     medium: { width: sizes.thumbnail, height: sizes.thumbnail },
     large: { height: sizes.picture / 2 },
     tall: { height: sizes.picture },
-});
+}));

@@ -5,7 +5,7 @@ import Button from "../../../components/atoms/Button/Button";
 import { KINDS } from "../../kinds";
 import { useStoredRecord } from "../../queries";
 import { optionText } from "../../wording";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 const RecordTitle = ({ kind, id }) => {
     const { data } = useStoredRecord(kind, id);
@@ -26,6 +26,7 @@ const ValueText = ({ field: { name, type, kind }, value }) => {
  * @param {import("./Field").ControlProps} props
  */
 const Clash = ({ field, editor, label, value }) => {
+    const styles = useStyles();
     const { t } = useTranslation("console");
     const theirs = editor.clashes[field.name];
     const button = (key, chosen) => (

@@ -14,7 +14,7 @@ import Duplicates from "./Duplicates";
 import Field from "./Field";
 import LeaveGuard from "./LeaveGuard";
 import Recommendations from "./Recommendations";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 import { useEditor } from "./useEditor";
 
 /** What a kind's form shows besides its fields, by the field that it follows. */
@@ -27,6 +27,7 @@ const EXTRAS = { restaurants: { name: Duplicates, published: Recommendations } }
  * @param {string} [props.asker] The field that is given the saved record
  */
 const Editor = ({ start, asker }) => {
+    const styles = useStyles();
     const { t } = useTranslation("console");
     const goBack = useGoBack();
     const editor = useEditor(start, asker);

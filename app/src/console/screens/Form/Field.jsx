@@ -12,7 +12,7 @@ import ImageUpload from "./controls/ImageUpload";
 import MapPicker from "./controls/MapPicker";
 import ReferenceControl from "./controls/ReferenceControl";
 import TextControl from "./controls/TextControl";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 /**
  * @typedef {object} ControlProps What every file in `controls` is given.
@@ -38,6 +38,7 @@ const AIDS = { coordinates: MapPicker, hours: HoursPreview, image: ImageUpload }
  * @param {(view: object) => void} props.onReveal Scrolls to a view
  */
 const Field = ({ field, editor, onReveal }) => {
+    const styles = useStyles();
     const { name, type, optional } = field;
     const { t } = useTranslation("console");
     const { field: state, fieldState } = useController({ control: editor.form.control, name });

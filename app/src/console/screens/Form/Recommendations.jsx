@@ -12,7 +12,7 @@ import { KINDS } from "../../kinds";
 import { useReply } from "../../queries";
 import { LARGEST_PAGE, pathOf } from "../../requests";
 import { useOpenForm } from "../../useOpenForm";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 const KIND = "recommendations";
 
@@ -21,6 +21,7 @@ const KIND = "recommendations";
  * @param {{ editor: ReturnType<typeof import("./useEditor").useEditor>, canSave: boolean }} props
  */
 const Recommendations = ({ editor: { id: restaurantId, isNew, values, save }, canSave }) => {
+    const styles = useStyles();
     const { t } = useTranslation("console");
     const navigation = useNavigation();
     const { create, edit } = useOpenForm();

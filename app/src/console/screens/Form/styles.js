@@ -1,9 +1,9 @@
-import { StyleSheet } from "react-native";
-import { colors, radii, sizes, spacing } from "../../../theme/theme";
+import { makeStyles } from "../../../theme/makeStyles";
+import { radii, sizes, spacing } from "../../../theme/theme";
 
 const column = { width: "100%", maxWidth: sizes.sheet, alignSelf: "center" };
 
-export const styles = StyleSheet.create({
+export const useStyles = makeStyles(({ colors }) => ({
     form: { ...column, gap: spacing.xxxl, padding: spacing.xxs },
     footer: { ...column, gap: spacing.sm },
     stack: { gap: spacing.sm },
@@ -15,4 +15,4 @@ export const styles = StyleSheet.create({
     padded: { padding: spacing.xl, gap: spacing.sm },
     map: { height: sizes.mapPicker, overflow: "hidden", borderRadius: radii.card },
     clash: { gap: spacing.sm, padding: spacing.lg, borderRadius: radii.input, backgroundColor: colors.warningTint },
-});
+}));

@@ -3,7 +3,7 @@ import IconButton from "../../../components/atoms/IconButton/IconButton";
 import ListCard from "../../../components/molecules/ListCard/ListCard";
 import DeleteButton from "../../components/DeleteButton";
 import RecordSummary from "../../components/RecordSummary";
-import { styles as shared } from "../../components/styles";
+import { useStyles as useSharedStyles } from "../../components/styles";
 import { KINDS } from "../../kinds";
 import { useOpenForm } from "../../useOpenForm";
 import { styles } from "./styles";
@@ -16,6 +16,7 @@ import { styles } from "./styles";
  * @param {ReturnType<typeof import("./useSelection").useSelection>} props.selection
  */
 const RecordCard = ({ kind, record, selection }) => {
+    const shared = useSharedStyles();
     const { t } = useTranslation("console");
     const { edit } = useOpenForm();
     const { icon, title, publishable } = KINDS[kind];

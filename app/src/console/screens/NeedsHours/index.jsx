@@ -7,12 +7,13 @@ import ConsolePage from "../../components/ConsolePage";
 import PagedCards from "../../components/PagedCards";
 import RecordSummary from "../../components/RecordSummary";
 import SearchBox from "../../components/SearchBox";
-import { styles } from "../../components/styles";
+import { useStyles } from "../../components/styles";
 import { useOpenForm } from "../../useOpenForm";
 import { usePagedList } from "../../usePagedList";
 
 /** The published restaurants whose status is unknown, winners first. Each opens its place's form. */
 const ConsoleNeedsHours = () => {
+    const styles = useStyles();
     const { t } = useTranslation("console");
     const { open } = useOpenForm();
     const list = usePagedList("/curator/needs-hours");

@@ -3,12 +3,15 @@ import * as L from "leaflet";
 import "leaflet/dist/leaflet.css";
 import { MAX_ZOOM, MIN_ZOOM } from "../../../domain/geometry/projection";
 import { fontFamily } from "../../../theme/fonts";
-import { colors, fontSizes, shadows, sizes } from "../../../theme/theme";
+import { light } from "../../../theme/light";
+import { fontSizes, sizes } from "../../../theme/theme";
 import { cameraFor, ZOOM_STEP } from "../camera";
 import { elementOf } from "./elementOf";
 import "./map.css";
 import { createMarkerLayer } from "./markerLayer";
 import { addOutlines } from "./outlines";
+
+const { colors, shadows } = light;
 
 const { south, west, north, east } = TAIWAN_BOUNDS;
 const ROAMING_BOUNDS = L.latLngBounds([south, west], [north, east]).pad(1.5);

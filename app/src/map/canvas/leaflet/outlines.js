@@ -1,7 +1,9 @@
 import * as L from "leaflet";
 import { feature, mesh } from "topojson-client";
-import { colors } from "../../../theme/theme";
+import { light } from "../../../theme/light";
 import { createNameLayer } from "./nameLayer";
+
+const { colors } = light;
 
 const TOWNS_FROM_ZOOM = 10;
 

@@ -12,7 +12,7 @@ import { upload } from "../../../requests";
 import { useDebounced } from "../../../../hooks/useDebounced";
 import { ApiError } from "../../../../data/api";
 import { useConnection } from "../../../../data/useConnection";
-import { styles } from "../styles";
+import { useStyles } from "../styles";
 
 /** The key of an upload under way. Saving waits for it. */
 export const IMAGE_UPLOAD = ["imageUpload"];
@@ -32,6 +32,7 @@ const uploadImage = async (asset) => {
  * @param {import("../Field").ControlProps} props
  */
 const ImageUpload = ({ value, onChange, disabled }) => {
+    const styles = useStyles();
     const { t } = useTranslation("console");
     const { isOnline } = useConnection();
     const shown = imageUrl.safeParse(useDebounced(value)).data ?? null;

@@ -8,7 +8,7 @@ import { isMapAvailable } from "../../../../map/canvas/availability";
 import MapCanvas from "../../../../map/canvas/MapCanvas";
 import { coordinatesText } from "../../../coordinatesText";
 import { pointOf } from "../../../values";
-import { styles } from "../styles";
+import { useStyles } from "../styles";
 
 const STREET_ZOOM = 15;
 const PIN = "picked";
@@ -21,6 +21,7 @@ const rounded = (degrees) => Number(degrees.toFixed(6));
  * @param {import("../Field").ControlProps} props
  */
 const MapPicker = ({ label, value, onChange, disabled }) => {
+    const styles = useStyles();
     const { t } = useTranslation("console");
     const [isOpen, setIsOpen] = useState(false);
     const [tapped, setTapped] = useState(null);

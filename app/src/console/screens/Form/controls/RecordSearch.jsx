@@ -11,7 +11,7 @@ import { idOf } from "../../../kinds";
 import { useReply } from "../../../queries";
 import { pathOf } from "../../../requests";
 import { useDebounced } from "../../../../hooks/useDebounced";
-import { styles } from "../styles";
+import { useStyles } from "../styles";
 
 const RECENT_COUNT = 3;
 const MATCH_COUNT = 20;
@@ -39,6 +39,7 @@ const useMatches = (kind, q) => {
  * @param {() => void} [props.onCancel]
  */
 const RecordSearch = ({ kind, isInvalid, inputRef, onPick, onCreate, onCancel }) => {
+    const styles = useStyles();
     const { t } = useTranslation("console");
     const [search, setSearch] = useState("");
     const q = useDebounced(search.trim());

@@ -9,7 +9,7 @@ import { idOf } from "../../../kinds";
 import { fetchRecord, rememberRecord, useStoredRecord } from "../../../queries";
 import { useOpenForm } from "../../../useOpenForm";
 import { useHandover } from "../handover";
-import { styles } from "../styles";
+import { useStyles } from "../styles";
 import RecordSearch from "./RecordSearch";
 
 /**
@@ -17,6 +17,7 @@ import RecordSearch from "./RecordSearch";
  * @param {import("../Field").ControlProps} props
  */
 const ReferenceControl = ({ field, editor, label, value, onChange, isInvalid, disabled, inputRef }) => {
+    const styles = useStyles();
     const { name, kind, fills } = field;
     const { t } = useTranslation("console");
     const { create, edit } = useOpenForm();

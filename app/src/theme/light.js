@@ -1,0 +1,58 @@
+/**
+ * Colours are named for their use. A `Fill` is a ground for `onAction` text, and a `Tint` is a ground for the colour
+ * that it is named after. A test holds each such pair to a contrast of 4.5.
+ */
+export const light = {
+    name: "light",
+    colors: {
+        action: "#0B5CDD",
+        actionFill: "#0B5CDD",
+        actionTint: "#E7EFFC",
+        selection: "#7284FD",
+        selectionTint: "#F1F3FF",
+        selectionHalo: "rgba(114, 132, 253, 0.55)",
+        heading: "#384684",
+        floatingFill: "#384684",
+        text: "#272727",
+        muted: "#707070",
+        onAction: "#FFFFFF",
+        toastFill: "#272727",
+        toastAction: "#93D9F4",
+        page: "#F5F5F5",
+        surface: "#FFFFFF",
+        divider: "#E6E6E6",
+        inputBorder: "#919191",
+        headerControl: "rgba(0, 0, 0, 0.15)",
+        scrim: "rgba(0, 0, 0, 0.5)",
+        open: "#177E23",
+        openFill: "#177E23",
+        openTint: "#DDFBDF",
+        closed: "#5C5C5C",
+        closedFill: "#707070",
+        closedTint: "#EDEDED",
+        warning: "#BB4C02",
+        warningTint: "#FFF2C5",
+        warningDot: "#F5A300",
+        danger: "#D70000",
+        dangerFill: "#D70000",
+        dangerTint: "#FFF0F0",
+        award: "#7A5200",
+        awardTint: "#FFF3D1",
+        awardRing: "#F0B429",
+        sea: "#CFE6F5",
+        land: "#F7F5EF",
+        countyBorder: "#ABA799",
+        townBorder: "#D9D5C8",
+        mapLabel: "#6E6B61",
+    },
+    gradients: {
+        behindText: ["#475EFC", "#1079A2"],
+        // White text on this one is unreadable.
+        stripe: ["#7284FD", "#93D9F4"],
+    },
+    shadows: {
+        card: { boxShadow: "0 2px 8px rgba(0, 0, 0, 0.08)" },
+        floating: { boxShadow: "0 2px 10px rgba(0, 0, 0, 0.22)" },
+        pin: { boxShadow: "0 1px 3px rgba(0, 0, 0, 0.35)" },
+    },
+};
