@@ -7,6 +7,42 @@ const APP_FILES = ["app/**/*.{js,jsx}"];
 
 const forbidImports = (patterns, paths = []) => ({ "no-restricted-imports": ["error", { patterns, paths }] });
 
+// The table in docs/architecture.md. A folder of app/src imports only from itself and the folders above it.
+const APP_LAYERS = [
+    ["domain"],
+    ["platform", "i18n", "theme"],
+    ["data", "components/atoms"],
+    ["components/molecules"],
+    ["actions", "hooks"],
+    ["components/organisms"],
+    ["map"],
+    ["screens", "console"],
+    ["navigation"],
+];
+
+const inApp = (folder) => `app/src/${folder}`;
+const zone = (target, from) => ({ target: inApp(target), from: from.map(inApp) });
+const APP_ZONES = [
+    ...APP_LAYERS.flatMap((layer, at) =>
+        layer.map((folder) =>
+            zone(
+                folder,
+                [...APP_LAYERS.slice(at).flat(), "App.jsx"].filter((other) => other !== folder),
+            ),
+        ),
+    ),
+    zone("components/molecules", ["data"]),
+    zone("map/domain", [
+        ...APP_LAYERS.slice(1)
+            .flat()
+            .filter((folder) => folder !== "map"),
+        "map/canvas",
+        "map/list",
+        "map/screen",
+    ]),
+    { target: "app/src", from: ["server", "e2e", "bench", "scripts"] },
+];
+
 export default defineConfig([
     globalIgnores(["app/dist/", "app/.expo/", "app/android/", "app/ios/", "data/"]),
     js.configs.recommended,
@@ -42,9 +78,13 @@ export default defineConfig([
         // The exports of both phone bundles and the web build already prove every import.
         rules: { "import/no-unresolved": "off", "import/namespace": "off", "import/no-named-as-default-member": "off" },
     },
+    {
+        files: ["app/src/**/*.{js,jsx}"],
+        rules: { "import/no-restricted-paths": ["error", { basePath: import.meta.dirname, zones: APP_ZONES }] },
+    },
     { files: ["app/test/**"], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
     {
-        files: ["app/src/screens/**", "app/src/components/molecules/**"],
+        files: ["app/src/{screens,map,console,navigation}/**", "app/src/components/{molecules,organisms}/**"],
         rules: forbidImports(
             ["@expo/vector-icons*"],
             [
@@ -56,5 +96,5 @@ export default defineConfig([
             ],
         ),
     },
-    { files: ["app/src/domain/**"], rules: forbidImports(["react*", "expo*"]) },
+    { files: ["app/src/domain/**", "app/src/map/domain/**"], rules: forbidImports(["react*", "expo*"]) },
 ]);
