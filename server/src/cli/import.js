@@ -40,6 +40,8 @@ const addImportCommand = (program) =>
         .option("--publish", "publish what is imported")
         .option("--dry-run", "say what would happen, and write nothing")
         .option("--year <year>", "the edition, for awards")
+        .option("--guide <name>", "whose awards they are, when two guides share a year")
+        .option("--as-of <date>", "when the file's facts were true, as YYYY-MM-DD, for rows with no date")
         .option("--price <level>", "1 to 4, for rows that lack a price")
         .addOption(new Option("--cuisine <cuisine>", "for rows that lack one").choices(CUISINES))
         .option("--channel <name>", "for rows that lack one")

@@ -22,8 +22,11 @@ const MAX_QUOTED_LENGTH = 60;
  * A cell's value for a message: short, on one line, and harmless in a terminal.
  * @param {unknown} value
  */
-export const quoted = (value) => {
+export const excerpt = (value) => {
     const text = String(value);
     const shown = text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
-    return `"${shown.replace(/[\p{Control}\p{Surrogate}]+/gu, " ")}"`;
+    return shown.replace(/[\p{Control}\p{Surrogate}]+/gu, " ");
 };
+
+/** @param {unknown} value */
+export const quoted = (value) => `"${excerpt(value)}"`;

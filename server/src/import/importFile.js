@@ -1,15 +1,11 @@
 import { inSnapshot } from "../db/batches.js";
 import { loadCalendar } from "../hours/calendar.js";
 import { write } from "../records/write.js";
-import { headerRules, mapColumns } from "./columns.js";
-import { FileError, quoted } from "./errors.js";
-import { readTable } from "./formats/readTable.js";
 import { planImport } from "./plan/plan.js";
 import { savePlan } from "./plan/savePlan.js";
+import { readList } from "./readList.js";
 import { refusedRowsCsv } from "./refusedRows.js";
-import { readItems } from "./rows.js";
 import { summarise } from "./summary.js";
-import { VALUE_READERS } from "./values.js";
 
 const MAX_SOURCE_LENGTH = 200;
 
@@ -19,22 +15,6 @@ const sourceOf = (fileName) =>
         .slice(0, MAX_SOURCE_LENGTH)
         .replace(/( ?\(\d+\))?\.\w+$/, "")
         .replace(/\p{Other}/gu, "") || "upload";
-
-const readFile = async (kind, bytes, options) => {
-    const table = await readTable(bytes, { ...options, ...headerRules(kind) });
-    if (table.headers.length === 0) throw new FileError("The file has no rows.");
-    const columns = mapColumns(kind, table.headers);
-    if (!columns.name) {
-        const headers = quoted(table.headers.join(", "));
-        throw new FileError(
-            `No column of names was found in ${headers}. Head it "name" or "名稱", or check the encoding.`,
-        );
-    }
-    if (kind === "awards" && !columns.year && !options.year) {
-        throw new FileError("The year of the awards is missing. Give it (--year), or add a year column.");
-    }
-    return { table, columns, items: readItems(table, columns, VALUE_READERS[kind]) };
-};
 
 /**
  * Imports a list in one transaction: the good rows go in, and each bad row is named with its reason.
@@ -49,7 +29,7 @@ const readFile = async (kind, bytes, options) => {
  */
 export const importFile = async (context, { kind, bytes, fileName, options }, onProgress = () => {}) => {
     const calendar = loadCalendar(context.settings.dataDir);
-    const file = await readFile(kind, bytes, options);
+    const file = await readList(kind, bytes, options);
     const source = options.source ?? file.table.source ?? sourceOf(fileName);
     const request = { kind, items: file.items, source, options, now: context.clock() };
     const makePlan = (db) => planImport(db, request, onProgress.bind(null, "checking"));

@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { CUISINES, PRICE_LEVELS } from "../../../core/src/enums.js";
-import { choice, failsWith, text, wholeIn } from "../../../core/src/fields.js";
+import { choice, date, failsWith, text, wholeIn } from "../../../core/src/fields.js";
+import { dayOfIsoDate, startOfDay } from "../../../core/src/taipeiTime.js";
 import { numeric, optionalParameter } from "../http/queries.js";
 
 /** What can be imported and exported. */
@@ -20,6 +21,8 @@ export const IMPORT_OPTIONS = z.object({
     price: numeric(wholeIn(PRICE_LEVELS[0], PRICE_LEVELS.at(-1)).optional()),
     cuisine: optional(choice(CUISINES)),
     channel: optional(text(60)),
+    guide: optional(text(60)),
+    asOf: optional(date.transform((day) => startOfDay(dayOfIsoDate(day)))),
     encoding: optional(text(40)),
     sheet: optional(text(200)),
     source: optional(text(200)),

@@ -87,6 +87,13 @@ const joinSplitHours = (items) => {
 };
 
 /**
+ * Whether a table is one of our own exports.
+ * @param {{ headers: string[] }} table
+ */
+export const isOwnExport = ({ headers }) =>
+    EXPORT_MARKS.some((marks) => marks.every((header) => headers.includes(header)));
+
+/**
  * Reads each row of a table into values, or refuses it.
  * @param {import("./formats/readTable.js").Table} table
  * @param {Record<string, number[]>} columns From `mapColumns`
@@ -94,7 +101,7 @@ const joinSplitHours = (items) => {
  * @returns {Item[]}
  */
 export const readItems = (table, columns, readValues) => {
-    const isExport = EXPORT_MARKS.some((marks) => marks.every((header) => table.headers.includes(header)));
+    const isExport = isOwnExport(table);
     const clean = isExport ? (cell) => tidyText(cell ?? "") || undefined : filledText;
     const columnOf = (cells, field) => {
         const own = columns[field] ?? [];
