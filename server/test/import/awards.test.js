@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { formsOf, namesAgree } from "../../src/import/plan/names.js";
+import { splitName, namesAgree } from "../../src/places/names.js";
 import { countsOf, spot, testImporter } from "./support/importer.js";
 
 const PUBLISH = { year: 2026, price: 2, publish: true };
@@ -8,7 +8,7 @@ const HOURS = "11:00-20:00";
 const winner = (name, fields) => ({ name, ...spot(), category: "小吃", ...fields });
 
 test("names agree across languages and branch suffixes, and not across shops", () => {
-    const agree = ([a, b]) => namesAgree(formsOf(a), formsOf(b));
+    const agree = ([a, b]) => namesAgree(splitName(a), splitName(b));
     const same = [
         ["月光軒 Moon House Dining", "月光軒"],
         ["月光軒 Moonlight", "Moonlight Restaurant"],

@@ -1,5 +1,5 @@
 import { RowRefusal } from "../errors.js";
-import { nameKey } from "./names.js";
+import { nameKey } from "../../places/names.js";
 
 /**
  * Makes `stageChannel(values, videoChannelId)`, which gives the channel that a row names, and stages it when it is new.

@@ -2,7 +2,7 @@ import { metresBetween } from "../../../../core/src/geo.js";
 import { COUNTY_LABELS } from "../../../../core/src/labels.js";
 import { quoted, RowRefusal } from "../errors.js";
 import { countyOf } from "../../places/county.js";
-import { differByInsert, differByTranslation, doorOf, formsOf, nameKey, namesAgree } from "./names.js";
+import { differByInsert, differByTranslation, doorOf, splitName, nameKey, namesAgree } from "../../places/names.js";
 import { SAME_PLACE_METRES } from "./placeIndex.js";
 import { fieldsChangedSince } from "./sources.js";
 
@@ -80,7 +80,7 @@ const byLikeness = (plan, row) => {
     const isFree = ({ placeId, key }) => !claims.has(placeId) && (key === row.key || !keysInFile.has(key));
     const atDoor = door ? index.atDoor(row.key, door).filter(isSameDoor) : [];
     const respelt = sharingContact(plan, row).filter(
-        ({ name, key }) => differByInsert(key, row.key) || namesAgree(formsOf(name), formsOf(row.name)),
+        ({ name, key }) => differByInsert(key, row.key) || namesAgree(splitName(name), splitName(row.name)),
     );
     const listings = onePerPlace([...index.alike(row.name, row), ...atDoor, ...respelt].filter(isFree));
     const fitting = listings.length > 1 && door ? listings.filter(isSameDoor) : listings;

@@ -1,6 +1,6 @@
 import { metresBetween } from "../../../../core/src/geo.js";
 import { Groups } from "../groups.js";
-import { contactOf, doorOf, formsOf, nameKey, namesAgree } from "./names.js";
+import { contactOf, doorOf, splitName, nameKey, namesAgree } from "../../places/names.js";
 
 /** Two listings of one name this close together are one place. */
 export const SAME_PLACE_METRES = 100;
@@ -59,7 +59,7 @@ export class PlaceIndex {
         const contact = contactOf({ phone, address });
         if (contact) this.#contacts.add(`${contact} ${listing.key[0]}`, listing);
         if (!isMatchedLoosely) return;
-        listing.forms = formsOf(name);
+        listing.forms = splitName(name);
         const door = doorOf(address);
         if (door) this.#doors.add(`${door} ${listing.key}`, listing);
         for (const form of new Set([...listing.forms.whole, ...listing.forms.parts])) this.#alike.add(form, listing);
@@ -97,7 +97,7 @@ export class PlaceIndex {
      * @returns {Listing[]}
      */
     alike(name, point) {
-        const forms = formsOf(name);
+        const forms = splitName(name);
         const found = [...forms.whole, ...forms.parts].flatMap((form) =>
             point ? this.#alike.near(form, point) : this.#alike.anywhere(form),
         );

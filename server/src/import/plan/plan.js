@@ -4,7 +4,7 @@ import { Groups } from "../groups.js";
 import { attempt } from "../rows.js";
 import { awardStager } from "./awards.js";
 import { Draft } from "./draft.js";
-import { nameKey } from "./names.js";
+import { nameKey } from "../../places/names.js";
 import { PlaceIndex } from "./placeIndex.js";
 import { productStager } from "./products.js";
 import { restaurantStager } from "./restaurants.js";

@@ -3,7 +3,7 @@ import { RowRefusal } from "../errors.js";
 import { Groups } from "../groups.js";
 import { channelStager } from "./channels.js";
 import { correctedFieldsOf } from "./draft.js";
-import { nameKey } from "./names.js";
+import { nameKey } from "../../places/names.js";
 import { publishing } from "./publishing.js";
 
 // A product is one channel's word on one item. The looser keys find it after its video, month or name has changed.

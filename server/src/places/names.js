@@ -1,8 +1,8 @@
-import { countiesNamed } from "../../../../core/src/counties.js";
-import { foldText } from "../../../../core/src/text.js";
-import { closureInName } from "../cells/closure.js";
-import { readCuisine } from "../cells/cuisines.js";
-import { wordKey } from "../cells/plain.js";
+import { countiesNamed } from "../../../core/src/counties.js";
+import { foldText } from "../../../core/src/text.js";
+import { closureInName } from "../import/cells/closure.js";
+import { readCuisine } from "../import/cells/cuisines.js";
+import { wordKey } from "../import/cells/plain.js";
 
 const MAX_NAME_LENGTH = 200;
 const BRACKETED = /[([【][^()[\]【】]*[)\]】]/g;
@@ -65,7 +65,7 @@ const beforeBranch = (text) =>
  * @param {string} name
  * @returns {NameForms}
  */
-export const formsOf = (name) => {
+export const splitName = (name) => {
     const folded = fold(name);
     const outside = folded.replace(BRACKETED, " ");
     const { own, branches } = chineseParts(outside);
@@ -75,14 +75,14 @@ export const formsOf = (name) => {
     );
     const core = (text) => text.replace(GENERIC_ENDING, "");
     const chinese = core(own.map(core).join(""));
-    const isTelling = (form) => form.length >= (/^[a-z\d]*$/.test(form) ? 3 : 2);
+    const isDistinctive = (form) => form.length >= (/^[a-z\d]*$/.test(form) ? 3 : 2);
     return {
-        whole: [chinese, latin, wordKey(outside)].filter(isTelling),
+        whole: [chinese, latin, wordKey(outside)].filter(isDistinctive),
         parts: [
             ...own.map(core).filter((segment, index) => index === 0 || !isDish(segment)),
             ...beforeBranch(own.join("")),
             ...noted.filter((note) => !isBranch(note)).map(core),
-        ].filter(isTelling),
+        ].filter(isDistinctive),
         branch: [...branches, ...noted.filter(isBranch)].filter((branch) => !VENUE.test(branch)).join(""),
     };
 };
@@ -120,6 +120,40 @@ export const differByTranslation = (...keys) => {
         short === long || (long.startsWith(short) && /^\p{Script=Han}[a-z]{4,}$/u.test(long.slice(short.length - 1)))
     );
 };
+
+const withoutGenericWords = (name) => wordKey(fold(name).replace(GENERIC_ENGLISH, "")).replace(GENERIC_ENDING, "");
+
+const letterPairs = (key) => new Set(Array.from({ length: key.length - 1 }, (_, start) => key.slice(start, start + 2)));
+
+const sharedPairs = (...keys) => {
+    const [a, b] = keys.map(letterPairs);
+    return (2 * [...a].filter((pair) => b.has(pair)).length) / (a.size + b.size || 1);
+};
+
+const LIKENESS = { equal: 1, agreeing: 0.9, respelt: 0.7, sharingLetters: 0.49 };
+
+/**
+ * How likely two names are to be one shop's, from 0 to 1. Under 0.5, they only share some letters.
+ * @param {string} a
+ * @param {string} b
+ */
+export const nameLikeness = (a, b) => {
+    const keys = [a, b].map(nameKey);
+    if (keys[0] === keys[1]) return LIKENESS.equal;
+    const forms = [a, b].map(splitName);
+    if (namesAgree(...forms)) return LIKENESS.agreeing;
+    const [bare, otherBare] = [a, b].map(withoutGenericWords);
+    const isRespelt = keys.every(({ length }) => length > LONGEST_INSERT) && differByInsert(...keys);
+    if (isRespelt || differByTranslation(...keys) || (bare && bare === otherBare)) return LIKENESS.respelt;
+    return sharedPairs(...keys) * LIKENESS.sharingLetters;
+};
+
+/**
+ * Whether two names, found at one spot, are one shop's.
+ * @param {string} a
+ * @param {string} b
+ */
+export const isSameName = (a, b) => nameLikeness(a, b) >= LIKENESS.respelt;
 
 /**
  * The road and number in a Chinese address, or undefined.
