@@ -1,10 +1,8 @@
 // A backup is gzipped JSON lines: a header, then `{table, rows}` for each page, then `{end: true}`.
 // Gzip's checksum shows damage, and the last line shows that the writer finished.
-import { randomUUID } from "node:crypto";
-import { createWriteStream } from "node:fs";
-import { open, rename, rm } from "node:fs/promises";
-import { pipeline } from "node:stream/promises";
+import { open } from "node:fs/promises";
 import { createGunzip, createGzip } from "node:zlib";
+import { writeOutputFile } from "../outputFile.js";
 import { MIGRATIONS } from "../db/migrate.js";
 import { Refusal } from "../errors.js";
 import { EMPTIED_TABLES, KEPT_TABLES } from "./tables.js";
@@ -29,7 +27,7 @@ const mayHold = (header, table) =>
     isCurrent(header) ? KEPT_TABLES.some(({ name }) => name === table) : !EMPTIED_TABLES.includes(table);
 
 /**
- * Writes a backup that only its owner can read. It takes the file's name once it is whole and on the disk.
+ * Writes a backup that only its owner can read.
  * @param {string} file
  * @param {object} header
  * @param {AsyncIterable<{ table: string, rows: object[] }>} pages
@@ -41,13 +39,7 @@ export const writeBackupFile = async (file, header, pages) => {
             yield `${JSON.stringify(mapBytes(page, (bytes) => bytes.toString("base64")))}\n`;
         yield `${JSON.stringify({ end: true })}\n`;
     }
-    const partial = `${file}.${randomUUID()}.partial`;
-    try {
-        await pipeline(lines, createGzip(), createWriteStream(partial, { mode: 0o600, flush: true }));
-        await rename(partial, file);
-    } finally {
-        await rm(partial, { force: true });
-    }
+    await writeOutputFile(file, [lines, createGzip()], { mode: 0o600 });
 };
 
 // Not readline, which also ends a line at U+2028, and a quote may hold that.

@@ -1,10 +1,10 @@
-import { existsSync, statSync } from "node:fs";
-import path from "node:path";
+import { statSync } from "node:fs";
 import { createInterface } from "node:readline";
 import { backUp } from "../backup/backUp.js";
 import { readHeader } from "../backup/file.js";
 import { checkBackup, holdsData, restore } from "../backup/restore.js";
 import { conflict, notFound } from "../errors.js";
+import { checkOutputFile } from "../outputFile.js";
 import { withDatabase, withExistingDatabase } from "./withDatabase.js";
 
 const contents = (counts) =>
@@ -20,18 +20,10 @@ const isConfirmed = async (question) => {
     return /^y(es)?$/i.test(value.trim());
 };
 
-const checkTarget = async (file) => {
-    if (!existsSync(path.dirname(file))) throw notFound(`There is no folder ${path.dirname(file)}`);
-    if (!existsSync(file)) return;
-    const stats = statSync(file);
-    if (stats.isFile() && stats.size === 0) return;
-    await readHeader(file).catch(() => {
-        throw conflict("file_exists", `${file} exists and is not a foodmap backup. Choose another name`);
-    });
-};
+const isBackup = (file) => readHeader(file).then(Boolean, () => false);
 
 const backupAction = async (file) => {
-    await checkTarget(file);
+    await checkOutputFile(file, "a foodmap backup", isBackup);
     const counts = await withExistingDatabase((context) => backUp(context, file));
     console.log(`Backed up to ${file} (${contents(counts)})`);
 };

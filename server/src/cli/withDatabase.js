@@ -4,6 +4,8 @@ import { openDatabase, SQLITE_FILE } from "../db/open.js";
 import { notFound } from "../errors.js";
 import { readSettings } from "../settings.js";
 
+const lacksDatabase = ({ databaseUrl, dataDir }) => !databaseUrl && !existsSync(path.join(dataDir, SQLITE_FILE));
+
 /**
  * Runs a command's work on the database that the environment names, and closes it.
  * @template T
@@ -11,6 +13,9 @@ import { readSettings } from "../settings.js";
  */
 export const withDatabase = async (work) => {
     const settings = readSettings(process.env);
+    if (lacksDatabase(settings)) {
+        console.error(`Making a new database in ${settings.dataDir}. If you meant another, set DATA_DIR`);
+    }
     const db = await openDatabase(settings);
     try {
         return await work({ db, settings, clock: Date.now });
@@ -25,9 +30,9 @@ export const withDatabase = async (work) => {
  * @type {typeof withDatabase}
  */
 export const withExistingDatabase = async (work) => {
-    const { databaseUrl, dataDir } = readSettings(process.env);
-    if (!databaseUrl && !existsSync(path.join(dataDir, SQLITE_FILE))) {
-        throw notFound(`There is no database in ${dataDir}. Set DATA_DIR or DATABASE_URL`);
+    const settings = readSettings(process.env);
+    if (lacksDatabase(settings)) {
+        throw notFound(`There is no database in ${settings.dataDir}. Set DATA_DIR or DATABASE_URL`);
     }
     return withDatabase(work);
 };

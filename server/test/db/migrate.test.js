@@ -18,7 +18,10 @@ test("instances that start at once on an empty database migrate it once", async 
 test("processes that start at once on an empty database all succeed", async (t) => {
     const env = await freshEnvironment(t);
     const results = await Promise.all([1, 2, 3].map(() => runCommand(["curator", "list"], { env })));
-    for (const result of results) assert.deepEqual(result, { code: 0, stdout: "", stderr: "" });
+    for (const { code, stdout, stderr } of results) {
+        assert.deepEqual([code, stdout], [0, ""]);
+        assert.match(stderr, /^(Making a new database in .*\n)?$/);
+    }
 });
 
 test("a migration that fails leaves nothing of itself", async (t) => {
