@@ -53,6 +53,16 @@ class Driver extends PostgresDriver {
     }
 }
 
+// pg checks the certificate under these modes too, so an address that works in psql would fail here.
+const UNVERIFIED_MODE = /[?&]sslmode=(prefer|require|verify-ca)(&|$)/;
+
+/**
+ * A connection string in which `sslmode` means what it does to psql.
+ * @param {string} url
+ */
+export const withPsqlSslModes = (url) =>
+    UNVERIFIED_MODE.test(url) && !url.includes("uselibpqcompat=") ? `${url}&uselibpqcompat=true` : url;
+
 /**
  * The Kysely dialect for a PostgreSQL database.
  * @param {string} connectionString
@@ -60,7 +70,7 @@ class Driver extends PostgresDriver {
  */
 export const postgresDialect = (connectionString, writerSilenceMs = WRITER_SILENCE_MS) => {
     const pool = new pg.Pool({
-        connectionString,
+        connectionString: withPsqlSslModes(connectionString),
         Client,
         types,
         keepAlive: true,

@@ -1,3 +1,4 @@
+import { statSync } from "node:fs";
 import { setTimeout as sleep } from "node:timers/promises";
 import Database from "better-sqlite3";
 import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from "kysely";
@@ -9,6 +10,7 @@ import { LRUCache } from "lru-cache";
 const LOCK_WAIT_MS = 60_000;
 const MAX_RETRY_DELAY_MS = 25;
 const MAX_IDLE_HANDLES = 2;
+const KEPT_WAL_BYTES = 8 * 1024 * 1024;
 const CACHED_STATEMENTS = { max: 200, maxSize: 200_000, sizeCalculation: (_statement, sql) => sql.length };
 
 const whenUnlocked = async (action) => {
@@ -29,6 +31,7 @@ const openHandle = async (file) => {
     await whenUnlocked(() => database.exec("pragma journal_mode = WAL; pragma synchronous = FULL"));
     // A statement that writes many rows keeps a journal of the pages that it touches, which would otherwise be a file.
     database.exec("pragma temp_store = MEMORY");
+    database.exec(`pragma journal_size_limit = ${KEPT_WAL_BYTES}`);
     const statements = new LRUCache({ ...CACHED_STATEMENTS, memoMethod: (sql) => database.prepare(sql) });
 
     const run = (sql, parameters = []) =>
@@ -82,7 +85,15 @@ class SqliteDriver {
     }
 
     async destroy() {
-        for (const { database } of [...this.#idle.splice(0), this.#shared]) database.close();
+        for (const { database } of this.#idle.splice(0)) database.close();
+        const { database } = this.#shared;
+        // The size limit applies only at a later write, so a large import would leave its log beside an idle server.
+        const walBytes = statSync(`${this.#file}-wal`, { throwIfNoEntry: false })?.size;
+        try {
+            if (walBytes > KEPT_WAL_BYTES) database.pragma("wal_checkpoint(TRUNCATE)");
+        } finally {
+            database.close();
+        }
     }
 }
 
