@@ -10,6 +10,7 @@ import { requireTokens } from "./http/access.js";
 import { replyWithError } from "./http/errorReplies.js";
 import { OPEN_API } from "./http/openApi.js";
 import { allowEmptyJson, MAX_BODY_BYTES, validatorCompiler } from "./http/validation.js";
+import appLinkRoutes from "./routes/appLinks.js";
 import authRoutes from "./routes/auth.js";
 import catalogueRoutes from "./routes/catalogue.js";
 import eventRoutes from "./routes/events.js";
@@ -18,6 +19,7 @@ import listRoutes from "./routes/lists.js";
 import placeRoutes from "./routes/places.js";
 import recordRoutes from "./routes/records.js";
 import serviceRoutes from "./routes/service.js";
+import streetRoutes from "./routes/streets.js";
 import webRoutes from "./routes/web.js";
 
 const UPLOAD_TIME_LIMIT_MS = 5 * 60 * 1000;
@@ -31,6 +33,8 @@ const ROUTES = [
     eventRoutes,
     imageRoutes,
     listRoutes,
+    streetRoutes,
+    appLinkRoutes,
     webRoutes,
 ];
 

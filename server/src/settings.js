@@ -1,3 +1,4 @@
+import { statSync } from "node:fs";
 import path from "node:path";
 import * as z from "zod";
 import { fieldMessages } from "../../core/src/records.js";
@@ -24,6 +25,15 @@ const trustProxy = z.string().transform((value, context) => {
 const isTileUrl = (url) =>
     /^https?:\/\/(\{s\}\.)?[\w.-]+(:\d+)?\/\S+$/.test(url) && ["{z}", "{x}", "y}"].every((part) => url.includes(part));
 
+const isFile = (file) => statSync(file, { throwIfNoEntry: false })?.isFile() === true;
+
+const FINGERPRINT = /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/;
+
+const fingerprints = z
+    .string()
+    .transform((value) => value.split(",").map((fingerprint) => fingerprint.trim().toUpperCase()))
+    .refine((list) => list.every((each) => FINGERPRINT.test(each)), "Must be SHA-256 fingerprints, such as 14:6D:…");
+
 const ENVIRONMENT = z
     .object({
         PORT: whole(65535, "Must be a port number, from 0 to 65535").default(3000),
@@ -34,12 +44,23 @@ const ENVIRONMENT = z
             .regex(/^postgres(ql)?:\/\//, "Must start with postgres://. Leave it unset for SQLite")
             .optional(),
         PLACES_PROVIDER: z.string().default("directory"),
-        TRUST_PROXY: trustProxy.default(false),
+        TRUST_PROXY: trustProxy.default(["loopback"]),
         RATE_LIMIT_PER_MINUTE: whole(Number.MAX_SAFE_INTEGER, "Must be a whole number, or 0 for no limit").default(
             12_000,
         ),
         MAP_TILE_URL: z.string().refine(isTileUrl, "Must be an http(s) address with {z}, {x} and {y}").optional(),
         MAP_TILE_ATTRIBUTION: z.string().optional(),
+        STREETS_FILE: z.string().refine(isFile, "Must be the path of a PMTiles file").optional(),
+        APP_ID: z
+            .string()
+            .regex(/^[a-z]\w*(\.[a-z][\w-]*)+$/i, "Must be the app's identifier, such as tw.example.app")
+            .default("tw.foodmapguide.app"),
+        APPLE_TEAM_ID: z
+            .string()
+            .regex(/^[A-Z0-9]{10}$/, "Must be ten capitals and digits")
+            .optional(),
+        ANDROID_CERT_SHA256: fingerprints.default([]),
+        PRIVACY_CONTACT: z.string().optional(),
         LOG_LEVEL: z.enum(LOG_LEVELS, `Must be one of ${LOG_LEVELS.join(", ")}`).default("warn"),
     })
     .refine((env) => !env.MAP_TILE_URL || env.MAP_TILE_ATTRIBUTION, {
@@ -63,6 +84,9 @@ export const readSettings = (env) => {
         trustProxy: data.TRUST_PROXY,
         rateLimitPerMinute: data.RATE_LIMIT_PER_MINUTE,
         tiles: data.MAP_TILE_URL ? { url: data.MAP_TILE_URL, attribution: data.MAP_TILE_ATTRIBUTION } : null,
+        streetsFile: data.STREETS_FILE && path.resolve(data.STREETS_FILE),
+        phoneApp: { id: data.APP_ID, appleTeamId: data.APPLE_TEAM_ID, androidFingerprints: data.ANDROID_CERT_SHA256 },
+        privacyContact: data.PRIVACY_CONTACT,
         logLevel: data.LOG_LEVEL,
     };
 };

@@ -6,7 +6,7 @@ test("with nothing set, the server is private to this machine and uses SQLite an
     const { host, port, databaseUrl, placesProvider, trustProxy, tiles } = readSettings({ PORT: "", DATABASE_URL: "" });
     assert.deepEqual(
         [host, port, databaseUrl, placesProvider, trustProxy, tiles],
-        ["127.0.0.1", 3000, undefined, "directory", false, null],
+        ["127.0.0.1", 3000, undefined, "directory", ["loopback"], null],
     );
 });
 
@@ -17,6 +17,10 @@ test("every wrong setting is named, and its value is not repeated", () => {
         TRUST_PROXY: "yes please",
         RATE_LIMIT_PER_MINUTE: "-1",
         MAP_TILE_URL: "https://tiles.example; script-src */{z}/{x}/{y}.png",
+        STREETS_FILE: "no-such-streets.pmtiles",
+        APP_ID: "my app",
+        APPLE_TEAM_ID: "team",
+        ANDROID_CERT_SHA256: "14:6D",
         LOG_LEVEL: "loud",
     };
     assert.throws(

@@ -1,7 +1,8 @@
 import { PUBLIC } from "../http/access.js";
+import { STREETS_PATH } from "./streets.js";
 
 const HEALTH = { summary: "200 while the database answers, else 503" };
-const CONFIG = { summary: "The operator's map tiles for the web app, if any" };
+const CONFIG = { summary: "The operator's map background for the web app, and the open data to credit" };
 const OPENAPI = { summary: "This description" };
 
 const serviceRoutes = async (app, { settings, currentVersion }) => {
@@ -12,7 +13,11 @@ const serviceRoutes = async (app, { settings, currentVersion }) => {
         await currentVersion();
         return { status: "ok" };
     });
-    app.get("/config", { config: PUBLIC, schema: CONFIG }, () => ({ tiles: settings.tiles }));
+    app.get("/config", { config: PUBLIC, schema: CONFIG }, () => ({
+        tiles: settings.tiles,
+        streets: settings.streetsFile ? { url: STREETS_PATH } : null,
+        credits: [],
+    }));
     app.get("/openapi.json", { config: PUBLIC, schema: OPENAPI }, () => app.swagger());
 };
 

@@ -10,11 +10,15 @@ import { clientOf, testServer, upload } from "../support/server.js";
 
 const PUBLIC_ROUTES = [
     "GET /*",
+    "GET /.well-known/apple-app-site-association",
+    "GET /.well-known/assetlinks.json",
     "GET /catalogue",
     "GET /config",
     "GET /health",
     "GET /images/:file",
     "GET /openapi.json",
+    "GET /privacy",
+    "GET /streets.pmtiles",
     "OPTIONS *",
     "POST /auth/login",
     "POST /events",

@@ -1,0 +1,108 @@
+import { escapeUTF8 } from "entities";
+import { CHAIN_LABELS, CUISINE_LABELS } from "../../../core/src/labels.js";
+import { videoKey } from "../../../core/src/videoLinks.js";
+import { inPages } from "../db/batches.js";
+import { promptly } from "../db/outage.js";
+
+// Previews are in Chinese: a chat app fetches one for all its readers, and says nothing of their language.
+const SITE_NAME = "美食地圖指南";
+const NAMES_LISTED = 6;
+
+const joinParts = (...parts) => parts.filter(Boolean).join(" · ");
+
+const selectShown = (db, kind) => db.selectFrom(kind).where(`${kind}.syncedAt`, "is not", null);
+
+const findShown = (db, kind, id) => selectShown(db, kind).selectAll().where("id", "=", id).executeTakeFirst();
+
+const selectRecommended = (db) =>
+    selectShown(db, "recommendations").innerJoin("restaurants", "restaurants.id", "restaurantId");
+
+const listNames = async (query) => {
+    const rows = await query
+        .select("restaurants.name")
+        .distinct()
+        .limit(NAMES_LISTED + 1)
+        .execute();
+    const names = rows.slice(0, NAMES_LISTED).map(({ name }) => name);
+    return names.join("、") + (rows.length > NAMES_LISTED ? "…" : "");
+};
+
+const restaurantPreview = async (db, id) => {
+    const restaurant = await findShown(db, "restaurants", id);
+    if (!restaurant) return undefined;
+    const { name, cuisine, priceLevel, address } = restaurant;
+    return { title: name, description: joinParts(CUISINE_LABELS[cuisine].zh, "$".repeat(priceLevel), address) };
+};
+
+const productPreview = async (db, id) => {
+    const product = await findShown(db, "products", id);
+    return product && { title: product.name, description: joinParts(CHAIN_LABELS[product.chain].zh, product.quote) };
+};
+
+const channelPreview = async (db, id) => {
+    const channel = await findShown(db, "channels", id);
+    if (!channel) return undefined;
+    const names = await listNames(selectRecommended(db).where("channelId", "=", id));
+    return { title: channel.name, description: joinParts("頻道推薦", names) };
+};
+
+/** The ids of each video's first few recommendations, by its key. */
+const listVideos = async (db) => {
+    const videos = new Map();
+    for await (const rows of inPages(selectShown(db, "recommendations").select(["id", "videoUrl"]), "id")) {
+        for (const { id, videoUrl } of rows) {
+            const key = videoKey(videoUrl);
+            if (!videos.has(key)) videos.set(key, []);
+            if (videos.get(key).length <= NAMES_LISTED) videos.get(key).push(id);
+        }
+    }
+    return videos;
+};
+
+const videoPreview = async (db, recommendationIds) => {
+    const first = recommendationIds && (await findShown(db, "recommendations", recommendationIds[0]));
+    if (!first) return undefined;
+    const channel = await findShown(db, "channels", first.channelId);
+    const names = await listNames(selectRecommended(db).where("recommendations.id", "in", recommendationIds));
+    return { title: first.videoTitle, description: joinParts(channel?.name, names) };
+};
+
+/**
+ * Makes `findPreview({kind, id})`: the `{title, description}` of a shared page, if diners can see it.
+ * @param {import("../app.js").Context} context
+ */
+export const previewFinder = ({ db, currentVersion }) => {
+    let videos;
+
+    // A key cannot be turned back into its links, so the keys are listed once for each version of the database.
+    const findVideo = async (key) => {
+        const { stamp, epoch } = await currentVersion();
+        if (videos?.stamp !== stamp || videos.epoch !== epoch) videos = { stamp, epoch, byKey: listVideos(db) };
+        const byKey = await videos.byKey.catch((error) => {
+            videos = undefined;
+            throw error;
+        });
+        return videoPreview(db, byKey.get(key));
+    };
+
+    const finders = { restaurant: restaurantPreview, product: productPreview, channel: channelPreview };
+    return ({ kind, id }) => promptly(kind === "video" ? findVideo(id) : finders[kind](db, id.toLowerCase()));
+};
+
+/**
+ * The app's page with a preview's title and description in its head, as text.
+ * @param {string} html
+ * @param {{ title: string, description: string }} preview
+ */
+export const addPreview = (html, preview) => {
+    const [title, description] = [preview.title, preview.description].map(escapeUTF8);
+    const tags = [
+        `<title>${title}｜${SITE_NAME}</title>`,
+        `<meta name="description" content="${description}" />`,
+        `<meta property="og:title" content="${title}" />`,
+        `<meta property="og:description" content="${description}" />`,
+        `<meta property="og:site_name" content="${SITE_NAME}" />`,
+    ];
+    // A function, since "$" has a meaning in a replacement string.
+    return html.replace(/<title>.*?<\/title>/s, () => tags.join(""));
+};
