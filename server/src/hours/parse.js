@@ -10,7 +10,6 @@ import { readWeekdays } from "./grammar/weekdays.js";
 import { withoutMarkup } from "./markup.js";
 import { noteOf } from "./note.js";
 import { readOpenStreetMap } from "./openStreetMap.js";
-import { readPlainDay } from "./plainDay.js";
 import { UNREAD_RULES } from "./rules/rule.js";
 import { rulesOf } from "./rules/rulesOf.js";
 import { HOLIDAY, involves, maskOf } from "./selectors.js";
@@ -96,8 +95,6 @@ export const parseHours = (hoursText) => {
     if (written.length > MAX_HOURS_LENGTH && characterCount(written) > MAX_HOURS_LENGTH) return unread(null);
     const text = withoutMarkup(written).trim();
     if (text === "") return unread(null);
-    const rules = readPlainDay(text);
-    if (rules) return { rules, understood: true, closure: null, note: null, hoursKind: "exact" };
     const mapped = readOpenStreetMap(text);
     return mapped ? scheduleOfOpenStreetMap(mapped, text) : scheduleOfFreeText(text);
 };
@@ -108,3 +105,18 @@ export const parseHours = (hoursText) => {
  * @returns {"permanent" | "temporary" | null}
  */
 export const closureOf = (text) => parseHours(text).closure;
+
+/**
+ * Whether a text gives a whole ordinary week, or states a closure.
+ * @param {string | null} [text]
+ */
+export const isReadable = (text) => parseHours(text).understood;
+
+/**
+ * The closure that a text states, if any.
+ * @param {string | null} [text]
+ */
+export const findClosure = (text) => {
+    const { closure } = parseHours(text);
+    return closure && { closure, closedUntil: null };
+};
