@@ -15,7 +15,7 @@ const LONGEST_INSERT = 2;
 // What is left of a phone number without its country and area codes.
 const PHONE_DIGITS = 7;
 // Words that say what a place is, and not which.
-const GENERIC_WORDS = `(?:[中日法義泰韓台美粵川][式國菜]|日本|義大利|印度|客家|私房|創意)?(?:餐廳|料理|餐酒館|餐館|小館|小吃[店部]?|專[賣門]店|咖啡[館廳店]?|牛排館|火鍋|鐵板燒|居酒屋|壽司|食堂|美食)`;
+const GENERIC_WORDS = `(?:[中日法義泰韓台美粵川][式國菜]|日本|義大利|印度|客家|私房|創意)?(?:[中西]?餐廳|料理|餐酒館|餐館|小館|小吃[店部]?|專[賣門]店|咖啡[館廳店]?|牛排館|火鍋|鐵板燒|居酒屋|壽司|食堂|美食)`;
 const GENERIC_ENDING = new RegExp(`(?:${GENERIC_WORDS}|(?:股份)?有限公司)$`);
 const GENERIC_ENGLISH =
     /\b(?:the|restaurant|cafe|coffee|bar|bistro|kitchen|sushi|pizza|shop|house|taipei|taichung|tainan|kaohsiung)\b/g;
