@@ -61,6 +61,7 @@ export const KIND_PATHS = {
     recommendations: "recommendations",
     editions: "editions",
     awardEntries: "award-entries",
+    unplacedWinners: "unplaced-winners",
     products: "products",
     places: "places",
 };

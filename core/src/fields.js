@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { problemMessage } from "./problems.js";
+import { problem } from "./problems.js";
 import { characterCount, tidyText } from "./text.js";
 
 const MAX_URL_LENGTH = 2000;
@@ -10,29 +10,24 @@ const UNSTORABLE = /[\0\p{Surrogate}]/u;
 // Zod compiles its checks with `new Function` where it can. The web app's content security policy forbids even trying.
 if ("window" in globalThis) z.config({ jitless: true });
 
-const problemsByMessage = new Map();
-
-const message = (problem, values) => {
-    const described = { problem, ...values };
-    const english = problemMessage(described);
-    problemsByMessage.set(english, described);
-    return english;
-};
+// A Zod issue carries only a string, so the problem travels in it as JSON.
+const encode = (code, params) => JSON.stringify(problem(code, params));
 
 /**
- * The key and values behind a field message from these schemas, so that a form can translate it.
- * @param {string} english
- * @returns {{ problem: string, min?: number, max?: number } | undefined}
+ * The problem behind one of a Zod error's issues.
+ * @param {{ message: string }} issue
+ * @returns {import("./problems.js").Problem}
  */
-export const problemOf = (english) => problemsByMessage.get(english);
+export const readProblem = ({ message }) =>
+    message.startsWith("{") ? JSON.parse(message) : { code: "notValid", params: {}, message };
 
 /**
  * Zod's `error` option for a problem.
- * @param {string} problem A key of `PROBLEM_MESSAGES`
- * @param {{ min?: number, max?: number }} [values]
+ * @param {string} code A key of `PROBLEM_MESSAGES`
+ * @param {object} [params]
  */
-export const failsWith = (problem, values) => {
-    const [required, invalid] = [message("required"), message(problem, values)];
+export const failsWith = (code, params) => {
+    const [required, invalid] = [encode("required"), encode(code, params)];
     return { error: ({ input }) => (input == null || input === "" ? required : invalid) };
 };
 
@@ -42,7 +37,7 @@ const bounded = (string, max) =>
         .refine((value) => !UNSTORABLE.test(value), failsWith("badCharacters"))
         .meta({ maxLength: max });
 
-const filled = (string) => string.refine((value) => tidyText(value) !== "", { error: message("required") });
+const filled = (string) => string.refine((value) => tidyText(value) !== "", failsWith("required"));
 
 const isHttps = (value) => /^https:\/\/[^\s/?#@\\]+([/?#]\S*)?$/i.test(value) && z.url().safeParse(value).success;
 
@@ -55,11 +50,14 @@ export const text = (max) => filled(optionalText(max));
 /** Text of 1 to `max` characters, kept exactly as it was typed. */
 export const verbatimText = (max) => filled(bounded(z.string(failsWith("notText")), max));
 
+const blankAsNull = (schema) =>
+    z.preprocess((value) => (typeof value === "string" && tidyText(value) === "" ? null : value), schema.nullable());
+
 /** Lets a field be left out, null or blank, and makes all three null. */
-export const orNull = (schema) =>
-    z
-        .preprocess((value) => (typeof value === "string" && tidyText(value) === "" ? null : value), schema.nullable())
-        .default(null);
+export const orNull = (schema) => blankAsNull(schema).default(null);
+
+/** Lets a field be null or blank, which clears it, or left out, which keeps what is stored. */
+export const orKept = (schema) => blankAsNull(schema).optional();
 
 /** One of `values`. */
 export const choice = (values) => z.enum(values, failsWith("notChoice"));

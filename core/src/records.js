@@ -3,10 +3,13 @@ import { AWARD_CATEGORIES, CHAINS, COUNTIES, CUISINES, PRICE_LEVELS } from "./en
 import * as field from "./fields.js";
 import { TAIWAN_BOUNDS } from "./geo.js";
 import { MAX_HOURS_LENGTH } from "./limits.js";
+import { toMessages } from "./problems.js";
 
-const { choice, flag, httpsUrl, id, orNull, text } = field;
+const { choice, flag, httpsUrl, id, orKept, orNull, text } = field;
 
 export const placeId = text(255);
+
+const MAX_VIDEO_SECONDS = 24 * 60 * 60;
 
 const name = text(80);
 const dish = orNull(text(200));
@@ -19,6 +22,17 @@ const lng = field.numberIn(TAIWAN_BOUNDS.west, TAIWAN_BOUNDS.east);
 const updatedAt = field.instant.nullish();
 const record = (shape) => z.object({ id: id.nullish(), ...shape, updatedAt });
 
+const category = choice(AWARD_CATEGORIES);
+const categoryLabel = orNull(text(40));
+const priceLevel = field.wholeIn(PRICE_LEVELS[0], PRICE_LEVELS.at(-1));
+const hours = orNull(text(MAX_HOURS_LENGTH));
+
+const withLabelRule = (schema) =>
+    schema.refine((winner) => winner.category === "other" || winner.categoryLabel === null, {
+        path: ["categoryLabel"],
+        ...field.failsWith("labelNeedsOther"),
+    });
+
 /** What a curator may send for each kind of record. One schema serves the form, the route and the importer. */
 export const RECORD_SCHEMAS = {
     channels: record({ name: text(60), videoPlatformUrl: orNull(httpsUrl) }),
@@ -30,8 +44,11 @@ export const RECORD_SCHEMAS = {
         address,
         county: choice(COUNTIES),
         cuisine: choice(CUISINES),
-        priceLevel: field.wholeIn(PRICE_LEVELS[0], PRICE_LEVELS.at(-1)),
+        priceLevel,
         phone,
+        nameEn: orKept(name),
+        imageUrl: orKept(field.imageUrl),
+        awardOnly: flag.optional(),
         published: flag.default(false),
     }),
     recommendations: record({
@@ -41,23 +58,31 @@ export const RECORD_SCHEMAS = {
         videoUrl: httpsUrl,
         videoDate: orNull(field.date),
         dish,
+        startSeconds: orKept(field.wholeIn(0, MAX_VIDEO_SECONDS)),
     }),
     editions: record({
         year: field.wholeIn(1900, 2200),
         title: text(80),
+        guide: orKept(text(60)),
         isLatest: flag.optional(),
         published: flag.default(true),
     }),
-    awardEntries: record({
-        editionId: id,
-        restaurantId: id,
-        category: choice(AWARD_CATEGORIES),
-        categoryLabel: orNull(text(40)),
-        dish,
-    }).refine((entry) => entry.category === "other" || entry.categoryLabel === null, {
-        path: ["categoryLabel"],
-        ...field.failsWith("labelNeedsOther"),
-    }),
+    awardEntries: withLabelRule(record({ editionId: id, restaurantId: id, category, categoryLabel, dish })),
+    unplacedWinners: withLabelRule(
+        record({
+            editionId: id,
+            name,
+            county: orNull(choice(COUNTIES)),
+            category,
+            categoryLabel,
+            dish,
+            address,
+            cuisine: orNull(choice(CUISINES)),
+            priceLevel: orNull(priceLevel),
+            phone,
+            hours,
+        }),
+    ),
     products: record({
         name,
         chain: choice(CHAINS),
@@ -76,28 +101,35 @@ export const RECORD_SCHEMAS = {
         lat,
         lng,
         phone,
-        hours: orNull(text(MAX_HOURS_LENGTH)),
+        hours,
         permanentlyClosed: flag.default(false),
         updatedAt,
     }),
 };
 
 /**
- * The first message for each field, as an error's `fields` holds them.
+ * The first problem of each field.
  * @param {{ path: PropertyKey[], message: string }[]} issues A Zod error's issues
+ * @returns {Record<string, import("./problems.js").Problem>}
  */
-export const fieldMessages = (issues) => {
-    const messages = {};
-    for (const { path, message } of issues) messages[path.join(".")] ??= message;
-    return messages;
+export const fieldProblems = (issues) => {
+    const problems = {};
+    for (const issue of issues) problems[issue.path.join(".")] ??= field.readProblem(issue);
+    return problems;
 };
 
+/** The first English message of each field, from a Zod error's issues. */
+export const fieldMessages = (issues) => toMessages(fieldProblems(issues));
+
 /**
- * Checks a record, and gives either `{ value }` in its stored form or `{ fields }` with the messages.
+ * Checks a record, and gives either `{ value }` in its stored form, or `{ problems, fields }`: by field, each problem
+ * and its English message.
  * @param {keyof typeof RECORD_SCHEMAS} kind
  * @param {unknown} input
  */
 export const checkRecord = (kind, input) => {
     const { data, error } = RECORD_SCHEMAS[kind].safeParse(input);
-    return error ? { fields: fieldMessages(error.issues) } : { value: data };
+    if (!error) return { value: data };
+    const problems = fieldProblems(error.issues);
+    return { problems, fields: toMessages(problems) };
 };

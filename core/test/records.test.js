@@ -1,6 +1,5 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { problemOf } from "../src/fields.js";
 import { checkRecord } from "../src/records.js";
 
 const ID = "6f1c2b0e-8a55-4c53-9d0a-0b7f6f0e2a11";
@@ -74,10 +73,10 @@ test("only the category other takes a label", () => {
     ]);
 });
 
-test("a field's message leads back to its key and values, for translation", () => {
-    assert.deepEqual(problemOf(restaurant({ priceLevel: 5 }).fields.priceLevel), {
-        problem: "notWholeInRange",
-        min: 1,
-        max: 4,
+test("a field's problem has a code and params, for translation", () => {
+    assert.deepEqual(restaurant({ priceLevel: 5 }).problems.priceLevel, {
+        code: "notWholeInRange",
+        params: { min: 1, max: 4 },
+        message: "Must be a whole number from 1 to 4",
     });
 });

@@ -82,7 +82,7 @@ export const buildApp = async ({ clock = Date.now, logStream, ...options }) => {
     if (settings.rateLimitPerMinute > 0) {
         await app.register(rateLimit, {
             max: settings.rateLimitPerMinute,
-            errorResponseBuilder: () => new Refusal(429, "rate_limited", "Too many requests. Try again in a minute"),
+            errorResponseBuilder: () => new Refusal(429, "rate_limited"),
         });
     }
     requireTokens(app, context);

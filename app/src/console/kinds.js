@@ -34,6 +34,7 @@ const coordinates = { name: "coordinates", type: "coordinates" };
 const phone = { name: "phone", type: "phone", optional: true };
 const dish = { name: "dish", type: "text", optional: true };
 const videoUrl = { name: "videoUrl", type: "link" };
+const imageUrl = { name: "imageUrl", type: "image", optional: true };
 const channelId = { name: "channelId", type: "reference", kind: "channels" };
 const published = { name: "published", type: "toggle" };
 
@@ -57,12 +58,15 @@ export const KINDS = {
         fields: [
             { name: "placeId", type: "reference", kind: "places", fills: fromPlace },
             name,
+            { name: "nameEn", type: "text", optional: true },
             CUISINE_FIELD,
             PRICE_FIELD,
             { name: "county", type: "choice", options: COUNTIES },
             address,
             coordinates,
             phone,
+            imageUrl,
+            { name: "awardOnly", type: "toggle" },
             published,
         ],
         title: nameOf,
@@ -82,6 +86,7 @@ export const KINDS = {
             channelId,
             { name: "videoTitle", type: "text" },
             videoUrl,
+            { name: "startSeconds", type: "videoTime", optional: true },
             { name: "videoDate", type: "date", optional: true },
             dish,
         ],
@@ -94,11 +99,12 @@ export const KINDS = {
         fields: [
             { name: "year", type: "whole", initial: () => today().slice(0, 4) },
             { name: "title", type: "text" },
+            { name: "guide", type: "text", optional: true },
             { ...published, initial: () => true },
             { name: "isLatest", type: "toggle", when: (values) => values.published },
         ],
         title: (edition) => edition.title,
-        details: (edition) => [String(edition.year)],
+        details: (edition) => [[edition.year, edition.guide].filter(Boolean).join(" · ")],
         tags: (edition) => [edition.isLatest && "latest"],
     },
     awardEntries: {
@@ -124,7 +130,7 @@ export const KINDS = {
             name,
             { name: "chain", type: "choice", options: CHAINS },
             { name: "priceTwd", type: "whole", optional: true },
-            { name: "imageUrl", type: "image", optional: true },
+            imageUrl,
             channelId,
             { name: "releaseMonth", type: "date", initial: () => today().slice(0, 7) },
             { name: "quote", type: "paragraph" },

@@ -1,7 +1,8 @@
 import { parseCoordinates } from "@foodmap/core/coordinates";
 import { isInTaiwan } from "@foodmap/core/geo";
-import { PROBLEM_MESSAGES } from "@foodmap/core/problems";
+import { problem } from "@foodmap/core/problems";
 import { checkRecord } from "@foodmap/core/records";
+import { formatVideoTime } from "@foodmap/core/videoLinks";
 import { coordinatesText } from "./coordinatesText";
 import { KINDS } from "./kinds";
 
@@ -20,7 +21,14 @@ const dateOf = (text) =>
         .replace(/[/.]/g, "-")
         .replace(/-(\d)\b/g, "-0$1");
 
-const READERS = { whole: wholeNumberOf, date: dateOf, phone: narrow };
+const readSeconds = (text) => {
+    const time = narrow(text);
+    if (!/^\d+(:[0-5]\d){0,2}$/.test(time)) return time;
+    return time.split(":").reduce((seconds, part) => seconds * 60 + Number(part), 0);
+};
+
+const READERS = { whole: wholeNumberOf, date: dateOf, phone: narrow, videoTime: readSeconds };
+const WRITERS = { whole: String, videoTime: formatVideoTime };
 
 /**
  * The point in a coordinates field, or null when it holds none in Taiwan.
@@ -51,8 +59,8 @@ export const blankValues = (kind, seed = {}) =>
 export const valuesOf = (kind, record) =>
     mapFields(kind, (field) => {
         if (field.type === "coordinates") return coordinatesText(record);
-        const value = record[field.name] ?? emptyValueOf(field);
-        return field.type === "whole" ? String(value) : value;
+        const value = record[field.name] ?? null;
+        return value === null ? emptyValueOf(field) : (WRITERS[field.type]?.(value) ?? value);
     });
 
 // A map app's Share button gives a short link, which holds no point.
@@ -60,15 +68,15 @@ const coordinatesProblem = (text) =>
     /https?:\/\//i.test(text) && !parseCoordinates(text) ? "linkWithoutPoint" : "notCoordinates";
 
 /**
- * Moves messages from a record's fields to the form's, where latitude and longitude are one.
- * @param {Record<string, string>} fields
+ * Moves problems from a record's fields to the form's, where latitude and longitude are one.
+ * @param {Record<string, import("@foodmap/core/problems").Problem>} problems
  * @param {string} [typed] What the coordinates field holds
  */
-export const formMessages = ({ lat, lng, ...fields }, typed = "") =>
-    lat || lng ? { ...fields, coordinates: PROBLEM_MESSAGES[coordinatesProblem(typed)] } : fields;
+export const toFormProblems = ({ lat, lng, ...problems }, typed = "") =>
+    lat || lng ? { ...problems, coordinates: problem(coordinatesProblem(typed)) } : problems;
 
 /**
- * Checks a form by its schema in core, and gives either `{ value }` to send or `{ fields }` with the messages.
+ * Checks a form by its schema in core, and gives either `{ value }` to send or `{ problems }` by field.
  * @param {string} kind
  * @param {object} values
  */
@@ -77,8 +85,9 @@ export const checkValues = (kind, values) => {
         if (!isShown(field, values)) return undefined;
         return READERS[field.type]?.(values[field.name]) ?? values[field.name];
     });
-    const { value, fields } = checkRecord(kind, { ...input, ...(coordinates && pointOf(coordinates)) });
-    return fields ? { fields: formMessages(fields, coordinates) } : { value };
+    const { value, problems } = checkRecord(kind, { ...input, ...(coordinates && pointOf(coordinates)) });
+    if (problems?.startSeconds) problems.startSeconds = problem("notVideoTime");
+    return problems ? { problems: toFormProblems(problems, coordinates) } : { value };
 };
 
 /** Whether two sets of values agree in every field. */

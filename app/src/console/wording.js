@@ -1,39 +1,60 @@
-import { problemOf } from "@foodmap/core/fields";
 import { PROBLEM_MESSAGES } from "@foodmap/core/problems";
 import en from "../i18n/en/console";
 import i18n from "../i18n/i18n";
 import { priceBand, priceSigns } from "../i18n/filterText";
 import zh from "../i18n/zh/console";
-
-const PROBLEMS_BY_MESSAGE = new Map(Object.entries(PROBLEM_MESSAGES).map(([problem, text]) => [text, { problem }]));
+import zhProblems from "../i18n/zh/problems";
 
 /** Adds the console's texts, which diners never download. */
 export const addConsoleTexts = () => {
     for (const [language, texts] of Object.entries({ en, zh })) i18n.addResourceBundle(language, "console", texts);
+    i18n.addResourceBundle("en", "problems", PROBLEM_MESSAGES);
+    i18n.addResourceBundle("zh", "problems", zhProblems);
 };
 
 /** One of the importer's sentences, without the command-line option that it may name. */
 export const importerText = (sentence) => sentence.replace(/ \(--[\w-]+\)/g, "");
 
-/**
- * A field's English message, from a schema or from the server, in the curator's language.
- * @param {import("i18next").TFunction} t
- * @param {string} [english]
- */
-export const problemText = (t, english) => {
-    const { problem, ...values } = problemOf(english) ?? PROBLEMS_BY_MESSAGE.get(english) ?? {};
-    return problem ? t(`console:problems.${problem}`, values) : english;
+const paramText = (t, param) => {
+    if (Array.isArray(param)) return param.map((each) => paramText(t, each)).join(t("console:listSeparator"));
+    return param?.code ? problemText(t, param) : (param?.[i18n.language] ?? param);
 };
+
+/**
+ * A problem in the curator's language. One whose code is not known here keeps its English message.
+ * @param {import("i18next").TFunction} t
+ * @param {{ code: string, params?: object, message?: string }} [problem]
+ */
+export const problemText = (t, problem) => {
+    if (!problem || !i18n.exists(`problems:${problem.code}`)) return problem?.message;
+    const params = Object.entries(problem.params ?? {}).map(([name, param]) => [name, paramText(t, param)]);
+    return t(`problems:${problem.code}`, { replace: Object.fromEntries(params) });
+};
+
+/**
+ * The problem of each field that a failed request names.
+ * @param {import("../data/api").ApiError | null} [error]
+ */
+export const readFieldProblems = (error) =>
+    Object.fromEntries(
+        Object.entries(error?.fields ?? {}).map(([name, message]) => [
+            name,
+            { ...error.params?.fields?.[name], message },
+        ]),
+    );
 
 /**
  * Why something failed, in a sentence.
  * @param {import("i18next").TFunction} t
- * @param {Error & { kind?: string, code?: string, fields?: Record<string, string> }} error
+ * @param {import("../data/api").ApiError | Error} error
  */
-export const errorText = (t, { kind, code, fields }) => {
+export const errorText = (t, error) => {
+    const { kind, code, params } = error;
     if (!kind) return t("console:errors.device");
-    if (fields?.file) return importerText(problemText(t, fields.file));
-    return t([`console:errors.${code}`, `common:errors.${kind}`]);
+    if (kind === "notFound") return t("common:errors.notFound");
+    const { file } = readFieldProblems(error);
+    if (file) return importerText(problemText(t, file));
+    return problemText(t, { code: params?.cause ?? code, params }) ?? t(`common:errors.${kind}`);
 };
 
 /**

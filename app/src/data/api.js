@@ -20,7 +20,7 @@ const KIND_BY_STATUS = {
 export class ApiError extends Error {
     /**
      * @param {"offline" | "timeout" | "unauthorized" | "invalid" | "conflict" | "notFound" | "rateLimited" | "tooLarge" | "server"} kind
-     * @param {{ code?: string, message?: string, fields?: Record<string, string> }} [body] What the server said
+     * @param {{ code?: string, message?: string, fields?: Record<string, string>, params?: object }} [body] What the server said
      */
     constructor(kind, body) {
         super(body?.message ?? kind);
@@ -28,6 +28,7 @@ export class ApiError extends Error {
         this.kind = kind;
         this.code = body?.code;
         this.fields = body?.fields;
+        this.params = body?.params;
     }
 }
 

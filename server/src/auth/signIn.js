@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { problem } from "../../../core/src/problems.js";
 import { Refusal } from "../errors.js";
 import { write } from "../records/write.js";
 import { curatorName } from "./curators.js";
@@ -10,7 +11,7 @@ export const ATTEMPT_WINDOW_MS = 15 * 60 * 1000;
 /** Failures in one window. The first is the lowest, so that one stranger cannot lock a curator out everywhere. */
 export const ATTEMPT_LIMITS = { nameFromAddress: 10, name: 50, address: 50 };
 
-const badCredentials = () => new Refusal(401, "bad_credentials", "Wrong username or password");
+const badCredentials = () => new Refusal(401, "bad_credentials");
 
 // An attempt counts from its start, under the write lock, so that parallel guesses cannot pass the limit.
 const beginAttempt = (context, { nameHash, addressHash }) =>
@@ -32,7 +33,7 @@ const beginAttempt = (context, { nameHash, addressHash }) =>
             forName.length >= ATTEMPT_LIMITS.name ||
             attempts.filter(fromAddress).length >= ATTEMPT_LIMITS.address
         ) {
-            throw new Refusal(429, "too_many_attempts", "Too many failed attempts. Try again in 15 minutes");
+            throw new Refusal(429, "too_many_attempts", problem("too_many_attempts", { minutes: 15 }));
         }
         await db
             .insertInto("signInAttempts")

@@ -1,6 +1,5 @@
-import { CATALOGUE_KINDS } from "../../../core/src/enums.js";
 import { inBatches, inPages } from "../db/batches.js";
-import { KINDS, toRecord } from "../records/kinds.js";
+import { KINDS, SYNCED_KINDS, toRecord } from "../records/kinds.js";
 import { EVERYTHING } from "../records/visibility.js";
 import { gzipOf, partOf } from "./parts.js";
 
@@ -9,7 +8,7 @@ export const MAX_DELTA_SIZE = 10_000;
 
 const COMMA = await partOf(",");
 
-const emptyLists = () => Object.fromEntries(CATALOGUE_KINDS.map((kind) => [kind, []]));
+const emptyLists = () => Object.fromEntries(SYNCED_KINDS.map((kind) => [kind, []]));
 
 const headOf = ({ stamp, epoch }, full) => ({ cursor: new Date(stamp).toISOString(), epoch, full });
 
@@ -17,21 +16,38 @@ const headOf = ({ stamp, epoch }, full) => ({ cursor: new Date(stamp).toISOStrin
  * The reply for a diner who has everything.
  * @param {import("../db/version.js").Version} version
  */
-export const emptyDelta = (version) => ({ ...headOf(version, false), ...emptyLists(), deleted: emptyLists() });
+export const emptyDelta = (version) => ({
+    ...headOf(version, false),
+    ...emptyLists(),
+    deleted: emptyLists(),
+    merged: {},
+});
 
 const membersOf = (value) => JSON.stringify(value).slice(1, -1);
 
-const recordsPart = (kind, rows) => partOf(membersOf(rows.map((row) => toRecord(kind, row, KINDS[kind].apiFields))));
+const recordsPart = (kind, rows) => partOf(membersOf(rows.map((row) => toRecord(kind, row, KINDS[kind].dinerFields))));
 
-const gzippedReply = async (head, partsByKind, deleted) => {
-    const lists = CATALOGUE_KINDS.flatMap((kind, position) => [
+const gzippedReply = async (head, partsByKind, tail) => {
+    const lists = SYNCED_KINDS.flatMap((kind, position) => [
         partOf(`${position > 0 ? "]" : `{${membersOf(head)}`},"${kind}":[`),
         ...partsByKind[kind].flatMap((part, index) => (index > 0 ? [COMMA, part] : [part])),
     ]);
-    return gzipOf(await Promise.all([...lists, partOf(`],${membersOf({ deleted })}}`)]));
+    return gzipOf(await Promise.all([...lists, partOf(`],${membersOf(tail)}}`)]));
 };
 
-const selectRecords = (snapshot, kind) => snapshot.selectFrom(kind).select(KINDS[kind].apiFields);
+const selectRecords = (snapshot, kind) => snapshot.selectFrom(kind).select(KINDS[kind].dinerFields);
+
+/** `{oldId: newId}` for the restaurants that were merged into one that diners fetch after `since`. */
+const readMerged = async (snapshot, since = -1) => {
+    const rows = await snapshot
+        .selectFrom("merges")
+        .select(["merges.id", "intoId"])
+        .where((eb) =>
+            eb(eb.selectFrom("restaurants").select("syncedAt").whereRef("restaurants.id", "=", "intoId"), ">", since),
+        )
+        .execute();
+    return Object.fromEntries(rows.map(({ id, intoId }) => [id, intoId]));
+};
 
 /** The ids that diners must fetch and drop after `since`, by kind, or null when they should start afresh. */
 const changesSince = async (snapshot, since) => {
@@ -48,7 +64,7 @@ const changesSince = async (snapshot, since) => {
         if (kind === EVERYTHING) return null;
         deleted[kind].push(id);
     }
-    for (const kind of CATALOGUE_KINDS) changed[kind] = (await changedIn(kind, "syncedAt", ["id"])).map(({ id }) => id);
+    for (const kind of SYNCED_KINDS) changed[kind] = (await changedIn(kind, "syncedAt", ["id"])).map(({ id }) => id);
     return room < 0 ? null : { changed, deleted };
 };
 
@@ -62,13 +78,14 @@ export const readDelta = async (snapshot, version, since) => {
     const changes = await changesSince(snapshot, since);
     if (!changes) return null;
     const partsByKind = emptyLists();
-    for (const kind of CATALOGUE_KINDS) {
+    for (const kind of SYNCED_KINDS) {
         for await (const ids of inBatches(changes.changed[kind])) {
             const rows = await selectRecords(snapshot, kind).where("id", "in", ids).execute();
             partsByKind[kind].push(recordsPart(kind, rows));
         }
     }
-    return gzippedReply(headOf(version, false), partsByKind, changes.deleted);
+    const merged = await readMerged(snapshot, since);
+    return gzippedReply(headOf(version, false), partsByKind, { deleted: changes.deleted, merged });
 };
 
 // The full reply keeps each kind on 16 shelves, by the first digit of the id, and an edit redoes only its own shelf.
@@ -108,10 +125,11 @@ const readShelves = async (snapshot, kind, digits) => {
 export const readFull = async (snapshot, version, earlier) => {
     const changes = earlier?.version.epoch === version.epoch && (await changesSince(snapshot, earlier.version.stamp));
     const [shelves, partsByKind] = [{}, {}];
-    for (const kind of CATALOGUE_KINDS) {
+    for (const kind of SYNCED_KINDS) {
         const stale = changes ? shelvesOf([...changes.changed[kind], ...changes.deleted[kind]]) : SHELVES;
         shelves[kind] = { ...earlier?.shelves[kind], ...(await readShelves(snapshot, kind, stale)) };
         partsByKind[kind] = SHELVES.flatMap((digit) => shelves[kind][digit]);
     }
-    return { version, shelves, gzipped: await gzippedReply(headOf(version, true), partsByKind, emptyLists()) };
+    const tail = { deleted: emptyLists(), merged: await readMerged(snapshot) };
+    return { version, shelves, gzipped: await gzippedReply(headOf(version, true), partsByKind, tail) };
 };

@@ -1,3 +1,4 @@
+import { problem } from "../../../core/src/problems.js";
 import { unavailable } from "../errors.js";
 
 const PROMPT_REPLY_MS = 5000;
@@ -22,7 +23,7 @@ const OUTAGE_MESSAGES = /^(Connection terminated|timeout exceeded when|Query rea
 export const isOutage = (error) => OUTAGE_CODES.test(error.code) || OUTAGE_MESSAGES.test(error.message);
 
 /** The 503 for an outage. */
-export const databaseUnavailable = () => unavailable("The database is unavailable. Try again shortly");
+export const databaseUnavailable = () => unavailable(problem("databaseUnavailable"));
 
 /**
  * The result of a query that waits for no lock, or a 503 before the app gives up: a database that has gone silent

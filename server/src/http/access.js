@@ -19,7 +19,7 @@ export const requireTokens = (app, context) => {
         const token = bearerTokenOf(request);
         if (token && (await promptly(holderOf(context, token)))) return;
         reply.header("www-authenticate", "Bearer");
-        throw new Refusal(401, "unauthorized", "Sign in to continue");
+        throw new Refusal(401, "unauthorized");
     };
 
     app.addHook("onRoute", (route) => {

@@ -3,7 +3,12 @@ import * as z from "zod";
 import { VERSION } from "../release.js";
 
 const ERROR = z
-    .object({ code: z.string(), message: z.string(), fields: z.record(z.string(), z.string()).optional() })
+    .object({
+        code: z.string(),
+        message: z.string(),
+        fields: z.record(z.string(), z.string()).optional(),
+        params: z.looseObject({}),
+    })
     .describe("An error");
 const ANY_REPLY = { 200: z.unknown() };
 const FILE_FORM = z.object({ file: z.string().meta({ format: "binary" }) });

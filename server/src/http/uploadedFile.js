@@ -1,4 +1,5 @@
-import { invalid, invalidField, tooLarge } from "../errors.js";
+import { problem } from "../../../core/src/problems.js";
+import { invalidField, tooLarge } from "../errors.js";
 
 const MEGABYTE = 1024 * 1024;
 // Room for the boundaries and headers around the file.
@@ -16,12 +17,12 @@ const readFile = async (request, maxBytes) => {
  * @param {number} maxBytes
  */
 export const uploadedFile = async (request, maxBytes) => {
-    const overLimit = () => tooLarge(`The file must be at most ${maxBytes / MEGABYTE} MB`);
+    const overLimit = () => tooLarge(problem("uploadTooLarge", { megabytes: maxBytes / MEGABYTE }));
     if (Number(request.headers["content-length"]) > maxBytes + FORM_OVERHEAD_BYTES) throw overLimit();
     if (!request.isMultipart()) throw invalidField("file", "required");
 
     const file = await readFile(request, maxBytes).catch(() => {
-        throw invalid({ file: "The upload is damaged" });
+        throw invalidField("file", "uploadDamaged");
     });
     if (!file) throw invalidField("file", "required");
     // The plugin's own check misses a cut that falls between two chunks, and would pass on half a file.

@@ -1,4 +1,5 @@
-import { fieldMessages } from "../../../core/src/records.js";
+import { problem } from "../../../core/src/problems.js";
+import { fieldProblems } from "../../../core/src/records.js";
 import { invalid, tooLarge } from "../errors.js";
 
 export const MAX_BODY_BYTES = 256 * 1024;
@@ -26,12 +27,12 @@ export const validatorCompiler =
     ({ schema, httpPart }) =>
     (input) => {
         if (isDeeperThan(input, MAX_JSON_DEPTH)) {
-            return { error: tooLarge(`JSON may nest at most ${MAX_JSON_DEPTH} levels deep`) };
+            return { error: tooLarge(problem("requestTooDeep", { max: MAX_JSON_DEPTH })) };
         }
         const { data, error } = schema.safeParse(input);
         if (!error) return { value: data };
         const issues = error.issues
             .slice(0, MAX_REPORTED_FIELDS)
             .map(({ path, message }) => ({ path: path.length > 0 ? path : [httpPart], message }));
-        return { error: invalid(fieldMessages(issues)) };
+        return { error: invalid(fieldProblems(issues)) };
     };

@@ -1,4 +1,5 @@
 import { oneAtATime } from "../../../core/src/oneAtATime.js";
+import { problem } from "../../../core/src/problems.js";
 import { invalidField, tooLarge } from "../errors.js";
 
 export const MAX_IMAGE_PIXELS = 40_000_000;
@@ -26,7 +27,7 @@ const notImage = () => {
 const checkSize = ({ width, height, format, isProgressive }) => {
     const maxPixels = MAX_HELD_PIXELS[format] ?? (isProgressive ? MAX_HELD_PIXELS.progressive : MAX_IMAGE_PIXELS);
     if (width * height > maxPixels || Math.max(width, height) > MAX_SIDE) {
-        throw tooLarge(`Make this image at most ${maxPixels / 1_000_000} megapixels, and ${MAX_SIDE} pixels a side`);
+        throw tooLarge(problem("imageTooLarge", { megapixels: maxPixels / 1_000_000, side: MAX_SIDE }));
     }
 };
 

@@ -18,7 +18,9 @@ const run = async ({ name, request, settings, now }) => {
 process.once("message", async (job) => {
     const reply = await run(job).then(
         (result) => ({ result }),
-        ({ status, code, message, fields, stack }) => ({ failure: { status, code, message, fields, stack } }),
+        ({ status, code, message, fields, params, stack }) => ({
+            failure: { status, code, message, fields, params, stack },
+        }),
     );
     process.send(reply, () => process.disconnect());
 });

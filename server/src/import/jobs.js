@@ -1,5 +1,6 @@
 import { fork } from "node:child_process";
 import { oneAtATime } from "../../../core/src/oneAtATime.js";
+import { problem } from "../../../core/src/problems.js";
 import { Refusal, tooLarge } from "../errors.js";
 
 const JOB_PROCESS = new URL("./jobProcess.js", import.meta.url);
@@ -21,12 +22,11 @@ const runInChild = (message) =>
         child.stderr.setEncoding("utf8").on("data", (text) => (lastWords = (lastWords + text).slice(-LOGGED_LENGTH)));
         child.on("message", ({ result, failure }) => {
             if (!failure) return resolve(result);
-            const { status, code, message: text, fields } = failure;
-            reject(status ? new Refusal(status, code, text, fields) : Object.assign(new Error(text), failure));
+            reject(failure.status ? Refusal.from(failure) : Object.assign(new Error(failure.message), failure));
         });
         child.on("error", reject);
         child.on("close", (code, signal) => {
-            const overLimit = tooLarge("The list needs more memory or time than the server allows. Split it");
+            const overLimit = tooLarge(problem("jobTooLarge"));
             reject(signal ? overLimit : new Error(`The job ended with code ${code}: ${lastWords}`));
         });
         child.send(message);

@@ -24,12 +24,14 @@ const EXTRAS = {
         restaurantPublished: parent("restaurants", "restaurantId", "published"),
         editionYear: parent("editions", "editionId", "year"),
     },
+    unplacedWinners: { editionYear: parent("editions", "editionId", "year") },
     products: { channelName },
     places: {},
 };
 
 /** The fields by which a kind's list can be narrowed. */
-export const filtersOf = (kind) => KINDS[kind].fields.filter((field) => field.endsWith("Id") || field === "published");
+export const filtersOf = (kind) =>
+    KINDS[kind].apiFields.filter((field) => field.endsWith("Id") || field === "published");
 
 const matchesWord = (kind, word) => (eb) =>
     eb.or([

@@ -1,74 +1,151 @@
 import { inBatches } from "../db/batches.js";
-import { KINDS } from "./kinds.js";
 
 // Every change in what diners see is recorded here: `syncedAt` for a record to fetch, a `removals` row for one to drop.
 // Only a record that they could see is ever removed, so one that was never published leaves no trace.
 
-const isShown = (kind) => (eb) => {
-    const { isPublishable, shownWith, references } = KINDS[kind];
-    const parentIsPublished = (field) =>
-        eb.exists(
-            eb
-                .selectFrom(`${references[field]} as parent`)
-                .select("parent.id")
-                .whereRef("parent.id", "=", `${kind}.${field}`)
-                .where("parent.published", "=", 1),
-        );
-    return eb.and([...(isPublishable ? [eb("published", "=", 1)] : []), ...shownWith.map(parentIsPublished)]);
+const hasPublishedParent = (eb, parent, reference) =>
+    eb.exists(
+        eb
+            .selectFrom(`${parent} as parent`)
+            .select("parent.id")
+            .whereRef("parent.id", "=", reference)
+            .where("parent.published", "=", 1),
+    );
+
+const hasChild = (eb, kind, child, field, condition = (each) => each.and([])) =>
+    eb.exists(
+        eb.selectFrom(child).select(`${child}.id`).whereRef(`${child}.${field}`, "=", `${kind}.id`).where(condition),
+    );
+
+const inPublishedEdition = (kind) => (eb) => hasPublishedParent(eb, "editions", `${kind}.editionId`);
+
+/** When diners see a record of each kind. */
+const IS_SHOWN = {
+    channels: (eb) =>
+        eb.or([
+            eb("channels.hiddenUntilUsed", "=", 0),
+            hasChild(eb, "channels", "recommendations", "channelId", IS_SHOWN.recommendations),
+            hasChild(eb, "channels", "products", "channelId", IS_SHOWN.products),
+        ]),
+    restaurants: (eb) =>
+        eb("restaurants.published", "=", 1).and(
+            eb.or([
+                eb("restaurants.awardOnly", "=", 0),
+                hasChild(eb, "restaurants", "recommendations", "restaurantId"),
+                hasChild(eb, "restaurants", "awardEntries", "restaurantId", inPublishedEdition("awardEntries")),
+            ]),
+        ),
+    recommendations: (eb) => hasPublishedParent(eb, "restaurants", "recommendations.restaurantId"),
+    editions: (eb) => eb("editions.published", "=", 1),
+    awardEntries: (eb) =>
+        eb.and([
+            inPublishedEdition("awardEntries")(eb),
+            hasPublishedParent(eb, "restaurants", "awardEntries.restaurantId"),
+        ]),
+    unplacedWinners: (eb) =>
+        eb.and([inPublishedEdition("unplacedWinners")(eb), eb("unplacedWinners.restaurantId", "is", null)]),
+    products: (eb) => eb("products.published", "=", 1),
 };
 
-const selectIds = async (db, kind, ...conditions) => {
-    const query = conditions.reduce((narrowed, condition) => narrowed.where(condition), db.selectFrom(kind));
-    return (await query.select("id").execute()).map(({ id }) => id);
+/** The records that `IS_SHOWN` also decides by one of each kind: those in the column `to` of the rows of `table`. */
+const DEPENDENTS = {
+    channels: [],
+    restaurants: [
+        { kind: "recommendations", table: "recommendations", from: "restaurantId", to: "id" },
+        { kind: "awardEntries", table: "awardEntries", from: "restaurantId", to: "id" },
+        { kind: "channels", table: "recommendations", from: "restaurantId", to: "channelId" },
+    ],
+    recommendations: [
+        { kind: "restaurants", table: "recommendations", from: "id", to: "restaurantId" },
+        { kind: "channels", table: "recommendations", from: "id", to: "channelId" },
+    ],
+    editions: [
+        { kind: "awardEntries", table: "awardEntries", from: "editionId", to: "id" },
+        { kind: "unplacedWinners", table: "unplacedWinners", from: "editionId", to: "id" },
+        { kind: "restaurants", table: "awardEntries", from: "editionId", to: "restaurantId" },
+    ],
+    awardEntries: [{ kind: "restaurants", table: "awardEntries", from: "id", to: "restaurantId" }],
+    unplacedWinners: [],
+    products: [{ kind: "channels", table: "products", from: "id", to: "channelId" }],
 };
 
-// Written so that no index on `syncedAt` fits: SQLite would choose it, and scan the table for every batch.
-const isSynced = (eb) => eb(eb.fn.coalesce("syncedAt", eb.lit(0)), ">", eb.lit(0));
-
-const show = async ({ db, stamp }, kind, ...conditions) => {
-    for await (const ids of inBatches(await selectIds(db, kind, ...conditions))) {
-        await db.updateTable(kind).set({ syncedAt: stamp }).where("id", "in", ids).execute();
-        await db.deleteFrom("removals").where("kind", "=", kind).where("id", "in", ids).execute();
+const findDependents = async (db, kind, ids) => {
+    const dependents = [];
+    for (const { kind: dependent, table, from, to } of DEPENDENTS[kind]) {
+        const rows = await db.selectFrom(table).select(`${to} as id`).where(from, "in", ids).execute();
+        dependents.push({ kind: dependent, ids: rows.map(({ id }) => id) });
     }
+    return dependents;
+};
+
+const show = async ({ db, stamp }, kind, ids) => {
+    if (ids.length === 0) return;
+    await db.updateTable(kind).set({ syncedAt: stamp }).where("id", "in", ids).execute();
+    await db.deleteFrom("removals").where("kind", "=", kind).where("id", "in", ids).execute();
+};
+
+const withdraw = async ({ db, stamp }, kind, ids) => {
+    if (ids.length === 0) return;
+    await db.updateTable(kind).set({ syncedAt: null }).where("id", "in", ids).execute();
+    await db
+        .insertInto("removals")
+        .values(ids.map((id) => ({ kind, id, removedAt: stamp })))
+        .execute();
+};
+
+const readStates = async (db, kind, ids) => {
+    const rows = await db
+        .selectFrom(kind)
+        .select((eb) => ["id", "syncedAt", IS_SHOWN[kind](eb).as("isShown")])
+        .where("id", "in", ids)
+        .execute();
+    return rows.map(({ id, syncedAt, isShown }) => ({ id, wasShown: syncedAt !== null, isShown: Boolean(isShown) }));
+};
+
+const selectIds = (states, test) => states.filter(test).map(({ id }) => id);
+
+const settle = async (writing, kind, ids, { isChanged }) => {
+    const states = await readStates(writing.db, kind, ids);
+    const toWithdraw = selectIds(states, ({ wasShown, isShown }) => wasShown && !isShown);
+    const toShow = selectIds(states, ({ wasShown, isShown }) => isShown && (isChanged || !wasShown));
+    await withdraw(writing, kind, toWithdraw);
+    await show(writing, kind, toShow);
 };
 
 /**
- * Tells diners to drop the records that meet the conditions, where they could see them.
+ * Runs `change`, which writes or deletes these records, and brings what diners see into line with it.
+ * Other records that appear keep their `updatedAt`, so publishing a restaurant does not make an open form of its
+ * recommendation stale.
  * @param {import("./write.js").Writing} writing
- * @param {string} kind
- * @param {...import("kysely").ExpressionOrFactory} conditions
+ * @param {keyof typeof IS_SHOWN} kind
+ * @param {string[]} ids One batch
+ * @param {() => Promise<unknown>} change
  */
-export const withdraw = async ({ db, stamp }, kind, ...conditions) => {
-    for await (const ids of inBatches(await selectIds(db, kind, isSynced, ...conditions))) {
-        await db.updateTable(kind).set({ syncedAt: null }).where("id", "in", ids).execute();
-        await db
-            .insertInto("removals")
-            .values(ids.map((id) => ({ kind, id, removedAt: stamp })))
-            .execute();
+export const withVisibility = async (writing, kind, ids, change) => {
+    const before = await findDependents(writing.db, kind, ids);
+    await change();
+    await settle(writing, kind, ids, { isChanged: true });
+
+    for (const [index, after] of (await findDependents(writing.db, kind, ids)).entries()) {
+        for await (const batch of inBatches([...new Set([...before[index].ids, ...after.ids])])) {
+            await settle(writing, after.kind, batch, { isChanged: false });
+        }
     }
 };
 
-const not = (condition) => (eb) => eb.not(eb.parens(condition(eb)));
-
 /**
- * Brings what diners see into line with records that were just written, and with their children.
- * A child keeps its `updatedAt`, so publishing a restaurant does not make an open form of its recommendation stale.
+ * Tells diners to drop those of these records that they could see.
  * @param {import("./write.js").Writing} writing
- * @param {string} kind
+ * @param {keyof typeof IS_SHOWN} kind
  * @param {string[]} ids One batch
  */
-export const syncVisibility = async (writing, kind, ids) => {
-    const written = (eb) => eb("id", "in", ids);
-    await withdraw(writing, kind, written, not(isShown(kind)));
-    await show(writing, kind, written, isShown(kind));
-
-    for (const [child, { shownWith, references }] of Object.entries(KINDS)) {
-        const field = shownWith.find((name) => references[name] === kind);
-        if (!field) continue;
-        const belongs = (eb) => eb(field, "in", ids);
-        await withdraw(writing, child, belongs, not(isShown(child)));
-        await show(writing, child, belongs, not(isSynced), isShown(child));
-    }
+export const withdrawRecords = async (writing, kind, ids) => {
+    const states = await readStates(writing.db, kind, ids);
+    await withdraw(
+        writing,
+        kind,
+        selectIds(states, ({ wasShown }) => wasShown),
+    );
 };
 
 /** The `kind` of a removal that stands for every record. */

@@ -1,13 +1,12 @@
 import { createGunzip } from "node:zlib";
 import * as z from "zod";
-import { CATALOGUE_KINDS } from "../../../core/src/enums.js";
 import { id, instant } from "../../../core/src/fields.js";
 import { catalogueReplies } from "../catalogue/replies.js";
 import { PUBLIC } from "../http/access.js";
 import { optionalParameter } from "../http/queries.js";
-import { KINDS } from "../records/kinds.js";
+import { KINDS, pickFields, SYNCED_KINDS } from "../records/kinds.js";
 
-const listsOf = (schemaOf) => Object.fromEntries(CATALOGUE_KINDS.map((kind) => [kind, z.array(schemaOf(kind))]));
+const listsOf = (schemaOf) => Object.fromEntries(SYNCED_KINDS.map((kind) => [kind, z.array(schemaOf(kind))]));
 
 const CATALOGUE = {
     summary: "The published records, or what changed after the cursor in `since`",
@@ -20,8 +19,9 @@ const CATALOGUE = {
             cursor: instant,
             epoch: z.string(),
             full: z.boolean(),
-            ...listsOf((kind) => KINDS[kind].apiSchema),
+            ...listsOf((kind) => z.object(pickFields(KINDS[kind].apiSchema.shape, KINDS[kind].dinerFields))),
             deleted: z.object(listsOf(() => id)),
+            merged: z.record(z.string(), id),
         }),
     },
 };

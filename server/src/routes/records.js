@@ -2,11 +2,11 @@ import * as z from "zod";
 import { KIND_PATHS } from "../../../core/src/enums.js";
 import { failsWith, flag, id, numberIn, optionalText } from "../../../core/src/fields.js";
 import { placeId, RECORD_SCHEMAS } from "../../../core/src/records.js";
-import { notFound } from "../errors.js";
+import { noSuchRecord } from "../errors.js";
 import { LIST_QUERY, numeric, optionalParameter } from "../http/queries.js";
 import { possibleDuplicates } from "../records/duplicates.js";
 import { createRecord, deleteRecord, existingRecord, publishRecords, updateRecord } from "../records/edits.js";
-import { forApi, KINDS } from "../records/kinds.js";
+import { forApi, KINDS, pickFields } from "../records/kinds.js";
 import { filtersOf, listRecords } from "../records/list.js";
 import { write } from "../records/write.js";
 
@@ -30,6 +30,11 @@ const idSchemaOf = (field) => (field === "placeId" ? placeId : id);
 const filterSchemaOf = (field) =>
     field === "published" ? z.stringbool(failsWith("notBoolean")).transform(Number) : idSchemaOf(field);
 
+const replaceRecord = async (writing, kind, recordId, input) => {
+    const kept = pickFields(await existingRecord(writing.db, kind, recordId), KINDS[kind].keptFields);
+    return updateRecord(writing, kind, recordId, { ...kept, ...input });
+};
+
 const addRoutes = (app, context, kind) => {
     const url = `/curator/${KIND_PATHS[kind]}`;
     const { apiSchema, isPublishable } = KINDS[kind];
@@ -43,7 +48,7 @@ const addRoutes = (app, context, kind) => {
 
     const idOf = (request) => {
         const { data } = idSchemaOf(KINDS[kind].key).safeParse(request.params.id);
-        if (!data) throw notFound("There is no such record");
+        if (!data) throw noSuchRecord();
         return data;
     };
 
@@ -56,16 +61,18 @@ const addRoutes = (app, context, kind) => {
         described("Create", { body, response: { 200: apiSchema, 201: apiSchema } }),
         async (request, reply) => {
             const { record, isNew } = await write(context, (writing) => createRecord(writing, kind, request.body));
-            return reply.code(isNew ? 201 : 200).send(forApi(record));
+            return reply.code(isNew ? 201 : 200).send(forApi(kind, record));
         },
     );
 
     app.get(`${url}/:id`, described("Read", { response: { 200: apiSchema } }), (request) =>
-        existingRecord(context.db, kind, idOf(request)).then(forApi),
+        existingRecord(context.db, kind, idOf(request)).then((record) => forApi(kind, record)),
     );
 
     app.put(`${url}/:id`, described("Replace", { body: replacement, response: { 200: apiSchema } }), (request) =>
-        write(context, (writing) => updateRecord(writing, kind, idOf(request), request.body)).then(forApi),
+        write(context, (writing) => replaceRecord(writing, kind, idOf(request), request.body)).then((record) =>
+            forApi(kind, record),
+        ),
     );
 
     app.delete(`${url}/:id`, described("Delete", { response: { 204: z.null() } }), async (request, reply) => {
@@ -84,7 +91,7 @@ const recordRoutes = async (app, context) => {
     for (const kind of Object.keys(KINDS)) addRoutes(app, context, kind);
 
     app.get("/curator/restaurant-duplicates", { schema: DUPLICATES }, async (request) => ({
-        items: (await possibleDuplicates(context.db, request.query)).map(forApi),
+        items: (await possibleDuplicates(context.db, request.query)).map((record) => forApi("restaurants", record)),
     }));
 };
 

@@ -57,7 +57,10 @@ test("a wrong password and an unknown name get the same answer", async (t) => {
     const { diner } = await withCurator(t);
     for (const attempt of [WRONG, { ...RIGHT, username: "nobody" }]) {
         const { status, body } = await diner.post("/auth/login", attempt);
-        assert.deepEqual([status, body], [401, { code: "bad_credentials", message: "Wrong username or password" }]);
+        assert.deepEqual(
+            [status, body],
+            [401, { code: "bad_credentials", message: "Wrong username or password", params: {} }],
+        );
     }
 });
 

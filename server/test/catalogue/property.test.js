@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import test from "node:test";
 import fc from "fast-check";
-import { EMPTY_CATALOGUE, mergeCatalogue } from "../../../app/src/domain/mergeCatalogue.js";
+import { EMPTY_CATALOGUE, mergeCatalogue } from "../../../app/src/domain/catalogue/mergeCatalogue.js";
 import { CATALOGUE_KINDS } from "../../../core/src/enums.js";
 import { forApi, KINDS } from "../../src/records/kinds.js";
 import { allRecords } from "../../src/records/read.js";
@@ -61,7 +61,7 @@ const sorted = (catalogue) => listsOf((kind) => catalogue[kind].toSorted((a, b) 
 /** What diners should see, worked out from the curators' records and not from the server's sync columns. */
 const expectedCatalogue = async (db) => {
     const all = {};
-    for (const kind of CATALOGUE_KINDS) all[kind] = (await allRecords(db, kind)).map(forApi);
+    for (const kind of CATALOGUE_KINDS) all[kind] = (await allRecords(db, kind)).map((record) => forApi(kind, record));
     const allows = (kind, id) => id === undefined || all[kind].find((record) => record.id === id).published;
     const isShown = ({ published = true, restaurantId, editionId }) =>
         published && allows("restaurants", restaurantId) && allows("editions", editionId);

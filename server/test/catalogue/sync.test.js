@@ -1,18 +1,18 @@
 import assert from "node:assert/strict";
 import test from "node:test";
 import { gunzipSync } from "node:zlib";
-import { CATALOGUE_KINDS } from "../../../core/src/enums.js";
 import { MAX_DELTA_SIZE } from "../../src/catalogue/read.js";
 import { BATCH_SIZE } from "../../src/db/batches.js";
+import { SYNCED_KINDS } from "../../src/records/kinds.js";
 import { saveRecords } from "../../src/records/save.js";
 import { write } from "../../src/records/write.js";
 import { testServer } from "../support/server.js";
 
-const NOTHING = Object.fromEntries(CATALOGUE_KINDS.map((kind) => [kind, []]));
+const NOTHING = Object.fromEntries(SYNCED_KINDS.map((kind) => [kind, []]));
 
 /** A reply as lines such as "+restaurants ID" and "-products ID". */
 const newsIn = (reply) =>
-    CATALOGUE_KINDS.flatMap((kind) => [
+    SYNCED_KINDS.flatMap((kind) => [
         ...reply[kind].map(({ id }) => `+${kind} ${id}`),
         ...reply.deleted[kind].map((id) => `-${kind} ${id}`),
     ]);
@@ -26,8 +26,15 @@ const follow = async ({ sync }) => {
 test("an empty catalogue has every list, and then nothing new", async (t) => {
     const { sync } = await testServer(t);
     const { cursor, epoch, ...rest } = await sync();
-    assert.deepEqual(rest, { full: true, ...NOTHING, deleted: NOTHING });
-    assert.deepEqual(await sync({ cursor, epoch }), { cursor, epoch, full: false, ...NOTHING, deleted: NOTHING });
+    assert.deepEqual(rest, { full: true, ...NOTHING, deleted: NOTHING, merged: {} });
+    assert.deepEqual(await sync({ cursor, epoch }), {
+        cursor,
+        epoch,
+        full: false,
+        ...NOTHING,
+        deleted: NOTHING,
+        merged: {},
+    });
 });
 
 test("a write in the same millisecond as a sync is in the next one", async (t) => {

@@ -64,7 +64,10 @@ test("a failure's cause goes to the log and not the caller, and the log holds no
 
     await sql`alter table products rename to mislaid`.execute(db);
     const { status, body } = await clientOf(app, token).get("/curator/products");
-    assert.deepEqual([status, body], [500, { code: "internal", message: "Something went wrong on the server" }]);
+    assert.deepEqual(
+        [status, body],
+        [500, { code: "internal", message: "Something went wrong on the server", params: {} }],
+    );
     await sql`alter table tokens rename to lost`.execute(db);
     assert.equal((await diner.post("/auth/login", credentials)).status, 500);
 

@@ -110,8 +110,12 @@ test("no request gets a 500 or hangs, and every refusal has a code and a message
                 statuses.add(reply.statusCode);
                 assert.ok(reply.statusCode < 500, about);
                 if (reply.statusCode < 400 || reply.headers["content-encoding"]) continue;
-                const { code, message, fields, ...rest } = reply.json();
-                assert.deepEqual([typeof code, typeof message, rest], ["string", "string", {}], about);
+                const { code, message, fields, params, ...rest } = reply.json();
+                assert.deepEqual(
+                    [typeof code, typeof message, typeof params, rest],
+                    ["string", "string", "object", {}],
+                    about,
+                );
             }
         });
     }

@@ -14,6 +14,7 @@ const EDITS = {
     recommendations: { dish: "牛肉麵", videoDate: "2026-02-28" },
     editions: { title: "Renamed" },
     awardEntries: { category: "other", categoryLabel: "夜市" },
+    unplacedWinners: { county: null, priceLevel: 2 },
     products: { priceTwd: 0 },
     places: { permanentlyClosed: true },
 };
@@ -104,7 +105,10 @@ test("a restaurant with an award entry cannot be deleted until the entry is", as
     await create("recommendations", { restaurantId: restaurant.id });
 
     const { status, body } = await curator.delete(urlOf("restaurants", restaurant));
-    assert.deepEqual([status, body], [409, { code: "has_award_entries", message: "Remove its award entries first" }]);
+    assert.deepEqual(
+        [status, body],
+        [409, { code: "has_award_entries", message: "Remove its award entries first", params: {} }],
+    );
     assert.equal((await sync()).recommendations.length, 1);
 
     await curator.delete(urlOf("awardEntries", entry));

@@ -1,5 +1,3 @@
-import { PROBLEM_MESSAGES } from "@foodmap/core/problems";
-
 const kind = (title, one, many, help) => ({
     title,
     help,
@@ -14,6 +12,7 @@ const kind = (title, one, many, help) => ({
 export default {
     title: "Curator Console",
     offline: "Offline — you can keep editing, and save when the connection is back",
+    listSeparator: ", ",
     unknownPage: "There is no such page",
     signIn: {
         title: "Curator sign-in",
@@ -109,6 +108,10 @@ export default {
         imageUrl: "Image link",
         releaseMonth: "Release month",
         quote: "Quote",
+        nameEn: "English name",
+        awardOnly: "Awards only",
+        startSeconds: "Start time",
+        guide: "Guide",
         hours: "Opening hours",
         permanentlyClosed: "Permanently closed",
     },
@@ -116,6 +119,9 @@ export default {
         placeId: "The place gives the address, the pin and the opening hours.",
         coordinates: "Type a latitude and longitude, or paste a map link.",
         published: "Diners see only what is published.",
+        awardOnly: "Kept off the Restaurants map until it has a recommendation.",
+        startSeconds: "Where the video reaches this restaurant, such as 4:12",
+        guide: "The guide that gives the award, when you list more than one.",
         videoDate: "YYYY-MM-DD",
         releaseMonth: "YYYY-MM",
         isLatest: "The Awards tab opens on it. Only one edition can be the latest.",
@@ -224,14 +230,7 @@ export default {
         exportHelp: "A CSV file that opens in Excel and imports back unchanged.",
         exportKind: "Export {{kind}}",
     },
-    problems: PROBLEM_MESSAGES,
     errors: {
-        bad_credentials: "Wrong username or password",
-        too_many_attempts: "Too many failed attempts. Try again later.",
-        has_award_entries: "Remove its award entries first",
-        edition_in_use: "Remove its award entries first",
-        channel_in_use: "Remove its recommendations and products first",
-        place_in_use: "Remove its restaurants first",
         device: "This device could not open or save the file.",
     },
 };

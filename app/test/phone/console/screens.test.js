@@ -94,7 +94,14 @@ test("leaving a changed form asks first", async () => {
 
 test("the form's and the server's messages are both translated", async () => {
     const refuse = () => {
-        throw { status: 422, data: { code: "invalid", fields: { name: "Cannot be changed" } } };
+        throw {
+            status: 422,
+            data: {
+                code: "invalid",
+                fields: { name: "Cannot be changed" },
+                params: { fields: { name: { code: "cannotChange" } } },
+            },
+        };
     };
     const { press, type, screen } = await openConsole("channels", {
         language: "zh",

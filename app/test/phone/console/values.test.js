@@ -5,7 +5,7 @@ import texts from "../../../src/i18n/en/console";
 
 const check = (kind, values) => checkValues(kind, { ...blankValues(kind), ...values });
 
-test.each(Object.keys(RECORD_SCHEMAS))("the form for %s has a labelled field for all that its schema takes", (kind) => {
+test.each(Object.keys(KINDS))("the form for %s has a labelled field for all that its schema takes", (kind) => {
     const names = KINDS[kind].fields.map(({ name }) => name);
     const automatic = [kind === "places" ? "placeId" : "id", "updatedAt"];
     const sent = names.flatMap((name) => (name === "coordinates" ? ["lat", "lng"] : name));
@@ -14,18 +14,18 @@ test.each(Object.keys(RECORD_SCHEMAS))("the form for %s has a labelled field for
 });
 
 test.each(["", "north of the station", "35.68, 139.77"])("coordinates of %j are refused in their one field", (text) => {
-    expect(check("places", { name: "Stall", coordinates: text }).fields).toEqual({
-        coordinates: expect.stringContaining("in Taiwan"),
+    expect(check("places", { name: "Stall", coordinates: text }).problems).toEqual({
+        coordinates: expect.objectContaining({ code: "notCoordinates" }),
     });
 });
 
 test("a short map link is refused with the way to its coordinates", () => {
-    const { fields } = check("places", { name: "Stall", coordinates: "https://maps.app.goo.gl/abcdef" });
-    expect(fields.coordinates).toMatch(/holds no coordinates/);
+    const { problems } = check("places", { name: "Stall", coordinates: "https://maps.app.goo.gl/abcdef" });
+    expect(problems.coordinates.message).toMatch(/holds no coordinates/);
 });
 
 test.each(["1.5", "12,34", "-3", "free"])("a price of %j is refused, not read as some other number", (priceTwd) => {
-    expect(check("products", { priceTwd }).fields.priceTwd).toMatch(/whole number/);
+    expect(check("products", { priceTwd }).problems.priceTwd.message).toMatch(/whole number/);
 });
 
 test("a field that is hidden is not sent", () => {

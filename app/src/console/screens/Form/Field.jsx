@@ -62,7 +62,7 @@ const Field = ({ field, editor, onReveal }) => {
     }, [onReveal]);
 
     const label = t(`fields.${name}`);
-    const error = problemText(t, fieldState.error?.message);
+    const error = problemText(t, fieldState.error);
     const disabled = editor.saving.isPending;
     const props = { field, editor, label, value, onChange, disabled, isInvalid: Boolean(error) };
     const frame = {

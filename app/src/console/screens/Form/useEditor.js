@@ -5,11 +5,12 @@ import { useDraftShelf } from "../../drafts";
 import { KINDS } from "../../kinds";
 import { fetchRecord, useWrite } from "../../queries";
 import { draftOfRecord, saveDraft } from "../../saveDraft";
-import { checkValues, formMessages, isShown, mergeEdits, sameValues } from "../../values";
+import { checkValues, isShown, mergeEdits, sameValues, toFormProblems } from "../../values";
+import { readFieldProblems } from "../../wording";
 import { handOver } from "./handover";
 
-const errorsOf = (messages = {}) =>
-    Object.fromEntries(Object.entries(messages).map(([name, message]) => [name, { type: "rule", message }]));
+const toErrors = (problems = {}) =>
+    Object.fromEntries(Object.entries(problems).map(([name, problem]) => [name, { type: "rule", ...problem }]));
 
 /**
  * The state of a record's form. Every change is kept on the device as a draft, until it is saved or discarded.
@@ -23,7 +24,7 @@ export const useEditor = (start, asker) => {
     const [origin, setOrigin] = useState(start);
     const form = useForm({
         defaultValues: start.values,
-        resolver: (values) => ({ values, errors: errorsOf(checkValues(kind, values).fields) }),
+        resolver: (values) => ({ values, errors: toErrors(checkValues(kind, values).problems) }),
         shouldFocusError: false,
     });
     const values = useWatch({ control: form.control });
@@ -70,7 +71,7 @@ export const useEditor = (start, asker) => {
     }, [navigation, isNew, kind, id]);
 
     const showRefusal = (error) => {
-        const errors = errorsOf(formMessages(error.fields ?? {}));
+        const errors = toErrors(toFormProblems(readFieldProblems(error)));
         for (const [name, problem] of Object.entries(errors)) form.setError(name, problem);
         revealFirst(errors);
     };

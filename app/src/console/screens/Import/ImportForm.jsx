@@ -7,6 +7,7 @@ import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
 import Choices from "../../components/Choices";
 import ErrorBanner from "../../components/ErrorBanner";
 import { useConnection } from "../../../data/useConnection";
+import { readFieldProblems } from "../../wording";
 import ImportOptions from "./ImportOptions";
 import { TRANSFER_KINDS } from "./options";
 import { styles } from "./styles";
@@ -40,7 +41,7 @@ const ImportForm = ({ job: { options, setOption, file, picking, preview } }) => 
                     />
                     <ErrorBanner error={picking.error} />
                 </FormField>
-                <ImportOptions options={options} onChange={setOption} problems={preview.error?.fields} />
+                <ImportOptions options={options} onChange={setOption} problems={readFieldProblems(preview.error)} />
                 <ErrorBanner error={preview.error} />
                 <Button
                     title={t("transfer.preview")}

@@ -46,7 +46,7 @@ const Option = ({ name, value, onChange, problem }) => {
  * @param {object} props
  * @param {typeof import("./options").FIRST_OPTIONS} props.options
  * @param {(name: string, value: unknown) => void} props.onChange
- * @param {Record<string, string>} [props.problems] The server's messages, by option
+ * @param {Record<string, object>} [props.problems] The server's problems, by option
  */
 const ImportOptions = ({ options, onChange, problems }) => {
     const { t } = useTranslation("console");

@@ -17,7 +17,7 @@ const Credential = ({ control, name, ...rest }) => {
     const { t } = useTranslation("console");
     const label = t(`signIn.${name}`);
     const render = ({ field: { ref, value, onChange }, fieldState: { error } }) => (
-        <FormField label={label} error={error && t("problems.required")}>
+        <FormField label={label} error={error && t("problems:required")}>
             <Input
                 ref={ref}
                 label={label}

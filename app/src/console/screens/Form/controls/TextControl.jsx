@@ -14,6 +14,7 @@ const INPUT_BY_TYPE = {
     whole: { inputMode: "numeric" },
     phone: { inputMode: "tel" },
     date: FIGURES,
+    videoTime: FIGURES,
     coordinates: FIGURES,
 };
 

@@ -1,0 +1,4 @@
+/** What can go wrong with addresses and the places service. */
+export default {
+    providerUnavailable: "The places service is unavailable. Try again shortly",
+};
