@@ -13,10 +13,11 @@ import { onForeground, useConnectionWatch } from "./useConnection";
 import { filtersByMode } from "./useFilters";
 import { useLocationWatch } from "./useLocation";
 import { preferences } from "./usePreferences";
-import { savedItems } from "./savedItems";
+import { followedChannels, savedItems, useMergeFollowing, visits } from "./savedItems";
 
 // Another browser tab may have changed these.
-const restoreChoices = () => Promise.all([preferences.restore(), savedItems.restore()]);
+const restoreChoices = () =>
+    Promise.all([preferences, savedItems, visits, followedChannels].map((value) => value.restore()));
 
 const restoreDevice = () => {
     const small = Promise.all([restoreChoices(), filtersByMode.restore(), restoreClock().then(restoreStatuses)]);
@@ -33,6 +34,7 @@ const BackgroundJobs = () => {
     useLocationWatch();
     useAnalytics();
     useAfterLaunch();
+    useMergeFollowing();
     useEffect(() => onForeground(restoreChoices), []);
     return null;
 };

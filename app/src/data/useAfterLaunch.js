@@ -4,6 +4,7 @@ import { keepAppOffline } from "../platform/offlineCopy";
 import { track } from "./analytics";
 import { countyAt } from "./countyAt";
 import { useCatalogue } from "./useCatalogue";
+import { loadLandmarks } from "./useLandmarks";
 import { useLocationStore } from "./useLocation";
 import { preferences } from "./usePreferences";
 
@@ -28,5 +29,6 @@ export const useAfterLaunch = () => {
     const isLocated = useLocationStore(({ phase }) => phase === "found");
     useSoonAfter(isReady, loadGestures);
     useSoonAfter(isReady, keepAppOffline);
+    useSoonAfter(isReady, loadLandmarks);
     useSoonAfter(isReady && isLocated, trackCounty);
 };

@@ -1,18 +1,20 @@
 import { useQuery } from "@tanstack/react-query";
 import { recordsById } from "../domain/catalogue/lookups";
+import { findRestaurant } from "../domain/catalogue/merges";
 import { refreshCatalogue, useCatalogue } from "./useCatalogue";
 import { useHasSyncFailed } from "./useIsDegraded";
 
 /**
- * The record that a link or a row leads to. A link can be newer than the device's copy, so a missing record
- * is "removed" only once a sync has confirmed it.
- * @param {"restaurants" | "products"} kind
+ * Whatever a link leads to. A link can be newer than the device's copy, so a missing record is "removed" only once a
+ * sync has confirmed it.
  * @param {string} id
+ * @param {(catalogue: object, id: string) => object | undefined} find
+ * @param {{ withProducts?: boolean }} [options]
  * @returns {{ record?: object, phase: "loading" | "ready" | "removed" | "unavailable", refresh: () => void }}
  */
-export const useRecord = (kind, id) => {
-    const { catalogue, phase, refresh, isRefreshing } = useCatalogue({ withProducts: kind === "products" });
-    const record = recordsById(catalogue[kind]).get(id);
+export const useLinked = (id, find, options) => {
+    const { catalogue, phase, refresh, isRefreshing } = useCatalogue(options);
+    const record = find(catalogue, id);
     const hasSyncFailed = useHasSyncFailed();
     const { isSuccess: isChecked } = useQuery({
         queryKey: ["missing", id],
@@ -26,3 +28,13 @@ export const useRecord = (kind, id) => {
     if (!isChecked || isRefreshing) return { phase: "loading", refresh };
     return { phase: hasSyncFailed ? "unavailable" : "removed", refresh };
 };
+
+/**
+ * The record that a link or a row leads to, as `useLinked` gives it. A merged restaurant leads to its survivor.
+ * @param {"restaurants" | "products" | "channels"} kind
+ * @param {string} id
+ */
+export const useRecord = (kind, id) =>
+    useLinked(id, kind === "restaurants" ? findRestaurant : (catalogue) => recordsById(catalogue[kind]).get(id), {
+        withProducts: kind === "products",
+    });

@@ -1,32 +1,45 @@
 import { showToast } from "../components/molecules/Toast/Toast";
-import i18n from "../i18n/i18n";
 import { track } from "../data/analytics";
 import { serverNow } from "../data/clock";
-import { savedItems } from "../data/savedItems";
+import { followedChannels, savedItems, visits } from "../data/savedItems";
+import { addItems, isItem } from "../domain/catalogue/savedLists";
+import i18n from "../i18n/i18n";
 
-const isItem = (kind, refId) => (item) => item.kind === kind && item.refId === refId;
-const without = (items, { kind, refId }) => items.filter((item) => !isItem(kind, refId)(item));
-const newestFirst = (a, b) => Date.parse(b.savedAt) - Date.parse(a.savedAt);
+const createListHook = (list, onAdd) => {
+    const change = async (changeItems) => {
+        const isStored = await list.update(({ items }) => ({ items: changeItems(items) }));
+        if (!isStored) showToast({ message: i18n.t("saved:notStored") });
+    };
 
-const change = async (itemsAfter) => {
-    const isStored = await savedItems.update(({ items }) => ({ items: itemsAfter(items) }));
-    if (!isStored) showToast({ message: i18n.t("saved:notStored") });
-};
+    const put = (item) => change((items) => addItems(items, [item]));
+    const remove = ({ kind, refId }) => change((items) => items.filter((item) => !isItem(kind, refId)(item)));
 
-const put = (item) => change((items) => [item, ...without(items, item)].sort(newestFirst));
-const remove = (item) => change((items) => without(items, item));
+    const addAll = (kind, records) => {
+        onAdd?.(kind);
+        const savedAt = new Date(serverNow()).toISOString();
+        const added = records.map(({ id, name }) => ({ kind, refId: id, name, savedAt }));
+        return change((items) => addItems(items, added));
+    };
 
-const toggle = (kind, { id: refId, name }) => {
-    if (savedItems.get().items.some(isItem(kind, refId))) return remove({ kind, refId });
-    track("save", { kind });
-    return put({ kind, refId, name, savedAt: new Date(serverNow()).toISOString() });
+    const toggle = (kind, record) =>
+        list.get().items.some(isItem(kind, record.id)) ? remove({ kind, refId: record.id }) : addAll(kind, [record]);
+
+    const useList = () => {
+        const { items } = list.useValue();
+        return { items, isSaved: (kind, refId) => items.some(isItem(kind, refId)), toggle, addAll, remove, put };
+    };
+    return useList;
 };
 
 /**
  * What the diner has saved, newest first. `toggle(kind, record)` saves or unsaves a catalogue record,
- * and `put(item)` undoes `remove(item)`. A change that cannot be stored is reported in a toast.
+ * `addAll(kind, records)` saves several, and `put(item)` undoes `remove(item)`. A change that cannot be stored is
+ * reported in a toast.
  */
-export const useSaved = () => {
-    const { items } = savedItems.useValue();
-    return { items, isSaved: (kind, refId) => items.some(isItem(kind, refId)), toggle, remove, put };
-};
+export const useSaved = createListHook(savedItems, (kind) => track("save", { kind }));
+
+/** The restaurants ticked "Been there", as `useSaved` gives saves. */
+export const useVisits = createListHook(visits);
+
+/** The channels that the diner follows, as `useSaved` gives saves. */
+export const useFollows = createListHook(followedChannels);

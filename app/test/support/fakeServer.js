@@ -19,7 +19,7 @@ const statusOf = (placeId, overrides) => ({
 /**
  * Answers the app's requests as an axios adapter. The browser tests use the real server.
  * @param {object} [options]
- * @param {object} [options.catalogue] Any of the six lists
+ * @param {object} [options.catalogue] Any of its lists, and `merged`
  * @param {Record<string, object>} [options.statuses] Fields of a status, by place id
  * @param {Record<string, Function>} [options.routes] By "METHOD /path": given `{ params, body }`, each returns the
  *     reply's data, or throws `{ status, data }`
@@ -38,6 +38,7 @@ export const fakeServer = ({ catalogue, statuses = {}, routes } = {}) => {
                 ...catalogue,
                 deleted: noRecords(),
             }),
+            "GET /landmarks": () => ({ items: [] }),
             "POST /status": ({ body }) => body.placeIds.map((placeId) => statusOf(placeId, statuses[placeId])),
             "POST /events": () => ({}),
             ...routes,

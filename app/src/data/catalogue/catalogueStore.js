@@ -1,13 +1,18 @@
 import { oneAtATime } from "@foodmap/core/oneAtATime";
-import { CATALOGUE_KINDS } from "@foodmap/core/enums";
 import { create } from "zustand";
-import { EMPTY_CATALOGUE, mergeCatalogue, touches } from "../../domain/catalogue/mergeCatalogue";
+import {
+    DEVICE_KINDS,
+    EMPTY_CATALOGUE,
+    mergeCatalogue,
+    touches,
+    upgradeCatalogue,
+} from "../../domain/catalogue/mergeCatalogue";
 import { storage } from "../storage";
 import { downloadCatalogue } from "./download";
 import { createStoredCopy } from "./storedCopy";
 
 // The maps need no products, so those stay on disk until a screen or a delta wants them.
-const MAP_KINDS = CATALOGUE_KINDS.filter((kind) => kind !== "products");
+const MAP_KINDS = DEVICE_KINDS.filter((kind) => kind !== "products");
 
 /**
  * The catalogue in memory. `kinds` names the lists that are filled in. `version` is what to sync from,
@@ -37,7 +42,8 @@ const readProducts = async () => {
 export const restoreCatalogue = () =>
     inTurn(async () => {
         const version = await copy.open();
-        setState({ ...(await readKinds(MAP_KINDS)), version });
+        const { catalogue, kinds } = await readKinds(MAP_KINDS);
+        setState({ catalogue: version.isOutdated ? upgradeCatalogue(catalogue) : catalogue, kinds, version });
     }).catch(() => {});
 
 /** Reads the products, and resolves to whether they are now in memory. */
@@ -59,7 +65,7 @@ const applyReply = async (reply) => {
     const merged = mergeCatalogue(catalogue, reply);
     if (merged === catalogue && cursor === version?.cursor) return true;
     isCopyObsolete ||= full;
-    setState({ catalogue: merged, kinds: full ? CATALOGUE_KINDS : kinds, version: { cursor, epoch } });
+    setState({ catalogue: merged, kinds: full ? DEVICE_KINDS : kinds, version: { cursor, epoch } });
     // With the disk full, this run still has the catalogue, and the next one syncs on from the older copy.
     inTurn(saveCopy).catch(() => {});
     return true;
@@ -67,7 +73,7 @@ const applyReply = async (reply) => {
 
 /** Brings the catalogue up to date with the server. Calls must not overlap. */
 export const syncCatalogue = async () => {
-    const version = await inTurn(async () => getState().version);
+    const version = await inTurn(async () => (getState().version?.isOutdated ? null : getState().version));
     const reply = await downloadCatalogue(version);
     const isApplied = await inTurn(() => applyReply(version ? reply : { ...reply, full: true }));
     if (!isApplied) await syncCatalogue();

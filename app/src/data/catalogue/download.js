@@ -1,6 +1,7 @@
 import { CATALOGUE_KINDS } from "@foodmap/core/enums";
 import { REQUEST_TIMEOUT_MS } from "@foodmap/core/limits";
 import debounce from "lodash.debounce";
+import { completeReply } from "../../domain/catalogue/mergeCatalogue";
 import { api, ApiError } from "../api";
 
 const isCatalogue = (data) =>
@@ -24,7 +25,7 @@ export const downloadCatalogue = async (version) => {
         });
         // A Wi-Fi sign-in page also answers with 200.
         if (!isCatalogue(data)) throw new ApiError("server");
-        return data;
+        return completeReply(data);
     } finally {
         abortWhenSilent.cancel();
     }

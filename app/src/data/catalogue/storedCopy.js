@@ -1,21 +1,23 @@
-import { CATALOGUE_KINDS } from "@foodmap/core/enums";
+import { DEVICE_KINDS } from "../../domain/catalogue/mergeCatalogue";
 import { packToFit, regroup } from "./chunks";
 import { unpackRecords } from "./columns";
 
-const FORMAT = 1;
-const MANIFEST_KEY = "catalogue";
-const CHUNK_PREFIX = "catalogue/";
+// Format 1 is laid out the same way, but lacks the kinds and fields that came after release 1.0.0.
+const FORMAT = 2;
+const READABLE_FORMATS = [1, FORMAT];
 
 const describe = (chunks) => chunks.map(({ key, length }) => ({ key, length }));
-const eachKind = (valueOf) => Object.fromEntries(CATALOGUE_KINDS.map((kind) => [kind, valueOf(kind)]));
 
 /**
  * The catalogue in the device's storage: chunks that are never overwritten, and one manifest that names them.
  * A save writes the new chunks, then the manifest, and only then removes the old ones. Wherever it stops,
  * the manifest names a whole catalogue. Calls must not overlap.
  * @param {typeof import("../storage").storage} storage
+ * @param {{ manifestKey?: string, kinds?: string[] }} [options] To keep other lists the same way
  */
-export const createStoredCopy = (storage) => {
+export const createStoredCopy = (storage, { manifestKey = "catalogue", kinds = DEVICE_KINDS } = {}) => {
+    const chunkPrefix = `${manifestKey}/`;
+    const eachKind = (readValue) => Object.fromEntries(kinds.map((kind) => [kind, readValue(kind)]));
     let manifestText = null;
     /** By kind, `{ key, length }` for each chunk, with its `records` once it has been read or written. */
     let chunksByKind = eachKind(() => []);
@@ -43,31 +45,34 @@ export const createStoredCopy = (storage) => {
 
     const removeUnusedChunks = async () => {
         const used = new Set(Object.values(chunksByKind).flatMap((chunks) => chunks.map(({ key }) => key)));
-        const unused = (await storage.getAllKeys()).filter((key) => key.startsWith(CHUNK_PREFIX) && !used.has(key));
+        const unused = (await storage.getAllKeys()).filter((key) => key.startsWith(chunkPrefix) && !used.has(key));
         if (unused.length > 0) await storage.multiRemove(unused);
     };
 
     const write = async (catalogue, version, isFull) => {
         const saveId = Math.random().toString(36).slice(2);
         let written = 0;
-        const newKey = () => `${CHUNK_PREFIX}${saveId}/${written++}`;
+        const newKey = () => `${chunkPrefix}${saveId}/${written++}`;
 
         const next = { ...chunksByKind };
         for (const [kind, records] of Object.entries(catalogue)) {
             if (records !== lists[kind]) next[kind] = await writeList(isFull ? [] : next[kind], records, newKey);
         }
         const text = JSON.stringify({ format: FORMAT, ...version, chunks: eachKind((kind) => describe(next[kind])) });
-        await storage.setItem(MANIFEST_KEY, text);
+        await storage.setItem(manifestKey, text);
         [manifestText, chunksByKind, lists] = [text, next, { ...lists, ...catalogue }];
     };
 
-    /** Resolves to the stored `{ cursor, epoch }`. Rejects when there is no copy that this release can read. */
+    /**
+     * Resolves to the stored `{ cursor, epoch }`, with `isOutdated` when no delta can complete the copy.
+     * Rejects when there is no copy that this release can read.
+     */
     const open = async () => {
-        manifestText = await storage.getItem(MANIFEST_KEY);
+        manifestText = await storage.getItem(manifestKey);
         const { format, cursor, epoch, chunks } = JSON.parse(manifestText);
-        if (format !== FORMAT) throw new Error(`The stored catalogue has format ${format}`);
-        chunksByKind = eachKind((kind) => describe(chunks[kind]));
-        return { cursor, epoch };
+        if (!READABLE_FORMATS.includes(format)) throw new Error(`The stored catalogue has format ${format}`);
+        chunksByKind = eachKind((kind) => describe(format === FORMAT ? chunks[kind] : (chunks[kind] ?? [])));
+        return format === FORMAT ? { cursor, epoch } : { cursor, epoch, isOutdated: true };
     };
 
     /** Resolves to the records of one kind. Rejects when they are damaged. */
@@ -85,7 +90,7 @@ export const createStoredCopy = (storage) => {
      */
     const save = async (catalogue, version, isFull) => {
         // Another browser tab has saved since. Its copy is whole, and the next launch syncs on from there.
-        if (!isFull && (await storage.getItem(MANIFEST_KEY)) !== manifestText) return;
+        if (!isFull && (await storage.getItem(manifestKey)) !== manifestText) return;
         try {
             await write(catalogue, version, isFull);
         } finally {

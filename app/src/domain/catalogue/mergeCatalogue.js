@@ -1,10 +1,35 @@
 import { CATALOGUE_KINDS } from "@foodmap/core/enums";
 
-/** The six lists, with nothing in them. */
-export const EMPTY_CATALOGUE = Object.fromEntries(CATALOGUE_KINDS.map((kind) => [kind, []]));
+/** The lists that a device keeps. `merges` holds the reply's `merged` as `{ id, intoId }` records. */
+export const DEVICE_KINDS = [...CATALOGUE_KINDS, "unplacedWinners", "merges"];
+
+/** Every list, with nothing in it. */
+export const EMPTY_CATALOGUE = Object.fromEntries(DEVICE_KINDS.map((kind) => [kind, []]));
 
 /**
- * Whether a reply of `GET /catalogue` has news of a kind.
+ * A reply of `GET /catalogue` with a list, and a list of deleted ids, for each of `DEVICE_KINDS`.
+ * @param {object} reply
+ */
+export const completeReply = ({ merged = {}, deleted, ...reply }) => ({
+    ...EMPTY_CATALOGUE,
+    ...reply,
+    merges: Object.entries(merged).map(([id, intoId]) => ({ id, intoId })),
+    deleted: { ...EMPTY_CATALOGUE, ...deleted },
+});
+
+/**
+ * Release 1.0.0's lists with what can be worked out of the fields that they lack, to show until the next sync.
+ * @param {Record<string, object[]>} catalogue
+ */
+export const upgradeCatalogue = (catalogue) => {
+    const awardOnly = new Set(catalogue.awardEntries.map(({ restaurantId }) => restaurantId));
+    for (const { restaurantId } of catalogue.recommendations) awardOnly.delete(restaurantId);
+    const restaurants = catalogue.restaurants.map((one) => (awardOnly.has(one.id) ? { ...one, awardOnly: true } : one));
+    return { ...catalogue, restaurants };
+};
+
+/**
+ * Whether a reply of `GET /catalogue` changes a kind.
  * @param {object} reply
  * @param {string} kind
  */
@@ -26,8 +51,8 @@ const mergeList = (records, changed, deletedIds) => {
  */
 export const mergeCatalogue = (catalogue, reply) => {
     const merged = { ...catalogue };
-    for (const kind of CATALOGUE_KINDS.filter((each) => touches(reply, each))) {
+    for (const kind of DEVICE_KINDS.filter((each) => touches(reply, each))) {
         merged[kind] = reply.full ? reply[kind] : mergeList(catalogue[kind], reply[kind], reply.deleted[kind]);
     }
-    return CATALOGUE_KINDS.every((kind) => merged[kind] === catalogue[kind]) ? catalogue : merged;
+    return DEVICE_KINDS.every((kind) => merged[kind] === catalogue[kind]) ? catalogue : merged;
 };

@@ -1,6 +1,5 @@
-import { CATALOGUE_KINDS } from "@foodmap/core/enums";
 import { createStoredCopy } from "../../../src/data/catalogue/storedCopy";
-import { EMPTY_CATALOGUE, mergeCatalogue } from "../../../src/domain/catalogue/mergeCatalogue";
+import { DEVICE_KINDS, EMPTY_CATALOGUE, mergeCatalogue } from "../../../src/domain/catalogue/mergeCatalogue";
 import { androidStorage } from "../../support/androidStorage";
 
 const FIRST = { cursor: "1", epoch: "a" };
@@ -29,7 +28,7 @@ const relaunch = async (disk) => {
     const copy = createStoredCopy(storage);
     const version = await copy.open();
     const catalogue = {};
-    for (const kind of CATALOGUE_KINDS) catalogue[kind] = await copy.read(kind);
+    for (const kind of DEVICE_KINDS) catalogue[kind] = await copy.read(kind);
     return { storage, copy, version, catalogue };
 };
 

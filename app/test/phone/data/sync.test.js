@@ -59,7 +59,7 @@ test("products stay on disk until a screen needs them, and are not lost to a del
 
 test.each([
     ["a cut-off manifest", (disk) => (disk.catalogue = disk.catalogue.slice(0, 40))],
-    ["a newer release's format", (disk) => (disk.catalogue = disk.catalogue.replace('"format":1', '"format":2'))],
+    ["a newer release's format", (disk) => (disk.catalogue = disk.catalogue.replace('"format":2', '"format":3'))],
     ["a missing chunk", (disk) => delete disk[chunkHolding(disk, NOODLES.name)]],
     ["a cut-off chunk of products", (disk) => (disk[chunkHolding(disk, PUDDING.name)] = "{")],
 ])("a copy with %s is fetched again", async (_, damage) => {
@@ -129,18 +129,53 @@ test("NetInfo is pointed at our own server, and its news is acted on", async () 
     expect(requestsTo(SYNC)).toHaveLength(2);
 });
 
-test("opens what release 1.0 stored", async () => {
-    const disk = JSON.parse(readFileSync(path.join(__dirname, "../fixtures/storage-1.0.json"), "utf8"));
+const readFixture = (release) =>
+    JSON.parse(readFileSync(path.join(__dirname, `../fixtures/storage-${release}.json`), "utf8"));
+
+test("opens what release 1.0 stored, then fetches the fields that it lacks, once", async () => {
+    const disk = readFixture("1.0");
     jest.setSystemTime(Date.parse("2027-01-11T12:05:00+08:00"));
-    const { screen, requestsTo, fireEventAsync } = await renderSaved({ server: serverWith({}), disk });
+    const server = serverWith({});
+    const fullReply = server.routes[SYNC];
+    let answer;
+    server.routes[SYNC] = (request) => new Promise((resolve) => (answer = () => resolve(fullReply(request))));
+    const { screen, requestsTo, fireEventAsync, pass } = await renderSaved({ server, disk });
 
     expect(await screen.findByTestId("product-row")).toHaveTextContent(/Milk Pudding.*NT\$1,200.*Snack Channel/s);
     expect(screen.getByTestId("restaurant-row")).toHaveTextContent(/Corner Noodles.*營業中/s);
-    expect(requestsTo(SYNC).map(({ params }) => params)).toEqual([
-        { since: "2027-01-01T00:00:00.000Z", epoch: "test" },
-    ]);
+    expect(requestsTo(SYNC).map(({ params }) => params)).toEqual([undefined]);
     expect(requestsTo("POST /status")).toEqual([]);
 
     await fireEventAsync.press(screen.getByRole("tab", { name: "商品" }));
     expect(await screen.findByRole("checkbox", { name: "7-ELEVEN" })).toBeChecked();
+
+    answer();
+    await pass(1000);
+    const next = await renderSaved({ server: serverWith({}), disk });
+    await next.screen.findByTestId("product-row");
+    expect(next.requestsTo(SYNC).map(({ params }) => params.epoch)).toEqual(["test"]);
+});
+
+test("opens what release 1.1 stored, and its saves and ticks follow a merge", async () => {
+    const disk = readFixture("1.1");
+    const survivor = { ...NOODLES, id: "r9", name: "Corner Noodles Main Shop" };
+    const deleted = { ...EMPTY_CATALOGUE, restaurants: [NOODLES.id] };
+    const server = serverWith({ restaurants: [survivor], deleted, merged: { [NOODLES.id]: survivor.id } });
+    delete server.routes["GET /landmarks"];
+    const { screen, pass, requestsTo } = await renderSaved({ server, disk });
+
+    await screen.findByText(survivor.name);
+    await pass(2000);
+    expect(requestsTo(SYNC).map(({ params }) => params.epoch)).toEqual(["test"]);
+    expect(JSON.parse(disk.visits).items).toMatchObject([{ refId: "r9" }]);
+    expect(JSON.parse(disk.follows).items).toMatchObject([{ refId: "c1" }]);
+    const { catalogue } = require("../../../src/data/catalogue/catalogueStore").useCatalogueStore.getState();
+    expect(catalogue.unplacedWinners).toMatchObject([{ name: "Hill Stall" }]);
+    expect(catalogue.restaurants[0]).toMatchObject({ nameEn: "Second Stall", otherNames: ["Stall Two"] });
+
+    const linked = await renderSaved({ server: unreachableServer(), disk, url: "foodmap://restaurant/r1" });
+    expect(await linked.screen.findByTestId("restaurant-detail")).toHaveTextContent(/Main Shop/);
+    await linked.pass(2000);
+    const { useLandmarkStore } = require("../../../src/data/useLandmarks");
+    expect(useLandmarkStore.getState().landmarks).toMatchObject([{ nameEn: "Harbour" }]);
 });
