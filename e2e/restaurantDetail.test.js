@@ -41,7 +41,7 @@ browserTest("the detail hands off to directions, videos and the phone, and names
     await video("new", { videoDate: "2026-01-01" });
 
     const { page, links } = await app.open(`/restaurant/${id}`);
-    await page.getByText("Order: Beef soup").waitFor();
+    await page.getByText("Beef soup").waitFor();
     await page.getByText(/Phone before you go/).waitFor();
     const follow = async (name) => {
         const before = links.length;

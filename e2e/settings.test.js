@@ -78,6 +78,6 @@ browserTest("Settings keeps the language, follows the location permission, and l
     await page.getByRole("radio", { name: "繁體中文", checked: true }).waitFor();
     await assertAccessible(page);
 
-    await page.getByRole("button", { name: /編輯登入/ }).click();
+    await page.getByRole("button", { name: /編輯人員登入/ }).click();
     await page.locator("input[type=password]").waitFor();
 });

@@ -1,3 +1,4 @@
+import { linkToSecond } from "@foodmap/core/videoLinks";
 import { showToast } from "../components/molecules/Toast/Toast";
 import { track } from "../data/analytics";
 import { absoluteUrl } from "../data/api";
@@ -23,6 +24,13 @@ export const openVideo = (url) => {
     track("open_video");
     return openWebPage(url);
 };
+
+/**
+ * Opens a recommendation's video where it comes to the restaurant.
+ * @param {{ videoUrl: string, startSeconds?: number | null }} recommendation
+ */
+export const openRecommendation = ({ videoUrl, startSeconds = null }) =>
+    openVideo(linkToSecond(videoUrl, startSeconds));
 
 /** @param {{ lat: number, lng: number, name: string }} place */
 export const openDirections = (place) => {

@@ -1,5 +1,6 @@
 import common from "./en/common";
 import filters from "./en/filters";
+import list from "./en/list";
 import map from "./en/map";
 import products from "./en/products";
 import restaurant from "./en/restaurant";
@@ -7,4 +8,4 @@ import saved from "./en/saved";
 import settings from "./en/settings";
 import status from "./en/status";
 
-export default { common, filters, map, products, restaurant, saved, settings, status };
+export default { common, filters, list, map, products, restaurant, saved, settings, status };

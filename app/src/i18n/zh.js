@@ -1,5 +1,6 @@
 import common from "./zh/common";
 import filters from "./zh/filters";
+import list from "./zh/list";
 import map from "./zh/map";
 import products from "./zh/products";
 import restaurant from "./zh/restaurant";
@@ -7,4 +8,4 @@ import saved from "./zh/saved";
 import settings from "./zh/settings";
 import status from "./zh/status";
 
-export default { common, filters, map, products, restaurant, saved, settings, status };
+export default { common, filters, list, map, products, restaurant, saved, settings, status };

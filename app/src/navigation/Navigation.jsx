@@ -12,6 +12,7 @@ import Search from "../screens/Search";
 import Settings from "../screens/Settings";
 import { useTheme } from "../theme/useTheme";
 import { linking } from "./linking";
+import Scene, { STACK_OPTIONS } from "./Scene";
 import ScreenBoundary from "./ScreenBoundary";
 import Tabs from "./Tabs";
 
@@ -26,7 +27,11 @@ const navigationTheme = oncePer(({ name, colors }) => ({
     colors: { ...DefaultTheme.colors, primary: colors.action, background: colors.page, card: colors.surface },
 }));
 
-const screenLayout = ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>;
+const screenLayout = ({ children }) => (
+    <Scene>
+        <ScreenBoundary>{children}</ScreenBoundary>
+    </Scene>
+);
 
 /** Every screen, and the links that lead to them. */
 const Navigation = () => {
@@ -56,7 +61,7 @@ const Navigation = () => {
             onReady={start}
             onStateChange={trackScreen}
         >
-            <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
+            <Stack.Navigator screenLayout={screenLayout} screenOptions={STACK_OPTIONS}>
                 <Stack.Screen name="Tabs" component={Tabs} />
                 <Stack.Screen name="RestaurantDetail" component={RestaurantDetail} />
                 <Stack.Screen name="ProductDetail" component={ProductDetail} />

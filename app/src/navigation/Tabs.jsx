@@ -1,25 +1,37 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
+import { noteMapShown } from "../map/chosenTime/useChosenAt";
 import MapScreen from "../map/screen";
 import Products from "../screens/Products";
 import Saved from "../screens/Saved";
+import Scene from "./Scene";
 import TabBar from "./TabBar/TabBar";
-import TabScene from "./TabScene";
 
 const Tab = createBottomTabNavigator();
 
 const RestaurantMap = () => <MapScreen mode="restaurants" />;
 const AwardMap = () => <MapScreen mode="awards" />;
 const renderTabBar = (props) => <TabBar {...props} />;
-const renderScene = ({ children }) => <TabScene>{children}</TabScene>;
+const renderScene = ({ children }) => <Scene>{children}</Scene>;
+const mapListeners = (mode) => ({ focus: () => noteMapShown(mode) });
 
 const Tabs = () => {
     const { t } = useTranslation();
     const options = (mode, icon) => ({ title: t(`tabs.${mode}`), icon });
     return (
         <Tab.Navigator tabBar={renderTabBar} screenLayout={renderScene} screenOptions={{ headerShown: false }}>
-            <Tab.Screen name="Restaurants" component={RestaurantMap} options={options("restaurants", "restaurant")} />
-            <Tab.Screen name="Awards" component={AwardMap} options={options("awards", "trophy")} />
+            <Tab.Screen
+                name="Restaurants"
+                component={RestaurantMap}
+                options={options("restaurants", "restaurant")}
+                listeners={mapListeners("restaurants")}
+            />
+            <Tab.Screen
+                name="Awards"
+                component={AwardMap}
+                options={options("awards", "trophy")}
+                listeners={mapListeners("awards")}
+            />
             <Tab.Screen name="Products" component={Products} options={options("products", "basket")} />
             <Tab.Screen name="Saved" component={Saved} options={options("saved", "heart")} />
         </Tab.Navigator>

@@ -3,7 +3,7 @@
 /** Pass these through `scaleText` in a style. `AppText` already does. */
 export const fontSizes = { tag: 11, caption: 12, label: 13, body: 14, subtitle: 16, title: 18, display: 22 };
 
-export const spacing = { xxs: 4, xs: 6, sm: 8, md: 10, lg: 12, xl: 14, xxl: 16, xxxl: 20 };
+export const spacing = { hair: 2, xxs: 4, xs: 6, sm: 8, md: 10, lg: 12, xl: 14, xxl: 16, xxxl: 20 };
 
 export const radii = { tag: 8, input: 10, button: 12, card: 14, dialog: 18, pill: 20, round: 999 };
 

@@ -135,7 +135,7 @@ test("an Android build with no maps key shows the list, says why, and opens sear
         withoutMapsKey();
     };
     const { screen, fireEventAsync, press, pressId } = await renderMap({ prepare });
-    await screen.findByText("330 m");
+    await screen.findByText("~5 min walk");
     expect(screen.getAllByTestId("restaurant-row")).toHaveLength(2);
     expect(screen.getByText(/no maps key/)).toBeTruthy();
     expect(screen.queryByTestId("map", { includeHiddenElements: true })).toBeNull();

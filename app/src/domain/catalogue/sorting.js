@@ -1,25 +1,31 @@
 import { metresBetween } from "@foodmap/core/geo";
+import { dayOfIsoDate } from "@foodmap/core/taipeiTime";
 import { itemsOf } from "../filters/filters.js";
-import { columnOf } from "./lookups.js";
+import { columnOf, recordsByRestaurant } from "./lookups.js";
 import { oncePer } from "../collections/memo.js";
 import { ascendingOrder, pick } from "../collections/order.js";
 
+// Hermes on iOS keeps one byte of each character under `ignorePunctuation`, so punctuation is taken out here.
+const { compare: collate } = new Intl.Collator("zh-Hant-TW");
+const stripPunctuation = (name) => name.replace(/[\p{P}\s]/gu, "");
+
 /**
  * Orders two names as a reader in Taiwan expects.
- * @type {(a: string, b: string) => number}
+ * @param {string} a
+ * @param {string} b
  */
-export const compareNames = new Intl.Collator("zh-Hant-TW", { ignorePunctuation: true }).compare;
+export const compareNames = (a, b) => collate(stripPunctuation(a), stripPunctuation(b));
 
 // On Android each comparison is a call into Java. So a source's names are ranked once, whatever the filter, and a plain
 // sort goes first, which leaves the collator about half as much to do.
-const nameRanks = oncePer(({ items }) => {
-    const names = columnOf(items, "name");
-    const rankOf = new Map();
+const nameRanks = oncePer((items) => {
+    const names = columnOf(items, "name").map(stripPunctuation);
+    const ranks = new Map();
     [...new Set(names)]
         .sort()
-        .sort(compareNames)
-        .forEach((name, rank) => rankOf.set(name, rank));
-    return names.map((name) => rankOf.get(name));
+        .sort(collate)
+        .forEach((name, rank) => ranks.set(name, rank));
+    return names.map((name) => ranks.get(name));
 });
 
 /**
@@ -41,4 +47,31 @@ export const byDistance = (selection, position) => {
 
 /** @param {import("../filters/filters.js").Selection} selection */
 export const byName = (selection) =>
-    pick(itemsOf(selection), ascendingOrder(pick(nameRanks(selection.source), selection.rows)));
+    pick(itemsOf(selection), ascendingOrder(pick(nameRanks(selection.source.items), selection.rows)));
+
+const VIDEOS_PER_CHANNEL = 1000;
+
+// Each gives a whole number from 0 for a restaurant's recommendations. The highest is listed first.
+const SCORES = {
+    newest: (videos) => videos.reduce((day, { videoDate }) => Math.max(day, dayOfIsoDate(videoDate) || 0), 0),
+    recommended: (videos) =>
+        new Set(columnOf(videos, "channelId")).size * VIDEOS_PER_CHANNEL +
+        Math.min(videos.length, VIDEOS_PER_CHANNEL - 1),
+};
+
+/**
+ * A selection's restaurants in one of the list's orders. Most recommended is by channels, then by videos.
+ * Ties go by distance, or by name without an origin.
+ * @param {import("../filters/filters.js").Selection} selection
+ * @param {"distance" | "name" | "newest" | "recommended"} order
+ * @param {{ lat: number, lng: number } | null} origin
+ */
+export const sortResults = (selection, order, origin) => {
+    const items = origin ? byDistance(selection, origin) : byName(selection);
+    if (!SCORES[order]) return items;
+
+    const videos = recordsByRestaurant(selection.source.recommendations);
+    const scores = items.map(({ id }) => SCORES[order](videos.get(id) ?? []));
+    const highest = scores.reduce((a, b) => Math.max(a, b), 0);
+    return pick(items, ascendingOrder(scores.map((score) => highest - score)));
+};

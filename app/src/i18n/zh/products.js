@@ -8,6 +8,6 @@ export default {
     quoteOpen: "「",
     quoteClose: "」",
     comment: "頻道主怎麼說",
-    removed: "這項商品已下架",
+    removed: "這項商品已不再收錄",
     browse: "看看其他商品",
 };

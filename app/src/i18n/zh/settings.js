@@ -26,7 +26,7 @@ export default {
         upToDate: "已是最新內容",
     },
     curator: {
-        signIn: "編輯登入",
+        signIn: "編輯人員登入",
         help: "供本指南的編輯使用。",
         console: "編輯後台",
         signedIn: "已登入：{{name}}",

@@ -1,57 +1,78 @@
 import { memo, useEffect, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { create } from "zustand";
 import Spinner from "../../components/atoms/Spinner/Spinner";
 import EmptyState from "../../components/molecules/EmptyState/EmptyState";
 import RestaurantList from "../../components/organisms/RestaurantList/RestaurantList";
 import { useLocation } from "../../data/useLocation";
-import { byDistance, byName } from "../../domain/catalogue/sorting";
-import LocationNote from "../screen/LocationNote";
+import { sortResults } from "../../domain/catalogue/sorting";
 import OpenLine from "../screen/OpenLine";
-import { useStyles } from "../screen/styles";
-import { useOpenRows } from "../screen/useOpenRows";
+import ListHeading from "./ListHeading";
+import LocationNote from "./LocationNote";
+import { styles } from "./styles";
+import { useListOrigin } from "./useListOrigin";
+import { useOpenRows } from "./useOpenRows";
+
+const OTHER_ORDERS = ["newest", "recommended"];
+
+/** The order that the diner chose in each mode, until the app closes. */
+const useChosenOrders = create(() => ({}));
 
 /**
- * The results from the nearest, or by name when the diner's position is not known.
+ * The results from the nearest, or by name when there is nowhere to measure from, unless the diner picks another order.
  * @param {object} props
+ * @param {import("../screen/mapState").Mode} props.mode
  * @param {import("../../domain/filters/filters").Selection} props.selection
  * @param {import("../../domain/filters/filters").Filters} props.filters Those of the selection; a change goes back to the top
  * @param {boolean} props.isOpenOnly
  * @param {number | null} props.at The time that the diner chose in place of now
  * @param {boolean} props.isBesideMap
+ * @param {boolean} [props.hasCount] False while the filter sheet shows a count of its own
  * @param {(restaurant: object) => void} props.onOpenDetail
  */
-const ResultList = ({ selection, filters, isOpenOnly, at, isBesideMap, onOpenDetail }) => {
-    const styles = useStyles();
+const ResultList = ({ mode, selection, filters, isOpenOnly, at, isBesideMap, hasCount = true, onOpenDetail }) => {
     const { t } = useTranslation("map");
     const { position } = useLocation();
-    const sorted = useMemo(
-        () => (position ? byDistance(selection, position) : byName(selection)),
-        [selection, position],
-    );
+    const origin = useListOrigin(mode);
+    const from = origin ?? position;
+
+    const orders = [from ? "distance" : "name", ...OTHER_ORDERS];
+    const chosenOrder = useChosenOrders((byMode) => byMode[mode]);
+    const order = orders.includes(chosenOrder) ? chosenOrder : orders[0];
+    const sorted = useMemo(() => sortResults(selection, order, from), [selection, order, from]);
     const { rows, tally, isChecking, loadMore } = useOpenRows(sorted, { isOn: isOpenOnly, at });
 
     const list = useRef(null);
-    const isByDistance = position !== null;
     useEffect(() => {
         list.current.scrollToOffset({ offset: 0, animated: false });
-    }, [filters, isByDistance]);
+    }, [filters, order, origin?.lat, origin?.lng]);
 
     return (
         <>
-            <LocationNote />
+            {!origin && <LocationNote />}
             {tally && !isBesideMap && <OpenLine tally={tally} at={at} />}
             <RestaurantList
                 ref={list}
                 restaurants={rows}
                 at={at}
+                origin={origin}
                 onPress={onOpenDetail}
                 onEndReached={loadMore}
-                onEndReachedThreshold={1}
+                ListHeaderComponent={
+                    <ListHeading
+                        count={hasCount ? selection.count : null}
+                        isUpperBound={isOpenOnly}
+                        origin={origin}
+                        orders={orders}
+                        order={order}
+                        onOrder={(chosen) => useChosenOrders.setState({ [mode]: chosen })}
+                    />
+                }
                 ListEmptyComponent={
                     isOpenOnly && !isChecking ? <EmptyState icon="moon-outline" message={t("open.allClosed")} /> : null
                 }
-                ListFooterComponent={<View style={styles.listEnd}>{isChecking && <Spinner />}</View>}
+                ListFooterComponent={<View style={styles.end}>{isChecking && <Spinner />}</View>}
                 {...(isBesideMap && { numColumns: 1 })}
             />
         </>

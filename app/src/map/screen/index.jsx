@@ -64,10 +64,12 @@ const MapScreen = ({ mode }) => {
     const list = notice || (
         <ResultList
             key={edition?.id}
+            mode={mode}
             {...listed}
             isOpenOnly={open.isOn}
             at={open.at}
             isBesideMap={isBesideMap}
+            hasCount={sheet !== "filters"}
             onOpenDetail={openDetail}
         />
     );
@@ -105,7 +107,11 @@ const MapScreen = ({ mode }) => {
                         mode={mode}
                         isListShown={isListShown}
                         selection={selection}
-                        hasCount={phase !== "loading" && sheet !== "filters"}
+                        hasCount={
+                            phase !== "loading" &&
+                            sheet !== "filters" &&
+                            (Boolean(notice) || !(isListShown || isBesideMap))
+                        }
                         lift={selected ? pinSheetHeight : 0}
                     />
                     {selected && (

@@ -24,7 +24,7 @@ const AwardsCard = ({ restaurantId }) => {
                 <View key={award.id} accessible>
                     <AppText weight="bold">{withYear(award.edition)}</AppText>
                     <AppText variant="small" color="muted">
-                        {categoryName(t, categoryOf(award))}
+                        {[categoryName(t, categoryOf(award)), award.dish].filter(Boolean).join(" · ")}
                     </AppText>
                 </View>
             ))}

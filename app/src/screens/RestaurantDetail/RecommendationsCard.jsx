@@ -1,42 +1,52 @@
+import { formatVideoTime } from "@foodmap/core/videoLinks";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { openRecommendation } from "../../actions/links";
 import AppText from "../../components/atoms/AppText/AppText";
 import Icon from "../../components/atoms/Icon/Icon";
 import Touchable from "../../components/atoms/Touchable/Touchable";
 import SectionCard from "../../components/molecules/SectionCard/SectionCard";
 import { useCatalogue } from "../../data/useCatalogue";
 import { guideOf } from "../../domain/catalogue/guide";
-import { openVideo } from "../../actions/links";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 /**
- * The videos that recommend a restaurant, newest first. Each opens outside the app.
+ * The videos that recommend a restaurant, newest first. Each opens outside the app, at the restaurant's minute.
  * @param {object} props
  * @param {string} props.restaurantId
  */
 const RecommendationsCard = ({ restaurantId }) => {
+    const styles = useStyles();
     const { t } = useTranslation("restaurant");
     const guide = guideOf(useCatalogue().catalogue);
     const recommendations = guide.recommendationsOf(restaurantId);
     if (recommendations.length === 0) return null;
     return (
         <SectionCard icon="play-circle" title={t("recommendedBy")}>
-            {recommendations.map(({ id, channelId, videoTitle, videoUrl, videoDate }) => (
-                <Touchable key={id} style={styles.entry} onPress={() => openVideo(videoUrl)}>
-                    <View style={styles.fill}>
-                        <View style={styles.entryTop}>
-                            <AppText weight="bold">{guide.channelById(channelId)?.name}</AppText>
+            {recommendations.map((recommendation) => {
+                const { id, channelId, dish, videoTitle, videoDate, startSeconds } = recommendation;
+                return (
+                    <Touchable key={id} style={styles.entry} onPress={() => openRecommendation(recommendation)}>
+                        <View style={styles.lines}>
+                            {Boolean(dish) && <AppText weight="bold">{dish}</AppText>}
+                            <AppText variant="small" numberOfLines={3}>
+                                {videoTitle}
+                            </AppText>
                             <AppText variant="caption" color="muted">
-                                {videoDate}
+                                {[guide.channelById(channelId)?.name, videoDate].filter(Boolean).join(" · ")}
                             </AppText>
                         </View>
-                        <AppText variant="small" color="muted">
-                            {videoTitle}
-                        </AppText>
-                    </View>
-                    <Icon name="open-outline" color="action" />
-                </Touchable>
-            ))}
+                        <View style={styles.play}>
+                            <Icon name="play" color="action" />
+                            {startSeconds > 0 && (
+                                <AppText weight="bold" color="action">
+                                    {formatVideoTime(startSeconds)}
+                                </AppText>
+                            )}
+                        </View>
+                    </Touchable>
+                );
+            })}
         </SectionCard>
     );
 };

@@ -1,28 +1,23 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "../../components/atoms/AppText/AppText";
-import IconButton from "../../components/atoms/IconButton/IconButton";
 import IconRow from "../../components/atoms/IconRow/IconRow";
-import AwardBadges from "../../components/organisms/AwardBadges/AwardBadges";
-import { isMapAvailable } from "../../map/canvas/availability";
-import RestaurantActions from "../../components/organisms/RestaurantActions/RestaurantActions";
-import SaveButton from "../../components/organisms/SaveButton/SaveButton";
+import Banner from "../../components/molecules/Banner/Banner";
 import SectionCard from "../../components/molecules/SectionCard/SectionCard";
 import StatusLine from "../../components/molecules/StatusLine/StatusLine";
+import AwardBadges from "../../components/organisms/AwardBadges/AwardBadges";
+import RestaurantActions from "../../components/organisms/RestaurantActions/RestaurantActions";
 import { useNow } from "../../data/clock";
-import { useCatalogue } from "../../data/useCatalogue";
 import { useStatuses } from "../../data/useStatuses";
-import { localNumber } from "../../domain/catalogue/dialNumber";
-import { guideOf } from "../../domain/catalogue/guide";
+import { closesBeforeArrival } from "../../domain/catalogue/walking";
 import { hoursToday } from "../../domain/status/hoursFacts";
-import { dayHoursText } from "../../i18n/statusText";
-import { useDistanceText } from "../../hooks/useDistanceText";
+import { useDistance } from "../../hooks/useDistance";
 import { priceBand, priceSigns } from "../../i18n/filterText";
-import { useShowOnMap } from "../../map/screen/useShowOnMap";
+import { dayHoursText } from "../../i18n/statusText";
+import ChosenTimeBanner from "../../map/chosenTime/ChosenTimeBanner";
+import { useChosenAt } from "../../map/chosenTime/useChosenAt";
 import HoursWarnings from "./HoursWarnings";
-import { styles } from "./styles";
-
-const FACT = { variant: "body", color: "text", selectable: true };
+import { useStyles } from "./styles";
 
 /**
  * What a diner decides by, and the ways to act on it.
@@ -30,64 +25,45 @@ const FACT = { variant: "body", color: "text", selectable: true };
  * @param {object} props.restaurant
  */
 const SummaryCard = ({ restaurant }) => {
+    const styles = useStyles();
     const { t } = useTranslation("restaurant");
-    const { id, name, cuisine, priceLevel, placeId, address, county, phone } = restaurant;
-    const guide = guideOf(useCatalogue().catalogue);
+    const { id, name, nameEn, cuisine, priceLevel, placeId } = restaurant;
     const now = useNow();
+    const at = useChosenAt();
     const statusOf = useStatuses([placeId]);
-    const distance = useDistanceText(restaurant);
-    const showOnMap = useShowOnMap();
+    const distance = useDistance(restaurant);
 
     const status = statusOf(placeId);
     const todayHours = hoursToday(status, now);
-    const facts = [t(`common:cuisine.${cuisine}`), `${priceSigns(priceLevel)} (${priceBand(t, priceLevel)})`, distance];
-    const dishes = new Set([...guide.recommendationsOf(id), ...guide.awardsOf(id)].flatMap(({ dish }) => dish ?? []));
+    const facts = [
+        t(`common:cuisine.${cuisine}`),
+        `${priceSigns(priceLevel)} (${priceBand(t, priceLevel)})`,
+        distance?.text,
+    ];
 
     return (
         <SectionCard>
-            <View style={styles.withButton}>
-                <AppText selectable variant="display" style={styles.fill}>
+            <View>
+                <AppText role="heading" selectable variant="display">
                     {name}
                 </AppText>
-                <SaveButton kind="restaurant" record={restaurant} variant="quiet" />
+                {Boolean(nameEn) && nameEn !== name && <AppText selectable>{nameEn}</AppText>}
+                <AppText variant="small" color="muted">
+                    {facts.filter(Boolean).join(" · ")}
+                </AppText>
             </View>
-            <AppText variant="small" color="muted">
-                {facts.filter(Boolean).join(" · ")}
-            </AppText>
-            <StatusLine status={status} isPending={statusOf.isPending(placeId)} now={now} />
-            <AwardBadges restaurantId={id} />
+            <ChosenTimeBanner isInset />
+            <StatusLine showsAge status={status} isPending={statusOf.isPending(placeId)} now={now} at={at} />
             {todayHours && (
-                <IconRow icon="time-outline" {...FACT}>
+                <IconRow icon="time-outline" variant="small" color="text">
                     {t("todayHours", { hours: dayHoursText(t, todayHours) })}
                 </IconRow>
             )}
-            {dishes.size > 0 && (
-                <IconRow icon="restaurant-outline" {...FACT}>
-                    {t("dish", { dish: [...dishes].join(t("filters:listSeparator")) })}
-                </IconRow>
+            <AwardBadges restaurantId={id} />
+            {at === null && distance && closesBeforeArrival(status, now, distance.walkMinutes) && (
+                <Banner isInset tone="warning" icon="walk-outline" message={t("closesBeforeArrival")} />
             )}
-            <View style={styles.withButton}>
-                <View style={styles.fill}>
-                    <IconRow icon="location-outline" {...FACT}>
-                        {address || t(`common:county.${county}`)}
-                    </IconRow>
-                </View>
-                {isMapAvailable && (
-                    <IconButton
-                        icon="map-outline"
-                        color="action"
-                        label={t("showOnMap")}
-                        style={styles.lineButton}
-                        onPress={() => showOnMap(restaurant)}
-                    />
-                )}
-            </View>
-            {Boolean(phone) && (
-                <IconRow icon="call-outline" {...FACT}>
-                    {localNumber(phone)}
-                </IconRow>
-            )}
-            {status && <HoursWarnings status={status} now={now} />}
+            {status && <HoursWarnings status={status} now={now} at={at} />}
             <View style={styles.actions}>
                 <RestaurantActions restaurant={restaurant} />
             </View>

@@ -1,14 +1,36 @@
-import { StyleSheet } from "react-native";
-import { spacing } from "../../theme/theme";
+import { makeStyles } from "../../theme/makeStyles";
+import { radii, sizes, spacing } from "../../theme/theme";
 
-export const styles = StyleSheet.create({
+// How far the first cards lie over the picture.
+const OVERLAP = spacing.xxl;
+
+export const useStyles = makeStyles(({ colors }) => ({
     fill: { flex: 1 },
-    cards: { gap: spacing.lg },
+    topBar: { position: "absolute", top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: "box-none" },
+    buttons: { flexDirection: "row", gap: spacing.sm, padding: spacing.sm, pointerEvents: "box-none" },
+    back: { marginRight: "auto" },
+    picture: { width: "100%", paddingBottom: OVERLAP, borderRadius: 0 },
+    content: {
+        width: "100%",
+        maxWidth: sizes.content,
+        alignSelf: "center",
+        gap: spacing.md,
+        marginTop: -OVERLAP,
+        paddingHorizontal: spacing.lg,
+        paddingBottom: spacing.xxxl,
+    },
+    cards: { gap: spacing.md },
     columns: { flexDirection: "row" },
-    withButton: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-    // Its target overhangs the line of text, so that the lines stay evenly spaced.
-    lineButton: { marginVertical: -spacing.lg },
     actions: { marginTop: spacing.xxs },
     entry: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
-    entryTop: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.sm },
-});
+    lines: { flex: 1, gap: spacing.hair },
+    play: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.xxs,
+        minHeight: sizes.headerButton,
+        paddingHorizontal: spacing.lg,
+        borderRadius: radii.button,
+        backgroundColor: colors.actionTint,
+    },
+}));

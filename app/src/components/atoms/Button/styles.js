@@ -6,7 +6,7 @@ export const useStyles = makeStyles(({ colors, shadows }) => ({
         flexDirection: "row",
         alignItems: "center",
         gap: spacing.xs,
-        paddingHorizontal: spacing.xl,
+        paddingHorizontal: spacing.lg,
         paddingVertical: spacing.sm,
         borderRadius: radii.button,
     },

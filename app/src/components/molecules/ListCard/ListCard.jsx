@@ -5,10 +5,10 @@ import Touchable from "../../atoms/Touchable/Touchable";
 import { useStyles } from "./styles";
 
 /**
- * A row of a list: a striped card that opens something. Other props go to its `Touchable`.
+ * A row of a list: a card that opens something. Other props go to its `Touchable`.
  * @param {object} props
  * @param {string} [props.icon] Shown in a round avatar
- * @param {React.ReactNode} [props.picture] In place of the avatar
+ * @param {React.ReactNode} [props.picture] In place of the stripe, the avatar and the chevron
  * @param {React.ReactNode} [props.leading] A control of its own, before the tappable part
  * @param {React.ReactNode} [props.trailing] A control of its own, in place of the chevron
  * @param {boolean} [props.isSelected]
@@ -18,17 +18,17 @@ const ListCard = ({ icon, picture, leading, trailing, isSelected = false, style,
     const styles = useStyles();
     return (
         <View style={[styles.card, isSelected && styles.selected, style]}>
-            <Gradient kind="stripe" style={styles.stripe} />
+            {!picture && <Gradient kind="stripe" style={styles.stripe} />}
             {leading}
-            <Touchable isCard style={styles.body} {...rest}>
+            <Touchable isCard style={[styles.body, picture && styles.pictured]} {...rest}>
                 {picture}
                 {Boolean(icon) && (
                     <View style={styles.avatar}>
                         <Icon name={icon} color="action" />
                     </View>
                 )}
-                <View style={styles.lines}>{children}</View>
-                {!trailing && <Icon name="chevron-forward" />}
+                <View style={[styles.lines, picture && styles.closeLines]}>{children}</View>
+                {!trailing && !picture && <Icon name="chevron-forward" />}
             </Touchable>
             {trailing}
         </View>

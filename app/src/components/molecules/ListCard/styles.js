@@ -23,6 +23,7 @@ export const useStyles = makeStyles(({ colors, shadows }) => ({
         // The card clips, so the keyboard's focus ring is drawn inside it.
         outlineOffset: -spacing.xxs,
     },
+    pictured: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
     avatar: {
         width: sizes.avatar,
         height: sizes.avatar,
@@ -32,4 +33,5 @@ export const useStyles = makeStyles(({ colors, shadows }) => ({
         backgroundColor: colors.selectionTint,
     },
     lines: { flex: 1, gap: spacing.xxs },
+    closeLines: { gap: spacing.hair },
 }));

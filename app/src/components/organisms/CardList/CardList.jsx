@@ -1,30 +1,50 @@
 import { FlashList } from "@shopify/flash-list";
+import { useLayoutEffect, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { useCatalogue } from "../../../data/useCatalogue";
 import { useLayout } from "../../../theme/useLayout";
 import Cell from "./Cell";
 import { styles } from "./styles";
+import { ItemCountContext } from "./useGuardedLayout";
+
+// FlashList lays out every item that it is given, so a long list is handed over in growing parts.
+const FIRST_PART = 200;
 
 /**
  * A page of cards from the catalogue: in two columns on a wide screen, and synced by pulling down.
  * Other props go to `FlashList`.
  * @param {object} props
+ * @param {object[]} props.data
  * @param {(item: object) => React.ReactNode} props.renderCard
+ * @param {() => void} [props.onEndReached]
  */
-const CardList = ({ renderCard, ...rest }) => {
+const CardList = ({ data, renderCard, onEndReached, ...rest }) => {
     const { columns } = useLayout();
     const { refresh, isRefreshing } = useCatalogue();
+    const [limit, setLimit] = useState(FIRST_PART);
+    const part = useMemo(() => data.slice(0, limit), [data, limit]);
+
+    const itemCount = useRef(0);
+    useLayoutEffect(() => {
+        itemCount.current = part.length;
+    }, [part]);
+
     return (
-        <FlashList
-            numColumns={columns}
-            renderItem={({ item }) => <View style={styles.cell}>{renderCard(item)}</View>}
-            CellRendererComponent={Cell}
-            contentContainerStyle={styles.content}
-            maintainVisibleContentPosition={{ disabled: true }}
-            refreshing={isRefreshing}
-            onRefresh={refresh}
-            {...rest}
-        />
+        <ItemCountContext value={itemCount}>
+            <FlashList
+                data={part}
+                numColumns={columns}
+                renderItem={({ item }) => <View style={styles.cell}>{renderCard(item)}</View>}
+                CellRendererComponent={Cell}
+                contentContainerStyle={styles.content}
+                maintainVisibleContentPosition={{ disabled: true }}
+                refreshing={isRefreshing}
+                onRefresh={refresh}
+                onEndReached={() => (limit < data.length ? setLimit(2 * limit) : onEndReached?.())}
+                onEndReachedThreshold={1}
+                {...rest}
+            />
+        </ItemCountContext>
     );
 };
 

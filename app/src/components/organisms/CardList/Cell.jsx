@@ -1,2 +1,11 @@
-/** A phone's screen reader goes by position, so the list's cells need nothing more. */
-export { View as default } from "react-native";
+import { View } from "react-native";
+import { useGuardedLayout } from "./useGuardedLayout";
+
+/**
+ * A cell of the list. A phone's screen reader goes by position, so the order of cells does not matter.
+ * @param {object} props
+ * @param {number} props.index
+ */
+const Cell = ({ index, onLayout, ...rest }) => <View onLayout={useGuardedLayout(index, onLayout)} {...rest} />;
+
+export default Cell;

@@ -1,5 +1,6 @@
 import { useImperativeHandle, useLayoutEffect, useRef } from "react";
 import { View } from "react-native";
+import { useGuardedLayout } from "./useGuardedLayout";
 
 const placedAt = new WeakMap();
 
@@ -9,7 +10,7 @@ const placedAt = new WeakMap();
  * @param {object} props
  * @param {number} props.index
  */
-const Cell = ({ ref, index, ...rest }) => {
+const Cell = ({ ref, index, onLayout, ...rest }) => {
     const element = useRef(null);
     useImperativeHandle(ref, () => element.current, []);
 
@@ -20,7 +21,7 @@ const Cell = ({ ref, index, ...rest }) => {
         if (cell.nextElementSibling !== next) cell.parentElement.insertBefore(cell, next);
     }, [index]);
 
-    return <View ref={element} {...rest} />;
+    return <View ref={element} onLayout={useGuardedLayout(index, onLayout)} {...rest} />;
 };
 
 export default Cell;

@@ -2,6 +2,6 @@ import { StyleSheet } from "react-native";
 import { spacing } from "../../../theme/theme";
 
 export const styles = StyleSheet.create({
-    content: { padding: spacing.xs },
-    cell: { flexGrow: 1, padding: spacing.xs },
+    content: { padding: spacing.sm },
+    cell: { flexGrow: 1, padding: spacing.xxs },
 });

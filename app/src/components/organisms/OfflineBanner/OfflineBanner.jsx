@@ -3,8 +3,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsDegraded } from "../../../data/useIsDegraded";
 import Banner from "../../molecules/Banner/Banner";
 
-/** Shows while the server cannot be reached or gives no status. */
-const OfflineBanner = () => {
+/** Shows while the server cannot be reached or gives no status. Other props go to `Banner`. */
+const OfflineBanner = (props) => {
     const { t } = useTranslation();
     const { left, right } = useSafeAreaInsets();
     if (!useIsDegraded()) return null;
@@ -15,6 +15,7 @@ const OfflineBanner = () => {
             icon="cloud-offline-outline"
             message={t("offline")}
             style={{ marginLeft: left, marginRight: right }}
+            {...props}
         />
     );
 };

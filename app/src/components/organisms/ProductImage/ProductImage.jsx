@@ -1,7 +1,6 @@
 import { Image } from "expo-image";
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { absoluteUrl } from "../../../data/api";
+import { useRemoteImage } from "../../../hooks/useRemoteImage";
 import { sizes } from "../../../theme/theme";
 import Icon from "../../atoms/Icon/Icon";
 import { useStyles } from "./styles";
@@ -17,18 +16,15 @@ const ICON_SIZES = { small: sizes.icon, medium: sizes.iconTile, large: sizes.ico
  */
 const ProductImage = ({ url, size }) => {
     const styles = useStyles();
-    const [brokenUrl, setBrokenUrl] = useState(null);
-    const hasPicture = Boolean(url) && url !== brokenUrl;
+    const picture = useRemoteImage(url);
     return (
-        <View aria-hidden style={[styles.frame, styles[size], size === "large" && hasPicture && styles.tall]}>
-            {hasPicture ? (
+        <View aria-hidden style={[styles.frame, styles[size], size === "large" && picture && styles.tall]}>
+            {picture ? (
                 <Image
                     testID="product-image"
-                    source={absoluteUrl(url)}
-                    recyclingKey={url}
                     accessibilityLabel=""
                     contentFit={size === "large" ? "contain" : "cover"}
-                    onError={() => setBrokenUrl(url)}
+                    {...picture}
                     style={StyleSheet.absoluteFill}
                 />
             ) : (

@@ -3,10 +3,11 @@ import { useNow } from "../../../data/clock";
 import { useStatuses } from "../../../data/useStatuses";
 import CardList from "../CardList/CardList";
 import RestaurantRow from "../RestaurantRow/RestaurantRow";
+import { styles } from "./styles";
 
 // Long enough that rows which fly past are never asked about.
 const VIEWABILITY = { minimumViewTime: 80 };
-const FIRST_SCREENFUL = { first: 0, last: 4 };
+const FIRST_SCREENFUL = { first: 0, last: 5 };
 
 const idOf = ({ id }) => id;
 
@@ -16,9 +17,10 @@ const idOf = ({ id }) => id;
  * @param {object[]} props.restaurants
  * @param {(restaurant: object) => void} props.onPress Keep it stable, or every row is redrawn
  * @param {number | null} [props.at] The time that the diner chose in place of now
+ * @param {{ lat: number, lng: number } | null} [props.origin] Where distances are from, in place of the diner
  * @param {boolean} [props.hasAddress]
  */
-const RestaurantList = ({ restaurants, onPress, at, hasAddress, ...rest }) => {
+const RestaurantList = ({ restaurants, onPress, at, origin, hasAddress, ...rest }) => {
     const now = useNow();
     const [{ first, last }, setOnScreen] = useState(FIRST_SCREENFUL);
     const statusOf = useStatuses(restaurants.slice(first, last + 1).map(({ placeId }) => placeId));
@@ -41,7 +43,9 @@ const RestaurantList = ({ restaurants, onPress, at, hasAddress, ...rest }) => {
                     isPending={statusOf.isPending(restaurant.placeId)}
                     now={now}
                     at={at}
+                    origin={origin}
                     hasAddress={hasAddress}
+                    style={styles.row}
                     onPress={onPress}
                 />
             )}

@@ -1,17 +1,29 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useDistanceText } from "../../../hooks/useDistanceText";
+import { readDistrict } from "../../../domain/catalogue/district";
+import { closesBeforeArrival } from "../../../domain/catalogue/walking";
+import { useDistance } from "../../../hooks/useDistance";
 import { priceSigns } from "../../../i18n/filterText";
 import AppText from "../../atoms/AppText/AppText";
-import AwardBadges from "../AwardBadges/AwardBadges";
-import ChannelLine from "../ChannelLine/ChannelLine";
 import ListCard from "../../molecules/ListCard/ListCard";
 import StatusLine from "../../molecules/StatusLine/StatusLine";
+import AwardBadges from "../AwardBadges/AwardBadges";
+import DishLine from "../DishLine/DishLine";
+import RestaurantPicture from "../RestaurantPicture/RestaurantPicture";
 import { styles } from "./styles";
 
+// Further than this, a district's name alone may be another county's.
+const LOCAL_METRES = 10_000;
+
+const describeArea = (t, { address, county }, distance) => {
+    const district = readDistrict(address);
+    if (district && distance?.metres < LOCAL_METRES) return district;
+    return [t(`common:county.${county}`), district].filter(Boolean).join(" ");
+};
+
 /**
- * A restaurant in a list, with its status, awards and channels. Other props go to `ListCard`.
+ * A restaurant in a list: its picture, where it is, its status and what to order. Other props go to `ListCard`.
  * @param {object} props
  * @param {object} props.restaurant
  * @param {(restaurant: object) => void} props.onPress
@@ -19,31 +31,58 @@ import { styles } from "./styles";
  * @param {number} props.now Unix milliseconds
  * @param {number | null} [props.at] The time that the diner chose in place of now
  * @param {boolean} [props.isPending] The status has been asked for and has not come yet
- * @param {boolean} [props.hasAddress] Shows the address, which tells branches apart, in place of the county
+ * @param {{ lat: number, lng: number } | null} [props.origin] Where the distance is from, in place of the diner
+ * @param {boolean} [props.hasAddress] Shows the address, which tells branches apart, in place of the district
+ * @param {number} [props.number] Its place in a video, before the name
+ * @param {object} [props.recommendation] Shows this one's dish
  */
-const RestaurantRow = ({ restaurant, onPress, status, now, at, isPending, hasAddress = false, ...rest }) => {
-    const { t } = useTranslation();
-    const distance = useDistanceText(restaurant);
-    const { id, name, cuisine, priceLevel, county, address } = restaurant;
-    const facts = [t(`cuisine.${cuisine}`), priceSigns(priceLevel), (hasAddress && address) || t(`county.${county}`)];
+const RestaurantRow = ({
+    restaurant,
+    onPress,
+    status,
+    now,
+    at = null,
+    isPending,
+    origin,
+    hasAddress = false,
+    number,
+    recommendation,
+    ...rest
+}) => {
+    const { t } = useTranslation("restaurant");
+    const distance = useDistance(restaurant, origin);
+    const { id, name, cuisine, priceLevel, address } = restaurant;
+    const area = (hasAddress && address) || describeArea(t, restaurant, distance);
     return (
-        <ListCard testID="restaurant-row" icon="restaurant" onPress={() => onPress(restaurant)} {...rest}>
+        <ListCard
+            testID="restaurant-row"
+            picture={<RestaurantPicture restaurant={restaurant} />}
+            onPress={() => onPress(restaurant)}
+            {...rest}
+        >
             <View style={styles.top}>
-                <AppText weight="bold" style={styles.name}>
-                    {name}
+                <AppText variant="subtitle" numberOfLines={2} style={styles.name}>
+                    {number ? `${number} ${name}` : name}
                 </AppText>
-                {Boolean(distance) && (
+                {distance && (
                     <AppText variant="caption" color="muted">
-                        {distance}
+                        {distance.text}
                     </AppText>
                 )}
             </View>
-            <AppText variant="caption" color="muted">
-                {facts.join(" · ")}
+            <AppText variant="caption" color="muted" numberOfLines={2}>
+                {[t(`common:cuisine.${cuisine}`), priceSigns(priceLevel), area].join(" · ")}
             </AppText>
-            <StatusLine status={status} now={now} at={at} isPending={isPending} />
-            <AwardBadges restaurantId={id} />
-            <ChannelLine restaurantId={id} />
+            <View style={styles.status}>
+                <StatusLine status={status} now={now} at={at} isPending={isPending} />
+                {at === null && distance && closesBeforeArrival(status, now, distance.walkMinutes) && (
+                    <AppText variant="caption" weight="semibold" color="warning">
+                        {t("closesBeforeArrival")}
+                    </AppText>
+                )}
+                <AwardBadges restaurantId={id} isBrief />
+            </View>
+            <DishLine restaurantId={id} recommendation={recommendation} />
         </ListCard>
     );
 };

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import Banner from "../../components/molecules/Banner/Banner";
 import { useLocation } from "../../data/useLocation";
-import { useLocate } from "./useLocate";
+import { useLocate } from "../screen/useLocate";
 
 /** Says why the list is not sorted by exact distance, and offers what can change that. */
 const LocationNote = () => {

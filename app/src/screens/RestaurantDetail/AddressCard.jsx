@@ -1,0 +1,44 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import AppText from "../../components/atoms/AppText/AppText";
+import IconButton from "../../components/atoms/IconButton/IconButton";
+import SectionCard from "../../components/molecules/SectionCard/SectionCard";
+import { localNumber } from "../../domain/catalogue/dialNumber";
+import { isMapAvailable } from "../../map/canvas/availability";
+import { useShowOnMap } from "../../map/screen/useShowOnMap";
+import { useStyles } from "./styles";
+
+/**
+ * The address and the phone number, as text that can be copied, and the way to the pin.
+ * @param {{ restaurant: object }} props
+ */
+const AddressCard = ({ restaurant }) => {
+    const styles = useStyles();
+    const { t } = useTranslation("restaurant");
+    const showOnMap = useShowOnMap();
+    const { address, county, phone } = restaurant;
+    return (
+        <SectionCard icon="location" title={t("address")}>
+            <View style={styles.entry}>
+                <View style={styles.lines}>
+                    <AppText selectable>{address || t(`common:county.${county}`)}</AppText>
+                    {Boolean(phone) && (
+                        <AppText selectable color="muted">
+                            {localNumber(phone)}
+                        </AppText>
+                    )}
+                </View>
+                {isMapAvailable && (
+                    <IconButton
+                        variant="quiet"
+                        icon="map-outline"
+                        label={t("showOnMap")}
+                        onPress={() => showOnMap(restaurant)}
+                    />
+                )}
+            </View>
+        </SectionCard>
+    );
+};
+
+export default AddressCard;
