@@ -58,7 +58,7 @@ export const CATEGORY_LABELS = {
     snack: { en: "Snack", zh: "小吃" },
     fine_dining: { en: "Fine dining", zh: "精緻餐飲" },
     dessert: { en: "Dessert", zh: "甜點" },
-    bowl: { en: "Bowl", zh: "碗" },
+    bowl: { en: "Bowl", zh: "一碗料理" },
     other: { en: "Other", zh: "其他" },
 };
 
