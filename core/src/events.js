@@ -1,10 +1,10 @@
 import * as z from "zod";
 import { COUNTIES } from "./enums.js";
-import { choice, instant } from "./fields.js";
+import { choice, failsWith, instant, orNull, text } from "./fields.js";
 import { EVENT_BATCH_SIZE } from "./limits.js";
 
 // Any short word passes, so that an app with a newer `eventNames.js` is not refused by an older server.
-const word = z.string("Must be a word of at most 40 letters, digits or _ . -").regex(/^[a-z][\w.-]{0,39}$/i);
+const word = z.string(failsWith("notWord", { max: 40 })).regex(/^[a-z][\w.-]{0,39}$/i);
 
 /** One usage event. Properties that are not named here are dropped. */
 export const eventSchema = z.object({
@@ -18,9 +18,13 @@ export const eventSchema = z.object({
     county: choice(COUNTIES).optional(),
 });
 
+/** A random id by which the server knows a batch of events, or a report, that is sent again. */
+export const resendId = orNull(text(64));
+
 /** The body of `POST /events`. */
 export const eventBatchSchema = z.object({
     events: z
-        .array(eventSchema, "Must be a list of events")
-        .max(EVENT_BATCH_SIZE, `Send at most ${EVENT_BATCH_SIZE} events`),
+        .array(eventSchema, failsWith("notEvents"))
+        .max(EVENT_BATCH_SIZE, failsWith("tooManyEvents", { max: EVENT_BATCH_SIZE })),
+    id: resendId,
 });

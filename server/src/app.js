@@ -4,12 +4,16 @@ import multipart from "@fastify/multipart";
 import rateLimit from "@fastify/rate-limit";
 import swagger from "@fastify/swagger";
 import Fastify, { LogController } from "fastify";
-import { versionReader } from "./db/version.js";
+import { REQUEST_TIMEOUT_MS } from "../../core/src/limits.js";
+import { writeProbe } from "./db/health.js";
+import { openInbox } from "./db/inbox.js";
+import { isOutage } from "./db/outage.js";
 import { notFound, Refusal } from "./errors.js";
 import { requireTokens } from "./http/access.js";
 import { replyWithError } from "./http/errorReplies.js";
 import { OPEN_API } from "./http/openApi.js";
 import { allowEmptyJson, MAX_BODY_BYTES, validatorCompiler } from "./http/validation.js";
+import { currentVersionReader } from "./records/currentVersion.js";
 import appLinkRoutes from "./routes/appLinks.js";
 import authRoutes from "./routes/auth.js";
 import catalogueRoutes from "./routes/catalogue.js";
@@ -18,11 +22,14 @@ import imageRoutes from "./routes/images.js";
 import listRoutes from "./routes/lists.js";
 import placeRoutes from "./routes/places.js";
 import recordRoutes from "./routes/records.js";
+import reportRoutes from "./routes/reports.js";
 import serviceRoutes from "./routes/service.js";
 import streetRoutes from "./routes/streets.js";
 import webRoutes from "./routes/web.js";
 
 const UPLOAD_TIME_LIMIT_MS = 5 * 60 * 1000;
+// Shorter than the app waits, so that a save which it has given up on never lands later.
+const WRITE_WAIT_MS = REQUEST_TIMEOUT_MS - 2000;
 
 const ROUTES = [
     placeRoutes,
@@ -31,6 +38,7 @@ const ROUTES = [
     catalogueRoutes,
     recordRoutes,
     eventRoutes,
+    reportRoutes,
     imageRoutes,
     listRoutes,
     streetRoutes,
@@ -44,17 +52,19 @@ const ROUTES = [
  * @property {ReturnType<typeof import("./settings.js").readSettings>} settings
  * @property {() => number} clock Unix milliseconds
  * @property {() => Promise<import("./db/version.js").Version>} currentVersion
+ * @property {number} writeWaitMs How long a write waits for its turn
+ * @property {ReturnType<typeof openInbox>} inbox
+ * @property {ReturnType<typeof writeProbe>} writeProbe
  * @property {object} [provider] A `PlacesProvider`, in place of the one that the settings name
  * @property {string} [webRoot] The web build's folder
  */
 
 /**
  * The whole API, not yet listening.
- * @param {Omit<Context, "currentVersion"> & { logStream?: import("node:stream").Writable }} options
+ * @param {Omit<Context, "currentVersion" | "inbox" | "writeProbe"> & { logStream?: import("node:stream").Writable }} options
  */
-export const buildApp = async ({ clock = Date.now, logStream, ...options }) => {
+export const buildApp = async ({ clock = Date.now, writeWaitMs = WRITE_WAIT_MS, logStream, ...options }) => {
     const { db, settings } = options;
-    const context = { ...options, clock, currentVersion: versionReader(db) };
     const app = Fastify({
         logger: { level: settings.logLevel, stream: logStream },
         logController: new LogController({ disableRequestLogging: true }),
@@ -65,6 +75,17 @@ export const buildApp = async ({ clock = Date.now, logStream, ...options }) => {
         return503OnClosing: false,
         frameworkErrors: replyWithError,
     });
+    const context = {
+        ...options,
+        clock,
+        writeWaitMs,
+        currentVersion: currentVersionReader({ db, clock, writeWaitMs }),
+        inbox: openInbox(db, app.log),
+        writeProbe: writeProbe(db),
+    };
+    app.addHook("preClose", context.inbox.close);
+    app.addHook("onError", async (_request, _reply, error) => isOutage(error) && context.writeProbe.noteFailure());
+
     allowEmptyJson(app);
     app.setValidatorCompiler(validatorCompiler);
     // Response schemas only describe: checking replies against them costs a quarter of the throughput.

@@ -1,11 +1,10 @@
-import { getRandomBytes } from "expo-crypto";
-import { v4 } from "uuid";
+import { randomId } from "../data/randomId";
 
 const unopened = new Set();
 
-/** An id for a new record. Not `randomUUID`, which a plain-http page on the local network does not have. */
+/** An id for a new record. */
 export const newId = () => {
-    const id = v4({ random: getRandomBytes(16) });
+    const id = randomId();
     unopened.add(id);
     return id;
 };

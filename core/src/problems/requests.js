@@ -10,4 +10,8 @@ export default {
     requestTooDeep: "JSON may nest at most {{max}} levels deep",
     uploadTooLarge: "The file must be at most {{megabytes}} MB",
     databaseUnavailable: "The database is unavailable. Try again shortly",
+    databaseBusy: "The database is busy with a large import, and nothing was saved. Try again shortly",
+    notWord: "Must be a word of at most {{max}} letters, digits or _ . -",
+    notEvents: "Must be a list of events",
+    tooManyEvents: "Send at most {{max}} events",
 };

@@ -1,5 +1,6 @@
 import { characterCount } from "../../../core/src/text.js";
 import { conflict, invalid, notFound } from "../errors.js";
+import { clearAttempts } from "./attempts.js";
 import { hashPassword } from "./passwords.js";
 
 export const MAX_NAME_LENGTH = 64;
@@ -33,7 +34,7 @@ export const addCurator = async (db, typedName, password) => {
     if (!added) throw conflict("duplicate_id", `There is already a curator named ${name}`);
 };
 
-/** Sets a curator's password, and ends their tokens. */
+/** Sets a curator's password, ends their tokens and lifts any lock-out. */
 export const changePassword = async (db, typedName, password) => {
     const name = curatorName(typedName);
     const passwordHash = await checkedHash(password);
@@ -45,6 +46,7 @@ export const changePassword = async (db, typedName, password) => {
             .executeTakeFirst();
         if (!numUpdatedRows) throw noSuchCurator(name);
         await transaction.deleteFrom("tokens").where("curator", "=", name).execute();
+        await clearAttempts(transaction, { name });
     });
 };
 

@@ -12,11 +12,12 @@ export const KEPT_TABLES = [
     table("placeSources", ["placeId", "source", "sourceId"]),
     table("images", ["id"], 10),
     table("curators", ["name"]),
-    table("events", ["at", "name", "properties"]),
+    table("eventCounts", ["day", "name", "properties"]),
+    table("reports", ["id"]),
 ];
 
 /** A restore empties these. Phones then take a full catalogue, and a token that had been ended must not come back. */
-export const EMPTIED_TABLES = ["removals", "tokens", "signInAttempts"];
+export const EMPTIED_TABLES = ["removals", "tokens", "signInAttempts", "receipts"];
 
 /**
  * A table's rows in pages. Unlike `inPages`, it needs no unique column.

@@ -8,7 +8,7 @@ import { promptly } from "./outage.js";
  */
 
 /** The query for the one `Version` row. */
-export const selectVersion = (db) => db.selectFrom("syncClock").select(["stamp", "epoch"]);
+export const selectVersion = (db) => db.selectFrom("syncClock").selectAll();
 
 /**
  * Makes `currentVersion()`, which is cheap enough for every request. Callers in one turn of the event loop share a

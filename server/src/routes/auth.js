@@ -17,7 +17,7 @@ const LOGOUT = { summary: "End this token", response: { 204: z.null() } };
 const authRoutes = async (app, context) => {
     app.post("/auth/login", { config: PUBLIC, schema: LOGIN }, (request, reply) => {
         reply.header("cache-control", "no-store");
-        return signIn(context, { ...request.body, address: normalizeIP(request.ip) });
+        return signIn(context, { ...request.body, address: normalizeIP(request.ip) }, request.log);
     });
 
     app.post("/auth/logout", { schema: LOGOUT }, async (request, reply) => {

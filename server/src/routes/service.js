@@ -1,16 +1,17 @@
 import { PUBLIC } from "../http/access.js";
 import { STREETS_PATH } from "./streets.js";
 
-const HEALTH = { summary: "200 while the database answers, else 503" };
+const HEALTH = { summary: "200 while the database answers and takes writes, else 503" };
 const CONFIG = { summary: "The operator's map background for the web app, and the open data to credit" };
 const OPENAPI = { summary: "This description" };
 
-const serviceRoutes = async (app, { settings, currentVersion }) => {
+const serviceRoutes = async (app, { settings, currentVersion, writeProbe }) => {
     app.addHook("onRequest", async (_request, reply) => void reply.header("cache-control", "no-cache"));
 
     // Never limited: a load balancer would take a busy instance for a dead one.
     app.get("/health", { config: { ...PUBLIC, rateLimit: false }, schema: HEALTH }, async () => {
         await currentVersion();
+        await writeProbe.check();
         return { status: "ok" };
     });
     app.get("/config", { config: PUBLIC, schema: CONFIG }, () => ({

@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
+import { createHash } from "node:crypto";
 import test from "node:test";
 import { addCurator, changePassword, removeCurator } from "../../src/auth/curators.js";
-import { ATTEMPT_LIMITS, ATTEMPT_WINDOW_MS } from "../../src/auth/signIn.js";
+import { ATTEMPT_LIMITS, ATTEMPT_WINDOW_MS } from "../../src/auth/attempts.js";
 import { clientOf, testServer } from "../support/server.js";
 
 const RIGHT = { username: "editor", password: "correct horse 電池" };
@@ -91,4 +92,40 @@ test("parallel guesses on two instances share one limit, which spares other addr
     assert.equal(await attempt(RIGHT, "192.0.2.2"), 200);
     first.clock.advance(ATTEMPT_WINDOW_MS);
     assert.equal(await attempt(RIGHT, "192.0.2.1"), 200);
+});
+
+test("a failed sign-in's name and address are hashed with a key of this installation", async (t) => {
+    const hashes = [];
+    for (const { db, diner } of [await testServer(t), await testServer(t)]) {
+        await diner.post("/auth/login", WRONG);
+        hashes.push(
+            ...Object.values(
+                await db.selectFrom("signInAttempts").select(["nameHash", "addressHash"]).executeTakeFirst(),
+            ),
+        );
+    }
+    const unkeyed = [WRONG.username, "127.0.0.1"].map((text) => createHash("sha256").update(text).digest("hex"));
+    assert.equal(new Set([...hashes, ...unkeyed]).size, 6);
+});
+
+test("behind a proxy on this machine, a stranger's lock-out is theirs alone, is logged, and ends with a new password", async (t) => {
+    let log = "";
+    const { app, db } = await withCurator(t, {
+        env: { LOG_LEVEL: "warn" },
+        logStream: { write: (line) => (log += line) },
+    });
+    const attempt = async (payload, address, remoteAddress = "127.0.0.1") => {
+        const request = { method: "POST", url: "/auth/login", payload, remoteAddress };
+        return (await app.inject({ ...request, headers: { "x-forwarded-for": address } })).statusCode;
+    };
+    for (let count = 0; count < ATTEMPT_LIMITS.nameFromAddress; count++) await attempt(WRONG, "192.0.2.1");
+
+    assert.equal(await attempt(RIGHT, "192.0.2.1"), 429);
+    assert.equal(await attempt(RIGHT, "192.0.2.2", "192.0.2.1"), 429, "only a proxy may name another address");
+    assert.equal(await attempt(RIGHT, "192.0.2.2"), 200);
+    assert.equal(log.match(/"curator":"editor".*Sign-in is locked/g).length, 1);
+    assert.doesNotMatch(log, /192\.0\.2/);
+
+    await changePassword(db, RIGHT.username, "a newer password");
+    assert.equal(await attempt({ ...RIGHT, password: "a newer password" }, "192.0.2.1"), 200);
 });

@@ -27,7 +27,7 @@ const contentsOf = async (db) => {
     return contents;
 };
 
-// Something in every table, with more than a page of rows, and of equal rows, in some.
+// Something in every table, with more than a page of rows, and of rows that sort alike, in some.
 const fill = async (server) => {
     const { db, clock, create, settings } = server;
     await storeSample(server, sampleCatalogue({ size: 400, now: clock() }));
@@ -35,8 +35,14 @@ const fill = async (server) => {
     await addCurator(db, LOGIN.username, LOGIN.password);
     for (let index = 0; index < 25; index++) await saveImage(server, Buffer.from([0, 255, 10, index]));
     await db.insertInto("placeSources").values({ source: "file", sourceId: "1", placeId: "sample-1" }).execute();
-    const events = Array.from({ length: 1200 }, (_, index) => ({ name: "e", at: index % 2, properties: "{}" }));
-    await db.insertInto("events").values(events).execute();
+    const events = Array.from({ length: 1200 }, (_, index) => ({
+        name: `e${index}`,
+        day: index % 2,
+        properties: "{}",
+        count: 1,
+    }));
+    await db.insertInto("eventCounts").values(events).execute();
+    await server.diner.post("/reports", { placeId: (await create("restaurants")).placeId, kind: "gone" });
     await writeFile(path.join(settings.dataDir, "holidays.csv"), HOLIDAYS);
 };
 
@@ -54,7 +60,7 @@ test("every table is either in a backup or emptied by a restore", async (t) => {
     const { db } = await testDatabase(t);
     assert.deepEqual(
         (await db.introspection.getTables()).map(({ name }) => name).sort(),
-        [...KEPT_TABLES.map(({ name }) => name), ...EMPTIED_TABLES, "syncClock"].sort(),
+        [...KEPT_TABLES.map(({ name }) => name), ...EMPTIED_TABLES, "syncClock", "installation"].sort(),
     );
 });
 
@@ -71,7 +77,7 @@ for (const [from, to] of MOVES) {
         const source = await testServer(t, { env: await freshEnvironment(t, { postgres: from }) });
         await fill(source);
         const file = path.join(await temporaryFolder(t), "guide.backup");
-        assert.match((await runCommand(["backup", file], source)).stdout, /restaurants: 400/);
+        assert.match((await runCommand(["backup", file], source)).stdout, /restaurants: 401/);
         assert.equal((await stat(file)).mode & 0o077, 0);
 
         const env = await freshEnvironment(t, { postgres: to });

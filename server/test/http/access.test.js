@@ -22,6 +22,7 @@ const PUBLIC_ROUTES = [
     "OPTIONS *",
     "POST /auth/login",
     "POST /events",
+    "POST /reports",
     "POST /status",
 ];
 

@@ -86,6 +86,7 @@ const examplesFor = async ({ url }, { create, clock, urlOf }) => {
         { ids: [id], published: false },
         { events: [{ name: "launch", at }] },
         { placeIds: [fields.placeId] },
+        { placeId: fields.placeId, kind: "gone" },
         { text: "11:00-21:00", at },
         { username: "tester", password: "a wrong password" },
         fields,

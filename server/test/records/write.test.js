@@ -56,3 +56,16 @@ test("stamps keep rising when the clock is set back", async (t) => {
     clock.advance(-60_000);
     assert.ok((await create("channels")).updatedAt > earlier.updatedAt);
 });
+
+test("a save that cannot have its turn in time is refused, and never lands", async (t) => {
+    const importer = await testServer(t);
+    const { curator, create, sync } = await testServer(t, { env: importer.env, writeWaitMs: 500 });
+    await write(importer, async () => {
+        const replies = await Promise.all(
+            ["First", "Second"].map((name) => curator.post("/curator/channels", { name })),
+        );
+        for (const { status, body } of replies) assert.deepEqual([status, body.params.cause], [503, "databaseBusy"]);
+    });
+    const channel = await create("channels");
+    assert.deepEqual((await sync()).channels, [channel]);
+});

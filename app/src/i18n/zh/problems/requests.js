@@ -9,4 +9,8 @@ export default {
     requestTooDeep: "JSON 最多只能有 {{max}} 層",
     uploadTooLarge: "檔案最大 {{megabytes}} MB",
     databaseUnavailable: "資料庫暫時無法使用，請稍後再試",
+    databaseBusy: "資料庫正忙於大量匯入，這次沒有儲存，請稍後再試",
+    notWord: "必須是最多 {{max}} 個英文字母、數字或 _ . - 組成的詞",
+    notEvents: "必須是事件清單",
+    tooManyEvents: "一次最多送出 {{max}} 個事件",
 };
