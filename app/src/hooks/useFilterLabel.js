@@ -15,5 +15,6 @@ export const useFilterLabel = () => {
         channel: (id) => guideOf(catalogue).channelById(id)?.name ?? t("removedChannel"),
         month: (value) => format(parseISO(value), t("monthPattern")),
     };
-    return (group, value) => labels[group]?.(value) ?? t(`common:${group}.${value}`);
+    return (group, value) =>
+        value === true ? t(`toggle.${group}`) : (labels[group]?.(value) ?? t(`common:${group}.${value}`));
 };

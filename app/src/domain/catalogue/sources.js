@@ -11,6 +11,7 @@ import { compareNames } from "./sorting.js";
  * @property {object[]} items Restaurants in curve order, or products from the newest
  * @property {string[]} groups The filter groups, in the order that they are shown
  * @property {Record<string, Facet>} facets By group
+ * @property {string[]} [toggles] The groups that are a yes or a no
  *
  * @typedef {object} Facet
  * @property {(items: object[]) => (string | number)[]} values Each item's value
@@ -53,10 +54,7 @@ const county = fieldFacet("county", asListed(COUNTIES));
 
 const sourceOf = (contents, facets) => ({ ...contents, facets, groups: Object.keys(facets) });
 
-const recommended = untilChanged((restaurants, recommendations, awardEntries, channels) => {
-    const awardOnly = new Set(columnOf(awardEntries, "restaurantId"));
-    recommendations.forEach(({ restaurantId }) => awardOnly.delete(restaurantId));
-    const shown = restaurants.filter(({ id }) => !awardOnly.has(id));
+const buildRestaurantSource = (shown, recommendations, channels) => {
     const channel = {
         values: () => columnOf(recommendations, "channelId"),
         rows: (items) => {
@@ -66,6 +64,22 @@ const recommended = untilChanged((restaurants, recommendations, awardEntries, ch
         compare: byChannelName(channels),
     };
     return sourceOf({ ...alongCurve(shown), recommendations, channels }, { price, cuisine, county, channel });
+};
+
+const recommended = untilChanged((restaurants, recommendations, awardEntries, channels) => {
+    const recommendedIds = new Set(columnOf(recommendations, "restaurantId"));
+    const winnerIds = new Set(columnOf(awardEntries, "restaurantId"));
+    // A copy that was stored by 1.0.0 has no `awardOnly`.
+    const shown = restaurants.filter(
+        ({ id, awardOnly }) => !(awardOnly ?? winnerIds.has(id)) || recommendedIds.has(id),
+    );
+    return buildRestaurantSource(shown, recommendations, channels);
+});
+
+const chosen = untilChanged((restaurants, recommendations, channels, ids) => {
+    const wanted = new Set(ids);
+    const shown = restaurants.filter(({ id }) => wanted.has(id));
+    return buildRestaurantSource(shown, recommendations, channels);
 });
 
 const winners = untilChanged((restaurants, recommendations, awardEntries, channels, editionId) => {
@@ -93,11 +107,18 @@ const featured = untilChanged((products, channels) =>
 );
 
 /**
- * Every restaurant except those that have an award and no recommendation.
+ * Every restaurant except those that were made for an award and have no recommendation.
  * @returns {Source}
  */
 export const restaurantSource = ({ restaurants, recommendations, awardEntries, channels }) =>
     recommended(restaurants, recommendations, awardEntries, channels);
+
+/**
+ * The restaurants with these ids, whichever map they belong to.
+ * @returns {Source}
+ */
+export const subsetSource = ({ restaurants, recommendations, channels }, ids) =>
+    chosen(restaurants, recommendations, channels, ids);
 
 /**
  * The winners of one edition.

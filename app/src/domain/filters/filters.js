@@ -23,9 +23,14 @@ const indexGroup = (source, group) => {
     return setsOf(values(items), rows?.(items) ?? everything(source).rows, items.length);
 };
 
-const indexedGroups = oncePer(() => ({}));
+// Kept by the items, which a source shares with its copy that has toggles.
+const indexedFacets = oncePer(() => new WeakMap());
 
-const setsByValue = (source, group) => (indexedGroups(source)[group] ??= indexGroup(source, group));
+const setsByValue = (source, group) => {
+    const [indexed, facet] = [indexedFacets(source.items), source.facets[group]];
+    if (!indexed.has(facet)) indexed.set(facet, indexGroup(source, group));
+    return indexed.get(facet);
+};
 
 const activeGroups = (source, filters) => source.groups.filter((group) => filters[group]?.length > 0);
 

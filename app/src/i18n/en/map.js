@@ -8,6 +8,7 @@ export default {
     noMapsKey: "This build has no maps key, so the list is shown in place of the map.",
     sameSpot: "{{total}} places at this spot",
     filtersLifted: "Filters removed to show this place",
+    header: { search: "Search", placeholder: "Name, dish, station or video link" },
     edition: { title: "Edition", pick: "Edition {{year}}", latest: "Latest" },
     location: {
         locating: "Finding your location…",

@@ -8,6 +8,7 @@ export default {
     noMapsKey: "這個版本沒有地圖金鑰，因此以列表取代地圖。",
     sameSpot: "這個位置有 {{total}} 家店",
     filtersLifted: "已移除篩選以顯示這家店",
+    header: { search: "搜尋", placeholder: "店名、菜色、車站或影片連結" },
     edition: { title: "年度", pick: "{{year}} 年度", latest: "最新" },
     location: {
         locating: "正在取得你的位置…",

@@ -1,6 +1,10 @@
-import { itemsIn } from "./area.js";
+import { TAIWAN_BOUNDS } from "@foodmap/core/geo";
+import { boundsOf, itemsIn } from "./area.js";
 
-/** @typedef {{ lat: number, lng: number, zoom: number }} Camera */
+/**
+ * @typedef {import("../../domain/filters/filters.js").Selection} Selection
+ * @typedef {{ lat: number, lng: number, zoom: number }} Camera
+ */
 
 const NEARBY_DEGREES = 0.03;
 const ENOUGH_CHOICES = 12;
@@ -19,25 +23,47 @@ const closestZoomShowing = (centre, { lat, lng }) => {
     return Math.log2(Math.min(across, along, 2 ** CLOSEST_ZOOM));
 };
 
-/**
- * The camera on the diner that shows a dozen choices: a few streets in a city, a whole town in the country.
- * @param {import("../../domain/filters/filters.js").Selection} selection
- * @param {{ position: { lat: number, lng: number }, isApproximate: boolean }} location
- * @returns {Camera}
- */
-export const aroundDiner = (selection, { position, isApproximate }) => {
-    const { lat, lng } = position;
-    if (isApproximate) return { lat, lng, zoom: ROUGH_ZOOM };
-
-    const nearby = itemsIn(selection, {
+const zoomsShowingNearby = (selection, { lat, lng }) =>
+    itemsIn(selection, {
         west: lng - NEARBY_DEGREES,
         east: lng + NEARBY_DEGREES,
         south: lat - NEARBY_DEGREES,
         north: lat + NEARBY_DEGREES,
-    });
-    const zooms = nearby.map((item) => closestZoomShowing(position, item)).sort((a, b) => b - a);
+    }).map((item) => closestZoomShowing({ lat, lng }, item));
+
+/**
+ * The camera on a point that shows a dozen choices: a few streets in a city, a whole town in the country.
+ * @param {Selection} selection
+ * @param {{ lat: number, lng: number }} point
+ * @returns {Camera}
+ */
+export const cameraAround = (selection, { lat, lng }) => {
+    const zooms = zoomsShowingNearby(selection, { lat, lng }).sort((a, b) => b - a);
     const zoom = Math.floor(zooms.slice(0, ENOUGH_CHOICES).at(-1) ?? FURTHEST_ZOOM);
     return { lat, lng, zoom: Math.max(FURTHEST_ZOOM, zoom) };
+};
+
+/**
+ * @param {Selection} selection
+ * @param {{ position: { lat: number, lng: number }, isApproximate: boolean }} location
+ * @returns {Camera}
+ */
+export const aroundDiner = (selection, { position, isApproximate }) =>
+    isApproximate ? { ...position, zoom: ROUGH_ZOOM } : cameraAround(selection, position);
+
+/**
+ * Where a map starts: on the diner, unless the counties that were chosen last time have nothing in sight of there.
+ * @param {Selection} selection
+ * @param {import("../../domain/filters/filters.js").Filters} filters
+ * @param {{ position?: { lat: number, lng: number } | null, isApproximate?: boolean }} location
+ * @returns {Camera | { bounds: object }}
+ */
+export const chooseStart = (selection, { county = [] }, location) => {
+    const { position } = location;
+    const counties = county.length > 0 && boundsOf(selection);
+    if (!position) return { bounds: counties || TAIWAN_BOUNDS };
+    const isFar = counties && !zoomsShowingNearby(selection, position).some((zoom) => zoom >= FURTHEST_ZOOM);
+    return isFar ? { bounds: counties } : aroundDiner(selection, location);
 };
 
 /**

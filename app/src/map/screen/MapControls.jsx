@@ -26,7 +26,8 @@ const MapControls = ({ mode, selection, isListShown, hasCount, lift }) => {
 
     const goToDiner = async () => {
         const location = await locate();
-        if (location.position) updateMap(mode, { target: aroundDiner(selection, location), selectedId: null });
+        if (location.position)
+            updateMap(mode, { target: aroundDiner(selection, location), selectedId: null, origin: null });
     };
 
     const total = hasCount && (

@@ -2,82 +2,108 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "../../components/atoms/AppText/AppText";
+import Icon from "../../components/atoms/Icon/Icon";
 import IconButton from "../../components/atoms/IconButton/IconButton";
-import Pill from "../../components/atoms/Pill/Pill";
-import FilterBar from "../../components/organisms/FilterBar/FilterBar";
+import Touchable from "../../components/atoms/Touchable/Touchable";
 import Header from "../../components/molecules/Header/Header";
+import FilterBar from "../../components/organisms/FilterBar/FilterBar";
+import { useLayout } from "../../theme/useLayout";
 import { withOpen } from "../domain/openFilter";
+import { updateMap, useMapStore } from "./mapState";
 import { useStyles } from "./styles";
 import { useChosenTime } from "./useChosenTime";
 
-const QUICK_GROUPS = { restaurants: ["price"], awards: ["price", "category"] };
+const QUICK_GROUPS = { restaurants: ["price", "saved"], awards: ["newThisYear", "category", "price", "saved"] };
+
+const SearchField = ({ text, onPress }) => {
+    const { t } = useTranslation("map");
+    const styles = useStyles();
+    return (
+        <Touchable isCard label={t("header.search")} onPress={onPress}>
+            <View style={styles.searchField}>
+                <Icon name="search" />
+                <AppText variant="field" color={text ? "text" : "muted"} numberOfLines={1} style={styles.shrink}>
+                    {text ?? t("header.placeholder")}
+                </AppText>
+            </View>
+        </Touchable>
+    );
+};
+
+const EditionTitle = ({ edition: { guide, title, year }, onPress }) => {
+    const { t } = useTranslation("map");
+    const styles = useStyles();
+    const name = guide ?? title;
+    return (
+        <Touchable label={t("edition.pick", { year })} style={styles.editionTitle} onPress={onPress}>
+            <AppText variant="header" color="onAction" numberOfLines={1} style={styles.shrink}>
+                {name}
+            </AppText>
+            {!name.includes(year) && (
+                <AppText variant="header" color="onAction">
+                    {year}
+                </AppText>
+            )}
+            <Icon name="chevron-down" color="onAction" />
+        </Touchable>
+    );
+};
 
 /**
- * The title, the edition, and the one-tap filters.
+ * The search field or the edition, over the one-tap filters.
  * @param {object} props
  * @param {import("./mapState").Mode} props.mode
  * @param {ReturnType<import("./useResults").useResults>} props.results
- * @param {{ year: number }} [props.edition]
  * @param {(sheet: "filters" | "edition" | "time") => void} props.onOpenSheet
  */
-const MapHeader = ({ mode, results: { source, filters, changeFilters, open }, edition, onOpenSheet }) => {
-    const styles = useStyles();
+const MapHeader = ({ mode, results: { edition, subset, source, filters, changeFilters, open }, onOpenSheet }) => {
     const { t } = useTranslation("map");
     const navigation = useNavigation();
+    const { isShort } = useLayout();
+    const originName = useMapStore((all) => all[mode].origin?.name);
     const when = useChosenTime(open.at);
-    const title = t(`common:tabs.${mode}`);
-
-    const titleWithEdition = edition && (
-        <View style={styles.titleRow}>
-            <AppText role="heading" variant="header" color="onAction">
-                {title}
-            </AppText>
-            <Pill
-                isOn
-                role="button"
-                title={String(edition.year)}
-                label={t("edition.pick", { year: edition.year })}
-                trailingIcon="chevron-down"
-                onPress={() => onOpenSheet("edition")}
-            />
-        </View>
-    );
+    const search = () => navigation.navigate("Search", { mode });
+    const hasField = mode === "restaurants" && !isShort;
 
     const isOpenNow = open.isOn && !when;
-    const openPill = (
-        <Pill
-            testID="open-now"
-            title={t("open.now")}
-            isOn={isOpenNow}
-            onPress={() => changeFilters(withOpen(filters, isOpenNow ? null : "now"))}
-        />
-    );
-    const timeChip = when && (
-        <Pill
-            isOn
-            role="button"
-            icon="time-outline"
-            title={t("open.when", when)}
-            label={t("filters:remove", { name: t("open.atTime", when) })}
-            trailingIcon="close"
-            onPress={() => changeFilters(withOpen(filters, null))}
-        />
-    );
-
-    const search = () => navigation.navigate("Search", { mode });
-    const actions = <IconButton variant="header" icon="search" label={t("search.title")} onPress={search} />;
+    const openPill = {
+        testID: "open-now",
+        title: t("open.now"),
+        isOn: isOpenNow,
+        onPress: () => changeFilters(withOpen(filters, isOpenNow ? null : "now")),
+        menu: { icon: "time-outline", label: t("open.at"), isOn: open.isOn, onPress: () => onOpenSheet("time") },
+    };
+    const chips = [
+        subset && { title: subset.label, onRemove: () => updateMap(mode, { subset: null, selectedId: null }) },
+        when && {
+            icon: "time-outline",
+            title: t("open.when", when),
+            name: t("open.atTime", when),
+            onRemove: () => changeFilters(withOpen(filters, null)),
+        },
+    ].filter(Boolean);
 
     return (
-        <Header hasSettings title={title} center={titleWithEdition} actions={actions}>
+        <Header
+            hasSettings
+            title={t(`common:tabs.${mode}`)}
+            center={
+                hasField ? (
+                    <SearchField text={subset?.query ?? originName} onPress={search} />
+                ) : (
+                    edition && <EditionTitle edition={edition} onPress={() => onOpenSheet("edition")} />
+                )
+            }
+            actions={
+                !hasField && <IconButton variant="header" icon="search" label={t("header.search")} onPress={search} />
+            }
+        >
             <FilterBar
                 source={source}
                 filters={filters}
                 quickGroups={QUICK_GROUPS[mode]}
-                before={openPill}
-                firstChip={timeChip}
-                after={
-                    <Pill role="button" icon="time-outline" title={t("open.at")} onPress={() => onOpenSheet("time")} />
-                }
+                firstPill={openPill}
+                chips={chips}
                 onChange={changeFilters}
                 onOpenSheet={() => onOpenSheet("filters")}
             />

@@ -33,11 +33,12 @@ const isUnderSheet = ({ lat }, { north, south }) => (north - lat) / (north - sou
  * @param {React.ReactNode} [props.notice] Why there is nothing to show
  * @param {(restaurant: object) => void} props.onOpenDetail
  */
-const MapPane = ({ mode, selection, open, selected, isCovered, notice, onOpenDetail }) => {
+const MapPane = ({ mode, results, selected, isCovered, notice, onOpenDetail }) => {
     const styles = useStyles();
     const { t } = useTranslation("map");
     const { isWide } = useLayout();
-    const camera = useCamera(mode, selection);
+    const { selection, open } = results;
+    const camera = useCamera(mode, results);
     const view = isCovered ? null : camera.view;
     const { markers, shown, tally } = useMarkers({ selection, view, open, selectedId: selected?.id });
     const [spot, setSpot] = useState(null);

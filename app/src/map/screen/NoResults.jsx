@@ -12,11 +12,12 @@ const ICONS = { restaurants: "restaurant-outline", awards: "trophy-outline" };
  * @param {import("./mapState").Mode} props.mode
  * @param {ReturnType<import("./useResults").useResults>} props.results
  */
-const NoResults = ({ mode, results: { source, filters, changeFilters } }) => {
+const NoResults = ({ mode, results: { source, filters, changeFilters, open } }) => {
     const { t } = useTranslation("map");
     const { phase, refresh, isRefreshing } = useCatalogue();
     if (phase !== "ready") return <CatalogueWait phase={phase} onRetry={refresh} />;
-    if (source.items.length > 0) return <NoMatches source={source} filters={filters} onChange={changeFilters} />;
+    if (source.items.length > 0)
+        return <NoMatches source={source} filters={filters} isUpperBound={open.isOn} onChange={changeFilters} />;
     return (
         <EmptyState
             icon={ICONS[mode]}

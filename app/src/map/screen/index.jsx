@@ -15,13 +15,14 @@ import EditionSheet from "./EditionSheet";
 import MapControls from "./MapControls";
 import MapHeader from "./MapHeader";
 import MapPane from "./MapPane";
-import { editionOf, updateMap, useMapStore } from "./mapState";
+import { updateMap, useMapStore } from "./mapState";
 import NoResults from "./NoResults";
 import OpenAtSheet from "./OpenAtSheet";
 import PinSheet from "./PinSheet";
 import ResultList from "../list/ResultList";
 import { useStyles } from "./styles";
 import { useDismissKey } from "./useDismissKey";
+import { useListOrigin } from "./useListOrigin";
 import { useResults } from "./useResults";
 
 /**
@@ -34,27 +35,28 @@ const MapScreen = ({ mode }) => {
     const { t } = useTranslation("map");
     const navigation = useNavigation();
     const { isWide } = useLayout();
-    const { catalogue, phase } = useCatalogue();
-    const state = useMapStore((all) => all[mode]);
+    const { phase } = useCatalogue();
+    const selectedId = useMapStore((all) => all[mode].selectedId);
+    const isListChosen = useMapStore((all) => all[mode].isListShown);
+    const origin = useListOrigin(mode);
     const results = useResults(mode);
-    const { source, filters, changeFilters, selection, open } = results;
+    const { edition, source, filters, changeFilters, selection, open } = results;
     const [sheet, setSheet] = useState(null);
     const [pinSheetHeight, setPinSheetHeight] = useState(0);
     // The pins are redrawn first, and a list beside them follows.
-    const listed = useDeferredValue(useMemo(() => ({ selection, filters }), [selection, filters]));
+    const listed = useDeferredValue(useMemo(() => ({ selection, filters, origin }), [selection, filters, origin]));
 
-    const isListShown = state.isListShown || !isMapAvailable;
+    const isListShown = isListChosen || !isMapAvailable;
     const isBesideMap = isWide && !isListShown;
-    const edition = mode === "awards" ? editionOf(catalogue, state.editionId) : undefined;
     const selected = useMemo(
-        () => (state.selectedId ? itemsOf(selection).find(({ id }) => id === state.selectedId) : undefined),
-        [selection, state.selectedId],
+        () => (selectedId ? itemsOf(selection).find(({ id }) => id === selectedId) : undefined),
+        [selection, selectedId],
     );
 
     const closeSheet = () => setSheet(null);
     const openDetail = useCallback(({ id }) => navigation.navigate("RestaurantDetail", { id }), [navigation]);
     const backToMap = useCallback(() => updateMap(mode, { selectedId: null, isListShown: false }), [mode]);
-    useDismissKey(!sheet && (selected || state.isListShown) ? backToMap : null);
+    useDismissKey(!sheet && (selected || isListChosen) ? backToMap : null);
 
     const notice = selection.count === 0 && (
         <ScrollView contentContainerStyle={styles.grow}>
@@ -76,7 +78,7 @@ const MapScreen = ({ mode }) => {
 
     const header = (
         <>
-            <MapHeader mode={mode} results={results} edition={edition} onOpenSheet={setSheet} />
+            <MapHeader mode={mode} results={results} onOpenSheet={setSheet} />
             {phase === "ready" && <OfflineBanner />}
             {!isMapAvailable && <Banner icon="map-outline" message={t("noMapsKey")} />}
         </>
@@ -90,8 +92,7 @@ const MapScreen = ({ mode }) => {
                     {isMapAvailable && (
                         <MapPane
                             mode={mode}
-                            selection={selection}
-                            open={open}
+                            results={results}
                             selected={selected}
                             isCovered={isListShown}
                             notice={!isListShown && !isBesideMap && !sheet && notice}
@@ -130,6 +131,7 @@ const MapScreen = ({ mode }) => {
                 isOpen={sheet === "filters"}
                 source={source}
                 filters={filters}
+                isUpperBound={open.isOn}
                 onApply={changeFilters}
                 onClose={closeSheet}
             />

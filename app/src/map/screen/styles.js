@@ -17,7 +17,24 @@ export const useStyles = makeStyles(({ colors, shadows }) => ({
     column: { flex: 1, width: "100%", maxWidth: sizes.content, alignSelf: "center" },
     listEnd: { paddingBottom: CONTROLS_HEIGHT },
 
-    titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+    searchField: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.sm,
+        minHeight: sizes.headerButton,
+        maxWidth: sizes.sheet,
+        marginLeft: -spacing.xs,
+        paddingHorizontal: spacing.xl,
+        borderRadius: radii.round,
+        backgroundColor: colors.surface,
+    },
+    editionTitle: {
+        flexDirection: "row",
+        alignItems: "center",
+        alignSelf: "flex-start",
+        maxWidth: "100%",
+        gap: spacing.xs,
+    },
 
     hints: { ...floating, top: 0, bottom: CONTROLS_HEIGHT, gap: spacing.sm, padding: spacing.sm },
     besideZoom: { paddingRight: sizes.target + spacing.xxxl },

@@ -1,12 +1,11 @@
-import { TAIWAN_BOUNDS } from "@foodmap/core/geo";
+import { isWithin } from "@foodmap/core/geo";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import { useCatalogue } from "../../data/useCatalogue";
 import { useLocation } from "../../data/useLocation";
-import { aroundDiner } from "../domain/surroundings";
+import { chooseStart } from "../domain/surroundings";
 import { updateMap, useMapStore } from "./mapState";
 
-const ALL_TAIWAN = { bounds: TAIWAN_BOUNDS };
 // A map shifts a little when a banner changes its height.
 const UNMOVED_DEGREES = 0.05;
 
@@ -17,33 +16,39 @@ const hasMoved = (from, to) =>
  * Keeps a `MapCanvas` on its mode's target, and follows what is in view.
  * The map starts on the diner; a position that comes late is ignored once the diner has moved the map.
  * @param {import("./mapState").Mode} mode
- * @param {import("../../domain/filters/filters").Selection} selection
+ * @param {ReturnType<import("./useResults").useResults>} results
  */
-export const useCamera = (mode, selection) => {
+export const useCamera = (mode, { selection, filters }) => {
     const { position, isApproximate } = useLocation();
-    const canCentre = useCatalogue().phase !== "loading" && position !== null;
+    const isLoaded = useCatalogue().phase !== "loading";
     const isFocused = useIsFocused();
     const target = useMapStore((all) => all[mode].target);
+    const view = useMapStore((all) => all[mode].view);
     const [initialView] = useState(
-        () => target ?? (canCentre ? aroundDiner(selection, { position, isApproximate }) : ALL_TAIWAN),
+        () => target ?? chooseStart(selection, filters, isLoaded ? { position, isApproximate } : {}),
     );
-    const [views, setViews] = useState({ first: null, current: null });
+    const [firstView, setFirstView] = useState(null);
     const canvas = useRef(null);
     const reached = useRef(target);
 
-    const mustCentre = canCentre && !target && !(views.first && hasMoved(views.first, views.current));
+    const mustCentre = isLoaded && position !== null && !target && !(firstView && hasMoved(firstView, view));
     useEffect(() => {
-        if (mustCentre) updateMap(mode, { target: aroundDiner(selection, { position, isApproximate }) });
-    }, [mustCentre, position, isApproximate, mode, selection]);
+        if (mustCentre) updateMap(mode, { target: chooseStart(selection, filters, { position, isApproximate }) });
+    }, [mustCentre, position, isApproximate, mode, selection, filters]);
 
     // A map under another screen has no size, so a move waits until it is in front.
     useEffect(() => {
         if (!isFocused || target === reached.current) return;
         reached.current = target;
-        if (target.bounds) canvas.current.fitBounds(target.bounds);
-        else canvas.current.moveTo(target);
+        canvas.current?.moveTo(target);
     }, [isFocused, target]);
 
-    const onViewChange = (view) => setViews(({ first }) => ({ first: first ?? view, current: view }));
-    return { view: views.current, canvasProps: { ref: canvas, initialView, onViewChange, userLocation: position } };
+    const onViewChange = (next) => {
+        const { origin, view: last, target: latest } = useMapStore.getState()[mode];
+        const isAtRest = last && latest === reached.current;
+        const hasLeftOrigin = origin && isAtRest && isWithin(origin, last.bounds) && !isWithin(origin, next.bounds);
+        updateMap(mode, { view: next, ...(hasLeftOrigin && { origin: null }) });
+        setFirstView((first) => first ?? next);
+    };
+    return { view, canvasProps: { ref: canvas, initialView, onViewChange, userLocation: position } };
 };

@@ -2,30 +2,42 @@ import { useMemo } from "react";
 import { useNow } from "../../data/clock";
 import { useCatalogue } from "../../data/useCatalogue";
 import { useFilters } from "../../data/useFilters";
-import { boundsOf } from "../domain/area";
 import { select } from "../../domain/filters/filters";
+import { withToggles } from "../../domain/filters/toggles";
+import { boundsOf } from "../domain/area";
 import { openFilterOf } from "../domain/openFilter";
-import { sourceFor, updateMap, useMapStore } from "./mapState";
+import { editionOf, sourceFor, updateMap, useMapStore } from "./mapState";
+import { useToggles } from "./useToggles";
 
-const countiesOf = (filters) => (filters.county ?? []).toString();
+const listCounties = (filters) => (filters.county ?? []).toString();
 
 /**
- * One mode's source, its filters, and the selection that they leave.
+ * One mode's edition, source and filters, and the selection that they leave.
  * @param {import("./mapState").Mode} mode
  */
 export const useResults = (mode) => {
     const { catalogue } = useCatalogue();
     const editionId = useMapStore((all) => all[mode].editionId);
+    const subset = useMapStore((all) => all[mode].subset);
     const [filters, setFilters] = useFilters(mode);
-    const source = sourceFor(catalogue, mode, editionId);
-    const selection = useMemo(() => select(source, filters), [source, filters]);
+    const getToggles = useToggles();
+
+    const edition = mode === "awards" ? editionOf(catalogue, editionId) : undefined;
+    const plainSource = sourceFor(catalogue, mode, editionId, subset);
+    const source = useMemo(
+        () => withToggles(plainSource, getToggles(mode, edition)),
+        [plainSource, getToggles, mode, edition],
+    );
+    // While no toggle is on, saving a place leaves the selection, and so the pins and the list, as they are.
+    const filtered = source.toggles.some((name) => filters[name]?.length > 0) ? source : plainSource;
+    const selection = useMemo(() => select(filtered, filters), [filtered, filters]);
 
     const changeFilters = (next) => {
         setFilters(next);
-        if (countiesOf(next) === "" || countiesOf(next) === countiesOf(filters)) return;
+        if (listCounties(next) === "" || listCounties(next) === listCounties(filters)) return;
         const bounds = boundsOf(select(source, next));
-        if (bounds) updateMap(mode, { target: { bounds }, selectedId: null });
+        if (bounds) updateMap(mode, { target: { bounds }, selectedId: null, origin: null });
     };
 
-    return { source, filters, changeFilters, selection, open: openFilterOf(filters, useNow()) };
+    return { edition, subset, source, filters, changeFilters, selection, open: openFilterOf(filters, useNow()) };
 };

@@ -6,10 +6,10 @@ import { viewOf } from "../domain/clusters";
 import { select } from "../../domain/filters/filters";
 import { guideOf } from "../../domain/catalogue/guide";
 import { filtersShowing } from "../../domain/filters/looserFilters";
+import { withToggles } from "../../domain/filters/toggles";
 import { clearOfSheet } from "../domain/surroundings";
-import { sourceFor, updateMap, useMapStore } from "./mapState";
-
-const TABS = { restaurants: "Restaurants", awards: "Awards" };
+import { editionOf, sourceFor, TABS, updateMap, useMapStore } from "./mapState";
+import { useToggles } from "./useToggles";
 
 /**
  * Every map that there is, each with its source: the given mode's own first, and editions from the newest.
@@ -32,17 +32,26 @@ export const everyMap = (catalogue, firstMode) => {
 export const useShowOnMap = () => {
     const navigation = useNavigation();
     const { catalogue } = useCatalogue();
+    const getToggles = useToggles();
 
     return useCallback(
         (restaurant) => {
             const tab = getFocusedRouteNameFromRoute(navigation.getState().routes[0]);
             const maps = everyMap(catalogue, tab === TABS.awards ? "awards" : "restaurants");
-            const { mode, editionId, source } = maps.find((map) => map.source.items.includes(restaurant));
+            const { subset } = useMapStore.getState().restaurants;
+            if (subset && tab !== TABS.awards) {
+                const source = sourceFor(catalogue, "restaurants", null, subset);
+                maps.unshift({ mode: "restaurants", editionId: null, subset, source });
+            }
+            const map = maps.find(({ source }) => source.items.includes(restaurant));
+            const { mode, editionId } = map;
+            const source = withToggles(map.source, getToggles(mode, editionOf(catalogue, editionId)));
             const before = filtersByMode.get()[mode];
             const after = filtersShowing(source, before, restaurant);
             filtersByMode.update(() => ({ [mode]: after }));
             updateMap(mode, {
                 editionId,
+                subset: map.subset ?? null,
                 target: clearOfSheet(viewOf(select(source, after), restaurant)),
                 selectedId: restaurant.id,
                 isListShown: false,
@@ -50,6 +59,6 @@ export const useShowOnMap = () => {
             });
             navigation.popTo("Tabs", { screen: TABS[mode] });
         },
-        [catalogue, navigation],
+        [catalogue, getToggles, navigation],
     );
 };

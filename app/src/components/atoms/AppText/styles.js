@@ -28,6 +28,8 @@ export const styles = StyleSheet.create({
     tag: type(fontSizes.tag, "600"),
     header: type(fontSizes.title, "700", BAR_TEXT_SCALE),
     tab: type(fontSizes.tag, "600", BAR_TEXT_SCALE),
+    pill: { ...type(fontSizes.label, "700", BAR_TEXT_SCALE), letterSpacing: -0.3 },
+    field: type(fontSizes.body, "400", BAR_TEXT_SCALE),
 });
 
 export const weightStyles = StyleSheet.create({

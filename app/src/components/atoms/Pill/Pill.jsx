@@ -5,23 +5,15 @@ import Icon from "../Icon/Icon";
 import Touchable from "../Touchable/Touchable";
 import { useStyles } from "./styles";
 
-/**
- * A filter under a header's title. It is a checkbox unless given another `role`. Other props go to `Touchable`.
- * @param {object} props
- * @param {string} [props.title]
- * @param {boolean} [props.isOn]
- * @param {string} [props.icon] Before the title
- * @param {string} [props.trailingIcon] After the title, such as "close" or "chevron-down"
- */
-const Pill = ({ title, isOn = false, icon, trailingIcon, role = "checkbox", ...rest }) => {
+const Part = ({ title, isOn = false, isNarrow = !title, icon, trailingIcon, role = "checkbox", shape, ...rest }) => {
     const styles = useStyles();
     const ink = isOn ? "actionFill" : "onAction";
     return (
         <Touchable role={role} aria-checked={role === "button" ? undefined : isOn} {...rest}>
-            <View style={[styles.pill, isOn && styles.on]}>
+            <View style={[styles.pill, isNarrow && styles.narrow, isOn && styles.on, styles[shape]]}>
                 {Boolean(icon) && <Icon name={icon} color={ink} />}
                 {Boolean(title) && (
-                    <AppText variant="small" weight="bold" color={ink} numberOfLines={1}>
+                    <AppText variant="pill" color={ink} numberOfLines={1} style={styles.title}>
                         {title}
                     </AppText>
                 )}
@@ -30,5 +22,31 @@ const Pill = ({ title, isOn = false, icon, trailingIcon, role = "checkbox", ...r
         </Touchable>
     );
 };
+
+/**
+ * A filter under a header's title. It is a checkbox unless given another `role`. Other props go to `Touchable`.
+ * @param {object} props
+ * @param {string} [props.title]
+ * @param {boolean} [props.isOn]
+ * @param {boolean} [props.isNarrow] For a sign that needs no more than a target's width
+ * @param {string} [props.icon] Before the title
+ * @param {string} [props.trailingIcon] After the title, such as "close"
+ * @param {{ icon: string, label: string, isOn: boolean, onPress: () => void }} [props.menu] A button at its end
+ */
+const Pill = ({ menu, ...rest }) =>
+    menu ? (
+        <>
+            <Part {...rest} shape="start" />
+            <Part
+                {...menu}
+                role="button"
+                trailingIcon="chevron-down"
+                shape="end"
+                style={[rest.style, { flexGrow: 0 }]}
+            />
+        </>
+    ) : (
+        <Part {...rest} />
+    );
 
 export default Pill;

@@ -1,83 +1,93 @@
 import { PRICE_LEVELS } from "@foodmap/core/enums";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { toggleValue, valuesOf } from "../../../domain/filters/filters";
 import { useFilterLabel } from "../../../hooks/useFilterLabel";
 import { priceBand } from "../../../i18n/filterText";
 import { useLayout } from "../../../theme/useLayout";
 import Pill from "../../atoms/Pill/Pill";
-import PillRow from "./PillRow";
+import { fitPills } from "./fitPills";
 import { styles } from "./styles";
 
-const offeredValues = (source, group) => (group === "price" ? PRICE_LEVELS : valuesOf(source, group));
+// With more values than this chosen, a group has one chip for them all.
+const MOST_CHIPS = 3;
 
 /**
- * The pills under a header's title. The first row never shifts; chosen values without a pill come in a second one.
+ * The pills under a header's title: one row of those that fit, then a chip for every other filter that is on.
+ * Nothing scrolls, so a filter that is on is never out of sight.
  * @param {object} props
  * @param {import("../../../domain/catalogue/sources").Source} props.source
  * @param {import("../../../domain/filters/filters").Filters} props.filters
  * @param {(filters: object) => void} props.onChange
  * @param {() => void} props.onOpenSheet
- * @param {string[]} [props.quickGroups] Groups with a one-tap pill for each value. Only the first is in the first row
- * @param {React.ReactNode} [props.before] Pills after the filter button
- * @param {React.ReactNode} [props.after] Pills at the end of the first row
- * @param {React.ReactNode} [props.firstChip] A removable filter that is not one of the source's groups
+ * @param {string[]} [props.quickGroups] Groups whose values get a pill each, the most wanted first
+ * @param {object} [props.firstPill] The props of a `Pill` that follows the filter button
+ * @param {{ title: string, name?: string, icon?: string, onRemove: () => void }[]} [props.chips] Filters that are
+ *     not among the source's groups
  */
-const FilterBar = ({ source, filters, onChange, onOpenSheet, quickGroups = [], before, after, firstChip }) => {
+const FilterBar = ({ source, filters, onChange, onOpenSheet, quickGroups = [], firstPill, chips = [] }) => {
     const { t } = useTranslation("filters");
+    const { width, fontScale } = useWindowDimensions();
     const { isWide, isShort } = useLayout();
+    // Beside the title, on a short screen, the row is narrower than the window.
+    const [measuredWidth, setMeasuredWidth] = useState(0);
     const labelOf = useFilterLabel();
     const toggle = (group, value) => () => onChange(toggleValue(filters, group, value));
 
-    const [firstPills, ...otherPills] = quickGroups.map((group) =>
-        offeredValues(source, group).map((value) => (
-            <Pill
-                key={`${group}:${value}`}
-                title={labelOf(group, value)}
-                isOn={filters[group]?.includes(value)}
-                onPress={toggle(group, value)}
-                {...(group === "price" && {
-                    testID: `price-${value}`,
-                    label: `${labelOf(group, value)}, ${priceBand(t, value)}`,
-                })}
-            />
-        )),
-    );
+    const describe = (group, value) => {
+        const title = labelOf(group, value);
+        const pill = { group, value, isOn: filters[group]?.includes(value), onPress: toggle(group, value) };
+        if (group === "saved") return { ...pill, icon: pill.isOn ? "heart" : "heart-outline", label: title };
+        if (group !== "price") return { ...pill, title };
+        return { ...pill, title, isNarrow: true, testID: `price-${value}`, label: `${title}, ${priceBand(t, value)}` };
+    };
+    const listValues = (group) =>
+        group === "price" ? PRICE_LEVELS : source.toggles?.includes(group) ? [true] : valuesOf(source, group);
+    const offered = quickGroups
+        .filter((group) => source.groups.includes(group))
+        .map((group) => listValues(group).map((value) => describe(group, value)));
+    const rowWidth = isShort ? measuredWidth || width : width;
+    const { pills, narrowWidth, isFull } = fitPills(offered, { rowWidth, fontScale, firstTitle: firstPill?.title });
 
-    const chips = source.groups.flatMap((group) =>
-        (filters[group] ?? [])
-            .filter((value) => !(quickGroups.includes(group) && offeredValues(source, group).includes(value)))
-            .map((value) => (
-                <Pill
-                    key={`${group}:${value}`}
-                    isOn
-                    role="button"
-                    title={labelOf(group, value)}
-                    label={t("remove", { name: labelOf(group, value) })}
-                    trailingIcon="close"
-                    onPress={toggle(group, value)}
-                />
-            )),
-    );
-    const hasSecondRow = Boolean(firstChip) || chips.length + otherPills.flat().length > 0;
-    const secondRow = (
-        <>
-            {firstChip}
-            {chips}
-            {otherPills.flat()}
-        </>
-    );
+    const groupChips = source.groups.flatMap((group) => {
+        const hasPill = (value) => pills.some((pill) => pill.group === group && pill.value === value);
+        const [shown, rest] = [true, false].map((has) => (filters[group] ?? []).filter((one) => hasPill(one) === has));
+        if (rest.length <= MOST_CHIPS) {
+            return rest.map((value) => ({ title: labelOf(group, value), onRemove: toggle(group, value) }));
+        }
+        const title = `${labelOf(group, rest[0])} +${rest.length - 1}`;
+        return [{ title, onRemove: () => onChange({ ...filters, [group]: shown }) }];
+    });
+    const allChips = [...chips, ...groupChips];
+    const sizing = { minWidth: narrowWidth, flexGrow: isFull && !isWide ? 1 : 0 };
 
     return (
-        <View style={isWide && !isShort && styles.wrapping}>
-            <PillRow>
-                <Pill role="button" icon="options-outline" label={t("title")} onPress={onOpenSheet} />
-                {before}
-                {firstPills}
-                {after}
-                {isShort && secondRow}
-            </PillRow>
-            {!isShort && hasSecondRow && <PillRow>{secondRow}</PillRow>}
+        <View onLayout={isShort ? ({ nativeEvent }) => setMeasuredWidth(nativeEvent.layout.width) : undefined}>
+            <View style={styles.row}>
+                <Pill role="button" icon="options-outline" label={t("title")} style={sizing} onPress={onOpenSheet} />
+                {firstPill && <Pill {...firstPill} style={sizing} />}
+                {pills.map(({ group, value, ...pill }) => (
+                    <Pill key={`${group}:${value}`} {...pill} style={sizing} />
+                ))}
+            </View>
+            {allChips.length > 0 && (
+                <View style={styles.row}>
+                    {allChips.map(({ title, name = title, icon, onRemove }, index) => (
+                        <Pill
+                            key={`${index}:${title}`}
+                            isOn
+                            role="button"
+                            icon={icon}
+                            title={title}
+                            label={t("remove", { name })}
+                            trailingIcon="close"
+                            style={styles.chip}
+                            onPress={onRemove}
+                        />
+                    ))}
+                </View>
+            )}
         </View>
     );
 };

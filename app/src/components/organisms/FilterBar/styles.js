@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
-import { spacing } from "../../../theme/theme";
+import { ROW_PADDING } from "./fitPills";
 
 export const styles = StyleSheet.create({
-    row: { flexDirection: "row", alignItems: "center", columnGap: spacing.xs, paddingHorizontal: spacing.md },
-    wrapping: { flexDirection: "row", flexWrap: "wrap", maxWidth: "100%" },
+    row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", paddingHorizontal: ROW_PADDING },
+    chip: { maxWidth: "100%" },
 });

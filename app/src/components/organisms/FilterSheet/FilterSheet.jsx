@@ -5,13 +5,23 @@ import { countValues, select, toggleValue } from "../../../domain/filters/filter
 import { clearFilters } from "../../../domain/filters/looserFilters";
 import AppText from "../../atoms/AppText/AppText";
 import Button from "../../atoms/Button/Button";
+import Chip from "../../atoms/Chip/Chip";
 import NoMatches from "../NoMatches/NoMatches";
 import Sheet from "../../molecules/Sheet/Sheet";
 import ChipChoices from "./ChipChoices";
 import PriceChoices from "./PriceChoices";
 import { useStyles } from "./styles";
 
-const DraftSheet = ({ source, filters, onApply, onClose }) => {
+const Group = ({ title, children }) => (
+    <View role="group" aria-label={title} style={useStyles().group}>
+        <AppText role="heading" aria-level={2} variant="heading">
+            {title}
+        </AppText>
+        {children}
+    </View>
+);
+
+const DraftSheet = ({ source, filters, isUpperBound, onApply, onClose }) => {
     const styles = useStyles();
     const { t } = useTranslation("filters");
     const [draft, setDraft] = useState(filters);
@@ -19,9 +29,16 @@ const DraftSheet = ({ source, filters, onApply, onClose }) => {
     const counts = countValues(source, draft);
     const isNarrowed = source.groups.some((group) => draft[group]?.length > 0);
 
+    const toggle = (group, value) => setDraft((current) => toggleValue(current, group, value));
+    const { toggles = [] } = source;
+    // A toggle that nothing passes, such as Saved before anything is, would only be in the way.
+    const offeredToggles = toggles.filter((name) => true in counts[name] || filters[name]?.length > 0);
+
     const footer = (
         <>
-            {count === 0 && isNarrowed && <NoMatches isCompact source={source} filters={draft} onChange={setDraft} />}
+            {count === 0 && isNarrowed && (
+                <NoMatches isCompact source={source} filters={draft} isUpperBound={isUpperBound} onChange={setDraft} />
+            )}
             <View style={styles.buttons}>
                 <Button
                     variant="quiet"
@@ -31,7 +48,7 @@ const DraftSheet = ({ source, filters, onApply, onClose }) => {
                 />
                 <Button title={t("apply")} style={styles.apply} onPress={() => onApply(draft)}>
                     <AppText aria-live="polite" weight="bold" color="onAction" style={styles.total}>
-                        {"· "}
+                        {isUpperBound && count > 0 ? `· ${t("upTo")} ` : "· "}
                         <AppText testID="result-count" weight="bold" color="onAction">
                             {count}
                         </AppText>
@@ -44,23 +61,36 @@ const DraftSheet = ({ source, filters, onApply, onClose }) => {
 
     return (
         <Sheet isOpen title={t("title")} footer={footer} onClose={onClose}>
+            {offeredToggles.length > 0 && (
+                <Group title={t("group.toggles")}>
+                    <View style={styles.chips}>
+                        {offeredToggles.map((name) => (
+                            <Chip
+                                key={name}
+                                title={t(`toggle.${name}`)}
+                                count={counts[name].true ?? 0}
+                                isOn={draft[name]?.length > 0}
+                                onPress={() => toggle(name, true)}
+                            />
+                        ))}
+                    </View>
+                </Group>
+            )}
             {source.groups.map((group) => {
+                if (toggles.includes(group)) return null;
                 const Choices = group === "price" ? PriceChoices : ChipChoices;
                 const chosen = draft[group] ?? [];
                 if (Object.keys(counts[group]).length === 0 && group !== "price" && group !== "county") return null;
                 return (
-                    <View key={group} role="group" aria-label={t(`group.${group}`)} style={styles.group}>
-                        <AppText role="heading" aria-level={2} variant="heading">
-                            {t(`group.${group}`)}
-                        </AppText>
+                    <Group key={group} title={t(`group.${group}`)}>
                         <Choices
                             source={source}
                             group={group}
                             chosen={chosen}
                             counts={counts[group]}
-                            onToggle={(value) => setDraft((current) => toggleValue(current, group, value))}
+                            onToggle={(value) => toggle(group, value)}
                         />
-                    </View>
+                    </Group>
                 );
             })}
         </Sheet>
@@ -73,6 +103,7 @@ const DraftSheet = ({ source, filters, onApply, onClose }) => {
  * @param {boolean} props.isOpen
  * @param {import("../../../domain/catalogue/sources").Source} props.source
  * @param {import("../../../domain/filters/filters").Filters} props.filters
+ * @param {boolean} [props.isUpperBound] The Open filter will hide some of what is counted
  * @param {(filters: object) => void} props.onApply Called just before `onClose`
  * @param {() => void} props.onClose
  */

@@ -12,14 +12,15 @@ import EmptyState from "../../molecules/EmptyState/EmptyState";
  * @param {import("../../../domain/filters/filters").Filters} props.filters
  * @param {(filters: object) => void} props.onChange
  * @param {boolean} [props.isCompact] One line, for a sheet's footer
+ * @param {boolean} [props.isUpperBound] The Open filter will hide some of what comes back
  */
-const NoMatches = ({ source, filters, onChange, isCompact = false }) => {
+const NoMatches = ({ source, filters, onChange, isCompact = false, isUpperBound = false }) => {
     const { t } = useTranslation("filters");
     const labelOf = useFilterLabel();
     const best = bestRemoval(source, filters);
     const name = best && filters[best.group].map((value) => labelOf(best.group, value)).join(t("listSeparator"));
     const action = {
-        title: best ? t("removeBest", { name, count: best.count }) : t("clearAll"),
+        title: best ? t(isUpperBound ? "removeBestUpTo" : "removeBest", { name, count: best.count }) : t("clearAll"),
         onPress: () => onChange(best?.filters ?? clearFilters(source, filters)),
     };
     if (isCompact) return <Banner isInset tone="warning" message={t("noMatches")} action={action} />;
