@@ -16,10 +16,12 @@ import { allowEmptyJson, MAX_BODY_BYTES, validatorCompiler } from "./http/valida
 import { currentVersionReader } from "./records/currentVersion.js";
 import appLinkRoutes from "./routes/appLinks.js";
 import authRoutes from "./routes/auth.js";
+import binRoutes from "./routes/bin.js";
 import catalogueRoutes from "./routes/catalogue.js";
 import eventRoutes from "./routes/events.js";
 import imageRoutes from "./routes/images.js";
 import listRoutes from "./routes/lists.js";
+import mergeRoutes from "./routes/merge.js";
 import placeRoutes from "./routes/places.js";
 import recordRoutes from "./routes/records.js";
 import reportRoutes from "./routes/reports.js";
@@ -37,6 +39,8 @@ const ROUTES = [
     authRoutes,
     catalogueRoutes,
     recordRoutes,
+    mergeRoutes,
+    binRoutes,
     eventRoutes,
     reportRoutes,
     imageRoutes,

@@ -8,4 +8,11 @@ export default {
     channel_in_use: "Remove its recommendations and products first",
     place_in_use: "Remove its restaurants first",
     imageTooLarge: "Make this image at most {{megapixels}} megapixels, and {{side}} pixels a side",
+    merge_draft: "A draft cannot be merged with a published restaurant. Publish or unpublish one first",
+    sameRestaurant: "Choose a different restaurant",
+    restore_needs_channel: "Its channel was deleted. Restore that first",
+    restore_needs_edition: "Its edition was deleted. Restore that first",
+    restore_needs_restaurant: "Its restaurant was deleted. Restore that first",
+    addressNotFound: "No house number matches this address. Correct it, or give its coordinates",
+    already_placed: "This winner has already been placed",
 };

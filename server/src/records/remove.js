@@ -14,8 +14,11 @@ const BLOCKED_BY = {
 
 /** The records that are deleted with one of each kind. */
 export const CHILDREN = {
-    restaurants: { kind: "recommendations", field: "restaurantId" },
-    editions: { kind: "unplacedWinners", field: "editionId" },
+    restaurants: [
+        { kind: "recommendations", field: "restaurantId" },
+        { kind: "unplacedWinners", field: "restaurantId" },
+    ],
+    editions: [{ kind: "unplacedWinners", field: "editionId" }],
 };
 
 const checkUnused = async (db, { field, users, code }, ids) => {
@@ -46,7 +49,7 @@ const deleteRows = async (writing, kind, ids) => {
 export const removeRecords = async (writing, kind, ids) => {
     for await (const batch of inBatches(ids)) {
         if (BLOCKED_BY[kind]) await checkUnused(writing.db, BLOCKED_BY[kind], batch);
-        if (CHILDREN[kind]) await removeChildren(writing, CHILDREN[kind], batch);
+        for (const children of CHILDREN[kind] ?? []) await removeChildren(writing, children, batch);
         await deleteRows(writing, kind, batch);
         writing.hasChanges = true;
     }

@@ -10,7 +10,7 @@ import { findImage, saveImage } from "../images/store.js";
 
 const UPLOAD = {
     ...TAKES_FILE,
-    summary: "Upload a product image as the multipart field `file`",
+    summary: "Upload a photo as the multipart field `file`",
     response: { 201: z.object({ url: z.string() }) },
 };
 const DOWNLOAD = { summary: "An uploaded image" };

@@ -1,18 +1,20 @@
 import * as z from "zod";
 import { KIND_PATHS } from "../../../core/src/enums.js";
 import { failsWith, flag, id, numberIn, optionalText } from "../../../core/src/fields.js";
+import { MAX_IDS_AT_ONCE } from "../../../core/src/limits.js";
 import { placeId, RECORD_SCHEMAS } from "../../../core/src/records.js";
-import { noSuchRecord } from "../errors.js";
+import { readPathId } from "../http/pathId.js";
 import { LIST_QUERY, numeric, optionalParameter } from "../http/queries.js";
+import * as actions from "../records/actions.js";
 import { possibleDuplicates } from "../records/duplicates.js";
-import { createRecord, deleteRecord, existingRecord, publishRecords, updateRecord } from "../records/edits.js";
-import { forApi, KINDS, pickFields } from "../records/kinds.js";
+import { existingRecord } from "../records/edits.js";
+import { forApi, KINDS } from "../records/kinds.js";
 import { filtersOf, listRecords } from "../records/list.js";
 import { write } from "../records/write.js";
 
-const MAX_PUBLISHED_AT_ONCE = 5000;
-
-const PUBLISH_BODY = z.object({ ids: z.array(id).max(MAX_PUBLISHED_AT_ONCE), published: flag });
+const MANY_IDS = z.object({ ids: z.array(id).max(MAX_IDS_AT_ONCE) });
+const PUBLISH_BODY = MANY_IDS.extend({ published: flag });
+const DELETED_TOGETHER = ["awardEntries", "unplacedWinners"];
 
 const DUPLICATES = {
     tags: ["restaurants"],
@@ -30,11 +32,6 @@ const idSchemaOf = (field) => (field === "placeId" ? placeId : id);
 const filterSchemaOf = (field) =>
     field === "published" ? z.stringbool(failsWith("notBoolean")).transform(Number) : idSchemaOf(field);
 
-const replaceRecord = async (writing, kind, recordId, input) => {
-    const kept = pickFields(await existingRecord(writing.db, kind, recordId), KINDS[kind].keptFields);
-    return updateRecord(writing, kind, recordId, { ...kept, ...input });
-};
-
 const addRoutes = (app, context, kind) => {
     const url = `/curator/${KIND_PATHS[kind]}`;
     const { apiSchema, isPublishable } = KINDS[kind];
@@ -46,11 +43,7 @@ const addRoutes = (app, context, kind) => {
     const page = z.object({ items: z.array(apiSchema.loose()), total: z.int() });
     const described = (summary, parts) => ({ schema: { tags: [kind], summary, ...parts } });
 
-    const idOf = (request) => {
-        const { data } = idSchemaOf(KINDS[kind].key).safeParse(request.params.id);
-        if (!data) throw noSuchRecord();
-        return data;
-    };
+    const idOf = (request) => readPathId(request, idSchemaOf(KINDS[kind].key));
 
     app.get(url, described("List", { querystring, response: { 200: page } }), (request) =>
         listRecords(context.db, kind, request.query),
@@ -60,7 +53,7 @@ const addRoutes = (app, context, kind) => {
         url,
         described("Create", { body, response: { 200: apiSchema, 201: apiSchema } }),
         async (request, reply) => {
-            const { record, isNew } = await write(context, (writing) => createRecord(writing, kind, request.body));
+            const { record, isNew } = await write(context, (writing) => actions.create(writing, kind, request.body));
             return reply.code(isNew ? 201 : 200).send(forApi(kind, record));
         },
     );
@@ -70,20 +63,26 @@ const addRoutes = (app, context, kind) => {
     );
 
     app.put(`${url}/:id`, described("Replace", { body: replacement, response: { 200: apiSchema } }), (request) =>
-        write(context, (writing) => replaceRecord(writing, kind, idOf(request), request.body)).then((record) =>
+        write(context, (writing) => actions.replace(writing, kind, idOf(request), request.body)).then((record) =>
             forApi(kind, record),
         ),
     );
 
-    app.delete(`${url}/:id`, described("Delete", { response: { 204: z.null() } }), async (request, reply) => {
-        await write(context, (writing) => deleteRecord(writing, kind, idOf(request)));
+    app.delete(`${url}/:id`, described("Move to the bin", { response: { 204: z.null() } }), async (request, reply) => {
+        await write(context, (writing) => actions.remove(writing, kind, idOf(request)));
         return reply.code(204).send();
     });
+
+    if (DELETED_TOGETHER.includes(kind)) {
+        app.post(`${url}/delete`, described("Move many to the bin", { body: MANY_IDS }), async (request) => ({
+            deleted: await write(context, (writing) => actions.removeMany(writing, kind, request.body.ids)),
+        }));
+    }
 
     if (!isPublishable) return;
     app.post(`${url}/publish`, described("Publish or unpublish many", { body: PUBLISH_BODY }), async (request) => {
         const { ids, published } = request.body;
-        return { updated: await write(context, (writing) => publishRecords(writing, kind, ids, published)) };
+        return { updated: await write(context, (writing) => actions.publish(writing, kind, ids, published)) };
     });
 };
 

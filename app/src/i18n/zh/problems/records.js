@@ -7,4 +7,11 @@ export default {
     channel_in_use: "請先移除它的推薦與商品",
     place_in_use: "請先移除這個地點的餐廳",
     imageTooLarge: "圖片最多 {{megapixels}} 百萬像素，單邊最長 {{side}} 像素",
+    merge_draft: "未發布與已發布的餐廳不能合併，請先發布或取消發布其中一家",
+    sameRestaurant: "請選擇另一家餐廳",
+    restore_needs_channel: "它的頻道已被刪除，請先還原頻道",
+    restore_needs_edition: "它的獎項年度已被刪除，請先還原獎項年度",
+    restore_needs_restaurant: "它的餐廳已被刪除，請先還原餐廳",
+    addressNotFound: "找不到這個地址的門牌，請修正地址或改填座標",
+    already_placed: "這家得獎店家已經有位置了",
 };

@@ -1,0 +1,102 @@
+import { conflict, noSuchRecord } from "../errors.js";
+import { findSurvivors } from "../merge/survivors.js";
+import { undoMerge } from "../merge/undoMerge.js";
+import { KINDS } from "../records/kinds.js";
+import { findRecords } from "../records/read.js";
+import { saveRecords } from "../records/save.js";
+import { checkNameIsFree } from "../records/uniqueNames.js";
+import { readContents, replaceContents } from "./store.js";
+
+const MISSING_PARENT_CODES = {
+    channelId: "restore_needs_channel",
+    editionId: "restore_needs_edition",
+    restaurantId: "restore_needs_restaurant",
+};
+
+const findStoredIds = async (db, kind, ids) =>
+    new Set((await findRecords(db, kind, ids)).map((record) => record[KINDS[kind].key]));
+
+const followMerges = async (db, records) => {
+    const survivors = await findSurvivors(
+        db,
+        records.flatMap(({ restaurantId }) => restaurantId ?? []),
+    );
+    return records.map((record) =>
+        survivors.has(record.restaurantId) ? { ...record, restaurantId: survivors.get(record.restaurantId) } : record,
+    );
+};
+
+// An import may have made a record again since it was deleted. The newer one stays.
+const withoutStored = async (db, kind, records) => {
+    const { key } = KINDS[kind];
+    const storedIds = await findStoredIds(
+        db,
+        kind,
+        records.map((record) => record[key]),
+    );
+    const missing = records.filter((record) => !storedIds.has(record[key]));
+    if (kind !== "awardEntries") return missing;
+
+    const toPair = ({ editionId, restaurantId }) => `${editionId} ${restaurantId}`;
+    const stored = await findRecords(
+        db,
+        kind,
+        missing.map(({ restaurantId }) => restaurantId),
+        "restaurantId",
+    );
+    const taken = new Set(stored.map(toPair));
+    return missing.filter((entry) => !taken.has(toPair(entry)) && taken.add(toPair(entry)));
+};
+
+/** For each record whose parent is gone, the field that points at it. */
+const findOrphans = async (db, kind, records) => {
+    const orphans = new Map();
+    for (const [field, parent] of Object.entries(KINDS[kind].references)) {
+        const parentIds = await findStoredIds(
+            db,
+            parent,
+            records.map((record) => record[field]),
+        );
+        for (const record of records) if (!parentIds.has(record[field])) orphans.set(record, field);
+    }
+    return orphans;
+};
+
+const restoreRecords = async (writing, kind, binned) => {
+    const { db } = writing;
+    const records = await withoutStored(db, kind, await followMerges(db, binned));
+    const orphans = await findOrphans(db, kind, records);
+    const restorable = records.filter((record) => !orphans.has(record));
+    for (const record of restorable) await checkNameIsFree(db, kind, record);
+    // Another edition has been the latest meanwhile, and stays so.
+    await saveRecords(
+        writing,
+        kind,
+        restorable.map(({ isLatest, ...record }) => record),
+    );
+    return { count: restorable.length, orphans };
+};
+
+/**
+ * Brings back an item of the bin, and gives `{restored, left}`. A record whose parent is gone is left in the bin.
+ * Throws a `Refusal` that names the parent when that leaves nothing to restore.
+ * @param {import("../records/write.js").Writing} writing
+ * @param {string} id
+ */
+export const restoreFromBin = async (writing, id) => {
+    const contents = await readContents(writing.db, id, writing.stamp);
+    if (!contents) throw noSuchRecord();
+
+    const [left, missingFields] = [{}, []];
+    let restored = 0;
+    for (const kind of Object.keys(KINDS).filter((each) => contents.records[each])) {
+        const { count, orphans } = await restoreRecords(writing, kind, contents.records[kind]);
+        if (kind === "restaurants" && contents.merge) await undoMerge(writing, contents.merge);
+        restored += count;
+        left[kind] = [...orphans.keys()];
+        missingFields.push(...orphans.values());
+    }
+    if (restored === 0 && missingFields.length > 0) throw conflict(MISSING_PARENT_CODES[missingFields[0]]);
+    await replaceContents(writing.db, id, { records: left });
+    return { restored, left: missingFields.length };
+};
