@@ -19,6 +19,7 @@ import authRoutes from "./routes/auth.js";
 import binRoutes from "./routes/bin.js";
 import catalogueRoutes from "./routes/catalogue.js";
 import eventRoutes from "./routes/events.js";
+import geographyRoutes from "./routes/geography.js";
 import imageRoutes from "./routes/images.js";
 import listRoutes from "./routes/lists.js";
 import mergeRoutes from "./routes/merge.js";
@@ -43,6 +44,7 @@ const ROUTES = [
     binRoutes,
     eventRoutes,
     reportRoutes,
+    geographyRoutes,
     imageRoutes,
     listRoutes,
     streetRoutes,

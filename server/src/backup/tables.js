@@ -10,11 +10,16 @@ export const KEPT_TABLES = [
     table("bin", ["id"], 10),
     table("places", ["placeId"]),
     table("placeSources", ["placeId", "source", "sourceId"]),
+    table("providerLinks", ["placeId"]),
+    table("landmarks", ["id"]),
     table("images", ["id"], 10),
     table("curators", ["name"]),
     table("eventCounts", ["day", "name", "properties"]),
     table("reports", ["id"]),
 ];
+
+/** House numbers are large, and can be loaded again. No backup holds them, and a restore leaves them as they are. */
+export const UNTOUCHED_TABLES = ["addressLoads", "streets"];
 
 /** A restore empties these. Phones then take a full catalogue, and a token that had been ended must not come back. */
 export const EMPTIED_TABLES = ["removals", "tokens", "signInAttempts", "receipts"];

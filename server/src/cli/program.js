@@ -7,6 +7,7 @@ import addCuratorCommand from "./curator.js";
 import addDemoCommand from "./demo.js";
 import addExportCommand from "./export.js";
 import addImportCommand from "./import.js";
+import addGeographyImports from "./importGeography.js";
 import addServeCommand from "./serve.js";
 import addStatsCommand from "./stats.js";
 
@@ -15,6 +16,7 @@ const COMMANDS = [
     addDemoCommand,
     addCuratorCommand,
     addImportCommand,
+    addGeographyImports,
     addExportCommand,
     addBackupCommands,
     addStatsCommand,

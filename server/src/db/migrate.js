@@ -2,10 +2,16 @@ import { DEFAULT_MIGRATION_TABLE, Migrator } from "kysely";
 import { unavailable } from "../errors.js";
 import * as initial from "./migrations/001-initial.js";
 import * as records from "./migrations/003-records.js";
+import * as geography from "./migrations/004-geography.js";
 import * as usageAndReports from "./migrations/005-usage-and-reports.js";
 
 /** Applied in the order of their names. One that has been released is never edited. */
-export const MIGRATIONS = { "001-initial": initial, "003-records": records, "005-usage-and-reports": usageAndReports };
+export const MIGRATIONS = {
+    "001-initial": initial,
+    "003-records": records,
+    "004-geography": geography,
+    "005-usage-and-reports": usageAndReports,
+};
 
 const appliedMigrations = async (db) => {
     const tables = await db.introspection.getTables({ withInternalKyselyTables: true });

@@ -1,8 +1,8 @@
-import { createGunzip } from "node:zlib";
 import * as z from "zod";
 import { id, instant } from "../../../core/src/fields.js";
 import { catalogueReplies } from "../catalogue/replies.js";
 import { PUBLIC } from "../http/access.js";
+import { sendGzippedJson } from "../http/gzippedJson.js";
 import { optionalParameter } from "../http/queries.js";
 import { KINDS, pickFields, SYNCED_KINDS } from "../records/kinds.js";
 
@@ -26,24 +26,15 @@ const CATALOGUE = {
     },
 };
 
-const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
-
 const catalogueRoutes = async (app, context) => {
     const replyFor = catalogueReplies(context);
 
     app.get("/catalogue", { config: PUBLIC, schema: CATALOGUE, compress: false }, async (request, reply) => {
         const { since, epoch } = request.query;
         const { text, gzipped, etag } = await replyFor({ since: since && Date.parse(since), epoch });
-
+        if (!text) return sendGzippedJson(request, reply, { gzipped, etag });
         reply.header("content-type", "application/json; charset=utf-8").header("cache-control", "no-cache");
-        if (text) return text;
-
-        reply.header("vary", "accept-encoding");
-        if (etag) reply.header("etag", etag);
-        if (etag && request.headers["if-none-match"]?.includes(etag)) return reply.code(304).send();
-        if (!ACCEPTS_GZIP.test(request.headers["accept-encoding"] ?? "")) return createGunzip().end(gzipped);
-        reply.header("content-encoding", "gzip");
-        return gzipped;
+        return text;
     });
 };
 

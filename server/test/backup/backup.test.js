@@ -6,7 +6,7 @@ import { gunzipSync, gzipSync } from "node:zlib";
 import { addCurator } from "../../src/auth/curators.js";
 import { backUp } from "../../src/backup/backUp.js";
 import { checkBackup, restore } from "../../src/backup/restore.js";
-import { EMPTIED_TABLES, KEPT_TABLES } from "../../src/backup/tables.js";
+import { EMPTIED_TABLES, KEPT_TABLES, UNTOUCHED_TABLES } from "../../src/backup/tables.js";
 import { saveImage } from "../../src/images/store.js";
 import { sampleCatalogue } from "../../src/sample/catalogue.js";
 import { storeSample } from "../../src/sample/store.js";
@@ -35,6 +35,14 @@ const fill = async (server) => {
     await addCurator(db, LOGIN.username, LOGIN.password);
     for (let index = 0; index < 25; index++) await saveImage(server, Buffer.from([0, 255, 10, index]));
     await db.insertInto("placeSources").values({ source: "file", sourceId: "1", placeId: "sample-1" }).execute();
+    await db
+        .insertInto("landmarks")
+        .values({ id: "1", name: "夜市", kind: "night_market", lat: 25, lng: 121.5 })
+        .execute();
+    await db
+        .insertInto("providerLinks")
+        .values({ placeId: "sample-1", state: "notFound", checkedAt: clock() })
+        .execute();
     const events = Array.from({ length: 1200 }, (_, index) => ({
         name: `e${index}`,
         day: index % 2,
@@ -56,11 +64,17 @@ const withBackup = async (t) => {
     return { ...server, file, names, restaurant };
 };
 
-test("every table is either in a backup or emptied by a restore", async (t) => {
+test("every table is in a backup, emptied by a restore, or left alone by both", async (t) => {
     const { db } = await testDatabase(t);
     assert.deepEqual(
         (await db.introspection.getTables()).map(({ name }) => name).sort(),
-        [...KEPT_TABLES.map(({ name }) => name), ...EMPTIED_TABLES, "syncClock", "installation"].sort(),
+        [
+            ...KEPT_TABLES.map(({ name }) => name),
+            ...EMPTIED_TABLES,
+            ...UNTOUCHED_TABLES,
+            "syncClock",
+            "installation",
+        ].sort(),
     );
 });
 

@@ -16,6 +16,7 @@ const PUBLIC_ROUTES = [
     "GET /config",
     "GET /health",
     "GET /images/:file",
+    "GET /landmarks",
     "GET /openapi.json",
     "GET /privacy",
     "GET /streets.pmtiles",

@@ -5,14 +5,21 @@ import { FileError, quoted } from "../errors.js";
 const ENCODINGS = ["utf-8", "utf-8-sig", "big5hkscs", "utf-16", "utf-16-le", "utf-16-be"];
 
 /**
- * A file's text.
+ * The name of a file's encoding.
  * @param {Buffer} bytes
  * @param {string} [encoding] Detected among UTF-8, Big5 and UTF-16 when left out
  */
-export const decodeText = (bytes, encoding) => {
+export const detectEncoding = (bytes, encoding) => {
     const name = encoding ?? jschardet.detect(bytes, { includeEncodings: ENCODINGS }).encoding?.replace(/-sig$/i, "");
     if (!name) throw new FileError("The file is not UTF-8, Big5 or UTF-16 text. Save it as CSV in UTF-8, or as .xlsx.");
     if (!iconv.encodingExists(name))
         throw new FileError(`The encoding ${quoted(name)} is not known. Try utf-8 or big5.`);
-    return iconv.decode(bytes, name);
+    return name;
 };
+
+/**
+ * A file's text.
+ * @param {Buffer} bytes
+ * @param {string} [encoding] Detected when left out
+ */
+export const decodeText = (bytes, encoding) => iconv.decode(bytes, detectEncoding(bytes, encoding));
