@@ -13,7 +13,7 @@ const CATEGORIES = lookUp(CATEGORY_LABELS, {
     snack: "snacks streetfood 小吃類 街頭小吃",
     fine_dining: "精緻料理 高級餐廳 高級料理 高級餐飲 精緻餐廳",
     dessert: "desserts 甜品 甜點類",
-    bowl: "bowls 碗類",
+    bowl: "bowls 碗 碗類",
     other: "others 其它",
 });
 
