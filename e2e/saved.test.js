@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { createStandIn } from "../server/src/places/standIn.js";
 import { browserTest, startApp } from "./support/app.js";
 import { relaunch, untilKeptOffline, untilStored } from "./support/device.js";
+import { expectShown } from "./support/diner.js";
 import { assertAccessible } from "./support/page.js";
 
 const save = async (page, kind, { id }) => {
@@ -85,4 +86,22 @@ browserTest("two browser tabs keep each other's saves", async (t) => {
     await heart.click();
 
     await untilStored(page, "saved", new RegExp(`${one.id}.*${other.id}`));
+});
+
+browserTest("Undo brings back every removal that it follows, and no earlier one", async (t) => {
+    const app = await startApp(t);
+    const { page } = await app.open(null);
+    for (const name of ["One", "Two", "Three"]) await save(page, "product", await app.create("products", { name }));
+    await page.goto("/saved");
+    const bin = page.getByRole("button", { name: /^Remove / }).first();
+    const undo = page.getByRole("button", { name: "Undo" });
+
+    await bin.click();
+    await undo.waitFor({ state: "detached" });
+    await bin.click();
+    await bin.click();
+    await page.getByText("Removed 2 items").waitFor();
+    await undo.click();
+    await expectShown(page, "product-row", 2);
+    assert.match((await page.getByTestId("product-row").allInnerTexts()).join(), /Two.*One/s);
 });

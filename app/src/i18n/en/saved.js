@@ -7,5 +7,6 @@ export default {
     withdrawn: "No longer listed",
     remove: "Remove {{name}}",
     removed: "Removed {{name}}",
+    removedSeveral: "Removed {{total}} items",
     notStored: "This change could not be stored. Free some space, or it will be lost when the app closes.",
 };

@@ -7,5 +7,6 @@ export default {
     withdrawn: "已不再收錄",
     remove: "移除{{name}}",
     removed: "已移除{{name}}",
+    removedSeveral: "已移除 {{total}} 項收藏",
     notStored: "無法儲存這項變更。請清出一些空間，否則關閉 App 後就會遺失。",
 };

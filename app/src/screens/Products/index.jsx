@@ -72,7 +72,7 @@ const Products = () => {
     };
 
     return (
-        <Screen layout="list" header={header}>
+        <Screen layout={phase === "ready" && products.length > 0 ? "list" : "scroll"} header={header}>
             {content()}
             <FilterSheet
                 isOpen={isFiltering}

@@ -30,7 +30,7 @@ const Bin = () => {
 
 const renderBin = () => <Bin />;
 
-const Card = ({ entry: { item, record, isWithdrawn }, statusOf, ...rest }) => {
+const Card = ({ entry: { item, record, isWithdrawn }, statusOf, at, ...rest }) => {
     const styles = useStyles();
     const { t } = useTranslation("saved");
     const now = useNow();
@@ -46,7 +46,7 @@ const Card = ({ entry: { item, record, isWithdrawn }, statusOf, ...rest }) => {
             </ListCard>
         );
     }
-    if (item.kind === "product") return <ProductRow isCompact product={record} {...rest} />;
+    if (item.kind === "product") return <ProductRow product={record} {...rest} />;
     const { placeId } = record;
     return (
         <RestaurantRow
@@ -54,6 +54,7 @@ const Card = ({ entry: { item, record, isWithdrawn }, statusOf, ...rest }) => {
             status={statusOf(placeId)}
             isPending={statusOf.isPending(placeId)}
             now={now}
+            at={at}
             {...rest}
         />
     );
@@ -65,9 +66,10 @@ const Card = ({ entry: { item, record, isWithdrawn }, statusOf, ...rest }) => {
  * @param {object} props
  * @param {import("./useSavedEntries").SavedEntry} props.entry
  * @param {Function} props.statusOf From `useStatuses`
+ * @param {number | null} props.at The time that the diner chose in place of now
  * @param {() => void} props.onRemove
  */
-const SavedRow = ({ entry, statusOf, onRemove }) => {
+const SavedRow = ({ entry, statusOf, at, onRemove }) => {
     const styles = useStyles();
     const { t } = useTranslation("saved");
     const navigation = useNavigation();
@@ -97,7 +99,14 @@ const SavedRow = ({ entry, statusOf, onRemove }) => {
             onSwipeableClose={() => (isSwiping.current = false)}
             onSwipeableOpen={onRemove}
         >
-            <Card entry={entry} statusOf={statusOf} trailing={removeButton} style={styles.fill} onPress={open} />
+            <Card
+                entry={entry}
+                statusOf={statusOf}
+                at={at}
+                trailing={removeButton}
+                style={styles.fill}
+                onPress={open}
+            />
         </Swipeable>
     );
 };

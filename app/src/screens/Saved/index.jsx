@@ -5,10 +5,11 @@ import EmptyState from "../../components/molecules/EmptyState/EmptyState";
 import Header from "../../components/molecules/Header/Header";
 import OfflineBanner from "../../components/organisms/OfflineBanner/OfflineBanner";
 import Screen from "../../components/molecules/Screen/Screen";
-import { showToast } from "../../components/molecules/Toast/Toast";
-import { useSaved } from "../../hooks/useSaved";
 import { useStatuses } from "../../data/useStatuses";
+import ChosenTimeBanner from "../../map/chosenTime/ChosenTimeBanner";
+import { useChosenAt } from "../../map/chosenTime/useChosenAt";
 import SavedRow from "./SavedRow";
+import { useRemoveWithUndo } from "./useRemoveWithUndo";
 import { useSavedEntries } from "./useSavedEntries";
 
 const keyOf = ({ key }) => key;
@@ -16,7 +17,8 @@ const keyOf = ({ key }) => key;
 /** The restaurants and products that the diner has saved on this device. */
 const Saved = ({ navigation }) => {
     const { t } = useTranslation("saved");
-    const { remove, put } = useSaved();
+    const removeWithUndo = useRemoveWithUndo();
+    const at = useChosenAt();
     const entries = useSavedEntries();
 
     // By position, so that a row which moves up into a removed one's place counts as visible too.
@@ -24,20 +26,16 @@ const Saved = ({ navigation }) => {
     const onViewable = useCallback(({ viewableItems }) => setVisibleRows(viewableItems.map(({ index }) => index)), []);
     const statusOf = useStatuses(visibleRows.map((row) => entries[row]?.record?.placeId).filter(Boolean));
 
-    const removeWithUndo = ({ item, name }) => {
-        remove(item);
-        showToast({ message: t("removed", { name }), action: { title: t("common:undo"), onPress: () => put(item) } });
-    };
-
     const header = (
         <>
             <Header title={t("common:tabs.saved")} hasSettings />
             <OfflineBanner />
+            {entries.length > 0 && <ChosenTimeBanner />}
         </>
     );
 
     return (
-        <Screen layout="list" header={header}>
+        <Screen layout={entries.length === 0 ? "scroll" : "list"} header={header}>
             {entries.length === 0 ? (
                 <EmptyState
                     icon="heart-outline"
@@ -55,6 +53,7 @@ const Saved = ({ navigation }) => {
                             key={entry.key}
                             entry={entry}
                             statusOf={statusOf}
+                            at={at}
                             onRemove={() => removeWithUndo(entry)}
                         />
                     )}

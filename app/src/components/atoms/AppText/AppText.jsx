@@ -1,7 +1,13 @@
 import { Text } from "react-native";
 import { BAR_TEXT_SCALE, styles, useColorStyles, weightStyles } from "./styles";
 
-const MOST_GROWTH = { header: BAR_TEXT_SCALE, tab: BAR_TEXT_SCALE, pill: BAR_TEXT_SCALE, field: BAR_TEXT_SCALE };
+const MOST_GROWTH = {
+    header: BAR_TEXT_SCALE,
+    tab: BAR_TEXT_SCALE,
+    toast: BAR_TEXT_SCALE,
+    pill: BAR_TEXT_SCALE,
+    field: BAR_TEXT_SCALE,
+};
 
 /**
  * All of the app's text. Other props go to `Text`.

@@ -7,7 +7,7 @@ import { fontSizes } from "../../../theme/theme";
 // Tall enough that Chinese characters are not clipped.
 const LINE_HEIGHT = 1.4;
 
-/** The most that text grows in a header or the tab bar, where a word has no second line to go to. */
+/** The most that text grows in a header, the tab bar or a toast, which cannot scroll. */
 export const BAR_TEXT_SCALE = 1.5;
 
 const type = (size, fontWeight, most) => ({
@@ -27,6 +27,7 @@ export const styles = StyleSheet.create({
     caption: type(fontSizes.caption, "400"),
     tag: type(fontSizes.tag, "600"),
     header: type(fontSizes.title, "700", BAR_TEXT_SCALE),
+    toast: type(fontSizes.body, "400", BAR_TEXT_SCALE),
     tab: type(fontSizes.tag, "600", BAR_TEXT_SCALE),
     pill: { ...type(fontSizes.label, "700", BAR_TEXT_SCALE), letterSpacing: -0.3 },
     field: type(fontSizes.body, "400", BAR_TEXT_SCALE),

@@ -8,6 +8,8 @@ import { useStyles } from "./styles";
 
 const SHOWN_MS = 3000;
 const SHOWN_WITH_ACTION_MS = 8000;
+// These fit between the bars of a small phone at the largest text.
+const MOST_LINES = 8;
 
 const useToast = create(() => ({ toast: null }));
 const hideToast = () => useToast.setState({ toast: null });
@@ -17,6 +19,9 @@ const hideToast = () => useToast.setState({ toast: null });
  * @param {{ message: string, action?: { title: string, onPress: () => void } }} toast
  */
 export const showToast = (toast) => useToast.setState({ toast });
+
+/** @param {object} toast One that was given to `showToast` */
+export const isToastShown = (toast) => useToast.getState().toast === toast;
 
 /** Draws the current toast. The app mounts it once. */
 const Toast = () => {
@@ -39,12 +44,12 @@ const Toast = () => {
     return (
         <View style={[styles.place, { marginBottom: bottom }]}>
             <View role="alert" style={[styles.toast, !toast.action && styles.inert]}>
-                <AppText color="onAction" style={styles.message}>
+                <AppText variant="toast" numberOfLines={MOST_LINES} color="onAction" style={styles.message}>
                     {toast.message}
                 </AppText>
                 {toast.action && (
                     <Touchable onPress={act}>
-                        <AppText weight="bold" color="toastAction">
+                        <AppText variant="toast" weight="bold" color="toastAction">
                             {toast.action.title}
                         </AppText>
                     </Touchable>

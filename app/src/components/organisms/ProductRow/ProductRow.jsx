@@ -13,19 +13,18 @@ import { useProductFacts } from "./useProductFacts";
  * @param {object} props
  * @param {object} props.product
  * @param {(product: object) => void} props.onPress
- * @param {boolean} [props.isCompact] With a picture the size of an avatar, to line up with other cards
  */
-const ProductRow = ({ product, onPress, isCompact = false, ...rest }) => {
+const ProductRow = ({ product, onPress, ...rest }) => {
     const { t } = useTranslation("products");
     const { chain, price, month, channel } = useProductFacts(product);
     return (
         <ListCard
             testID="product-row"
-            picture={<ProductImage url={product.imageUrl} size={isCompact ? "small" : "medium"} />}
+            picture={<ProductImage url={product.imageUrl} size="medium" />}
             onPress={() => onPress(product)}
             {...rest}
         >
-            <AppText weight="bold">{product.name}</AppText>
+            <AppText variant="subtitle">{product.name}</AppText>
             <AppText variant="caption" color="muted">
                 {[chain, price].filter(Boolean).join(" · ")}
             </AppText>
