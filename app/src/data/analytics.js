@@ -7,6 +7,7 @@ import { useEffect } from "react";
 import { Platform } from "react-native";
 import { api } from "./api";
 import { serverNow } from "./clock";
+import { randomId } from "./randomId";
 import { preferences } from "./usePreferences";
 
 const SEND_EVERY_MS = 5000;
@@ -14,17 +15,19 @@ const MAX_QUEUED = 10 * EVENT_BATCH_SIZE;
 
 // In memory only: a count that is a little low costs less than a record of what someone did on their phone.
 let queue = [];
+// A batch is sent again whole, under its id, so that the server counts it once.
+let batch = null;
 const inTurn = oneAtATime();
 
 const sendQueue = async () => {
     // The diner may have opted out in another browser tab.
     await preferences.restore();
-    while (queue.length > 0 && onlineManager.isOnline()) {
-        const events = queue.slice(0, EVENT_BATCH_SIZE);
-        await api.post("/events", { events }).catch((error) => {
+    while ((batch || queue.length > 0) && onlineManager.isOnline()) {
+        batch ??= { id: randomId(), events: queue.splice(0, EVENT_BATCH_SIZE) };
+        await api.post("/events", batch).catch((error) => {
             if (error.kind !== "invalid") throw error;
         });
-        queue = queue.filter((event) => !events.includes(event));
+        batch = null;
     }
 };
 
@@ -53,7 +56,7 @@ export const useAnalytics = () => {
             focusManager.subscribe((isFocused) => isFocused || send()),
             onlineManager.subscribe((isOnline) => isOnline && sendSoon()),
             preferences.useValue.subscribe(({ analytics }) => {
-                if (!analytics) queue = [];
+                if (!analytics) [queue, batch] = [[], null];
             }),
             sendSoon.cancel,
         ];

@@ -37,6 +37,29 @@ test("events wait out a lost connection, and are sent once", async () => {
     ).toHaveLength(1);
 });
 
+test("a batch whose reply was lost is sent again whole, under the same id", async () => {
+    const { track, pass, requestsTo } = await start();
+    const { api } = require("../../../src/data/api");
+    const { post } = api;
+    const loseReply = async (...request) => {
+        await post(...request);
+        throw new Error("The reply was lost");
+    };
+    await pass(6000);
+    jest.spyOn(api, "post").mockImplementationOnce(loseReply);
+    track("share");
+    await pass(6000);
+    track("call");
+    await pass(6000);
+
+    const [lost, again, next] = requestsTo("POST /events")
+        .slice(-3)
+        .map(({ body }) => body);
+    expect(again).toEqual(lost);
+    expect([lost, next].map(({ events }) => events.map(({ name }) => name))).toEqual([["share"], ["call"]]);
+    expect(next.id).not.toBe(lost.id);
+});
+
 test("opting out drops the queue, even if the diner opts in again", async () => {
     const { screen, fireEventAsync, track, pass, batches } = await start({ url: "foodmap://settings" });
     const toggle = await screen.findByRole("switch", { name: "Share usage analytics" });
