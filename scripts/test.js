@@ -1,57 +1,84 @@
-// Runs every suite, or those named: npm test -- server postgres
-import { readdirSync } from "node:fs";
-import { createRequire } from "node:module";
+// Runs every suite, or those named, with one process for each core: npm test -- server postgres
+import { execFile } from "node:child_process";
 import { availableParallelism } from "node:os";
-import path from "node:path";
-import { setImmediate } from "node:timers/promises";
 import { startPostgres } from "./postgres.js";
-import { APP, fail, ROOT, runNode } from "./run.js";
+import { fail, ROOT } from "./run.js";
+import { fileJobs, phoneJobs, postgresJobs, WEB_BUILD_JOB } from "./testJobs.js";
 
-const nodeTest = (dir, { env, concurrency = availableParallelism() } = {}) => {
-    const files = readdirSync(path.join(ROOT, dir), { recursive: true })
-        .filter((file) => file.endsWith(".test.js"))
-        .map((file) => path.join(dir, file));
-    const args = ["--test", "--test-reporter=spec", `--test-concurrency=${concurrency}`, ...files];
-    return runNode(args, { env: { TEST_DATABASE_URL: undefined, ...env } });
+const { CI, TEST_DATABASE_URL, TEST_JOBS } = process.env;
+
+// Node's runner closes with "ℹ pass 3", and Jest with "Tests: 1 failed, 3 passed".
+const COUNTS = {
+    passed: /^(?:ℹ pass (\d+)|Tests: .*?(\d+) passed)/m,
+    failed: /^(?:ℹ fail (\d+)|Tests: .*?(\d+) failed)/m,
+    skipped: /^(?:ℹ skipped (\d+)|Tests: .*?(\d+) skipped)/m,
+};
+const SKIP_REASON = /^\s*﹣ .* # (.+)$/m;
+
+const totals = { passed: 0, failed: 0, skipped: 0 };
+const failures = [];
+
+const report = ({ name }, error, output, seconds) => {
+    const counts = Object.entries(COUNTS).flatMap(([outcome, pattern]) => {
+        const count = Number(pattern.exec(output)?.slice(1).join("") ?? 0);
+        totals[outcome] += count;
+        return count > 0 ? `${count} ${outcome}` : [];
+    });
+    const details = [...counts, `${seconds} s`, SKIP_REASON.exec(output)?.[1]].filter(Boolean);
+    console.log(`${error ? `\n${output}\n✖` : "✔"} ${name} (${details.join(", ")})`);
+    if (error) failures.push(name);
 };
 
-const onPostgres = async () => {
-    const { TEST_DATABASE_URL, CI } = process.env;
-    const postgres = TEST_DATABASE_URL ? { url: TEST_DATABASE_URL } : await startPostgres();
-    if (!postgres) {
-        console.log("PostgreSQL was not found: install it, or set TEST_DATABASE_URL.");
-        return CI === "true" ? false : undefined;
-    }
-    try {
-        return nodeTest("server/test", { env: { TEST_DATABASE_URL: postgres.url } });
-    } finally {
-        postgres.stop?.();
-    }
+const runJob = (job) =>
+    new Promise((resolve) => {
+        const env = { ...process.env, FORCE_COLOR: "0", ...job.env };
+        const startedAt = performance.now();
+        execFile(process.execPath, job.args, { cwd: job.cwd ?? ROOT, env, maxBuffer: Infinity }, (error, out, err) => {
+            report(job, error, out + err, Math.round((performance.now() - startedAt) / 1000));
+            resolve(!error);
+        });
+    });
+
+const findPostgres = async () => {
+    if (TEST_DATABASE_URL) return TEST_DATABASE_URL;
+    const postgres = await startPostgres();
+    if (postgres) process.on("exit", postgres.stop);
+    else console.log("PostgreSQL was not found: install it, or set TEST_DATABASE_URL.");
+    if (!postgres && CI === "true") failures.push("PostgreSQL");
+    return postgres?.url;
 };
 
-/** Each gives true when it passed, false when it failed, and undefined when it could not run. */
+/** Each gives its jobs. The longest suites come first. */
 const SUITES = {
-    core: () => nodeTest("core/test"),
-    server: () => nodeTest("server/test"),
-    postgres: onPostgres,
-    domain: () => nodeTest("app/test/domain"),
-    phone: () => runNode([createRequire(path.join(APP, "index.js")).resolve("jest/bin/jest")], { cwd: APP }),
-    e2e: () => runNode(["scripts/build.js", "--if-changed"]) && nodeTest("e2e", { concurrency: 1 }),
+    phone: phoneJobs,
+    e2e: () => [{ ...WEB_BUILD_JOB, next: fileJobs("e2e") }],
+    server: () => fileJobs("server/test"),
+    postgres: () => findPostgres().then((url) => (url ? postgresJobs(url) : [])),
+    domain: () => fileJobs("app/test/domain"),
+    core: () => fileJobs("core/test"),
 };
 
 const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES);
 const unknown = names.find((name) => !Object.hasOwn(SUITES, name));
 if (unknown) fail(`There is no suite "${unknown}". Choose from: ${Object.keys(SUITES).join(", ")}`);
 
-// Ctrl-C ends the running suite first, so that PostgreSQL is stopped before this script ends.
+// Exiting, unlike dying of the signal, stops PostgreSQL.
 process.on("SIGINT", () => process.exit(130));
 
-const summary = [];
-for (const name of names) {
-    console.log(`\n=== ${name}\n`);
-    const passed = await SUITES[name]();
-    summary.push(`${name.padEnd(10)}${{ true: "passed", false: "FAILED", undefined: "skipped" }[passed]}`);
-    if (passed === false) process.exitCode = 1;
-    await setImmediate();
+const waiting = (await Promise.all(names.map((name) => SUITES[name]()))).flat();
+const running = new Set();
+const slots = Number(TEST_JOBS) || availableParallelism();
+while (waiting.length > 0 || running.size > 0) {
+    for (const job of waiting.splice(0, slots - running.size)) {
+        const done = runJob(job).then((hasPassed) => {
+            if (hasPassed) waiting.unshift(...(job.next ?? []));
+            running.delete(done);
+        });
+        running.add(done);
+    }
+    await Promise.race(running);
 }
-console.log(`\n${summary.join("\n")}`);
+
+if (failures.length > 0) console.log(`\nFailed:\n${failures.map((name) => `  ${name}`).join("\n")}`);
+console.log(`\n${totals.passed} passed, ${totals.failed} failed, ${totals.skipped} skipped`);
+process.exitCode = failures.length > 0 ? 1 : 0;
