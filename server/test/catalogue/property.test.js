@@ -48,7 +48,7 @@ const stepsFrom = (seed, numRuns) => fc.sample(anyStep, { seed, numRuns, unbiase
 
 const importChannel = async (server, id) => {
     await write(server, (writing) =>
-        saveRecords(writing, "channels", [recordOf("channels", { id, hiddenUntilUsed: true })]),
+        saveRecords(writing, "channels", [recordOf("channels", { id, name: id, hiddenUntilUsed: true })]),
     );
     return { status: 200 };
 };
@@ -56,7 +56,7 @@ const importChannel = async (server, id) => {
 const perform = async (server, { action, kind, id, ids, fields, elapsedMs }) => {
     const { curator, urlOf, clock } = server;
     clock.advance(elapsedMs);
-    const record = recordOf(kind, { ...fields, id });
+    const record = recordOf(kind, { ...fields, id, name: id, title: id });
     const { status, body } = await {
         create: () => curator.post(urlOf(kind), record),
         replace: () => curator.put(urlOf(kind, record), record),

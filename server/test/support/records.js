@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 const SPOT = { address: "臺北市中正區測試路1號", lat: 25.04, lng: 121.51 };
 
 const DEFAULTS = {
-    channels: () => ({ name: `Test channel ${randomUUID()}`, videoPlatformUrl: "https://video.example/channel" }),
+    channels: () => ({ name: "Test channel", videoPlatformUrl: "https://video.example/channel" }),
     restaurants: () => ({
         name: "Test noodles",
         placeId: randomUUID(),
@@ -14,7 +14,7 @@ const DEFAULTS = {
         published: true,
     }),
     recommendations: () => ({ videoTitle: "Test video", videoUrl: "https://video.example/watch" }),
-    editions: () => ({ year: 2026, title: `Test awards ${randomUUID()}` }),
+    editions: () => ({ year: 2026, title: "Test awards" }),
     awardEntries: () => ({ category: "snack" }),
     unplacedWinners: () => ({ name: "Test stall", county: "tainan", category: "snack" }),
     products: () => ({

@@ -40,6 +40,9 @@ export const upload = (content, filename) => {
     return form;
 };
 
+// Where the default is taken, a number is added to it.
+const UNIQUE_NAMES = { channels: "name", editions: "title" };
+
 const bodyOf = ({ status, body }) => {
     assert.ok(status < 300, `${status} ${JSON.stringify(body)}`);
     return body;
@@ -71,7 +74,13 @@ export const testServer = async (t, { env: givenEnv, clock = testClock(), ...opt
         for (const [field, target] of Object.entries(KINDS[kind].references)) {
             references[field] = fields[field] ?? (await create(target)).id;
         }
-        return bodyOf(await curator.post(urlOf(kind), recordOf(kind, { ...references, ...fields })));
+        const record = recordOf(kind, { ...references, ...fields });
+        const name = UNIQUE_NAMES[kind];
+        let reply = await curator.post(urlOf(kind), record);
+        for (let number = 2; !(name in fields) && reply.body.fields?.[name]; number++) {
+            reply = await curator.post(urlOf(kind), { ...record, [name]: `${record[name]} ${number}` });
+        }
+        return bodyOf(reply);
     };
 
     /** Changes some fields of a record through the API, whatever its version. */
