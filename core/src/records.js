@@ -48,7 +48,8 @@ export const RECORD_SCHEMAS = {
         phone,
         nameEn: orKept(name),
         imageUrl: orKept(field.imageUrl),
-        awardOnly: flag.optional(),
+        // Null when its maker did not say. It is then off the Restaurants map only while it has an entry.
+        awardOnly: flag.nullish(),
         published: flag.default(false),
     }),
     recommendations: record({

@@ -32,7 +32,7 @@ export const combineFields = (survivor, loser) => {
         otherNames: names.filter((name) => !seen.has(nameKey(name)) && seen.add(nameKey(name))),
         imageUrl: survivor.imageUrl ?? loser.imageUrl,
         cuisine: survivor.cuisine === "other" ? loser.cuisine : survivor.cuisine,
-        awardOnly: survivor.awardOnly && loser.awardOnly,
+        awardOnly: loser.awardOnly === false ? false : survivor.awardOnly && loser.awardOnly,
         publishesWithEdition: survivor.publishesWithEdition && loser.publishesWithEdition,
     };
 };

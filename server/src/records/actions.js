@@ -29,7 +29,7 @@ const publishWinnersOfDrafts = async (writing, editions) => {
 /** Creates a record, and gives `{record, isNew}`. */
 export const create = async (writing, kind, input) => {
     await checkNameIsFree(writing.db, kind, input);
-    return createRecord(writing, kind, input);
+    return createRecord(writing, kind, kind === "restaurants" ? { awardOnly: null, ...input } : input);
 };
 
 /** Replaces a record, but for the `keptFields` that `input` leaves out. */

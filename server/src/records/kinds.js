@@ -21,7 +21,7 @@ const ALWAYS_SHOWN = {
     createdAt: instant,
     hoursUpdatedAt: instant.nullable(),
     isLatest: flag,
-    awardOnly: flag,
+    awardOnly: flag.nullable(),
     otherNames: z.array(z.string()),
 };
 
@@ -103,6 +103,7 @@ export const KINDS = {
 export const SYNCED_KINDS = Object.keys(KINDS).filter((kind) => kind !== "places");
 
 const toColumn = (field, value) => {
+    if (field === "awardOnly" && value === null) return null;
     if (FLAGS.has(field)) return Number(value ?? false);
     if (LISTS.has(field)) return JSON.stringify(value ?? []);
     if (value == null) return null;
@@ -110,9 +111,10 @@ const toColumn = (field, value) => {
 };
 
 const fromColumn = (field, value) => {
+    if (value === null) return null;
     if (FLAGS.has(field)) return value === 1;
     if (LISTS.has(field)) return JSON.parse(value);
-    return value !== null && INSTANTS.has(field) ? new Date(value).toISOString() : value;
+    return INSTANTS.has(field) ? new Date(value).toISOString() : value;
 };
 
 /** A record as its table holds it. */

@@ -30,7 +30,7 @@ const IS_SHOWN = {
     restaurants: (eb) =>
         eb("restaurants.published", "=", 1).and(
             eb.or([
-                eb("restaurants.awardOnly", "=", 0),
+                eb(eb.fn.coalesce("restaurants.awardOnly", eb.lit(0)), "=", eb.lit(0)),
                 hasChild(eb, "restaurants", "recommendations", "restaurantId"),
                 hasChild(eb, "restaurants", "awardEntries", "restaurantId", inPublishedEdition("awardEntries")),
             ]),

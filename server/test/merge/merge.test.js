@@ -12,7 +12,7 @@ test("a merge moves what the survivor lacks, and restoring the loser undoes it",
     const server = await testServer(t);
     const { create, curator, sync } = server;
     const survivor = await create("restaurants", { name: "春風樓", awardOnly: true, cuisine: "other" });
-    const loser = await create("restaurants", { name: "春風樓中餐廳 Spring Breeze" });
+    const loser = await create("restaurants", { name: "春風樓中餐廳 Spring Breeze", awardOnly: false });
     const { editionId } = await create("awardEntries", { restaurantId: survivor.id, category: "bowl" });
     await create("awardEntries", { restaurantId: loser.id, editionId, category: "snack" });
     await create("awardEntries", { restaurantId: loser.id, category: "dessert" });

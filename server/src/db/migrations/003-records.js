@@ -7,7 +7,7 @@ const NEW_COLUMNS = [
     ["restaurants", "nameEn", "text"],
     ["restaurants", "imageUrl", "text"],
     ["restaurants", "otherNames", "text", startingAs("[]")],
-    ["restaurants", "awardOnly", "smallint", startingAs(0)],
+    ["restaurants", "awardOnly", "smallint", (definition) => definition.defaultTo(0)],
     ["restaurants", "publishesWithEdition", "smallint", startingAs(0)],
     ["recommendations", "startSeconds", "integer"],
     ["editions", "guide", "text"],
