@@ -74,7 +74,7 @@ const pointNear = (centre, random) => {
 };
 
 /**
- * A spot on land, with its county and an invented address.
+ * A spot on land, with its county, its town and an invented address.
  * @param {ReturnType<import("./random.js").seededRandom>} random
  * @param {string} [county] Any, as likely as its cities are large, when left out
  */
@@ -85,6 +85,11 @@ export const sampleLocation = (random, county) => {
         const found = townAt(point);
         if (found?.county !== centre.county) continue;
         const street = `${random.pick(STREETS)}${1 + random.below(300)}號`;
-        return { ...point, county: centre.county, address: `${COUNTY_LABELS[centre.county].zh}${found.town}${street}` };
+        return {
+            ...point,
+            county: centre.county,
+            town: found.town,
+            address: `${COUNTY_LABELS[centre.county].zh}${found.town}${street}`,
+        };
     }
 };

@@ -9,7 +9,7 @@ import { write } from "../records/write.js";
  */
 export const storeSample = (context, sample) =>
     write(context, async (writing) => {
-        const places = sample.places.map((place) => ({ ...place, hoursUpdatedAt: place.updatedAt }));
+        const places = sample.places.map((place) => ({ ...place, hoursUpdatedAt: place.hours && place.updatedAt }));
         await saveRecords(writing, "places", places);
         for (const kind of CATALOGUE_KINDS) await saveRecords(writing, kind, sample[kind]);
     });

@@ -41,10 +41,32 @@ test("this year's edition is the latest, and a restaurant wins at most once in e
         [
             [2027, true],
             [2026, false],
+            [2025, false],
         ],
     );
     assert.equal(new Set(sample.awardEntries.map((entry) => entry.editionId + entry.restaurantId)).size, 150);
     assert.ok(sample.awardEntries.some(({ categoryLabel }) => categoryLabel));
+});
+
+test("a video has one channel and title, and visits different shops of one county in order", () => {
+    const videos = new Map();
+    for (const each of sample.recommendations) videos.set(each.videoUrl, [...(videos.get(each.videoUrl) ?? []), each]);
+    const counties = new Map(sample.restaurants.map(({ id, county }) => [id, county]));
+    const countDistinct = (stops, read) => new Set(stops.map(read)).size;
+
+    const tours = [...videos.values()].filter((stops) => stops.length > 1);
+    assert.ok(tours.some((stops) => stops.length === 6));
+    for (const stops of tours) {
+        assert.equal(
+            countDistinct(stops, (stop) => stop.channelId + stop.videoTitle + counties.get(stop.restaurantId)),
+            1,
+        );
+        assert.equal(
+            countDistinct(stops, (stop) => stop.restaurantId),
+            stops.length,
+        );
+        assert.ok(stops.every(({ startSeconds }, at) => startSeconds > (stops[at - 1]?.startSeconds ?? 0)));
+    }
 });
 
 test("at every hour some sample places are open, some closed and some unknown", () => {
