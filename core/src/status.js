@@ -5,12 +5,19 @@ import { STATUS_TTL_MS } from "./limits.js";
  * @property {string} placeId
  * @property {"open" | "closed" | "unknown" | "permanently_closed"} state
  * @property {string} todayHours
- * @property {string[]} weeklyHours Monday first
+ * @property {string[]} weeklyHours The ordinary week, Monday first
+ * @property {{ from: string, to: string | null, untilSoldOut: boolean }[][] | null} doubtfulShifts For each day of
+ *     `weeklyHours`, the shifts that may or may not be kept, or that have no known end
+ * @property {{ date: string, hours: string, reason: "holiday" | "closure" | "date" }[]} exceptions The days of the
+ *     next seven that differ from the ordinary week
+ * @property {"temporary" | "moved" | null} closure
+ * @property {string | null} closedUntil The closure's last day
  * @property {[number, string][] | null} changes Unix seconds and the state from then on; null when not known
  * @property {string | null} note
  * @property {"exact" | "caveat"} hoursKind
  * @property {string | null} hoursUpdatedAt
  * @property {boolean} holiday Whether today is a public holiday
+ * @property {{ date: string, name: string }[]} holidays The public holidays of today and the seven days after it
  * @property {string} fetchedAt
  */
 
@@ -39,8 +46,8 @@ export const nextChange = (status, ms) => {
 };
 
 /**
- * Whether a status may still be reused.
+ * Whether a status may still be reused. One from far in the future was made by a clock that has since been put back.
  * @param {OpenStatus} status
  * @param {number} ms Unix milliseconds, by the server's clock
  */
-export const isFresh = (status, ms) => ms - Date.parse(status.fetchedAt) < STATUS_TTL_MS;
+export const isFresh = (status, ms) => Math.abs(ms - Date.parse(status.fetchedAt)) < STATUS_TTL_MS;

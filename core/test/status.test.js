@@ -30,4 +30,5 @@ test("a status with no changes keeps its state", () => {
 test("a status is fresh for just under 15 minutes", () => {
     assert.equal(isFresh(status, Date.parse("2027-01-11T04:14:59Z")), true);
     assert.equal(isFresh(status, Date.parse("2027-01-11T04:15:00Z")), false);
+    assert.equal(isFresh(status, Date.parse("2027-01-10T04:00:00Z")), false);
 });

@@ -1,63 +1,70 @@
 import { STATUS_HORIZON_DAYS } from "../../../core/src/limits.js";
-import { clockText, DAY_MINUTES, DAY_MS, dayOf, startOfDay, weekdayOf } from "../../../core/src/taipeiTime.js";
-import { hoursOn } from "./evaluation/hoursOn.js";
+import { clockText, DAY_MINUTES, DAY_MS, dayOf, isoDateOf, weekdayOf } from "../../../core/src/taipeiTime.js";
+import { listChanges } from "./evaluation/changes.js";
+import { hoursOn, ordinaryHoursOn } from "./evaluation/hoursOn.js";
+import { closureOn } from "./rules/closures.js";
+import { CLOSED_DAY, END_OF_NIGHT, subtract } from "./spans.js";
 
-const spanText = ([from, to]) =>
-    `${clockText(from % DAY_MINUTES)}–${clockText(to > DAY_MINUTES ? to - DAY_MINUTES : to)}`;
+const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
-const hoursText = ({ open, possible }) => {
-    if (open.length > 0) return open.map(spanText).join(", ");
+const formatStart = (minutes) => clockText(minutes % DAY_MINUTES);
+const formatEnd = (minutes) => clockText(minutes > DAY_MINUTES ? minutes - DAY_MINUTES : minutes);
+
+const formatHours = ({ open, possible }) => {
+    if (open.length > 0) return open.map(([from, to]) => `${formatStart(from)}–${formatEnd(to)}`).join(", ");
     return possible.length > 0 ? "unknown" : "closed";
 };
 
-/** The instants, in Unix seconds, at which one list of each day's spans begins and ends, with days run together. */
-const edgesOf = (days, list, firstDay) => {
-    const edges = [];
-    days.forEach((hours, index) => {
-        const midnight = startOfDay(firstDay + index) / 1000;
-        for (const span of hours[list]) {
-            let [from, to] = [midnight + span[0] * 60, midnight + span[1] * 60];
-            const later = edges.at(-2) > to ? edges.splice(-2) : [];
-            while (edges.at(-1) >= from) [to, from] = [Math.max(to, edges.pop()), Math.min(from, edges.pop())];
-            edges.push(from, to, ...later);
-        }
+/** The parts of a day in which the shop may be open. Doubt that runs from midnight has no times worth showing. */
+const listDoubtfulShifts = ({ open, possible }, sellsOut) =>
+    (open === possible ? [] : subtract(possible, open))
+        .filter(([from]) => from > 0 && possible[0][0] > 0)
+        .map(([from, to]) => ({
+            from: formatStart(from),
+            to: to === END_OF_NIGHT ? null : formatEnd(to),
+            untilSoldOut: to === END_OF_NIGHT && sellsOut,
+        }));
+
+const explainException = (day, closures, calendar) => {
+    if (closureOn(closures, day)) return "closure";
+    return calendar.isHoliday(day) ? "holiday" : "date";
+};
+
+const PERMANENTLY_CLOSED = {
+    state: "permanently_closed",
+    todayHours: "closed",
+    weeklyHours: Array(7).fill("closed"),
+    doubtfulShifts: null,
+    exceptions: [],
+    changes: [],
+    closure: null,
+    closedUntil: null,
+};
+
+const evaluateWeek = ({ readings, closures, sellsOut }, ms, calendar) => {
+    const today = dayOf(ms);
+    // Yesterday's last shift may still be running, and the seven days end part of the way through an eighth.
+    const days = Array.from({ length: STATUS_HORIZON_DAYS + 2 }, (_, index) => today - 1 + index);
+    const hours = days.map((day) => (closureOn(closures, day) ? CLOSED_DAY : hoursOn(readings, day, calendar)));
+    const changes = listChanges(hours, today - 1);
+    const state = changes.findLast(([at]) => at * 1000 <= ms)?.[1] ?? "closed";
+
+    const ordinary = WEEKDAYS.map((weekday) => ordinaryHoursOn(readings, today - weekdayOf(today) + weekday, today));
+    const weeklyHours = ordinary.map(formatHours);
+    const doubtfulShifts = ordinary.map((day) => listDoubtfulShifts(day, sellsOut));
+    const exceptions = days.slice(1, -1).flatMap((day, index) => {
+        const text = formatHours(hours[index + 1]);
+        if (text === weeklyHours[weekdayOf(day)]) return [];
+        return { date: isoDateOf(day), hours: text, reason: explainException(day, closures, calendar) };
     });
-    return edges;
-};
-
-/** Every change of state, in order. After an odd number of a list's edges, its spans are running. */
-const changesOf = (days, firstDay) => {
-    const [open, possible] = [edgesOf(days, "open", firstDay), edgesOf(days, "possible", firstDay)];
-    const changes = [];
-    for (let opens = 0, possibles = 0; possibles < possible.length;) {
-        const at = Math.min(open[opens] ?? Infinity, possible[possibles]);
-        if (open[opens] === at) opens += 1;
-        if (possible[possibles] === at) possibles += 1;
-        const unlessOpen = possibles % 2 === 1 ? "unknown" : "closed";
-        changes.push([at, opens % 2 === 1 ? "open" : unlessOpen]);
-    }
-    return changes;
-};
-
-const timelineOf = (rules, ms, calendar) => {
-    // Yesterday's last shift may still be running.
-    const yesterday = dayOf(ms) - 1;
-    const days = [];
-    for (let day = yesterday; day <= yesterday + 1 + STATUS_HORIZON_DAYS; day += 1)
-        days.push(hoursOn(rules, day, calendar));
-
-    const weeklyHours = Array(7);
-    for (let index = 1; index <= 7; index += 1) {
-        const repeats = index > 1 && days[index] === days[index - 1];
-        weeklyHours[weekdayOf(yesterday + index)] = repeats
-            ? weeklyHours[weekdayOf(yesterday + index - 1)]
-            : hoursText(days[index]);
-    }
-    const changes = changesOf(days, yesterday);
     return {
-        state: changes.findLast(([at]) => at * 1000 <= ms)?.[1] ?? "closed",
+        state,
+        todayHours: formatHours(hours[1]),
         weeklyHours,
+        doubtfulShifts: doubtfulShifts.some((shifts) => shifts.length > 0) ? doubtfulShifts : null,
+        exceptions,
         changes: changes.filter(([at]) => at * 1000 > ms && at * 1000 <= ms + STATUS_HORIZON_DAYS * DAY_MS),
+        ...((state === "closed" && closureOn(closures, today)) || { closure: null, closedUntil: null }),
     };
 };
 
@@ -68,12 +75,14 @@ const timelineOf = (rules, ms, calendar) => {
  * @param {import("./calendar.js").Calendar} calendar
  * @returns {Omit<import("../../../core/src/status.js").OpenStatus, "placeId" | "hoursUpdatedAt" | "fetchedAt">}
  */
-export const statusOf = ({ rules, closure, note, hoursKind }, ms, calendar) => {
+export const statusOf = (schedule, ms, calendar) => {
     const today = dayOf(ms);
-    const { state, weeklyHours, changes } =
-        closure === "permanent"
-            ? { state: "permanently_closed", weeklyHours: Array(7).fill("closed"), changes: [] }
-            : timelineOf(rules, ms, calendar);
-    const holiday = calendar.isHoliday(today) === true;
-    return { state, todayHours: weeklyHours[weekdayOf(today)], weeklyHours, changes, note, hoursKind, holiday };
+    const isGone = schedule.closures.some(({ closure, from }) => closure === "permanent" && from <= today);
+    return {
+        ...(isGone ? PERMANENTLY_CLOSED : evaluateWeek(schedule, ms, calendar)),
+        note: schedule.note,
+        hoursKind: schedule.hoursKind,
+        holiday: calendar.isHoliday(today) === true,
+        holidays: calendar.listHolidays(today, today + STATUS_HORIZON_DAYS),
+    };
 };

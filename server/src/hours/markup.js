@@ -3,6 +3,13 @@ import { decodeHTMLStrict } from "entities";
 // Only tags by name, since people also write <closed on Monday>.
 const LINE_BREAKS = /(?:<\/?(?:br|p|div|li|ul|tr)(?:[ /][^<>]*)?>\s*)+/gi;
 const OTHER_TAGS = /<\/?(?:span|strong|b|em|font|a|table|tbody|td)(?: [^<>]*)?>/gi;
+const SPACED_LETTERS = /(?<!\p{sc=Han})\p{sc=Han}(?:[ \u3000]+\p{sc=Han})+(?!\p{sc=Han})/gu;
+
+/**
+ * A text without the spaces that line up a label's letters, as in 公 休 日.
+ * @param {string} text
+ */
+export const withoutLetterSpacing = (text) => text.replace(SPACED_LETTERS, (letters) => letters.replace(/\s/g, ""));
 
 /**
  * A text without the HTML that some open data files carry over from a web page's editor.

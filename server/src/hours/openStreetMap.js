@@ -1,69 +1,128 @@
 import { DAY_MINUTES } from "../../../core/src/taipeiTime.js";
+import { dayOfDate } from "./evaluation/dates.js";
 import { hoursOfRange } from "./rules/clockReading.js";
 import { UNREAD_RULES } from "./rules/rule.js";
-import { after, allOf, anyOf, EVERY_DAY, HOLIDAY, maskOfRun, nthInMonth, weekdays, yearly } from "./selectors.js";
+import {
+    after,
+    allOf,
+    anyOf,
+    EVERY_DAY,
+    HOLIDAY,
+    maskOfRun,
+    not,
+    nthInMonth,
+    once,
+    weekdays,
+    yearly,
+} from "./selectors.js";
 import { both, possibly, surely, UNKNOWN_DAY } from "./spans.js";
 
 const WEEKDAYS = ["Mo", "Tu", "We", "Th", "Fr", "Sa", "Su"];
 const MONTHS = ["Jan", "Feb", "Mar", "Apr", "May", "Jun", "Jul", "Aug", "Sep", "Oct", "Nov", "Dec"];
+const OTHER_WORDS = "PH SH off closed open unknown day days week easter sunrise sunset dawn dusk".split(" ");
+const SPELLINGS = new Map([...WEEKDAYS, ...MONTHS, ...OTHER_WORDS].map((word) => [word.toLowerCase(), word]));
 
-const listOf = (item) => `${item}(?: ?, ?${item})*`;
+const listOf = (item) => `${item}(?:,${item})*`;
 const WEEKDAY = `(?:${WEEKDAYS.join("|")})`;
 const MONTH = `(?:${MONTHS.join("|")})`;
+const YEAR = String.raw`20\d\d(?![\d:])`;
 const DATE = String.raw`\d\d?(?![\d:])`;
-const DATES = `${MONTH}(?: ${DATE})?(?: ?- ?(?:${MONTH}(?: ${DATE})?|${DATE}))?`;
-const DAYS = String.raw`(?:PH(?: [-+]1 day)?|${WEEKDAY}(?: ?- ?${WEEKDAY}|\[${listOf("(?:-[1-5]|[1-5](?:-[1-5])?)")}\])?)`;
-const TIMES = String.raw`\d\d?:\d\d(?: ?- ?\d\d?:\d\d\+?|\+)`;
+const NTH_DATE = String.raw`${WEEKDAY}\[-?[1-5]\]`;
+const END = `(?:${YEAR} )?${MONTH}(?: ${DATE})?`;
+// `Jan Tu[2]` is a date only as the end of a run. Alone it is a month and a weekday, which mean the same.
+const RUN = `(?:${END}(?: ${NTH_DATE})?-(?:${END}(?: ${NTH_DATE})?|${DATE})|${END}|${YEAR}(?:-${YEAR}|\\+)?)`;
+const DATES = `${RUN}(?:,(?:${RUN}|${DATE}(?:-${DATE})?))*`;
+const HOLIDAYS = "PH(?: ?[-+]1 day)?";
+const WEEKDAY_RUN = String.raw`${WEEKDAY}(?:-${WEEKDAY}|\[${listOf("(?:-[1-5]|[1-5](?:-[1-5])?)")}\])?`;
+const TIMES = String.raw`\d\d?:\d\d(?:-\d\d?:\d\d\+?|\+)`;
+const DAYS = `(?:(?<dates>${DATES}):? ?)?(?:(?<holidays>${HOLIDAYS}) (?=${WEEKDAY}))?(?:(?<days>${listOf(`(?:${HOLIDAYS}|${WEEKDAY_RUN})`)}):? ?)?`;
 const RULE = new RegExp(
-    ` ?(?:(${listOf(DATES)}):? ?)?(?:(${listOf(DAYS)}):? ?)?(24/7|${listOf(TIMES)})? ?(open|off|closed|unknown)? ?(?:"([^"]*)")? ?([;,]|$)`,
+    `${DAYS}(?<times>24/7|${listOf(TIMES)})? ?(?<state>open|off|closed|unknown)? ?(?:"(?<comment>[^"]*)")?(?<separator>[;,]|$)`,
     "y",
 );
-const KEYWORD = new RegExp(String.raw`^(?:24/7|off$|closed$)|\b(?:${WEEKDAY}|${MONTH}|PH)\b`);
-const UNSUPPORTED = /\b(?:week \d|SH\b|easter|sun(?:rise|set)|dawn|dusk)|\|\|/;
+/** A rule whose days can be read, although its times cannot. */
+const DAYS_ALONE = new RegExp(
+    String.raw`${DAYS}(?<= )\(?(?:\d\d?:|sun(?:rise|set)|dawn|dusk)[^;,A-Z|]*(?<separator>;|$)`,
+    "y",
+);
+const KEYWORD = new RegExp(
+    String.raw`^(?:24/7|off$|closed$)|\b(?:${WEEKDAY}|${MONTH}|[PS]H|easter|week|sunrise|sunset)\b|;.* off\b`,
+);
 const ALL_DAY = surely([[0, DAY_MINUTES]]);
 
-const itemsOf = (list) => list.split(/,(?![^[]*\])/).map((item) => item.trim());
+const splitList = (list) => list.split(/,(?![^[]*\])/);
 
-const selectorOfDates = (item) => {
-    const [from, to = from] = item.split("-").map((end) => end.trim().split(" "));
-    const [lastMonth, lastDate = 31] = MONTHS.includes(to[0]) ? to : [from[0], to[0]];
-    const written = (month, date) => (MONTHS.indexOf(month) + 1) * 100 + Number(date);
-    return yearly(written(from[0], from[1] ?? 1), written(lastMonth, lastDate));
+/** One end of a run of dates. What it leaves out comes from the end before it. */
+const readEnd = (text, before) => {
+    const words = text.split(" ");
+    const month = MONTHS.findIndex((name) => words.includes(name)) + 1;
+    const year = Number(words.find((word) => /^\d{4}$/.test(word)) ?? 0);
+    const date = Number(words.find((word) => /^\d\d?$/.test(word)) ?? 0);
+    const nth = words.find((word) => word.endsWith("]"));
+    return { year: year || (month ? 0 : before?.year), month: month || (year ? 0 : before?.month), date, nth };
 };
 
-const positionsOf = (list) =>
+const selectRun = (from, to) => {
+    const earliest = ({ date, nth }) => date || (nth && !nth.includes("-") ? 7 * parseInt(nth.slice(3)) - 6 : 1);
+    const latest = ({ date, nth }) => date || (nth && !nth.includes("-") ? 7 * parseInt(nth.slice(3)) : 31);
+    const lastYear = to.year || from.year + (to.month < from.month ? 1 : 0);
+    const run = from.year
+        ? once(dayOfDate(from.year, from.month || 1, earliest(from)), dayOfDate(lastYear, to.month || 12, latest(to)))
+        : yearly(from.month * 100 + earliest(from), to.month * 100 + latest(to));
+    const nthDate = ({ month, nth }) => allOf(yearly(month * 100 + 1, month * 100 + 31), selectDays(nth));
+    const beforeStart = from.nth ? [not(after(nthDate(from), -30, -1))] : [];
+    const afterEnd = to.nth ? [not(after(nthDate(to), 1, 30))] : [];
+    return allOf(run, ...beforeStart, ...afterEnd);
+};
+
+const selectDates = (list) => {
+    let before;
+    const runs = splitList(list).map((item) => {
+        if (item.endsWith("+")) return once(dayOfDate(parseInt(item), 1, 1), Infinity);
+        const [first, last] = item.split(/-(?![^[]*\])/);
+        const from = readEnd(first, before);
+        from.year ||= before?.year;
+        before = last ? readEnd(last, from) : from;
+        const run = selectRun(from, before);
+        before = { ...before, year: before.year || from.year };
+        return run;
+    });
+    return anyOf(...runs);
+};
+
+const readPositions = (list) =>
     list.split(",").flatMap((item) => {
         const [from, to = from] = item.split(/(?<=\d)-/).map(Number);
         return Array.from({ length: to - from + 1 }, (_, index) => from + index);
     });
 
-const selectorOfDays = (item) => {
+const selectDays = (item) => {
     if (item.startsWith("PH")) return item === "PH" ? HOLIDAY : after(HOLIDAY, parseInt(item.slice(2)));
     const first = WEEKDAYS.indexOf(item.slice(0, 2));
-    if (item.endsWith("]")) return allOf(weekdays(1 << first), nthInMonth(positionsOf(item.slice(3, -1))));
+    if (item.endsWith("]")) return allOf(weekdays(1 << first), nthInMonth(readPositions(item.slice(3, -1))));
     return weekdays(maskOfRun(first, WEEKDAYS.indexOf(item.slice(-2))));
 };
 
-const timeOf = (text) => ({ hour: parseInt(text), minute: Number(text.trim().slice(-2)), isPadded: true });
+const selectAll = ({ dates, holidays, days }) => {
+    const selectors = [];
+    if (dates) selectors.push(selectDates(dates));
+    if (holidays) selectors.push(selectDays(holidays));
+    if (days) selectors.push(anyOf(...splitList(days).map(selectDays)));
+    return selectors.length > 0 ? allOf(...selectors) : EVERY_DAY;
+};
 
-const hoursOfTimes = (item) => {
-    const [from, to] = item.replace("+", "").split("-").map(timeOf);
-    const hours = hoursOfRange({ from, to });
+const readTime = (text) => ({ hour: parseInt(text), minute: Number(text.slice(-2)), isPadded: true });
+
+const readShift = (item) => {
+    const [from, to] = item.replace("+", "").split("-").map(readTime);
+    // By the standard, an end that equals its start is a day later.
+    const isWholeDay = from.hour === to?.hour && from.minute === to.minute;
+    const hours = hoursOfRange({ from, to: isWholeDay ? { ...to, isNextDay: true } : to });
     return item.endsWith("+") ? both(hours, hoursOfRange({ from })) : hours;
 };
 
-const hoursOf = (times) => {
-    if (!times || times === "24/7") return ALL_DAY;
-    const hours = times.split(",").map(hoursOfTimes).reduce(both);
-    return hours.open.length > 0 ? hours : UNKNOWN_DAY;
-};
-
-const ruleOf = ([, dates, days, times, state, comment], isAdditional) => {
-    const selectors = [];
-    if (dates) selectors.push(anyOf(...itemsOf(dates).map(selectorOfDates)));
-    if (days) selectors.push(anyOf(...itemsOf(days).map(selectorOfDays)));
-    const when = selectors.length > 0 ? allOf(...selectors) : EVERY_DAY;
-    const hours = hoursOf(times);
+const readRule = ({ times, state, comment }, when, isAdditional) => {
+    const hours = !times || times === "24/7" ? ALL_DAY : times.split(",").map(readShift).reduce(both);
     if (state === "off" || state === "closed") {
         return times ? { when, effect: "pause", spans: hours.possible } : { when, effect: "closed" };
     }
@@ -72,28 +131,57 @@ const ruleOf = ([, dates, days, times, state, comment], isAdditional) => {
     return { when, effect: isAdditional ? "add" : "replace", hours: isUnknown ? possibly(hours.possible) : hours };
 };
 
+/** The value in the one spelling that the patterns know, and whether all its words are OpenStreetMap's. */
+const normalize = (value) => {
+    let hasOtherWords = false;
+    const respell = (word) => {
+        hasOtherWords ||= !SPELLINGS.has(word.toLowerCase());
+        return SPELLINGS.get(word.toLowerCase()) ?? word;
+    };
+    const tidy = (part) =>
+        part
+            .normalize("NFKC")
+            .replace(/\p{L}+/gu, respell)
+            .replace(/[~–—]/g, "-")
+            .replace(/\s*\n\s*/g, ";")
+            .replace(/\s+/g, " ")
+            .replace(/ ?([-,;]) ?/g, "$1");
+    const text = value.replace(/("[^"]*")|[^"]+/g, (part, comment) => comment ?? tidy(part));
+    return { text, hasOtherWords };
+};
+
+const matchAt = (pattern, text, index) => {
+    pattern.lastIndex = index;
+    const match = pattern.exec(text);
+    return match && { ...match.groups, end: pattern.lastIndex };
+};
+
 /**
  * Reads OpenStreetMap's `opening_hours` syntax, where a later rule replaces an earlier one.
+ * A rule that cannot be read makes its days unknown, or all days when they cannot be read either.
  * @param {string} value
- * @returns {{ rules: import("./rules/rule.js").Rule[], comments: string[] } | null} Null for any other text
+ * @returns {{ rules: import("./rules/rule.js").Rule[], comments: string[] } | null} Null for free text
  */
 export const readOpenStreetMap = (value) => {
-    if (!KEYWORD.test(value)) return null;
-    // With single spaces, RULE has no run of them to backtrack over.
-    const text = value.replace(/ {2,}/g, " ");
-    if (UNSUPPORTED.test(text)) return { rules: UNREAD_RULES, comments: [] };
+    if (!/[a-z]{2}|24\/7/i.test(value)) return null;
+    const { text, hasOtherWords } = normalize(value);
+    const first = matchAt(RULE, text, 0);
+    const startsWithRule = first?.separator === ";" && first.days && first.times;
+    if (!KEYWORD.test(text) || (hasOtherWords && !startsWithRule)) return null;
+
     const rules = [];
     const comments = [];
-    let isAdditional = false;
-    for (RULE.lastIndex = 0; RULE.lastIndex < text.length;) {
-        const match = RULE.exec(text);
-        if (!match) return null;
-        const [, dates, days, times, state, comment, separator] = match;
-        // In `Mo-Fr 11:00-14:00; 17:00-21:00` the second range is a second shift, as in free text.
-        if (!dates && !days && (rules.length > 0 ? state !== "off" || !times : !times && !state)) return null;
-        rules.push(ruleOf(match, isAdditional));
-        if (comment) comments.push(comment);
-        isAdditional = separator === ",";
+    for (let index = 0, previous; index < text.length; index = previous.end) {
+        const rule = matchAt(RULE, text, index) ?? matchAt(DAYS_ALONE, text, index);
+        if (!rule) return { rules: UNREAD_RULES, comments };
+        // In `Mo-Fr 11:00-14:00; 17:00-21:00` mappers mean a second shift on the same days.
+        const isSecondShift = previous && !rule.dates && !rule.days && rule.times && !rule.state;
+        const when = isSecondShift ? (rules.at(-1)?.when ?? EVERY_DAY) : selectAll(rule);
+        const isEmpty = rule.end - index === rule.separator.length;
+        if (!("times" in rule)) rules.push({ when, effect: "replace", hours: UNKNOWN_DAY });
+        else if (!isEmpty) rules.push(readRule(rule, when, isSecondShift || previous?.separator === ","));
+        if (rule.comment) comments.push(rule.comment);
+        previous = rule;
     }
     return { rules, comments };
 };

@@ -1,15 +1,20 @@
 import { MAX_HOURS_LENGTH } from "../../../core/src/limits.js";
+import { dayOf } from "../../../core/src/taipeiTime.js";
 import { characterCount, tidyText } from "../../../core/src/text.js";
 import { foldHours } from "./fold.js";
 import { readBlocks } from "./grammar/blocks.js";
+import { readClosures } from "./grammar/closures.js";
 import { readDates } from "./grammar/dates.js";
+import { listReadings } from "./grammar/headings.js";
+import { readNames } from "./grammar/names.js";
 import { readPhrases } from "./grammar/phrases.js";
 import { readStatements } from "./grammar/statements.js";
 import { readTimes } from "./grammar/times.js";
 import { readWeekdays } from "./grammar/weekdays.js";
-import { withoutMarkup } from "./markup.js";
+import { withoutLetterSpacing, withoutMarkup } from "./markup.js";
 import { noteOf } from "./note.js";
 import { readOpenStreetMap } from "./openStreetMap.js";
+import { closureOn, listClosures } from "./rules/closures.js";
 import { UNREAD_RULES } from "./rules/rule.js";
 import { rulesOf } from "./rules/rulesOf.js";
 import { HOLIDAY, involves, maskOf } from "./selectors.js";
@@ -18,20 +23,24 @@ import { tokenize } from "./tokenize.js";
 
 /**
  * @typedef {object} Schedule What an hours text says. It is plain data, and holds for any date.
- * @property {import("./rules/rule.js").Rule[]} rules
+ * @property {import("./rules/rule.js").Rule[][]} readings The rules of each way to read it. Most texts have one.
+ * @property {import("./rules/closures.js").Closure[]} closures
  * @property {boolean} understood False when the text leaves some ordinary days or hours unknown
- * @property {"permanent" | "temporary" | null} closure Temporary includes a shop that has moved
+ * @property {boolean} sellsOut The shop says that it closes when it has sold out
  * @property {string | null} note
  * @property {"exact" | "caveat"} hoursKind
  */
 
-const unread = (note, closure = null) => ({
-    rules: UNREAD_RULES,
-    understood: closure !== null,
-    closure,
-    note,
+/** @type {Schedule} */
+const NO_HOURS = {
+    readings: [UNREAD_RULES],
+    closures: [],
+    closure: null,
+    understood: false,
+    sellsOut: false,
+    note: null,
     hoursKind: "exact",
-});
+};
 
 const FEAST_KINDS = new Set(["holiday", "longWeekend", "newYearDays", "after"]);
 
@@ -43,7 +52,7 @@ const isDoubtful = ({ when, effect, hours }) => {
     return (isUnknown || involves(when, ({ kind }) => kind === "someOf")) && !isFeast(when);
 };
 
-const isUnderstood = (rules) => {
+const hasNoDoubt = (rules) => {
     if (!rules.some(isDoubtful)) return true;
     const settled = maskOf(
         rules.flatMap(({ effect, when }) => (effect === "hours" || effect === "closed" ? when : [])),
@@ -58,28 +67,30 @@ const isBeyondTheWeek = ({ when }) => involves(when, ({ mask, of }) => !mask && 
 const isDated = ({ season, days = [] }) =>
     season !== undefined || days.some((selector) => !selector.mask && selector !== HOLIDAY);
 
-const scheduleOfOpenStreetMap = ({ rules, comments }, text) => {
-    const understood = isUnderstood(rules);
+const parseOpenStreetMap = ({ rules, comments }, text) => {
+    const understood = hasNoDoubt(rules);
     const note = understood && !rules.some(isBeyondTheWeek) ? comments.join("; ") || null : text;
-    return { rules, understood, closure: null, note, hoursKind: "exact" };
+    return { ...NO_HOURS, readings: [rules], understood, note };
 };
 
-const scheduleOfFreeText = (text) => {
+const parseFreeText = (text, writtenDay) => {
     const { folded, sourceIndex } = foldHours(text);
-    const tokens = readStatements(readPhrases(readWeekdays(readTimes(readDates(tokenize(folded))))));
+    const words = readNames(tokenize(folded));
+    const tokens = readStatements(readPhrases(readClosures(readWeekdays(readTimes(readDates(words, writtenDay))))));
     const statements = tokens.map(({ meaning }) => meaning);
-    const closures = statements.filter(({ kind }) => kind === "gone").map(({ closure }) => closure);
-    if (closures.length > 0) return unread(text, closures.includes("temporary") ? "temporary" : "permanent");
+    const { closures, rules: closureRules } = listClosures(statements);
+    const layouts = listReadings(tokens).map(readBlocks);
+    const readings = layouts.map((layout) => rulesOf(layout, closureRules));
 
-    const { blocks, others } = readBlocks(statements);
-    const rules = rulesOf({ blocks, others });
-    const needsWholeText = blocks.length === 0 || blocks.some((block) => isDated(block) || !isSettled(block.hours));
-    const understood = isUnderstood(rules);
+    const isWhole = readings.length === 1 && hasNoDoubt(readings[0]);
+    const needsWholeText = !isWhole || closures.length > 0 || layouts[0].blocks.some(isDated);
     return {
-        rules,
-        understood,
-        closure: null,
-        note: (!needsWholeText && noteOf(text, tokens, sourceIndex)) || (needsWholeText || !understood ? text : null),
+        readings,
+        closures,
+        closure: closureOn(closures, writtenDay)?.closure ?? null,
+        understood: isWhole || closures.some(({ from, to }) => from <= writtenDay && writtenDay <= to),
+        sellsOut: words.some(({ meaning }) => meaning.isSoldOut),
+        note: needsWholeText ? text : noteOf(text, tokens, sourceIndex),
         hoursKind: statements.some(({ isCaveat }) => isCaveat) ? "caveat" : "exact",
     };
 };
@@ -88,35 +99,39 @@ const scheduleOfFreeText = (text) => {
  * Reads opening hours, as free text or in OpenStreetMap's syntax. It never throws: what it cannot
  * settle is unknown, and so is a text that is empty or over the length limit.
  * @param {string | null} [hoursText]
+ * @param {number} [writtenAt] Unix milliseconds. A date with no year takes the year nearest to it.
  * @returns {Schedule}
  */
-export const parseHours = (hoursText) => {
+export const parseHours = (hoursText, writtenAt = Date.now()) => {
     const written = tidyText(hoursText ?? "");
-    if (written.length > MAX_HOURS_LENGTH && characterCount(written) > MAX_HOURS_LENGTH) return unread(null);
-    const text = withoutMarkup(written).trim();
-    if (text === "") return unread(null);
+    if (written.length > MAX_HOURS_LENGTH && characterCount(written) > MAX_HOURS_LENGTH) return NO_HOURS;
+    const text = withoutLetterSpacing(withoutMarkup(written)).trim();
+    if (text === "") return NO_HOURS;
     const mapped = readOpenStreetMap(text);
-    return mapped ? scheduleOfOpenStreetMap(mapped, text) : scheduleOfFreeText(text);
+    return mapped ? parseOpenStreetMap(mapped, text) : parseFreeText(text, dayOf(writtenAt));
 };
-
-/**
- * Whether a text, such as the name 阿明小吃(已歇業), says that the shop is closed for good, or closed for now or moved.
- * @param {string | null} [text]
- * @returns {"permanent" | "temporary" | null}
- */
-export const closureOf = (text) => parseHours(text).closure;
 
 /**
  * Whether a text gives a whole ordinary week, or states a closure.
  * @param {string | null} [text]
+ * @param {number} [writtenAt] Unix milliseconds
  */
-export const isReadable = (text) => parseHours(text).understood;
+export const isReadable = (text, writtenAt) => parseHours(text, writtenAt).understood;
 
 /**
- * The closure that a text states, if any.
+ * The closure that a text, such as the name 阿明小吃(已歇業), says is in force when it is written.
+ * @param {string | null} [text]
+ * @param {number} [writtenAt] Unix milliseconds
+ * @returns {{ closure: "permanent" | "temporary" | "moved", closedUntil: string | null } | null}
+ */
+export const findClosure = (text, writtenAt = Date.now()) =>
+    closureOn(parseHours(text, writtenAt).closures, dayOf(writtenAt));
+
+/**
+ * Whether a text says that the shop is closed for good, or closed for now or moved.
  * @param {string | null} [text]
  */
-export const findClosure = (text) => {
-    const { closure } = parseHours(text);
-    return closure && { closure, closedUntil: null };
+export const closureOf = (text) => {
+    const { closure = null } = findClosure(text) ?? {};
+    return closure === "moved" ? "temporary" : closure;
 };

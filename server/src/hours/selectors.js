@@ -55,8 +55,8 @@ export const yearly = (from, to = from) => ({ kind: "yearly", from, to });
 /** As `yearly`, in the lunar calendar. */
 export const lunarYearly = (from, to = from) => ({ kind: "lunarYearly", from, to });
 
-/** A run of days that happens once, counted as `dayOf` does. */
-export const once = (from, to) => ({ kind: "once", from, to });
+/** A run of days that happens once, counted as `dayOf` does. Either end may be infinite. */
+export const once = (from, to = from) => ({ kind: "once", from, to });
 
 /** Days around the Lunar New Year: 1 is 初一, and 0 is 除夕. */
 export const newYearDays = (from, to = from) => ({ kind: "newYearDays", from, to });

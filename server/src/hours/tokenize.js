@@ -4,7 +4,7 @@ import TIME_WORDS from "./vocabulary/times.js";
 
 /**
  * @typedef {object} Token
- * @property {string} kind
+ * @property {string} kind One of tokenKinds.js
  * @property {number} start Where it lies in the folded text
  * @property {number} end
  * @property {object} meaning Its vocabulary entry, or the value of its digits
@@ -14,6 +14,7 @@ const HAN_DIGITS = "一二三四五六七八九";
 const REPUBLIC_YEAR_OFFSET = 1911;
 const LATIN = /[a-z]/;
 const OTHER = { kind: "other" };
+const CONTACT = { kind: "other", isHarmless: true };
 
 const hanValue = (digit) => (digit ? HAN_DIGITS.indexOf(digit) + 1 : 0);
 
@@ -35,16 +36,19 @@ const DIGIT_SHAPES = [
     [/24 ?(?:個?小時|h(?:ou)?rs?|h(?![a-z]))(?! ?[前內網客])|24[/x]7(?!\d)/y, () => ({ kind: "allDay" })],
     [/(20\d\d|1[01]\d) ?[-/.年] ?(1[0-2]|0?[1-9]) ?[-/.月] ?([0-3]?\d)(?![\d:]) ?[日號]?/y, date],
     // Telephone numbers: nine digits or more, so that 0900-2100 is not one.
-    [/(?:0\d{1,2}[-) ] ?\d{3,4}[- ]?\d{4}|09\d\d[- ]?\d{3}[- ]?\d{3}|0800-\d{3}-?\d{3})(?![\d:])/y, () => OTHER],
+    [/(?:0|886[- ]?0?)(?:[-) ]{0,2}\d){5,6}[- ]?\d{3}(?![\d:]|-\d)/y, () => CONTACT],
+    [/(?<=(?:電話|專線|傳真|tel|phone|fax)[.: ]{0,3})[2-9]\d{2,3}[- ]?\d{4}(?![\d:])/y, () => CONTACT],
     // 11:0014:30 is two times whose dash was lost, but 14:300 is a slip.
     [/(\d\d?) ?:[ :.~]?([0-5]\d|0)(?=\d\d? ?:|\d{4}|[^\d:]|:(?!\d)|$)/y, clock],
     [/\d{1,4}:\d{1,3}(?![\d:])/y, () => ({ kind: "clock", hour: NaN, minute: NaN })],
+    // The keys beside the colon are typed for it.
     [
-        /(\d\d?)(?:\.([0-5][05])|;([03]0))(?![\d:])/y,
+        /(\d\d?)(?:\.([0-5][05])|[;l]([03]0))(?![\d:])/y,
         ([all, hour, dotted, other]) => clock([all, hour, dotted ?? other]),
     ],
     [/(?<!(?:^|[^/\d])\d\d?[-~])()(1[0-2]|0?[1-9])\/(3[01]|[12]\d|0?[1-9])(?![\d:])/y, date],
     [/([0-2]\d|[5-9])([0-5]\d)(?=(?:\d{4})?(?!\d))/y, (match) => ({ ...clock(match), kind: "compact" })],
+    [/\d{1,3} ?(?:[人元歲樓份位]|年(?! ?[\d初]))/y, () => OTHER],
     [/\d+/y, ([digits]) => ({ kind: "number", value: +digits, isPadded: digits.length === 2 && digits[0] === "0" })],
 ];
 
@@ -61,7 +65,8 @@ const OTHER_SHAPES = [
     [/廿([一二三四五六七八九])?/y, ([, ones]) => numeral(20 + hanValue(ones))],
     [/[一二三四五六七八九]/y, ([digit]) => numeral(hanValue(digit))],
     [/零/y, () => ({ kind: "numeral", value: 0 })],
-    [/(?:https?:|www\.)[!-~]+|[a-z]+|\p{L}/uy, () => OTHER],
+    [/(?:https?:|www\.)[\w./:?=&%#@+~-]+/y, () => CONTACT],
+    [/[a-z]+|\p{L}/uy, () => OTHER],
 ];
 
 const newNode = () => ({ next: new Map(), entries: [] });
@@ -112,8 +117,7 @@ const tokenAt = (text, start) => {
 };
 
 /**
- * Cuts a folded text into words, numbers and marks. Spaces and emoji yield nothing, and a run of
- * words that the vocabulary lacks is one token of kind `other`.
+ * Cuts a folded text into words, numbers and marks. Spaces and emoji yield nothing.
  * @param {string} text
  * @returns {Token[]}
  */
@@ -121,9 +125,7 @@ export const tokenize = (text) => {
     const tokens = [];
     for (let index = 0; index < text.length;) {
         const token = tokenAt(text, index);
-        const last = tokens.at(-1);
-        if (token?.kind === "other" && last?.kind === "other") last.end = token.end;
-        else if (token) tokens.push(token);
+        if (token) tokens.push(token);
         index = token?.end ?? index + 1;
     }
     return tokens;

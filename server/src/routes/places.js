@@ -3,8 +3,9 @@ import * as z from "zod";
 import { OPEN_STATES } from "../../../core/src/enums.js";
 import { failsWith, instant, optionalText, orNull } from "../../../core/src/fields.js";
 import { MAX_HOURS_LENGTH, STATUS_BATCH_SIZE } from "../../../core/src/limits.js";
+import { dayOf } from "../../../core/src/taipeiTime.js";
 import { statusOf } from "../hours/evaluate.js";
-import { loadCalendar } from "../hours/calendar.js";
+import { describeTableEnd, loadCalendar } from "../hours/calendar.js";
 import { parseHours } from "../hours/parse.js";
 import { PUBLIC } from "../http/access.js";
 import { LIST_QUERY } from "../http/queries.js";
@@ -17,10 +18,19 @@ const HOURS = z.object({
     state: z.enum(OPEN_STATES),
     todayHours: z.string(),
     weeklyHours: z.array(z.string()).length(7),
+    doubtfulShifts: z
+        .array(z.array(z.object({ from: z.string(), to: z.string().nullable(), untilSoldOut: z.boolean() })))
+        .nullable(),
+    exceptions: z.array(
+        z.object({ date: z.string(), hours: z.string(), reason: z.enum(["holiday", "closure", "date"]) }),
+    ),
+    closure: z.enum(["temporary", "moved"]).nullable(),
+    closedUntil: z.string().nullable(),
     changes: z.array(z.tuple([z.int(), z.enum(OPEN_STATES)])).nullable(),
     note: z.string().nullable(),
     hoursKind: z.enum(["exact", "caveat"]),
     holiday: z.boolean(),
+    holidays: z.array(z.object({ date: z.string(), name: z.string() })),
 });
 
 const STATUS = {
@@ -63,6 +73,8 @@ const NEEDS_HOURS = {
 const placeRoutes = async (app, context) => {
     const { clock, settings } = context;
     const calendar = loadCalendar(settings.dataDir);
+    const tableEnd = describeTableEnd(calendar, dayOf(clock()));
+    if (tableEnd) app.log.warn(tableEnd);
     const places = await openPlaces(context, app.log);
     const replyFor = statusReplies({ ...context, places, calendar });
     const listNeedingHours = needsHoursList({ ...context, places, calendar });
@@ -79,8 +91,9 @@ const placeRoutes = async (app, context) => {
     );
 
     app.post("/curator/hours-preview", { schema: PREVIEW }, async ({ body: { text, at } }) => {
-        const schedule = parseHours(text);
-        return { ...statusOf(schedule, at ? Date.parse(at) : clock(), calendar), understood: schedule.understood };
+        const ms = at ? Date.parse(at) : clock();
+        const schedule = parseHours(text, ms);
+        return { ...statusOf(schedule, ms, calendar), understood: schedule.understood };
     });
 
     app.get("/curator/needs-hours", { schema: NEEDS_HOURS }, ({ query }) => listNeedingHours(query));

@@ -115,6 +115,13 @@ test("months bound the hours", () => {
     }
 });
 
+test("a season may run on into the next year", () => {
+    assertStates("4至9月 10:00-20:00；10月至翌年3月 10:00-18:00", {
+        "2027-01-11 12:00": "open",
+        "2027-01-11 19:00": "closed",
+    });
+});
+
 test("between summer and winter, only the hours that they share are sure", () => {
     assertStates("夏季10:00-20:00 冬季10:00-18:00", {
         "2027-07-01 19:00": "open",

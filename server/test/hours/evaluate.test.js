@@ -46,9 +46,12 @@ test("the process's time zone changes nothing", (context) => {
     })) {
         process.env.TZ = zone;
         assertStates("11:00–14:00", { "2027-01-11 12:00": "open", "2027-01-11 04:00": "closed" });
-        const { weeklyHours, todayHours } = statusAt("11:00–14:00 大年初一公休", newYear);
+        const { exceptions, todayHours } = statusAt("11:00–14:00 大年初一公休", newYear);
         assert.equal(todayHours, "closed");
-        assert.equal(weeklyHours.filter((hours) => hours === "closed").length, 1);
+        assert.deepEqual(
+            exceptions.map(({ date }) => date),
+            [newYear],
+        );
     }
 });
 
@@ -75,14 +78,44 @@ test("shifts that meet at midnight are one opening", () => {
     ]);
 });
 
-test("the week is Monday first, and each day is its next occurrence", () => {
+test("the week is the ordinary one, and the days that differ from it are dated exceptions", () => {
+    const withHoliday = statusAt("平日09:00~18:00、假日09:00~20:00", "2027-02-25");
+    assert.deepEqual(withHoliday.weeklyHours, [...Array(5).fill("09:00–18:00"), "09:00–20:00", "09:00–20:00"]);
+    assert.deepEqual(withHoliday.exceptions, [{ date: "2027-03-01", hours: "09:00–20:00", reason: "holiday" }]);
+
     const text = "11:00-20:00 每月第二個週一公休";
-    assert.equal(statusAt(text, "2027-01-10").weeklyHours[0], "closed");
-    assert.equal(statusAt(text, "2027-01-11").weeklyHours[0], "closed");
-    assert.equal(statusAt(text, "2027-01-12").weeklyHours[0], "11:00–20:00");
+    for (const date of ["2027-01-05", "2027-01-11"]) {
+        assert.deepEqual(statusAt(text, date).weeklyHours, Array(7).fill("11:00–20:00"));
+        assert.deepEqual(statusAt(text, date).exceptions, [{ date: "2027-01-11", hours: "closed", reason: "date" }]);
+    }
+    assert.equal(statusAt(text, "2027-01-11").todayHours, "closed");
+    for (const date of ["2027-01-04", "2027-01-12"]) assert.deepEqual(statusAt(text, date).exceptions, []);
+});
+
+test("the ordinary week is that of today's season", () => {
+    const { weeklyHours, exceptions } = statusAt("4-9月 10:00-20:00，10-3月 10:00-18:00", "2027-03-26");
+    assert.deepEqual(weeklyHours, Array(7).fill("10:00–18:00"));
+    assert.deepEqual(exceptions, [{ date: "2027-04-01", hours: "10:00–20:00", reason: "date" }]);
+});
+
+test("a shift in doubt is listed beside the sure ones", () => {
+    const onMonday = (text) => [statusAt(text).weeklyHours[0], statusAt(text).doubtfulShifts?.[0]];
+    const soldOut = (from) => [{ from, to: null, untilSoldOut: true }];
+    assert.deepEqual(onMonday("11:30-14:00，17:00~售完為止"), ["11:30–14:00", soldOut("17:00")]);
+    assert.deepEqual(onMonday("6:00~售完為止"), ["unknown", soldOut("06:00")]);
+    assert.deepEqual(onMonday("下午兩點開賣，賣完就收"), ["unknown", soldOut("14:00")]);
+    assert.deepEqual(onMonday("17:00起"), ["unknown", [{ from: "17:00", to: null, untilSoldOut: false }]]);
+    assert.deepEqual(onMonday("11:00-20:00 隔週一休"), [
+        "unknown",
+        [{ from: "11:00", to: "20:00", untilSoldOut: false }],
+    ]);
+    assert.deepEqual(onMonday("6:00~售完為止 週一休"), ["closed", []]);
+    for (const text of ["11:00-20:00", "請電洽", "11:00-20:00 週一看心情"])
+        assert.equal(statusAt(text).doubtfulShifts, null);
 });
 
 test("a status says whether today is a public holiday", () => {
     assert.equal(statusAt("11:00-20:00", "2027-06-09 23:59").holiday, true);
     assert.equal(statusAt("11:00-20:00", "2027-06-10").holiday, false);
+    assert.deepEqual(statusAt("11:00-20:00", "2027-06-08 23:59").holidays, [{ date: "2027-06-09", name: "端午節" }]);
 });

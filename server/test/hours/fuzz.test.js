@@ -40,7 +40,10 @@ const TEXTS = {
 const instants = fc.nat(4 * 365 * 24).map((hours) => taipei("2025-01-01") + (hours * DAY_MS) / 24);
 
 const assertWellFormed = (text, ms) => {
-    const { state, weeklyHours, changes, note } = statusOf(parseHours(text), ms, calendar);
+    const schedule = parseHours(text, ms);
+    const { state, weeklyHours, exceptions, changes, note, closure } = statusOf(schedule, ms, calendar);
+    assert.ok(closure === null || state === "closed");
+    for (const { hours } of exceptions) assert.match(hours, DAY_TEXT);
     assert.equal(weeklyHours.length, 7);
     for (const hours of weeklyHours) assert.match(hours, DAY_TEXT);
     assert.ok(note === null || (note !== "" && note.isWellFormed()));
@@ -51,7 +54,7 @@ const assertWellFormed = (text, ms) => {
         previous = change;
     }
     const later = changes.at(-1);
-    if (later) assert.equal(statusOf(parseHours(text), later[0] * 1000, calendar).state, later[1]);
+    if (later) assert.equal(statusOf(schedule, later[0] * 1000, calendar).state.replace("permanently_", ""), later[1]);
 };
 
 for (const [name, texts] of Object.entries(TEXTS)) {

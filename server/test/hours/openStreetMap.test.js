@@ -38,6 +38,34 @@ testWeek("slips, open ends, comments and unsupported selectors are unknown", "un
     "week 1-53/2 Sa 10:00-12:00",
 ]);
 
+testWeeks("years, lists of dates and runs that end on a weekday are read", {
+    "Mo-Su 10:00-18:00; 2026 Jan 11-2026 Jan 13 off": "10:00–18:00",
+    "Mo-Su 10:00-18:00; 2027 Jan 11-13 off": "Mo-We closed; Th-Su 10:00–18:00",
+    "Mo-Su 10:00-18:00; 2026 Dec 28-Jan 12 off": "Mo-Tu closed; We-Su 10:00–18:00",
+    "Mo-Su 10:00-18:00; 2026 off": "10:00–18:00",
+    "Mo-Su 10:00-18:00; 2027+ Mo off": "Mo closed; Tu-Su 10:00–18:00",
+    "Mo-Su 10:00-18:00; Jan 11,13-14,Feb 02 off": "Mo closed; Tu 10:00–18:00; We-Th closed; Fr-Su 10:00–18:00",
+    "Jan 01-Jan We[2] 10:00-18:00": "Mo-We 10:00–18:00; Th-Su closed",
+    "Jan Th[2]-Feb 10 10:00-18:00": "Mo-We closed; Th-Su 10:00–18:00",
+    "Mo-Su 07:00-07:00": "07:00–07:00",
+});
+
+testWeeks("a rule that cannot be read is unknown, and is never read as free text", {
+    "Mo-Fr 10:00-18:00; Sa 10:00-sunset": "Mo-Fr 10:00–18:00; Sa unknown; Su closed",
+    "Mo-Su 10:00-18:00; Dec 25 +2 days off": "unknown",
+    "Mo-Su 10:00-18:00; easter off": "unknown",
+    "Mo-Su 10:00-18:00; Su by appointment": "unknown",
+    "Mo-Fr 10:00-18:00 Sa 10:00": "unknown",
+});
+
+test("PH before weekdays is the holidays that fall on them", () => {
+    assertStates("Mo-Su 11:00-20:00; PH Mo-Fr off", {
+        "2027-03-01 12:00": "closed",
+        "2027-02-28 12:00": "open",
+        "2027-03-02 12:00": "open",
+    });
+});
+
 test("PH is Taiwan's public holidays", () => {
     assertStates("Mo-Su 11:00-20:00; PH off", { "2027-06-09 12:00": "closed", "2027-06-10 12:00": "open" });
     assertStates("Mo-Su 11:00-20:00; PH -1 day off", { "2027-06-08 12:00": "closed", "2027-06-09 12:00": "open" });

@@ -19,6 +19,7 @@ testWeek("look-alike characters and stray marks are read through", "Mo closed; T
     "上午十點到下午六點四十分，週一特休",
     "上午10:00開館至晚上18:40，週一公休",
     "W2-W7 10:00-18:40",
+    "營 業 時 間 10:00-18:40\n店 休 日：週一",
 ]);
 
 testWeek("spaced and shortened names of days are read", "Mo-Fr 10:00–18:00; Sa-Su 09:00–19:00", [

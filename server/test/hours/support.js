@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { dayOfIsoDate, weekdayOf } from "../../../core/src/taipeiTime.js";
 import { loadCalendar } from "../../src/hours/calendar.js";
 import { statusOf } from "../../src/hours/evaluate.js";
 import { parseHours } from "../../src/hours/parse.js";
@@ -14,14 +15,16 @@ export const MONDAY = "2027-01-11";
 /** Unix milliseconds of a Taipei time written as `2027-01-11` or `2027-01-11 18:30`. */
 export const taipei = (at) => Date.parse(`${at.slice(0, 10)}T${at.slice(11) || "00:00"}:00+08:00`);
 
-/** The status that a text gives at a Taipei time. */
+/** The status at a Taipei time of a text that was written on MONDAY. */
 export const statusAt = (text, at = MONDAY, ownCalendar = calendar) =>
-    statusOf(parseHours(text), taipei(at), ownCalendar);
+    statusOf(parseHours(text, taipei(MONDAY)), taipei(at), ownCalendar);
 
-/** A week in short, as in `Mo closed; Tu-Su 11:00–20:00`. A week of equal days is just their hours. */
+/** The coming week in short, as in `Mo closed; Tu-Su 11:00–20:00`. A week of equal days is just their hours. */
 export const weekOf = (text, from) => {
     const runs = [];
-    statusAt(text, from).weeklyHours.forEach((hours, weekday) => {
+    const { weeklyHours, exceptions } = statusAt(text, from);
+    weeklyHours.forEach((ordinary, weekday) => {
+        const hours = exceptions.find(({ date }) => weekdayOf(dayOfIsoDate(date)) === weekday)?.hours ?? ordinary;
         if (runs.at(-1)?.hours === hours) runs.at(-1).last = DAY_NAMES[weekday];
         else runs.push({ hours, first: DAY_NAMES[weekday] });
     });

@@ -46,6 +46,7 @@ testWeek("split shifts are read with or without labels", "11:30–14:00, 17:00�
     "AM11:30-PM2:00 PM5:00-PM9:00",
     "11:30\u202fAM–2\u202fPM, 5–9\u202fPM",
     "11:30-14:00 休息 17:00-21:00",
+    "11:30-14:00 05:00-21:00",
 ]);
 
 testWeek("a break is taken out of the hours", "11:00–14:00, 17:00–21:00", [
@@ -63,6 +64,7 @@ testWeek("a shift may run past midnight", "18:00–02:00", [
     "18:00～翌日凌晨2:00",
     "晚上六點到凌晨兩點",
     "PM6:00-AM2:00",
+    "晚上6:00~零晨02:00",
 ]);
 
 testWeek("all day is one span", "00:00–24:00", [
@@ -81,6 +83,7 @@ testWeeks("twelve o'clock is noon or midnight by the shift that it ends", {
     "下午4點~晚上12點": "16:00–24:00",
     "PM4:00~AM12:00": "16:00–24:00",
     "11 AM–12 AM": "11:00–24:00",
+    "6:30 AM – 12:00 AM": "06:30–24:00",
     "12–9 PM": "12:00–21:00",
     "13:30~24:30": "13:30–00:30",
 });
@@ -98,6 +101,12 @@ testWeek("a likely slip, or a start with no end, is unknown", "unknown", [
     "17:00開始營業",
     "18:00-late",
 ]);
+
+test("a guess at the time of selling out is not a shift", () => {
+    for (const text of ["15:00~賣完為止（約6-7點）", "15:00開賣，大概5-7點售完"]) {
+        assertStates(text, { "2027-01-11 06:30": "unknown", "2027-01-11 18:30": "unknown" });
+    }
+});
 
 test("only the hours in doubt are unknown", () => {
     for (const text of ["11:00-14:00，17:00-賣完為止", "11:00-14:00，17:00起", "11:00-14:00, 17:00-12:00"]) {

@@ -19,6 +19,17 @@ export const dateOf = cachedByDay((day) => {
     return { year, month, date: at.getUTCDate(), monthLength: new Date(Date.UTC(year, month, 0)).getUTCDate() };
 });
 
+/** The day, as `dayOf` counts, of a Gregorian date. A date past the month's end is its last. */
+export const dayOfDate = (year, month, date) =>
+    Math.min(Date.UTC(year, month - 1, date), Date.UTC(year, month, 0)) / DAY_MS;
+
+/** The year that puts a month and date nearest to a day. */
+export const nearestYear = (month, date, day) => {
+    const { year } = dateOf(day);
+    const distance = (candidate) => Math.abs(dayOfDate(candidate, month, date) - day);
+    return [year - 1, year + 1].reduce((best, other) => (distance(other) < distance(best) ? other : best), year);
+};
+
 /**
  * The lunar date of a Taipei day. A leap month is negative. `ofNewYear` counts from the nearest Lunar
  * New Year: 1 is 初一, and 0 is 除夕.
@@ -31,3 +42,9 @@ export const lunarDateOf = cachedByDay((day) => {
     const newYear = Lunar.fromYmd(month > 8 ? year + 1 : year, 1, 1).getSolar();
     return { month: lunar.getMonth(), date: lunar.getDay(), ofNewYear: solar.subtract(newYear) + 1 };
 });
+
+/** The day, as `dayOf` counts, of a date in the lunar year that begins in a Gregorian year. */
+export const dayOfLunarDate = (year, month, date) => {
+    const solar = Lunar.fromYmd(year, month, date).getSolar();
+    return dayOfDate(solar.getYear(), solar.getMonth(), solar.getDay());
+};

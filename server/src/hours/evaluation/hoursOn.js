@@ -21,7 +21,7 @@ const applyRules = (rules, day, world) => {
 };
 
 /** In spring and autumn nobody knows which of 夏季 and 冬季 applies, so both are tried. */
-const inEitherSeason = (rules, day, isHoliday) => {
+const inEitherSeason = (rules, day, world) => {
     let isInDoubt = false;
     const assuming = (guess) => (onDay) => {
         const { month } = dateOf(onDay);
@@ -29,24 +29,37 @@ const inEitherSeason = (rules, day, isHoliday) => {
         isInDoubt = true;
         return guess;
     };
-    const hours = applyRules(rules, day, { isHoliday, isWarm: assuming(true) });
-    return isInDoubt ? either(hours, applyRules(rules, day, { isHoliday, isWarm: assuming(false) })) : hours;
+    const hours = applyRules(rules, day, { ...world, isWarm: assuming(true) });
+    return isInDoubt ? either(hours, applyRules(rules, day, { ...world, isWarm: assuming(false) })) : hours;
 };
 
 const areSame = (first, second) => covers(first, second) && covers(second, first);
 
+const inAnyReading = (readings, day, world) =>
+    readings.map((rules) => inEitherSeason(rules, day, world)).reduce(either);
+
 /**
  * The hours that begin on one day. Past the holiday table, they are unknown if a holiday would change them.
- * @param {import("../rules/rule.js").Rule[]} rules
+ * @param {import("../rules/rule.js").Rule[][]} readings
  * @param {number} day As `dayOf` counts
  * @param {import("../calendar.js").Calendar} calendar
  * @returns {import("../spans.js").DayHours}
  */
-export const hoursOn = (rules, day, { isHoliday }) => {
-    if (isHoliday(day) !== null) return inEitherSeason(rules, day, isHoliday);
+export const hoursOn = (readings, day, { isHoliday }) => {
+    if (isHoliday(day) !== null) return inAnyReading(readings, day, { isHoliday });
     const [ordinary, festive] = [false, true].map((guess) =>
-        inEitherSeason(rules, day, (onDay) => (onDay === day ? guess : isHoliday(onDay))),
+        inAnyReading(readings, day, { isHoliday: (onDay) => (onDay === day ? guess : isHoliday(onDay)) }),
     );
     const hours = either(ordinary, festive);
     return areSame(ordinary.open, festive.open) ? hours : possibly(hours.possible);
 };
+
+/**
+ * The hours that a day of the week has when it is no holiday and no date that the text names, in today's season.
+ * @param {import("../rules/rule.js").Rule[][]} readings
+ * @param {number} day Any day that falls on that day of the week
+ * @param {number} today
+ * @returns {import("../spans.js").DayHours}
+ */
+export const ordinaryHoursOn = (readings, day, today) =>
+    inAnyReading(readings, day, { isHoliday: () => false, ordinaryAsOf: today });

@@ -72,10 +72,33 @@ const MATCHERS = {
     someOf: ({ of }, day, world) => Math.min(MAYBE, matches(of, day, world)),
 };
 
+const SHORTEST_SEASON = 28;
+const DATED_KINDS = new Set(["longWeekend", "nthInMonth", "nthWeek", "monthDays", "lunarDays", "newYearDays", "after"]);
+const RUN_KINDS = new Set(["yearly", "lunarYearly", "once", "halfYear"]);
+
+const isSeason = ({ kind, from, to }) => {
+    if (kind === "halfYear" || kind === "once") return !(to - from + 1 < SHORTEST_SEASON);
+    const position = (written) => Math.floor(written / 100) * 31 + (written % 100);
+    return ((position(to) - position(from) + 12 * 31) % (12 * 31)) + 1 >= SHORTEST_SEASON;
+};
+
+/** In an ordinary week no dated day comes round, and the season is that of the day asked about. */
+const matchesOrdinarily = (selector, day, world) => {
+    if (DATED_KINDS.has(selector.kind)) return NO;
+    if (!RUN_KINDS.has(selector.kind)) return MATCHERS[selector.kind](selector, day, world);
+    return isSeason(selector) ? MATCHERS[selector.kind](selector, world.ordinaryAsOf, world) : NO;
+};
+
 /**
  * Whether a selector names a day: YES, NO or MAYBE.
  * @param {import("../selectors.js").Selector} selector
  * @param {number} day As `dayOf` counts
- * @param {{ isHoliday: (day: number) => boolean | null, isWarm: (day: number) => boolean }} world
+ * @param {object} world
+ * @param {(day: number) => boolean | null} world.isHoliday
+ * @param {(day: number) => boolean} world.isWarm
+ * @param {number} [world.ordinaryAsOf] Given to ask about an ordinary week in this day's season
  */
-export const matches = (selector, day, world) => MATCHERS[selector.kind](selector, day, world);
+export const matches = (selector, day, world) =>
+    world.ordinaryAsOf === undefined
+        ? MATCHERS[selector.kind](selector, day, world)
+        : matchesOrdinarily(selector, day, world);

@@ -1,4 +1,4 @@
-import { breadthOf, EVERY_DAY, FEW_DAYS, maskOf, SOME_DAYS } from "../selectors.js";
+import { maskOf, SOME_DAYS } from "../selectors.js";
 
 /**
  * @typedef {object} Block The ranges under one heading
@@ -12,46 +12,10 @@ import { breadthOf, EVERY_DAY, FEW_DAYS, maskOf, SOME_DAYS } from "../selectors.
 
 const SEPARATORS = new Set(["and", "comma", "stop"]);
 
-/** 11:00-20:00(平日) 10:00-21:00(假日): hours come first and a heading last, so every heading trails its hours. */
-const headingsTrail = (statements, kind) => {
-    const sequence = statements.filter((statement) => statement.kind === kind || statement.kind === "hours");
-    const last = sequence.at(-1);
-    const isWeekly = kind !== "heading" || (last?.kind === kind && maskOf(last.days) !== 0);
-    return sequence[0]?.kind === "hours" && last.kind === kind && isWeekly;
-};
-
-const startsAgain = (first, { from, to }) =>
-    from.hour === first.from.hour || (from.hour < first.to?.hour && to?.hour > first.from.hour);
-
-/** Puts the one heading of a text in front of the hours that it trails. */
-const withOnlyHeading = (heading, run) => {
-    const [first, ...later] = run.filter(({ kind }) => kind === "hours");
-    // In 11:00-21:00 11:00-22:00(週五) the day begins again, and the heading is for that part.
-    const restart = run.indexOf(later.find(({ range }) => startsAgain(first.range, range)));
-    if (restart > 0) return run.toSpliced(restart, 0, heading);
-    const breadth = breadthOf({ mask: maskOf(heading.days) });
-    // 11:00-20:00(週一) is as likely to name the day off.
-    if (breadth < 2 && !heading.isOpen) return [{ ...heading, days: [SOME_DAYS] }, ...run];
-    // In 11:00-21:00、21:00-24:00(週五六) the days may be for the last range alone.
-    const mayBeForLast = breadth <= FEW_DAYS && later.length > 0;
-    return mayBeForLast ? [heading, { kind: "trades", days: [EVERY_DAY] }, ...run] : [heading, ...run];
-};
-
-/** Moves each trailing heading in front of the hours that it belongs to. */
-const putHeadingsFirst = (statements, kind) => {
-    if (!headingsTrail(statements, kind)) return statements;
-    const headings = statements.filter((statement) => statement.kind === kind);
-    const runs = [[]];
-    for (const statement of statements) {
-        const run = runs.at(-1);
-        if (statement.kind !== kind || !run.some((earlier) => earlier.kind === "hours")) run.push(statement);
-        else {
-            const isOnlyOne = kind === "heading" && headings.length === 1;
-            runs[runs.length - 1] = isOnlyOne ? withOnlyHeading(statement, run) : [statement, ...run];
-            runs.push([]);
-        }
-    }
-    return runs.flat();
+/** A range that may be about something else, such as No. 5-7, counts only in a text with no other hours. */
+const withMainHours = (statements) => {
+    const hasMainHours = statements.some(({ kind, isSecondary }) => kind === "hours" && !isSecondary);
+    return hasMainHours ? statements.filter(({ isSecondary }) => !isSecondary) : statements;
 };
 
 const seasonsWithoutHours = (statements, blocks) =>
@@ -61,7 +25,7 @@ const seasonsWithoutHours = (statements, blocks) =>
 
 /**
  * Gives each range the headings that it stands under. A heading in brackets ends with them.
- * @param {object[]} statements
+ * @param {object[]} statements One reading, from headings.js
  * @returns {{ blocks: Block[], others: object[] }} Each of the other statements knows the `block` before it
  */
 export const readBlocks = (statements) => {
@@ -94,12 +58,10 @@ export const readBlocks = (statements) => {
             };
             blocks.push(scope.block);
         }
-        shift.meal ??= scope.meal;
-        shift.isAside = isAside;
-        scope.block.shifts.push(shift);
+        scope.block.shifts.push({ ...shift, meal: shift.meal ?? scope.meal, isAside });
     };
 
-    for (const statement of putHeadingsFirst(putHeadingsFirst(statements, "heading"), "seasonHeading")) {
+    for (const statement of withMainHours(statements)) {
         const { kind } = statement;
         if (kind === "hours") addShift(statement);
         else if (kind === "left") outer.push({ ...scope });
@@ -116,6 +78,8 @@ export const readBlocks = (statements) => {
                 heading: scope.block?.season || !scope.block ? scope.heading : undefined,
                 season: statement.days[0],
             };
+        } else if (kind === "endOfHeading") {
+            scope = statement.of === "heading" ? { season: scope.season, meal: scope.meal } : {};
         } else if (kind === "mealHeading") scope = { season: scope.season, meal: statement.meal };
         else if (!SEPARATORS.has(kind)) {
             // Hours right after 週六日限量供應 may be for those days alone.
@@ -123,7 +87,14 @@ export const readBlocks = (statements) => {
                 scope.heading = { days: [SOME_DAYS], isImplied: true };
             }
             const block = blocks.at(-1);
-            others.push({ ...statement, block, position: block?.shifts.length, isAside: outer.length > 0 });
+            const followsDates = !scope.block && scope.heading !== undefined && maskOf(scope.heading.days) === 0;
+            others.push({
+                ...statement,
+                block,
+                position: block?.shifts.length,
+                isAside: outer.length > 0,
+                followsDates,
+            });
         }
     }
     outer.length = 0;

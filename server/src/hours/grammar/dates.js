@@ -1,4 +1,4 @@
-import { DAY_MS } from "../../../../core/src/taipeiTime.js";
+import { dateOf, dayOfDate, nearestYear } from "../evaluation/dates.js";
 import {
     anyOf,
     lunarDays,
@@ -17,11 +17,15 @@ import { allIn, firstIn, rewriter } from "./productions.js";
 const NUMBERS = ["number", "digit", "numeral"];
 const MID_MONTH = [11, 20];
 const WHOLE_MONTH = [1, 31];
+const LONGEST_ONE_OFF = 31;
 
 const numbersIn = (tokens) => allIn(tokens, ...NUMBERS).map(({ value }) => value);
 
 /** In 除夕休到初四 the verb sits inside the dates; it is handed on after them. */
-const withVerb = (tokens, kind, selectors) => [{ kind, selectors }, ...allIn(tokens, "closed")];
+const withVerb = (tokens, kind, selectors, details) => [
+    { kind, selectors, ...details },
+    ...allIn(tokens, "closed", "ceased"),
+];
 
 /** The numbers of a list such as 1、3~5, as [from, to] pairs. */
 const runsIn = (tokens) => {
@@ -78,23 +82,49 @@ const endOf = (tokens, monthBefore) => {
     return { month, dates: firstIn(tokens, "monthPart", "first")?.value ?? (firstIn(tokens, "period") && MID_MONTH) };
 };
 
-const runOfDates = (tokens) => {
+/** The days of a run of dates in the year that it names, or else in the year nearest to the day of writing. */
+const daysOfRun = (from, to, writtenDay) => {
+    const [firstDates, lastDates] = [from.dates ?? WHOLE_MONTH, to.dates ?? WHOLE_MONTH];
+    const wraps = to.month < from.month ? 1 : 0;
+    const year = from.year || (to.year ? to.year - wraps : nearestYear(from.month, firstDates[0], writtenDay));
+    const lastYear = to.year || year + wraps;
+    return {
+        from: dayOfDate(year, from.month, firstDates[0]),
+        earliestTo: dayOfDate(lastYear, to.month, lastDates[0]),
+        to: dayOfDate(lastYear, to.month, lastDates[1]),
+    };
+};
+
+const yearlyRun = (from, to, run) => {
+    const between = (first, last) => run(from.month * 100 + first, to.month * 100 + last);
+    const widest = between((from.dates ?? WHOLE_MONTH)[0], (to.dates ?? WHOLE_MONTH)[1]);
+    const narrowest = between(from.dates?.[1] ?? 1, !to.dates || to.dates[1] === 31 ? 31 : to.dates[0]);
+    if (widest.from === narrowest.from && widest.to === narrowest.to) return widest;
+    return from === to ? someOf(widest) : anyOf(narrowest, someOf(widest));
+};
+
+/** A date or a short run happens once, unless the text says 每年. Months, long runs and lunar dates come every year. */
+const runOfDates = (tokens, _previous, _next, { writtenDay, isYearly }) => {
     const dash = tokens.findIndex(({ kind }) => kind === "dash");
     const from = endOf(dash < 0 ? tokens : tokens.slice(0, dash));
     const to = dash < 0 ? from : endOf(tokens.slice(dash), from.month);
-    if (from.month > 12 || to.month > 12) return null;
-    const kind = from.isDate && to.isDate && (to.month - from.month + 12) % 12 <= 1 ? "days" : "season";
-    if (from.year && to.isDate) {
-        const dayOf = (year, { month, dates }) => Date.UTC(year, month - 1, dates[0]) / DAY_MS;
-        const lastYear = to.year || from.year + (to.month < from.month ? 1 : 0);
-        return withVerb(tokens, kind, [once(dayOf(from.year, from), dayOf(lastYear, to))]);
-    }
-    const run = (first, last) =>
-        (firstIn(tokens, "lunar") ? lunarYearly : yearly)(from.month * 100 + first, to.month * 100 + last);
-    const widest = run((from.dates ?? WHOLE_MONTH)[0], (to.dates ?? WHOLE_MONTH)[1]);
-    const narrowest = run(from.dates?.[1] ?? 1, !to.dates || to.dates[1] === 31 ? 31 : to.dates[0]);
-    if (widest.from === narrowest.from && widest.to === narrowest.to) return withVerb(tokens, kind, [widest]);
-    return withVerb(tokens, kind, [from === to ? someOf(widest) : anyOf(narrowest, someOf(widest))]);
+    if (!(from.month <= 12 && to.month <= 12)) return null;
+    const isExact = Boolean(from.isDate && to.isDate);
+    const plainKind = isExact && (to.month - from.month + 12) % 12 <= 1 ? "days" : "season";
+    if (firstIn(tokens, "lunar")) return withVerb(tokens, plainKind, [yearlyRun(from, to, lunarYearly)]);
+    if (isYearly && !from.year) return withVerb(tokens, plainKind, [yearlyRun(from, to, yearly)]);
+
+    const days = daysOfRun(from, to, writtenDay);
+    const isOneOff = isExact && (from.year || days.to - days.from < LONGEST_ONE_OFF);
+    const selector = isOneOff ? once(days.from, days.to) : yearlyRun(from, to, yearly);
+    return withVerb(tokens, "dates", [selector], { ...days, isExact, plainKind });
+};
+
+const relativeDays = ([{ meaning }], _previous, _next, { writtenDay }) => {
+    const selector = once(writtenDay + meaning.from, writtenDay + meaning.to);
+    return meaning.isWeek
+        ? { kind: "qualifier", selectors: [someOf(selector)] }
+        : { kind: "days", selectors: [selector] };
 };
 
 const listOfMonths = (tokens) => {
@@ -103,10 +133,23 @@ const listOfMonths = (tokens) => {
     return { kind: "season", selectors: [anyOf(...months)] };
 };
 
-const listOfDates = (tokens) => {
-    const [month, ...dates] = [...allIn(tokens, "date").flatMap((at) => [at.month, at.date]), ...numbersIn(tokens)];
-    const run = firstIn(tokens, "lunar") ? lunarYearly : yearly;
-    return { kind: "days", selectors: [anyOf(...dates.map((date) => run(month * 100 + date)))] };
+const listOfDates = (tokens, _previous, _next, { writtenDay, isYearly }) => {
+    const { year, month: writtenMonth, date } = firstIn(tokens, "date") ?? {};
+    const thisMonth = firstIn(tokens, "thisMonth") && dateOf(writtenDay).month;
+    const [month, ...dates] = [writtenMonth ?? thisMonth, date, ...numbersIn(tokens)].filter(Boolean);
+    if (!(month <= 12) || dates.length === 0 || dates.some((listed) => listed > 31)) return null;
+    const selectorOfDate = (listed) => {
+        if (firstIn(tokens, "lunar")) return lunarYearly(month * 100 + listed);
+        if (isYearly) return yearly(month * 100 + listed);
+        return once(dayOfDate(year || nearestYear(month, listed, writtenDay), month, listed));
+    };
+    return withVerb(tokens, "days", [anyOf(...dates.map(selectorOfDate))]);
+};
+
+/** 1月公休：12、13 names the month first and its dates last. */
+const datesOffInMonth = (tokens, ...rest) => {
+    const dates = listOfDates(tokens, ...rest);
+    return dates && [dates[0], { kind: "closed", isWholeDay: true }];
 };
 
 const positionsInMonth = (tokens) => {
@@ -122,19 +165,18 @@ const partOfMonth = (tokens) => {
     return { kind: "qualifier", selectors: [someOf(monthDays(dates))], isVague: true };
 };
 
-/** The pass that reads dates: lunar days, months, days of the month and positions in the month. */
-export const readDates = rewriter(
+const rewriteDates = rewriter(
     {
         n: "number | digit | numeral",
         notTime: "(?! oclock | colon | meridiem | dayCount | counter | month | dash (clock | compact))",
         listed: "and | comma",
-        through: "opens? closed? dash{1,2}",
-        dateUnit: "sun | dateMark",
+        through: "opens? (closed | ceased)? dash{1,2} nextYear?",
+        dateUnit: "dayMark | dateMark",
         lunarLead: "(newYear | firstMonth | lunar | monthly | every){0,4}",
-        lunarDate: `eve (before n (dayCount | sun) opens? (?= dash))?
+        lunarDate: `eve (before n (dayCount | dayMark) opens? (?= dash))?
             | first n (((listed | dash) n | digit | numeral) notTime){0,8} dateUnit?`,
         dateList: "n (dateUnit? (listed | dash) n notTime){0,15}",
-        markedDates: "dateList dateMark | number (and number){1,15} sun",
+        markedDates: "dateList dateMark | number (and number){1,15} dayMark",
         inMonth: "monthPart | first n? | period (?! n | clock) | n dateUnit",
         dated: "date (weekday | left weekday right)? | n month inMonth? | monthName (number notTime (?! dash number))?",
         position: "(ordinal n (listed? n){0,4} | last n? | nth) (counter | week){0,2}",
@@ -143,7 +185,7 @@ export const readDates = rewriter(
     [
         ["lunarLead lunarDate ((listed | through)? lunarLead lunarDate){0,9}", lunarDates],
         // 每月最後一天
-        ["monthly? last n (dayCount | sun)", () => ({ kind: "days", selectors: [monthDays([-1])] })],
+        ["monthly? last n (dayCount | dayMark)", () => ({ kind: "days", selectors: [monthDays([-1])] })],
         // 每月第二、第四個
         ["monthly? (month? monthPart)? position (listed? position){0,4} (?! other)", positionsInMonth],
         // 倒數第二個
@@ -155,6 +197,13 @@ export const readDates = rewriter(
         ],
         // 每月2、4週
         ["monthly n (listed? n){0,4} ((counter | week){1,2} | (?= weekday))", positionsInMonth],
+        ["relativeDay", relativeDays],
+        // 1月公休：12、13
+        [
+            "(thisMonth | n month) (closed | dayOff) colon? number (dateUnit? listed number){0,15} notTime (?! dash) dateUnit?",
+            datesOffInMonth,
+        ],
+        ["thisMonth number (dateUnit? and number){0,15} dateUnit", listOfDates],
         // 1/12、13 and 1月12、13日
         ["lunar? (date (and number notTime){1,15} | n month n (dateUnit? and n){1,15} dateUnit)", listOfDates],
         // 7、8月
@@ -172,7 +221,17 @@ export const readDates = rewriter(
             "(every | (?<= (closed | dayOff) colon?)) markedDates | markedDates (?= filler? (closed | dayOff))",
             daysOfMonth,
         ],
+        // 13日公休, but 月休3日 counts days.
+        ["(?<! closed | dayOff | before | later) number dayMark (?= filler? closed)", daysOfMonth],
         // 月底
         ["(monthly month? | month) (monthPart | first | period (?! n | clock))", partOfMonth],
     ],
 );
+
+/**
+ * The pass that reads dates: lunar days, months, days of the month and positions in the month.
+ * @param {import("../tokenize.js").Token[]} tokens
+ * @param {number} writtenDay The day on which the text was written, as `dayOf` counts
+ */
+export const readDates = (tokens, writtenDay) =>
+    rewriteDates(tokens, { writtenDay, isYearly: firstIn(tokens, "everyYear") !== undefined });

@@ -1,10 +1,10 @@
 // What the productions of statements.js build from the tokens that they match.
-import { allOf, breadthOf, EVERY_DAY, maskOf, someOf, WEEKEND } from "../selectors.js";
-import { allIn, firstIn } from "./productions.js";
+import { allOf, breadthOf, EVERY_DAY, involves, isWeekly, maskOf, someOf, WEEKEND } from "../selectors.js";
+import { allIn, areJoined, firstIn } from "./productions.js";
 
-const DAYS = ["few", "many", "bracketed"];
+const DAYS = ["fewDays", "manyDays", "bracketedDays"];
 const CAVEATS = ["hedge", "irregular", "caveat"];
-export const DOUBTS = [...CAVEATS, "other", "booking", "mustBook", "dayCount", "or"];
+export const DOUBTS = [...CAVEATS, "other", "takeaway", "booking", "mustBook", "dayCount", "or"];
 
 /** The days of a list. A season right before some days narrows them: 7~8月週一. */
 export const daysIn = (tokens) => {
@@ -22,7 +22,7 @@ export const daysIn = (tokens) => {
 
 /** 平日, 假日 or a season: a remark about so many days is a warning, and leaves their hours standing. */
 const isSweeping = (tokens) =>
-    firstIn(tokens, "many", "season") !== undefined || (maskOf(daysIn(tokens)) & WEEKEND) === WEEKEND;
+    firstIn(tokens, "manyDays", "season") !== undefined || (maskOf(daysIn(tokens)) & WEEKEND) === WEEKEND;
 
 const isCaveatIn = (tokens) => firstIn(tokens, ...CAVEATS) !== undefined;
 
@@ -33,20 +33,27 @@ export const remark = (tokens) => ({
     kind: "remark",
     isCaveat: isCaveatIn(tokens),
     isLabel: tokens.length === 1 && !isCaveatIn(tokens),
+    isBranch: tokens.at(-1).meaning.isBranch,
 });
 
 export const heading = (tokens, _previous, next) => ({
     kind: "heading",
     days: daysIn(tokens),
     isOpen: firstIn(tokens, "open") !== undefined,
+    isBracketed: tokens[0].kind === "bracketedDays",
     isAddition: next?.meaning.isAddition,
 });
 
 export const daysOff = (tokens) => {
-    if (firstIn(tokens, "irregular") && isSweeping(tokens)) return about("trades")(tokens);
+    if (firstIn(tokens, "irregular") && isSweeping(tokens)) return about("mayOpen")(tokens);
     const statement = { ...about("daysOff")(tokens), isWholeDay: firstIn(tokens, "closed", "dayOff")?.isWholeDay };
     // 週一公休一天 says nothing more, but 平日休一天 does not say which.
-    const isPlain = (meaning) => meaning.count === 1 && !isSweeping(tokens);
+    const isOneDay = (meaning) => meaning.count === 1 && !isSweeping(tokens);
+    // In 1/13臨時公休 and 1/13有事休息 the words give a reason, and leave no doubt of the day.
+    const isOneOff = statement.days.every(
+        (selector) => involves(selector, ({ kind }) => kind === "once") && !isWeekly(selector),
+    );
+    const isPlain = (meaning) => isOneDay(meaning) || (isOneOff && ["irregular", "other"].includes(meaning.kind));
     // 週三午休 names a pause, not a whole day.
     const isSure = allIn(tokens, ...DOUBTS).every(isPlain) && !tokens.at(-1).meaning.isPause;
     return isSure ? statement : { ...statement, days: statement.days.map(someOf) };
@@ -66,19 +73,25 @@ export const mealOff = (tokens) => {
 
 export const hours = (tokens, previous, next) => {
     const closed = firstIn(tokens, "closed", "dayOff");
+    const range = firstIn(tokens, "range");
+    const isLabelled = previous?.kind === "other" || previous?.kind === "lastOrder";
     return {
         kind: "hours",
-        range: firstIn(tokens, "range"),
+        range,
+        isSecondary: range.isDescribed || (range.isBare && isLabelled),
         meal: firstIn(tokens, "meal"),
-        isLabelled: previous?.kind === "other" || previous?.kind === "lastOrder",
-        isExplained: ["other", "open", "lastOrder"].includes(next?.kind),
+        isLabelled,
+        isExplained: ["other", "takeaway", "open", "lastOrder"].includes(next?.kind),
         isBesideClosed: closed !== undefined,
         mayBeHours: closed?.isWholeDay,
     };
 };
 
 /** A range that carries its own days, whatever heading it stands under. */
-export const hoursOnDays = (tokens) => ({ ...hours(tokens), days: daysIn(tokens) });
+const hoursOnDays = (tokens) => ({ ...hours(tokens), days: daysIn(tokens) });
+
+/** Hours for takeaway alone, after the shop's own. */
+export const takeawayHours = (tokens) => ({ ...about("takeawayHours")(tokens), ranges: allIn(tokens, "range") });
 
 /** 11:00-14:00 休息 17:00-21:00: the word may belong to either range, or to neither. */
 export const hoursAroundBreak = (tokens) => {
@@ -91,7 +104,7 @@ export const breakOrDaysOff = (tokens) => {
     const { isPause, isWholeDay } = firstIn(tokens, "closed", "dayOff");
     const { from, to } = firstIn(tokens, "range");
     const isAfternoon = from.hour >= 13 && to?.hour > from.hour && to.hour <= 18;
-    if (isPause || (!isWholeDay && (isAfternoon || firstIn(tokens, "many")))) return hoursOnDays(tokens);
+    if (isPause || (!isWholeDay && (isAfternoon || firstIn(tokens, "manyDays")))) return hoursOnDays(tokens);
     return [daysOff(tokens), hours(tokens.slice(-1))];
 };
 
@@ -99,6 +112,7 @@ export const movedTime = (kind) => (tokens) => ({
     ...about(kind)(tokens),
     time: firstIn(tokens, "time", "until").time,
     isOneShift: firstIn(tokens, "meal", "extended") !== undefined,
+    isThreshold: firstIn(tokens, "time", "until").isThreshold,
     isBare: !firstIn(tokens, "until", "opens", "closes", "closed", "extended", "open", "caveat"),
 });
 
@@ -114,13 +128,21 @@ export const postponed = (tokens) => {
     return { kind: "postponed", days: daysIn(tokens.slice(0, verb)), to: daysIn(tokens.slice(verb)), isNextDay };
 };
 
-/** 休 with no days warns of days off that the text does not name; with a time of day, it describes a break. */
+/**
+ * 休 with no days warns of days off that the text does not name; with a time of day, it describes a break.
+ * Joined to words that the reader lacks, it may name any day.
+ */
 export const closedWithoutDays = (tokens) => {
+    const isUnread = (token, index) =>
+        token.kind === "other" &&
+        !token.meaning.isHarmless &&
+        (areJoined(tokens[index - 1], token) || areJoined(token, tokens[index + 1]));
+    const isExplained = firstIn(tokens, ...CAVEATS, "dayCount", "meal", "time", "until", "booking");
     const isPause = firstIn(tokens, "closed")?.isPause;
-    return {
-        kind: isPause ? "untimedBreak" : "remark",
-        isCaveat: !isPause && !firstIn(tokens, "meal", "time", "until"),
-    };
+    if (isPause && !isCaveatIn(tokens)) return { kind: "untimedBreak" };
+    if (!isExplained && firstIn(tokens, "closed") && tokens.some(isUnread))
+        return { kind: "daysOff", days: [someOf(EVERY_DAY)] };
+    return { kind: "remark", isCaveat: !firstIn(tokens, "meal", "time", "until") };
 };
 
 /** Days with words that the grammar cannot place. */
@@ -129,8 +151,8 @@ export const commented = (tokens, _previous, next) => {
     const isAdvice = (firstIn(tokens, "advice", "mustBook") || firstIn(tokens, "meal")?.isExtra) && !changesHours;
     const warning = firstIn(tokens, "caveat", "irregular");
     const isWarning = warning && (warning.isEarlyClose || !firstIn(tokens, "hedge")) && isSweeping(tokens);
-    const isChatter = tokens.every(({ kind }) => [...DAYS, "and", "other", "meal", "open"].includes(kind));
-    const statement = { ...about(isAdvice || isWarning ? "trades" : "unsettled")(tokens), isChatter };
+    const isChatter = tokens.every(({ kind }) => [...DAYS, "and", "other", "takeaway", "meal", "open"].includes(kind));
+    const statement = { ...about(isAdvice || isWarning ? "mayOpen" : "unsettled")(tokens), isChatter };
     // Hours that follow in the same breath are for those days, if for any.
     const headsHours = next?.kind === "range" && statement.kind === "unsettled";
     return headsHours ? [statement, { kind: "heading", days: statement.days.map(someOf) }] : statement;

@@ -8,7 +8,6 @@ import {
     maskOf,
     newYearDays,
     not,
-    once,
     SATURDAY,
     SOME_DAYS,
     someOf,
@@ -16,19 +15,31 @@ import {
     WEEKEND,
     workdays,
 } from "../selectors.js";
+import { joinUnknownWords } from "./names.js";
 import { allIn, areJoined, firstIn, rewriter } from "./productions.js";
 import { rangeOfHalves } from "./times.js";
 
 const NEARBY_DAYS = 7;
-const LAST_DAY = Number.MAX_SAFE_INTEGER;
 const AROUND_NEW_YEAR = someOf(newYearDays(-14, 15));
 
 /** Pieces of a date or a time that turned out to be part of none. */
 const LEFTOVERS = new Set(
-    `number digit numeral compact sun oclock half minutes meridiem month monthName monthPart first firstMonth
-    dateMark ordinal last fromEnd nth counter lunar already`.split(/\s+/),
+    `number digit numeral compact dayMark oclock half minutes meridiem month monthName monthPart first firstMonth
+    dateMark ordinal last fromEnd nth counter lunar already lastTradingDay thisMonth`.split(/\s+/),
 );
-const SILENT = new Set(["filler", "otherDays", "every", "week", "monthly", "colon", "dash", "before", "later"]);
+const SILENT = new Set([
+    "filler",
+    "otherDays",
+    "every",
+    "everyYear",
+    "nextYear",
+    "week",
+    "monthly",
+    "colon",
+    "dash",
+    "before",
+    "later",
+]);
 
 const days = (selectors) => ({ kind: "days", selectors });
 const selectorsIn = (tokens, ...kinds) => allIn(tokens, ...kinds).flatMap(({ selectors }) => selectors);
@@ -64,25 +75,19 @@ const runOfNamedDays = (tokens) => {
     return days([firstIn(tokens, "newYear", "newYearDays") ? AROUND_NEW_YEAR : SOME_DAYS]);
 };
 
-/** 3/1起公休 and 休到3月 give one end of a closure, and no year. */
-const closedForNow = (tokens) => {
-    const isWeekly = maskOf(selectorsIn(tokens, "days")) !== 0;
-    return isWeekly ? null : { kind: "gone", closure: "temporary" };
+/** 除夕起休 and 休到初五 give one end of a few days off, so the days near it are in doubt. */
+const closedFromOrUntil = (tokens) => {
+    const selectors = selectorsIn(tokens, "days", "season", "newYear", "newYearDays");
+    if (maskOf(selectors) !== 0) return null;
+    const named = anyOf(...selectors);
+    const beyond = tokens[0].meaning.selectors ? after(named, 1, NEARBY_DAYS) : after(named, -NEARBY_DAYS, -1);
+    return [days([named, someOf(beyond)]), ...allIn(tokens, "closed", "ceased").map(() => ({ kind: "closed" }))];
 };
 
-/** 2024/3/1起 opens a season with no end. Nothing is known of the days before it. */
-const fromDate = ([{ meaning }]) => {
-    const [{ kind, from }] = meaning.selectors;
-    return kind === "once" ? { kind: "season", selectors: [{ ...once(from, LAST_DAY), isNamed: true }] } : null;
-};
-
-/** 週一歇業 is a day off, but 3/31結束營業 is not, and may still lie ahead. */
+/** 週一歇業 is a day off, but 11:00-20:00 歇業 is about the whole shop. */
 const ceasedAtTimes = ([token], previous) => {
-    const { meaning } = token;
-    if (meaning.closure !== "permanent") return { ...meaning, kind: "closed" };
-    if (previous.kind === "range" && !areJoined(previous, token)) return null;
-    const isDate = previous.meaning.selectors?.every(({ kind }) => kind === "once" || kind === "yearly");
-    return isDate ? { kind: "gone", closure: "temporary" } : { ...meaning, kind: "closed" };
+    const isAboutShop = previous.kind === "range" && !areJoined(previous, token);
+    return isAboutShop ? null : { ...token.meaning, kind: "closed" };
 };
 
 const joinPhrases = rewriter(
@@ -105,8 +110,7 @@ const joinPhrases = rewriter(
         ["season quiet (season | left season right)", (tokens) => allIn(tokens, "season").at(-1)],
         ["days (left quiet days right | quiet days (?! quiet closed))", defined],
         ["dated (before | later)? other? dayCount? opens? dash quiet dated", runOfNamedDays],
-        ["(days | season) opens (?= quiet (closed | ceased)) | (closed | ceased) dash (days | season)", closedForNow],
-        ["days and? opens", fromDate],
+        ["dated opens (?= quiet (closed | ceased)) | (closed | ceased) dash dated", closedFromOrUntil],
         ["(days | newYear | newYearDays) (before | later | nextDay (?! closed quiet days)) dayCount?", nearby],
         [
             `(open | opens) quiet time (and | comma | stop)? (closed | closes) quiet time
@@ -118,17 +122,27 @@ const joinPhrases = rewriter(
             "(?<= (dated | range | time | until | meal | period | dayCount | (caveat | irregular | hedge) other?) quiet) ceased",
             ceasedAtTimes,
         ],
-        ["already quiet (days | season) quiet opens? ceased", (tokens) => ({ ...tokens.at(-1).meaning, kind: "gone" })],
+        // 7點到11點是市場最熱鬧的時候
+        [
+            "range filler other",
+            ([range, verb]) =>
+                verb.meaning.isCopula ? [{ ...range.meaning, isDescribed: true }, { kind: "other" }] : null,
+        ],
         ["closed (filler{0,2} colon | filler (?= stop))", ([{ meaning }]) => ({ ...meaning, kind: "dayOff" })],
     ],
 );
 
+/** In a text with no range, 17:30開始營業 is a shift with no end. */
+const readStartsAlone = rewriter({}, [
+    ["time (opens | open){1,2}", ([{ meaning }]) => ({ kind: "range", from: meaning.time })],
+]);
+
 /** The kind by which statements know a token. */
 const kindOf = ({ kind, meaning }) => {
     if (kind === "period") return meaning.word.length > 1 ? "meal" : "other";
-    if (kind === "qualifier") return meaning.isVague ? "irregular" : "few";
+    if (kind === "qualifier") return meaning.isVague ? "irregular" : "fewDays";
     if (meaning.selectors && kind !== "season") {
-        return breadthOf({ mask: maskOf(meaning.selectors) }) > FEW_DAYS ? "many" : "few";
+        return breadthOf({ mask: maskOf(meaning.selectors) }) > FEW_DAYS ? "manyDays" : "fewDays";
     }
     return LEFTOVERS.has(kind) ? "other" : kind;
 };
@@ -144,7 +158,7 @@ const meaningAlone = ({ kind, meaning }, lastSeason) => {
 
 /**
  * The pass that joins days to the words around them, and drops what carries no meaning. Days come out
- * as `few` or `many`, since a list of days off is short. A dropped word's place in the text goes to a neighbour.
+ * as `fewDays` or `manyDays`, since a list of days off is short. A dropped word's place in the text goes to a neighbour.
  * @param {import("../tokenize.js").Token[]} tokens
  */
 export const readPhrases = (tokens) => {
@@ -162,8 +176,8 @@ export const readPhrases = (tokens) => {
         if (kind === "season") lastSeason = meaning.selectors[0];
         const isMark = ["and", "comma", "stop", "left", "right"].includes(kind);
         const start = !isMark && areJoined(silent, token) ? silent.start : token.start;
-        if (last?.kind === kind && (kind === "other" || kind === "stop")) last.end = token.end;
+        if (last?.kind === "stop" && kind === "stop") last.end = token.end;
         else phrases.push({ kind, start, end: token.end, meaning });
     }
-    return phrases;
+    return joinUnknownWords(phrases.some(({ kind }) => kind === "range") ? phrases : readStartsAlone(phrases));
 };

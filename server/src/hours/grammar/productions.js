@@ -1,9 +1,13 @@
+import { TOKEN_KINDS } from "../tokenKinds.js";
+
 const FIRST_LETTER = 0x100;
-const letters = new Map();
+const LETTERS = new Map(
+    Object.keys(TOKEN_KINDS).map((kind, index) => [kind, String.fromCharCode(FIRST_LETTER + index)]),
+);
 
 const letterOf = (kind) => {
-    if (!letters.has(kind)) letters.set(kind, String.fromCharCode(FIRST_LETTER + letters.size));
-    return letters.get(kind);
+    if (!LETTERS.has(kind)) throw new Error(`The token kind ${kind} is not in tokenKinds.js`);
+    return LETTERS.get(kind);
 };
 
 const compile = (pattern, names) =>
@@ -18,12 +22,13 @@ const compile = (pattern, names) =>
  * tokens with what it builds; a token that none fits, or whose production returns null, is kept.
  * Every repeat in a pattern has a bound or cannot fail, which keeps the pass linear.
  * @param {Record<string, string>} names Patterns that other patterns use by name
- * @param {[string, (tokens: object[], previous?: object, next?: object) => object | object[] | null][]} productions
- * @returns {(tokens: import("../tokenize.js").Token[]) => import("../tokenize.js").Token[]}
+ * @param {[string, (tokens: object[], previous?: object, next?: object, context?: object) => object | object[] | null][]} productions
+ *     Each builds meanings, and may hand back some of its tokens as they are
+ * @returns {(tokens: import("../tokenize.js").Token[], context?: object) => import("../tokenize.js").Token[]}
  */
 export const rewriter = (names, productions) => {
     const search = new RegExp(productions.map(([pattern]) => `(${compile(pattern, names)})`).join("|"), "g");
-    return (tokens) => {
+    return (tokens, context) => {
         let kinds = "";
         for (const { kind } of tokens) kinds += letterOf(kind);
         const rewritten = [];
@@ -32,14 +37,15 @@ export const rewriter = (names, productions) => {
         for (let match; (match = search.exec(kinds));) {
             const [from, to] = [match.index, search.lastIndex];
             const [, build] = productions[match.indexOf(match[0], 1) - 1];
-            const built = build(tokens.slice(from, to), tokens[from - 1], tokens[to]);
+            const built = build(tokens.slice(from, to), tokens[from - 1], tokens[to], context);
             if (built === null) {
                 search.lastIndex = from + 1;
                 continue;
             }
             while (done < from) rewritten.push(tokens[done++]);
-            for (const meaning of Array.isArray(built) ? built : [built]) {
-                rewritten.push({ kind: meaning.kind, start: tokens[from].start, end: tokens[to - 1].end, meaning });
+            const [{ start }, { end }] = [tokens[from], tokens[to - 1]];
+            for (const part of Array.isArray(built) ? built : [built]) {
+                rewritten.push("meaning" in part ? part : { kind: part.kind, start, end, meaning: part });
             }
             done = to;
         }

@@ -10,39 +10,40 @@ import {
     heading,
     hours,
     hoursAroundBreak,
-    hoursOnDays,
     looseTime,
     mealOff,
     movedTime,
     postponed,
     remark,
+    takeawayHours,
 } from "./meanings.js";
+import { partTrailingDays } from "./headings.js";
 import { firstIn, rewriter } from "./productions.js";
 
 const NAMES = {
-    days: "few | many | bracketed",
+    days: "fewDays | manyDays | bracketedDays",
     when: "season? days | season (?! days)",
     list: "when ((and | comma)? when){0,12}",
     // A bare comma or space joins only short lists: 週一至週六，週日公休 is two statements.
-    offList: "(few comma? (?= few) | when (?<! bracketed) (and | or)){0,12} when",
+    offList: "(fewDays comma? (?= fewDays) | when (?<! bracketedDays) (and | or)){0,12} when",
     off: "closed | dayOff",
     gap: "and | comma | stop",
     end: "gap | left | right | $",
     at: "time | until",
     doubt: DOUBTS.join("|"),
     word: `doubt | meal | open | opens | closes | extended | advice | lastOrder | forNow | noBreak | nextDay
-        | onlyMeal | excepted | asUsual | otherService | notServing | postponed`,
+        | onlyMeal | excepted | asUsual | otherService | notServing | postponed | takeaway`,
     hoursAhead:
-        "(meal gap? | onlyMeal | open | opens | extended | other | lastOrder | noBreak | asUsual | left | booking){0,4} range",
+        "(meal gap? | onlyMeal | open | opens | extended | other | takeaway | lastOrder | noBreak | asUsual | left | booking){0,4} range",
     // Days that start no statement of their own.
     spareDays: "days (?! gap? hoursAhead | off | staysOpen)",
     staysOpen: "asUsual | noDaysOff | noBreak (?! off)",
 };
 
 const CLOSURES = [
-    ["gone | ceased", ([{ meaning }]) => ({ kind: "gone", closure: meaning.closure })],
+    ["gone | ceased", ([{ meaning }]) => ({ kind: "closure", closure: meaning.closure })],
     // 目前休息中
-    ["forNow other? closed other? (?= end)", () => ({ kind: "gone", closure: "temporary" })],
+    ["forNow other? closed other? (?= end)", () => ({ kind: "closure", closure: "temporary" })],
 ];
 
 const OTHER_TIMES = [
@@ -51,6 +52,8 @@ const OTHER_TIMES = [
         "otherService (other | open | days | meal){0,3} (range (gap? range){0,3} | at | season) | at otherService",
         remark,
     ],
+    // 外帶週一~週四11:00-19:00
+    ["(?<= range .{0,30}) takeaway open? list? range (gap? range){0,3}", takeawayHours],
     // 14:00-17:00不供餐
     ["list? meal? (range notServing | notServing range)", remark],
     // 20:30最後點餐
@@ -62,15 +65,15 @@ const OTHER_TIMES = [
 const EXCEPTIONS = [
     // 遇假日順延一天
     [
-        "list (asUsual | open | noDaysOff)? gap? other? (postponed | nextDay (?= closed | postponed)) (word | few | off){0,6}",
+        "list (asUsual | open | noDaysOff)? gap? other? (postponed | nextDay (?= closed | postponed)) (word | fewDays | off){0,6}",
         postponed,
     ],
     // 隔日補休
-    ["(postponed | nextDay) (word | few){0,3} (off | (?<= nextDay) postponed) (dayCount | spareDays)?", postponed],
+    ["(postponed | nextDay) (word | fewDays){0,3} (off | (?<= nextDay) postponed) (dayCount | spareDays)?", postponed],
     // 除週一外
     ["except list (excepted | (?! hoursAhead)) off? | list excepted", about("excepted")],
     // 每天都有營業，11:00-20:00
-    ["many asUsual (?= gap hoursAhead)", heading],
+    ["manyDays asUsual (?= gap hoursAhead)", heading],
     // 國定假日照常營業
     ["list forNow? (asUsual | noDaysOff) (?! hoursAhead) open?", about("asUsual")],
     // 假日中午不休息
@@ -95,7 +98,7 @@ const DAYS_OFF = [
     ["offList meal (closed | (?= and? offList noBreak? closed)) | off stop? when meal (?! range)", mealOff],
     // 週一僅供應晚餐
     ["offList onlyMeal open? (?! gap? hoursAhead)", mealOff],
-    ["(?<= range) few comma few closed (?= end)", daysOffAfterHours],
+    ["(?<= range) fewDays comma fewDays closed (?= end)", daysOffAfterHours],
     // 週一及颱風天公休: the first part is sure, whatever the rest is.
     ["offList (?= and doubt (and (when | doubt)){0,6} off)", daysOff],
     // 週一、二公休
@@ -106,17 +109,18 @@ const DAYS_OFF = [
     ],
     // 星期二、休息
     [
-        "(?<= stop | ^) days gap closed (?= stop | $) | (few comma){0,6} few gap closed (?= end) (?! gap? spareDays)",
+        "(?<= stop | ^) days gap closed (?= stop | $) | (fewDays comma){0,6} fewDays gap closed (?= end) (?! gap? spareDays)",
         daysOff,
     ],
     // 不定休週一
     ["irregular closed spareDays dayCount?", daysOff],
     // 不定期公休
-    ["(doubt | forNow) off (?! spareDays | range)", closedWithoutDays],
+    ["(irregular | hedge | caveat | forNow) off (?! spareDays | range)", closedWithoutDays],
+    ["doubt{1,3} off (?! spareDays | range) doubt{0,3}", closedWithoutDays],
     // 公休日：週一、二
     [
-        `(dayOff (stop | comma (?= spareDays))? closed? | closed | cross) (hedge | irregular | dayCount (?= spareDays))? (?! days staysOpen) (few | season (?! hoursAhead) | (many | bracketed) (?! gap? hoursAhead))
-            ((and | or) when (?! hoursAhead) | comma? few (?! gap? hoursAhead | word | at)){0,12} (closed (?! days))?`,
+        `(dayOff (stop | comma (?= spareDays))? closed? | closed | cross) (hedge | irregular | dayCount (?= spareDays))? (?! days staysOpen) (fewDays | season (?! hoursAhead) | (manyDays | bracketedDays) (?! gap? hoursAhead))
+            ((and | or) when (?! hoursAhead) | comma? fewDays (?! gap? hoursAhead | word | at)){0,12} (closed (?! days))?`,
         daysOff,
     ],
 ];
@@ -124,11 +128,8 @@ const DAYS_OFF = [
 // Whether a range beside 休息 is a break is settled once all ranges are known.
 const HOURS = [
     ["meal? range gap? off stop? meal? range (?! off)", hoursAroundBreak],
-    // Days in brackets are for the range before them, when a mark or a meal parts them from the last range.
-    ["meal range bracketed (?= gap? meal range (?! bracketed))", hoursOnDays],
-    ["^ range bracketed (?= gap range (?! gap? range | bracketed | days end))", hoursOnDays],
     // 14:00-17:00休息
-    ["meal? (range meal? closed (?= end | days staysOpen | many hoursAhead) | off range)", hours],
+    ["meal? (range meal? closed (?= end | days staysOpen | manyDays hoursAhead) | off range)", hours],
     // 午餐11:00-14:00, or a range alone
     ["meal (gap | open | lastOrder){0,2} range | range (meal (?= end) (?! gap? (range | days)))?", hours],
 ];
@@ -141,7 +142,7 @@ const HEADINGS = [
     // 週一至週五、國定假日…
     [
         `days ((and | comma)? days ((?= hoursAhead | open end) | (?! off | word{1,3} (end | off)))){0,12}
-            ((?<= bracketed) | (?! and when)) (open? (?= end | days | dayOff | noDaysOff | season) | (?= hoursAhead))`,
+            ((?<= bracketedDays) | (?! and when)) (open? (?= end | days | dayOff | noDaysOff | season) | (?= hoursAhead))`,
         heading,
     ],
 ];
@@ -159,8 +160,8 @@ const THE_REST = [
 
 const readBrackets = rewriter({}, [
     [
-        "left (few | many) (and? (few | many)){0,6} right",
-        (tokens) => ({ kind: "bracketed", selectors: daysIn(tokens) }),
+        "left (fewDays | manyDays) (and? (fewDays | manyDays)){0,6} right",
+        (tokens) => ({ kind: "bracketedDays", selectors: daysIn(tokens) }),
     ],
     ["left (season | meal | closed | dayOff) right", (tokens) => tokens[1].meaning],
     ["meal left (?= range)", ([meal, left]) => [left.meaning, meal.meaning]],
@@ -181,4 +182,4 @@ const readClauses = rewriter(NAMES, [
  * The pass that reads statements: hours, headings, days off, exceptions and remarks.
  * @param {import("../tokenize.js").Token[]} phrases
  */
-export const readStatements = (phrases) => readClauses(readBrackets(phrases));
+export const readStatements = (phrases) => readClauses(partTrailingDays(readBrackets(phrases)));

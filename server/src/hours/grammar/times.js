@@ -6,9 +6,11 @@ import { allIn, areJoined, firstIn, rewriter } from "./productions.js";
  * @property {number} minute
  * @property {string} [period] morning, noon, afternoon, evening, lateNight or smallHours
  * @property {boolean} [isSuffixed] The period came after the digits, as in English
+ * @property {boolean} [isStandard] Written as English standards do, with a space before AM or PM
  * @property {boolean} [isPadded] The hour has two digits
  * @property {boolean} [isSpoken] Written with 點, as people speak
  * @property {boolean} [isNextDay]
+ * @property {boolean} [isEarlier] Said to be earlier than usual, as in 提早至10:00
  * @property {number} [offset] In place of an hour: minutes after the usual time
  * @property {Time} [or] The second of two, as in 19:00或20:00
  */
@@ -40,6 +42,7 @@ const timeOf = (tokens) => {
     }
     time.isSpoken = tokens.some(({ kind }) => kind === "oclock");
     time.isSuffixed = period !== time.period;
+    time.isStandard = time.isSuffixed && !areJoined(tokens.at(-2), tokens.at(-1));
     time.period = period;
     time.isNextDay = isNextDay;
     return time;
@@ -50,13 +53,21 @@ const range = (tokens, previous, next) => {
     const [from, to] = [timeOf(tokens.slice(0, dash)), timeOf(tokens.slice(dash))];
     // 早上10-00 is one time.
     if (tokens.at(-1).kind === "number" && to.hour === 0 && (from.period || previous?.kind === "period")) return null;
+    // 5-6點 and 大約5-7點 are guesses at one time.
+    const isGuess = dash === 1 && tokens[0].kind !== "clock" && !from.isPadded && to.isSpoken && to.hour > from.hour;
+    if (isGuess && to.hour - from.hour <= (previous?.meaning.isEstimate ? 2 : 1))
+        return { kind: "other", isHarmless: true };
     if (firstIn(tokens, "clock", "oclock", "period", "meridiem")) return { kind: "range", from, to };
     // Bare numbers are hours only where they cannot be a price, a head count or an address.
     const isCounting =
-        ["other", "dateMark"].includes(next?.kind) && areJoined(tokens.at(-1), next) && !firstIn(tokens, "compact");
+        ["other", "dateMark", "takeaway"].includes(next?.kind) &&
+        areJoined(tokens.at(-1), next) &&
+        !firstIn(tokens, "compact");
     const isPrice = tokens.some(({ kind, meaning }) => kind === "compact" && meaning.minute % 5 !== 0);
     const isLabelled = previous?.kind === "other" && !(from.isPadded && to.isPadded) && firstIn(tokens, "compact");
-    return isCounting || isPrice || isLabelled || from.hour > 24 || to.hour > 30 ? null : { kind: "range", from, to };
+    return isCounting || isPrice || isLabelled || from.hour > 24 || to.hour > 30
+        ? null
+        : { kind: "range", from, to, isBare: true };
 };
 
 /** Two times whose dash was lost in an export, as in 11:0014:30. */
@@ -65,14 +76,18 @@ const dashlessRange = (tokens) => {
     return { kind: "range", from: timeOf(tokens.slice(0, second)), to: timeOf(tokens.slice(second)) };
 };
 
-const single = (kind) => (tokens) => ({ kind, time: timeOf(tokens) });
+const single = (kind) => (tokens, previous, next) => ({
+    kind,
+    time: { ...timeOf(tokens), isEarlier: previous?.meaning.isEarlier },
+    isThreshold: next?.kind === "later",
+});
 
 /** The pass that reads times of day: a `range`, a lone `time`, and `until` a time. */
 export const readTimes = rewriter(
     {
         n: "number | digit | numeral",
         lead: "nextDay? (period | meridiem){1,2} (colon | and)? | nextDay",
-        spoken: "n oclock (half | n minutes | (numeral | number) (?! oclock | colon | dash n (?! oclock) | month))?",
+        spoken: "n oclock (half | n minutes | (numeral | number) (?! oclock | colon | counter | dateMark | dash n (?! oclock) | month))?",
         exact: "clock oclock? minutes? | spoken",
         digits: "(exact | number) (colon (?= dash))? | compact oclock? | (digit | numeral) (?= dash lead? n oclock)",
         time: "lead digits | digits meridiem | digits left meridiem right | digits",

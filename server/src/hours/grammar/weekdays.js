@@ -5,16 +5,18 @@ const SUNDAY = 6;
 
 const weekdayOf = ({ kind, meaning }) => {
     if (kind === "weekday") return meaning.value;
-    if (kind === "sun") return SUNDAY;
+    if (kind === "dayMark") return SUNDAY;
     return kind === "digit" || kind === "number" ? meaning.value - 1 : undefined;
 };
 
-const isBareList = (tokens) => tokens.length > 1 && (tokens[1].kind !== "sun" || tokens[0].meaning.value === 6);
+const isBareList = (tokens) => tokens.length > 1 && (tokens[1].kind !== "dayMark" || tokens[0].meaning.value === 6);
 
 /** A bare 三 or 日 in the middle of a sentence is part of that sentence. */
 const isProse = (tokens, previous, next) =>
     (areJoined(previous, tokens[0]) && ["other", "number", "numeral", "before"].includes(previous.kind)) ||
-    (areJoined(tokens.at(-1), next) && ["other", "before"].includes(next.kind) && !isBareList(tokens));
+    (areJoined(tokens.at(-1), next) &&
+        ["other", "before", "month", "numeral"].includes(next.kind) &&
+        !isBareList(tokens));
 
 const listOfWeekdays = (tokens, previous, next) => {
     if (!firstIn(tokens, "weekday", "dash") && isProse(tokens, previous, next)) return null;
@@ -47,12 +49,12 @@ const daysRunning = (tokens) =>
 export const readWeekdays = rewriter(
     {
         n: "number | digit | numeral",
-        bare: "digit (?! dayCount | counter | week | minutes) | sun",
+        bare: "digit (?! dayCount | counter | week | minutes) | dayMark",
         run: "(and? dash{1,2} every? (weekday | bare | number))?",
     },
     [
-        ["(?<= closed | postponed | before | later) digit sun (?! bare | closed)", countOrWeekend],
-        ["n (dayCount | counter? week) | (number | numeral) sun", dayCount],
+        ["(?<= closed | postponed | before | later) digit dayMark (?! bare | closed)", countOrWeekend],
+        ["n (dayCount | counter? week) | (number | numeral) dayMark", dayCount],
         ["(?<= (closed | dayOff) colon?) weekday comma? weekday (?! dash | and | bare)", daysRunning],
         // A range that has lost one of its ends.
         ["week dash weekday | weekday dash week", () => ({ kind: "days", selectors: [SOME_DAYS] })],

@@ -26,7 +26,7 @@ const nextAfter = (minutes, from, step = DAY_MINUTES) =>
     minutes > from ? minutes : minutes + (Math.floor((from - minutes) / step) + 1) * step;
 
 /** When a shift starts, or NaN when that cannot be told. */
-const startOf = (start, end, { meal, previous }) => {
+const startOf = (start, end, { meal, previous, isPlain }) => {
     const from = written(start);
     const period = start.period ?? meal;
     if (isTwentyFourHour(start)) return from;
@@ -39,6 +39,10 @@ const startOf = (start, end, { meal, previous }) => {
     const isLatePm = period === "afternoon" && start.hour >= 10 && start.hour < 12 && end?.period !== "morning";
     if (isLatePm && end?.hour > 5 && inPeriod(end, period) <= from + NOON) return NaN;
     if (period) return inPeriod(start, period);
+    // In 11:00-14:00 05:00-21:00 the second start is the evening's, since it would otherwise swallow the first shift.
+    const isDinner =
+        isPlain && start.hour >= 4 && start.hour <= 6 && previous?.[0] > from && previous[1] <= from + NOON;
+    if (isDinner && end?.hour > 12 && written(end) > from + NOON) return from + NOON;
     if (start.hour === 12 || (start.isPadded && start.hour < 10)) return from;
 
     // In 5–9 PM the PM is for both times, but 10:00-10:30pm is not half an hour.
@@ -59,7 +63,8 @@ const startOf = (start, end, { meal, previous }) => {
 const twelveOClock = (from, end, isFollowed) => {
     const [noon, midnight] = [written(end), written(end) + NOON];
     if (from >= NOON) return [midnight];
-    if (end.isSuffixed && end.period === "morning") return from < 8 * HOUR ? [noon, midnight] : [midnight];
+    if (end.isSuffixed && end.period === "morning")
+        return from < 8 * HOUR && !end.isStandard ? [noon, midnight] : [midnight];
     if (end.isSuffixed || isFollowed || from < 8 * HOUR) return [noon];
     return from < 10 * HOUR ? [noon, midnight] : [midnight];
 };
@@ -101,6 +106,7 @@ const endsOf = (from, start, end, context) => {
  * @param {object} [context]
  * @param {string} [context.meal] The period that the range's label implies
  * @param {import("../spans.js").Span} [context.previous] The shift before it
+ * @param {boolean} [context.isPlain] No words or brackets set it apart from that shift
  * @param {import("../grammar/times.js").Time} [context.next] The start of the shift after it
  * @returns {import("../spans.js").DayHours}
  */

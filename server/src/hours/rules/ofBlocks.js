@@ -59,7 +59,8 @@ export const rulesOfBlock = (block, breaks, usual) =>
 /** Days that no heading names are closed, unless the text gives a reason to doubt it. */
 export const rulesForUnnamedDays = (blocks, others) => {
     if (blocks.some(({ days, season, hours }) => !days && !season && hours.possible.length > 0)) return [];
-    const headed = blocks.flatMap(({ days }) => days ?? [EVERY_DAY]);
+    const allYear = blocks.filter(({ season }) => !season);
+    const headed = (allYear.length > 0 ? allYear : blocks).flatMap(({ days }) => days ?? [EVERY_DAY]);
     const off = others.flatMap(({ kind, days }) => (kind === "daysOff" ? days : []));
     // 平日 beside a day off on Monday, or hours for Friday, may not mean Monday to Friday.
     const workdaysAreLoose =

@@ -1,7 +1,7 @@
 import { DAY_MINUTES } from "../../../../core/src/taipeiTime.js";
 import { after, allOf, anyOf, breadthOf, EVERY_DAY, isWeekly, maskOf, not, someOf } from "../selectors.js";
 import { END_OF_NIGHT, HOUR, possibly, UNKNOWN_DAY, withoutGaps } from "../spans.js";
-import { minutesNear } from "./clockReading.js";
+import { hoursOfRange, minutesNear } from "./clockReading.js";
 import { daysOff, namedDaysOf, shiftsOffIn } from "./ofDaysOff.js";
 import { each, orElse, RANK } from "./rule.js";
 
@@ -37,9 +37,9 @@ const postponed = ({ days, to, isNextDay }, context) => {
 };
 
 const movedTime = (statement) => {
-    const { kind, days, time, block, position, isAside, isBare, isOneShift } = statement;
+    const { kind, days, time, block, position, isAside, isBare, isThreshold, isOneShift } = statement;
     const spans = block?.hours.open ?? [];
-    if (spans.length === 0 || (isBare && (!isAside || time.offset)) || Number.isNaN(time.hour))
+    if (spans.length === 0 || (isBare && (!isAside || isThreshold || time.offset)) || Number.isNaN(time.hour))
         return unsettled(statement);
     const isMidway = position < block.shifts.length;
     const usual = kind === "opensAt" ? spans[0][0] : (isMidway ? (spans[position - 1] ?? spans[0]) : spans.at(-1))[1];
@@ -48,6 +48,10 @@ const movedTime = (statement) => {
         .map((selector) => (isWeekly(selector) || !block.days ? selector : allOf(selector, anyOf(...block.days))))
         .map((selector) => (block.season && isWeekly(selector) ? allOf(selector, block.season) : selector));
     const minutes = minutesNear(time, usual);
+    // 提早至10:00 moves whichever end it makes earlier.
+    if (time.isEarlier && minutes >= usual) {
+        return kind === "closesAt" ? movedTime({ ...statement, kind: "opensAt" }) : unsettled(statement);
+    }
     if (minutes > END_OF_NIGHT) return unsettled(statement);
     const details = { minutes, keepsLaterShifts: isMidway || isOneShift };
     return [...orElse(when, block.hours), ...each(when, kind, RANK.adjustment, details)];
@@ -70,6 +74,14 @@ const untimedBreak = ({ block }) => {
     return isHidden ? each(block.days ?? [EVERY_DAY], "mealOff", RANK.adjustment, { period: "midday" }) : [];
 };
 
+/** Outside its other hours, a shop that serves takeaway is neither plainly open nor closed. */
+const takeawayHours = ({ days, ranges }) =>
+    ranges.flatMap((range) =>
+        each(days.length > 0 ? days : [EVERY_DAY], "add", RANK.adjustment, {
+            hours: possibly(hoursOfRange(range).possible),
+        }),
+    );
+
 /** The rules that each kind of statement gives. */
 const RULES_OF = {
     daysOff,
@@ -78,11 +90,12 @@ const RULES_OF = {
     unsettled: commented,
     opensAt: movedTime,
     closesAt: movedTime,
-    trades: ({ days }) => orElse(days, UNKNOWN_DAY),
+    mayOpen: ({ days }) => orElse(days, UNKNOWN_DAY),
     mentioned: ({ days, isOpen }) =>
         isOpen || breadthOf({ mask: maskOf(days) }) > 1 ? orElse(days, UNKNOWN_DAY) : unsettled({ days }),
     looseTime,
     untimedBreak,
+    takeawayHours,
     mealOff: ({ days, period }, { onlyHours }) => [
         ...orElse(days, onlyHours),
         ...each(days, "mealOff", RANK.adjustment, { period }),
@@ -93,7 +106,7 @@ const RULES_OF = {
     ],
     excepted: (statement, context) => {
         if (context.previousKind === "daysOff") return asUsual(statement, context);
-        return statement.days.every(isWeekly) && context.previousKind !== "unsettled"
+        return statement.days.every(isWeekly) && context.previousKind !== "unsettled" && !statement.followsDates
             ? daysOff(statement, context)
             : unsettled(statement);
     },

@@ -8,10 +8,11 @@ import { hoursOfShifts } from "./shifts.js";
 /**
  * Turns the statements of a free text into rules, in the order in which they apply. Each block gains its `hours`.
  * @param {{ blocks: import("../grammar/blocks.js").Block[], others: object[] }} text
+ * @param {import("./rule.js").Rule[]} moreRules
  * @returns {import("./rule.js").Rule[]}
  */
-export const rulesOf = ({ blocks, others }) => {
-    const rules = [];
+export const rulesOf = ({ blocks, others }, moreRules) => {
+    const rules = [...moreRules];
     let usual = [];
     for (const block of blocks) {
         const { hours, breaks, hasRivals } = hoursOfShifts(block.shifts, withoutGaps(usual));

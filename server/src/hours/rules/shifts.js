@@ -1,11 +1,27 @@
 import { hoursOfRange } from "./clockReading.js";
-import { both, CLOSED_DAY, covers, either, HOUR, overlaps, possibly, UNKNOWN_DAY, withoutGaps } from "../spans.js";
+import {
+    both,
+    CLOSED_DAY,
+    covers,
+    either,
+    END_OF_NIGHT,
+    HOUR,
+    overlaps,
+    possibly,
+    UNKNOWN_DAY,
+    withoutGaps,
+} from "../spans.js";
 
 const readEach = (shifts) => {
     let previous;
     return shifts.map((shift, index) => {
         const next = shifts[index + 1];
-        const context = { meal: shift.meal?.value, previous, next: next?.isAside ? undefined : next?.range.from };
+        const context = {
+            meal: shift.meal?.value,
+            previous,
+            isPlain: !shift.isLabelled && !shift.isAside,
+            next: next?.isAside ? undefined : next?.range.from,
+        };
         const hours = hoursOfRange(shift.range, context);
         previous = hours.open[0];
         return { shift, hours };
@@ -37,7 +53,8 @@ const combine = (read) => {
         }
     }
     const hours = accounts.reduce(either, day);
-    const saysNothing = read.length > 0 && (hours.open.length === 0 || isHalfAnHour(hours.open));
+    const isOpenEnded = hours.possible.at(-1)?.[1] === END_OF_NIGHT;
+    const saysNothing = read.length > 0 && (hours.open.length === 0 ? !isOpenEnded : isHalfAnHour(hours.open));
     return { hours: saysNothing ? UNKNOWN_DAY : hours, breaks: [], hasRivals: accounts.length > 0 };
 };
 

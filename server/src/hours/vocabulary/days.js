@@ -51,9 +51,10 @@ const DAY_WORDS = [
         ...words("weekday", `${ENGLISH_DAYS[value]}, ${"月火水木金土日"[value]}曜{日|}`, { value }),
     ]),
     ...words("weekday", `${WEEK}{天|七}`, { value: 6 }),
+    ...[..."一二三四五六"].flatMap((name, value) => words("weekday", `拜${name}`, { value })),
     ...words("weekday", "we", { value: 2, notBefore: /'| (?!off|close)[a-z]/y }),
     ...words("week", `${WEEK}, week{s|}`),
-    ...words("sun", "日"),
+    ...words("dayMark", "日"),
     ...words("dayCount", "天, 次, day{s|}"),
     ...words("every", "每{逢|個|}, every, each"),
     ...words("upon", "逢", { notBefore: /(?!\d\d?(?:[、,]\d\d?){0,3} ?[公店]?休)/y }),
@@ -61,8 +62,12 @@ const DAY_WORDS = [
     ...days("每{日|天|一天}, 天天, 全週, 平{日|}假日, 一週七天, daily, every{ |}day, 7 days a week", EVERY_DAY),
     ...days("平{常| |}日, 平{時|常}, 週間, 非{例|}假日, {工作|上班}日, weekday{s|}, m{-|~}f", workdays(WORKING_WEEK)),
     ...days("週{末|未}, 雙休日, weekend{s|}", weekdays(WEEKEND)),
-    ...days("{例|例休|星期|週休|節|國定例|放}假日, 假{ |}日, 例假, 假期", weekdays(WEEKEND), HOLIDAY),
-    ...days("國{定|訂}{假|節}日, 國{定|}假, 公眾假期, 紅字, 節{日|慶}, ph, {public |national |}holiday{s|}", HOLIDAY),
+    ...days(
+        "{例|例休|星期|週休|節|國定例|放}假日, 假{ |}日, 例假, 假期, {見|逢}紅{字|}, 紅{字|日子}{日|}",
+        weekdays(WEEKEND),
+        HOLIDAY,
+    ),
+    ...days("國{定|訂}{假|節}日, 國{定|}假, 公眾假期, 節{日|慶}, ph, {public |national |}holiday{s|}", HOLIDAY),
     ...days("{國定|}連假, {國定|}連續假{日|期}, long weekend{s|}", LONG_WEEKEND),
 
     ...words("newYear", "{農曆|}{過年|春節|新年|年節}{假期|連假|}, 農曆年, 年假, {chinese|lunar} new year, cny", {
@@ -98,6 +103,15 @@ const DAY_WORDS = [
     ...words("otherDays", "其{他|它|餘}{日|天|日子|}, other days"),
     ...words("otherSeasons", "其{他|它|餘}{月份|季節}, 非{寒|}暑假"),
 
+    ...words("relativeDay", "今{日|天}, 本日, today", { from: 0, to: 0 }),
+    ...words("relativeDay", "明{日|天}, tomorrow", { from: 1, to: 1 }),
+    // Weeks are counted from Monday or from Sunday, so these take in both.
+    ...words("relativeDay", `{本|這|這個}${WEEK}, this week`, { from: -6, to: 7, isWeek: true }),
+    ...words("relativeDay", `下{個|}${WEEK}, next week`, { from: 1, to: 14, isWeek: true }),
+    ...words("thisMonth", "{本|這個}月{份|}"),
+    ...words("everyYear", "每年, every year, annually"),
+    ...words("nextYear", "{隔|翌|次|明}年"),
+
     ...words("lunar", "農曆, 陰曆, 舊曆"),
     ...words("monthly", "每{個|}月{份|}, {of |}{the|every|each} month, monthly"),
     ...words("month", "月{份|}"),
@@ -116,7 +130,8 @@ const DAY_WORDS = [
     ...words("counter", "個"),
     ...words("before", "前{夕|}, 之前, 以前"),
     ...words("later", "{過|之|以|}後"),
-    ...qualifier(`{隔|單|雙|單數|雙數|每二|每二個|隔個}${WEEK}, 隔, every other, alternate`, SOME_DAYS),
+    ...qualifier(`{隔|單|雙|單數|雙數|每二|每二個|隔個}${WEEK}, every other, alternate`, SOME_DAYS),
+    ...words("qualifier", "隔", { selectors: [SOME_DAYS], notBefore: /(?![週星禮個月休公店一二三四五六])\p{L}/uy }),
     ...qualifier("單{號|日|數日}", monthDays(DATES.filter((date) => date % 2 === 1))),
     ...qualifier("雙{號|日|數日}", monthDays(DATES.filter((date) => date % 2 === 0))),
 ];

@@ -1,6 +1,6 @@
 import { marks, words } from "./words.js";
 
-const OFF = "{公休|店休|休假|休息|休館|休園|定休|館休|排休}";
+const OFF = "{公休|店休|休假|休息|休館|休園|休市|定休|館休|排休}";
 const TRADE = "{營業|開放|開店|營運|開館}";
 const ORDER = "{點餐|點菜|點單|加點|出餐|出菜|供餐|收客|收單|接單|入場|入店|入館|入園|入座|進場|進店|訂位|來客|接客}";
 const BOOK = "{預約|預訂|預定|訂位}";
@@ -10,14 +10,18 @@ const BEFORE_TIME = /:?\s*\d\d?:/y;
 
 /** The words that say something about days or times. */
 const REMARK_WORDS = [
-    ...words("closed", "{公|店|館|定|排|輪|連|特}休, 公 休, 休{館|園|市|店}, 放假, 閉{館|園}", { isWholeDay: true }),
+    ...words("closed", "{公|店|館|定|排|輪|連|特|臨}休, 休睏, 公 休, 休{館|園|市|店}, 放假, 閉{館|園}", {
+        isWholeDay: true,
+    }),
     ...words("closed", "午休, {中間|中場}休息, 休息時{間|段}, 空班, 備料, 準備中, {清潔|清潔消毒|消毒}{時間|}, break", {
         isPause: true,
     }),
     ...words(
         "closed",
-        `休, 休{ |}息, {不|未|無|沒|沒有|不對外}${TRADE}, {沒|不}{開|擺攤|出攤}, close{d|s|}, off, 暫停供餐`,
+        `休, 休{ |}息, {不|未|無|沒|沒有|不對外}${TRADE}, {沒|沒有|不}{擺攤|出攤|做生意}, 不{上班|上工}, close{d|s|}, off, 暫停供餐`,
     ),
+    // Before a noun these are verbs of their own: 不開發票, 不賣酒.
+    ...words("closed", "{沒|沒有|不}{開|開門|賣|做}, 歇{息|}", { notBefore: /(?![週星禮平假每喔唷哦])\p{sc=Han}/uy }),
     ...words("closed", "休假", { isWholeDay: true, notBefore: /日:?\s*\d\d?:/y }),
     ...words("dayOff", `${OFF}日{期|}, day{s|} off, closed day{s|}, closing day{s|}`, {
         isWholeDay: true,
@@ -34,16 +38,21 @@ const REMARK_WORDS = [
     ...words("gone", "closed {permanently|for good|down}, out of business", { closure: "permanent" }),
     ...words(
         "gone",
-        "已{經|}{搬家|搬遷|遷移|遷址|搬離|搬走}, {已|已經|}{搬|遷}{至|到}, {搬遷|整修|裝修|裝潢|改裝|籌備}中, 內部{整修|裝修}",
+        "已{經|}{搬家|搬遷|遷移|遷址|搬離|搬走}, {已|已經|}{搬|遷|搬遷|遷移}{至|到}, 搬遷中, has moved, relocated",
         {
-            closure: "temporary",
+            closure: "moved",
         },
     ),
-    ...words("gone", "temporarily closed, closed {temporarily|for renovation}, has moved, relocated, 尚未開幕", {
-        closure: "temporary",
-    }),
+    ...words("gone", "{整修|裝修|裝潢|改裝|籌備}中, 內部{整修|裝修}, 尚未開幕", { closure: "temporary" }),
+    ...words("gone", "temporarily closed, closed {temporarily|for renovation}", { closure: "temporary" }),
+    ...words(
+        "reopens",
+        `{恢復|回復|重新|正式}{正常|}${TRADE}, {重新|正式|盛大|}{開幕|開張}, 試{營運|營業|賣}, 開工, 復業`,
+    ),
+    ...words("reopens", "re{-|}open{s|ing|}, grand opening, back on"),
+    ...words("lastTradingDay", "最後{一天|}營業{日|日期|}, last day{ of business|}"),
     ...words("already", "已{經|}{於|在}"),
-    ...words("forNow", "即日起, 目前, 暫時, 今{日|天}, 本{日|月}, 近期, 長期, 無限期, 整修, 裝修, 疫情, 搬{遷|家}"),
+    ...words("forNow", "即日{起|}, 目前, 暫時, 近期, 長期, 無限期, 整修, 裝修, 疫情, 搬{遷|家}"),
     ...marks("cross", "❌❎✖✕✗✘×🚫⛔"),
     ...words("weekendsOff", "週休二日"),
     ...words("noDaysOff", `{全年|年中|終年|}{無|沒有|沒}{休|${OFF}}{日|}, {全年|年中}不休, 365天, 全年`, {
@@ -54,7 +63,8 @@ const REMARK_WORDS = [
         notBefore: /[一二三四五六]?公休/y,
     }),
     ...words("open", "{另|另外}{有|供應|提供|營業|加開}, {加|增}{開|賣}, 增加", { isAddition: true }),
-    ...words("opens", `開始{${TRADE}|供餐|販售|}, 起, 開{門|賣|攤|張}, 開, start{s|}`),
+    ...words("opens", "開始{供餐|販售|}, 起, 開{門|賣|攤}, 開, start{s|}"),
+    ...words("opens", `開始${TRADE}`, { isOpening: true }),
     ...words("closes", "打烊, 關{門|店}, 收{攤|店}, 閉店, 結束, {為|}止"),
     ...words("extended", `延{長|}{${TRADE}|}`),
     ...words("asUsual", `{照常|正常|照樣|仍|也|亦|皆|均|都}{有|對外|}${TRADE}, 有{開|營業}, 照常, 照開, open as usual`),
@@ -75,9 +85,11 @@ const REMARK_WORDS = [
         "停止供餐, {不|停止}{收客|接客|售票|接單|接內用}, 售票截止, {可以|可}{坐|用餐}, last {order|orders|call|entry}",
     ),
     ...words("lastOrder", "l.o{.|}, lo, l/o, kitchen close{s|}, 廚房{收單|打烊}"),
-    ...words("notServing", "不{供|出}餐"),
+    ...words("notServing", "不{供|出}餐, 廚房{休息|不供餐}"),
     ...words("otherService", "{訂|定|住|進|退|入}房, 入住, check{ |-|}{in|out}, 售票, 客服, 線上商店, 網購, 取貨"),
     ...words("otherService", `${BOOK}{專線|時間|電話}, 電話${BOOK}時間, 優惠{時段|日期}, happy hour{s|}, 發放號碼牌`),
+    ...words("otherService", "停車場{開放|}, {尖|離}峰{時段|時間|}, 人潮{最多|較多}"),
+    ...words("takeaway", "外{帶|送}{服務|}, 自取, take{ |-|}{out|away}, delivery"),
     ...words(
         "advice",
         `{建議|請|要|歡迎|可|可以|務必|最好|無須|不需|免|不接受|開放|不開放|不提供|恕不}{先|事先|提前|提早|}{來電|電話|}${BOOK}`,
@@ -91,18 +103,18 @@ const REMARK_WORDS = [
 
     ...words(
         "irregular",
-        "不{定期|定時|固定|定}, {無|沒有|非}{固定|特定}, 臨時, 彈性, 偶爾, 隨機, 隨性, irregular{ly|}",
+        "不{定期|定時|固定|定}, {無|沒有|非}{固定|特定}, 臨時, 彈性, 偶爾, 隨機, 隨性, irregular{ly|}, 員工旅遊, 員旅, 有事, 維護, 保養",
     ),
     ...words(
         "hedge",
         "不一定, 可能, 有時{候|}, {通|經|}常, 大多, 多{為|半}, 原{本|訂|先}, 未知, 未定, 不詳, 看{心情|天氣|情況}, unknown, sometimes",
     ),
-    ...words("caveat", "{售|賣}{完|光|罄}{為止|即止|}, 完售{為止|}, 限量"),
+    ...words("caveat", "{售|賣}{完|光|罄}{為止|即止|}, 完售{為止|}, sold{ |-}out, {sell|sells|selling} out", {
+        isSoldOut: true,
+    }),
+    ...words("caveat", "限量"),
     ...words("caveat", "{提早|提前|較早}{打烊|收攤|收店|關店|閉店|關門|結束|休息|收}", { isEarlyClose: true }),
-    ...words(
-        "caveat",
-        "sold{ |-}out, {sell|sells|selling} out, 天{氣|候}, 颱風{天|}, {下|遇|大}雨{天|}, 雨天, 天災, 天然災害",
-    ),
+    ...words("caveat", "天{氣|候}, 颱風{天|}, {下|遇|大}雨{天|}, 雨天, 天災, 天然災害"),
     ...words(
         "caveat",
         "視{情況|狀況|現場}, 公{告|布|佈}, 異動, 調整, 另行通知, 粉{專|絲專頁|絲團|絲頁}, 臉書, fb, ig, facebook, instagram, 限動",
@@ -110,7 +122,7 @@ const REMARK_WORDS = [
 
     ...words(
         "filler",
-        `{${TRADE}|服務|用餐|供應|}時{間|段}, {business |opening |open |}hour{s|}, time{s|}, 期間, 當{日|天}`,
+        `{${TRADE}|服務|用餐|供應|}時{間|段}, {business |opening |open |}hour{s|}, time{s|}, 期間, 當{日|天}, {本|今}日營業時間`,
     ),
     ...words(
         "filler",
@@ -118,22 +130,34 @@ const REMARK_WORDS = [
     ),
     ...words(
         "filler",
-        "的, 才, 為, 是, 於, 在, 從, 自, 皆, 均, 都, 則, 會, 有, 各, 僅, 只{有|}, 限, 但, 另{外|}, 並, 逢, 遇{到|上|}",
+        "的, 才, 為, 於, 在, 從, 自, 皆, 均, 都, 則, 會, 有, 各, 僅, 只{有|}, 限, 但, 另{外|}, 並, 逢, 就, 將",
     ),
-    ...words(
-        "filler",
-        "如{果|}, 若, 其中, 約, 大約, 左右, 喔, 唷, 哦, 呦, 啦, 中{間|場}, 每年, {隔|翌|次}年, 提{早|前}",
-    ),
+    ...words("filler", "其中, 左右, 喔, 唷, 哦, 呦, 啦, 中{間|場}, 預{計|定於}"),
+    ...words("filler", "是", { isCopula: true }),
+    ...words("filler", "如{果|}, 若, 遇{到|上|}, if", { isCondition: true }),
+    ...words("filler", "{大|}約, 大概, about, around", { isEstimate: true }),
+    ...words("filler", "提{早|前}", { isEarlier: true }),
     ...words("filler", "on, from, at, the, of, are, is, we, we're, only, also"),
+
+    ...words("place", "路, 街, 大道, 巷, 弄, 段, 區, 鄉, 鎮, 村, 里, 潭, 夜市, 公園, 廣場, 大樓, 國{小|中}, 商圈"),
+    ...words("place", "{分|總|}店, 門市", { isBranch: true }),
+    ...words("other", "假日{飯店|酒店}, holiday inn, sun moon lake", { isHarmless: true }),
+    ...words(
+        "other",
+        "歡迎{光臨|蒞臨|品嚐|}, 謝謝, 感謝, welcome, 地址, 電話, 電洽, 來電, 洽詢, 詢問, 官網, 網站, 通知, tel",
+        {
+            isHarmless: true,
+        },
+    ),
 
     // Everyday words that would otherwise be taken for one of the above.
     ...words(
         "other",
-        "休閒, 退休, {消毒|清潔}日, 吃到飽, 報到, 一{起|定|般|樓|位|人|份|律不}, 日{式|本|落|出|期}, 點心, 甜點, 夜市, 外{帶|送}",
+        "休{閒|憩|旅}, 停歇, 休息{站|區|室}, 退休, {消毒|清潔}日, 吃到飽, 報到, 一{起|定|般|樓|位|人|份|律不}, 日{式|本|落|出|期}, 點心, 甜點",
     ),
     ...words(
         "other",
-        "{不開放|不提供|暫停}{內用|外帶|外送|參觀}, {戶|室|海|店}外, 開{心|車|幕}, 起{司|士}, 冬{瓜|粉}, 分{店|機|鐘}, 小時, 週{邊|年}, 中{心|式|山|正|華}",
+        "{不開放|不提供|暫停|可|可以|提供}{內用|外帶|外送|參觀}, {戶|室|海|店}外, 開{心|車}, 起{司|士}, 冬{瓜|粉}, 分{機|鐘}, 小時, 週{邊|年}, 中{心|式|山|正|華}",
     ),
 ];
 

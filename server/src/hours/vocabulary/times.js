@@ -35,7 +35,7 @@ const TIME_WORDS = [
     ...period("afternoon", "下午, 午後"),
     ...period("evening", "晚上, 晚間, 傍晚, 夜間, 夜晚, 夜裡, 晚, 夜"),
     ...period("lateNight", "深夜, 半夜, 午夜"),
-    ...period("smallHours", "凌晨"),
+    ...period("smallHours", "凌晨, 零晨, 淩晨, 淩辰, 凌辰"),
     ...meal("morning", "早{餐|場|市|班}, 上午場, breakfast"),
     ...meal("noon", "{午|中}餐, 午{場|市|膳|班}, lunch"),
     ...meal("afternoon", "下午{場|餐}"),

@@ -1,0 +1,89 @@
+import { once } from "../selectors.js";
+import { allIn, firstIn, rewriter } from "./productions.js";
+
+const NAMES = {
+    reason: "(filler | colon | other | forNow | left | right | irregular){0,5}",
+    shut: "closed | ceased | gone",
+};
+
+/** Opens one end of some dates. If they bound no closure, they are a season for the words after them. */
+const widened = (dates, ends) => {
+    const { from, to } = { ...dates, ...ends };
+    const selector = { ...once(from, to), isNamed: true };
+    return { ...dates, ...ends, isOpenEnded: true, plainKind: "season", selectors: [selector] };
+};
+
+const upToDate = (tokens) => [
+    widened(firstIn(tokens, "dates"), { from: -Infinity }),
+    ...allIn(tokens, "closed", "ceased", "gone"),
+];
+
+const fromDate = (tokens) => {
+    const dates = firstIn(tokens, "dates");
+    if (firstIn(tokens, "opens")?.isOpening && dates.isExact) return { kind: "reopening", day: dates.from };
+    // 4月起 may be every April's, unless the shop shuts then.
+    const isShut = firstIn(tokens, "closed", "ceased", "gone");
+    if (!dates.isExact && !isShut) return null;
+    return [widened(dates, { to: Infinity, earliestTo: Infinity }), ...allIn(tokens, "closed", "ceased", "gone")];
+};
+
+const reopening = (tokens) => {
+    const { from, to, isExact, isOpenEnded } = firstIn(tokens, "dates");
+    return { kind: "reopening", day: from, latestDay: isExact || isOpenEnded ? from : to };
+};
+
+const lastDay = (tokens) => {
+    const { earliestTo, isExact } = firstIn(tokens, "dates");
+    return isExact ? { kind: "lastDay", day: earliestTo, isFinal: Boolean(firstIn(tokens, "lastTradingDay")) } : null;
+};
+
+const datedClosure = (tokens) => {
+    const { from, to, earliestTo, isExact, isOpenEnded } = firstIn(tokens, "dates");
+    const { closure } = allIn(tokens, "ceased", "gone").at(-1) ?? {};
+    if (closure && firstIn(tokens, "already")) return { kind: "closure", closure };
+    // 3/31結束營業 does not say whether it opens on the day itself.
+    if (closure && closure !== "temporary" && !isOpenEnded)
+        return { kind: "closure", closure, from: to + 1, earliestFrom: from };
+    // 1/12-1/14公休 is days off, and 11月~2月暫停營業 comes round every year.
+    if (!isOpenEnded && !(closure && isExact)) return null;
+    const last = isExact ? to : earliestTo - 1;
+    return { kind: "closure", closure: closure ?? "temporary", from, to: last, latestTo: to };
+};
+
+/** 如遇包場將暫停營業 warns of days off, and is not a closure. */
+const conditional = (tokens) =>
+    tokens[0].meaning.isCondition ? [{ kind: "irregular" }, { kind: "closed", isWholeDay: true }] : null;
+
+const openEnds = rewriter(NAMES, [
+    // 即日起至1/20, 休到1/20, 1/20前
+    ["forNow opens? dash dates closes? | shut reason dash dates closes? | dates before (?! dayCount)", upToDate],
+    // 營業至1/31, 最後營業日1/31
+    ["(open | opens) dash dates closes? | lastTradingDay reason dates | dates reason lastTradingDay", lastDay],
+    // 3/1起
+    ["dates filler? (opens | later) (postponed | shut (?! reason (days | qualifier | every)))?", fromDate],
+]);
+
+const closures = rewriter(NAMES, [
+    ["dates reason reopens | reopens reason dates", reopening],
+    [
+        "already? filler? dates reason ((?<= other | forNow | irregular) comma reason)? shut (?! reason (days | every))",
+        datedClosure,
+    ],
+    ["(ceased | gone) reason dates (?! reason (reopens | range))", datedClosure],
+    ["filler (filler | other | booking | caveat | forNow){1,5} comma? filler? (closed | ceased)", conditional],
+    // 外送暫停服務
+    ["(takeaway | otherService) filler? ceased", () => ({ kind: "other", isHarmless: true })],
+]);
+
+const plainWords = rewriter({}, [
+    ["dates", ([{ meaning }]) => ({ kind: meaning.plainKind, selectors: meaning.selectors })],
+    // With no date of its own, 初六開工 is a day on which the shop opens.
+    ["reopens", (_, previous) => ({ kind: previous?.meaning.selectors ? "asUsual" : "other" })],
+]);
+
+/**
+ * The pass that reads closures with dates: a pause until a date, an opening date and a closing date.
+ * The other dates become days or seasons.
+ * @param {import("../tokenize.js").Token[]} tokens
+ */
+export const readClosures = (tokens) => plainWords(closures(openEnds(tokens)));
