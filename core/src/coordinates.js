@@ -1,12 +1,21 @@
 const MAX_TEXT_LENGTH = 2000;
 const NUMBER = String.raw`(-?\d{1,3}(?:\.\d+)?)`;
 
-// In order of trust: a Google link's `@` is where its map was centred, and its `!3d` is the place itself.
+// A route or a search is centred on no place, so only these forms count in its link.
+const ROUTE_OR_SEARCH = /\/(?:dir|search)\/|\/directions|[?&](?:daddr|destination)=/;
+const END_FORMS = [
+    `[?&](?:query|destination|daddr)=(?:loc:)?${NUMBER},[+ ]*${NUMBER}`,
+    `/(?:dir/(?:[^/@?]*/)+|search/)${NUMBER},[+ ]*${NUMBER}/?(?:$|[@?]|data=)`,
+    `[?&]route=.*(?:;|%3B)${NUMBER},${NUMBER}`,
+].map((source) => new RegExp(source));
+
+// In order of trust: a Google link's `@` is where its map was centred, and its last `!3d` is the place itself.
+// An earlier `!3d` is a place that was looked at before.
 const LINK_FORMS = [
-    `!3d${NUMBER}!4d${NUMBER}`,
+    `^.*!3d${NUMBER}!4d${NUMBER}`,
     `[?&]mlat=${NUMBER}&mlon=${NUMBER}`,
-    `[?&](?:q|query|ll|coordinate|destination|daddr)=(?:loc:)?${NUMBER},[+ ]*${NUMBER}`,
-    `/(?:place|search)/${NUMBER},[+ ]*${NUMBER}`,
+    `[?&](?:q|query|ll|coordinate)=(?:loc:)?${NUMBER},[+ ]*${NUMBER}`,
+    `/place/${NUMBER},[+ ]*${NUMBER}`,
     `^geo:${NUMBER},${NUMBER}`,
     `@${NUMBER},${NUMBER}`,
     `#map=[\\d.]+/${NUMBER}/${NUMBER}`,
@@ -49,7 +58,7 @@ export const pointOf = (first, second) =>
 
 const matchLink = (link) => {
     const plain = link.replace(/%2C/gi, ",").replace(/%20/g, " ");
-    return LINK_FORMS.map((form) => plain.match(form)).find(Boolean);
+    return (ROUTE_OR_SEARCH.test(plain) ? END_FORMS : LINK_FORMS).map((form) => plain.match(form)).find(Boolean);
 };
 
 const matchPair = (text) => {

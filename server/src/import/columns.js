@@ -1,99 +1,145 @@
+import { problem } from "../../../core/src/problems.js";
 import { foldText } from "../../../core/src/text.js";
-import { DAY_FIELDS, HEADER_NAMES } from "./headerNames.js";
+import { ColumnSample } from "./columnValues.js";
+import { excerpt, FileError } from "./errors.js";
+import { HEADER_NAMES } from "./headerNames.js";
+import { GRADE, matchHeader } from "./headers.js";
 
-const MAX_HEADER_LENGTH = 100;
-// How surely a header names a field. Lower is surer; within a grade, the order of the names decides.
-const GRADE = { part: 1000, vague: 2000, nested: 4000 };
+/** What the header of a column of links ends in, when they lay behind the text of another column's cells. */
+export const LINK_SUFFIX = " (link)";
 
-const keyOf = (text) => text.replace(/[^\p{Letter}\p{Number}]/gu, "").replaceAll("坐標", "座標");
+// The field of the link behind a cell, by the field of the cell.
+const LINK_FIELDS = {
+    ...Object.fromEntries(["videoUrl", "channelUrl", "mapLink", "imageUrl", "url"].map((field) => [field, field])),
+    ...Object.fromEntries(["name", "address", "location"].map((field) => [field, "mapLink"])),
+    videoTitle: "videoUrl",
+    channel: "channelUrl",
+};
+const SPOT_FIELDS = ["lat", "point", "address", "mapLink", "location"];
+// What a list may say once for all of its shops.
+const SHARED_FIELDS =
+    /^(county|year|guide|category|cuisine|channel|channelUrl|videoUrl|videoTitle|videoDate|chain|month)$/;
 
-const HOURS_WORD = /^(營業時間|(opening)?hours)|(營業時間|時間|(opening)?hours)$/;
-const OWNER_WORD = /^(店家|餐廳|商店|商家|門市|業者|所在|restaurant|store|shop|place)(?!id$)/;
-const DAYS = new Set(
-    [...Object.values(DAY_FIELDS), "平日 假日 週末 周末 weekdays weekends weekend"].join(" ").split(" "),
-);
-// 餐飲店家名稱 and "company address" end as the plain header does. Hours do not count, since what comes before limits them.
-const ENDING = /(名稱|店名|地址|電話|經度|緯度|[xy]?座標[xy]?|address|phone|latitude|longitude)$/;
+const isSameHeader = (a, b) => foldText(a).replace(/\s+/g, "") === foldText(b).replace(/\s+/g, "");
+const gradeOf = ({ rank }) => Math.floor(rank / GRADE.part);
+const bySureness = (a, b) => gradeOf(a) - gradeOf(b) || a.order - b.order || a.rank - b.rank || a.depth - b.depth;
 
-// X座標 is one half of a 座標.
-const LATIN = /(?<!座標(?=[xy]))(?![xy]座標)[a-z\d]/g;
-// The `id` in `channel.id` is not the row's, nor is a nested day or note.
-const NEVER_NESTED = /Id$|^openDays$|^note$/;
-
-const OF_SOMETHING_ELSE =
-    /menu|dish|review|owner|author|user|parking|email|電子郵件|負責人|機關|單位|活動|圖片|照片|檔案/;
-
-// 店名（必填）, "店名 Name", 店家聯絡電話 and 營業時間（週一） each hold a name that we know.
-const partsOf = (header) => {
-    const day = keyOf(header).replace(HOURS_WORD, "");
-    if (day.length > 1 && DAYS.has(day)) return [day];
-    // Hours for some days only must not be taken for those of every day.
-    if (/[週周][一二三四五六日]|星期|平日|假日|[春夏秋冬淡旺]季/.test(header) && /時間/.test(header)) return [];
-    const key = keyOf(header.replace(/[([【].*?[)\]】]/g, ""));
-    return [key, key.replace(OWNER_WORD, ""), key.replace(LATIN, ""), key.replace(/(?<=hours)\d$/, "")];
+const matchColumn = (kind, header) => {
+    if (!header.endsWith(LINK_SUFFIX)) return matchHeader(kind, header);
+    const [ofText] = matchHeader(kind, header.slice(0, -LINK_SUFFIX.length)).sort(bySureness);
+    const field = LINK_FIELDS[ofText?.field];
+    // A link comes before the text that it lies behind.
+    return field in HEADER_NAMES[kind] ? [{ field, rank: ofText.field === field ? -1 : GRADE.part, order: 0 }] : [];
 };
 
-const namesOf = (text) => {
-    const [sure, vague = []] = text.split("|").map((names) => names.match(/\S+/g) ?? []);
-    return new Map([
-        ...vague.map((name, index) => [name, GRADE.vague + index]),
-        ...sure.map((name, index) => [name, index]),
-    ]);
-};
-
-const FIELDS = Object.fromEntries(
-    Object.entries(HEADER_NAMES).map(([kind, fields]) => [
-        kind,
-        Object.entries(fields).map(([field, names]) => [field, namesOf(names)]),
-    ]),
-);
-
-const matchesOf = (kind, header) => {
-    if (header.length > MAX_HEADER_LENGTH) return [];
-    const folded = foldText(header);
-    const parts = partsOf(folded);
-    const whole = keyOf(folded);
-    const leaf = OF_SOMETHING_ELSE.test(folded)
-        ? undefined
-        : (folded.match(/\.([^.]+)$/)?.[1] ?? whole.match(ENDING)?.[0]);
-    return FIELDS[kind].flatMap(([field, names], order) => {
-        const rank = Math.min(
-            names.get(whole) ?? Infinity,
-            ...parts.map((part) => GRADE.part + (names.get(part) ?? Infinity)),
-            NEVER_NESTED.test(field) ? Infinity : GRADE.nested + (names.get(keyOf(leaf ?? "")) ?? Infinity),
+// A name is not an id or a layer's title, and a latitude is not in metres.
+const markMisfits = (matches, sample) => {
+    const hasVideos = matches.some(({ field }) => field === "videoUrl" || field === "url");
+    const hasOtherUse = (column) =>
+        matches.some(
+            (match) =>
+                match.column === column && (match.field === "nameEn" || (match.field === "videoTitle" && hasVideos)),
         );
-        return rank < Infinity ? [{ field, rank, order }] : [];
-    });
+    for (const match of matches) match.fits = sample.fits(match.field, match.column);
+    const names = matches.filter(({ field, fits }) => field === "name" && fits).sort(bySureness);
+    const rivals = names.filter(({ column }) => !hasOtherUse(column)).slice(0, 10);
+    for (const name of names.slice(0, 10)) {
+        const isTitle = rivals.some((rival) => rival !== name && sample.isGroupTitle(name.column, rival.column));
+        if (isTitle || !sample.isFilled(name.column)) name.fits = false;
+    }
 };
 
 /**
  * Which columns hold which fields. A field may have several, best first, of which a row uses the first that is filled.
  * @param {keyof typeof HEADER_NAMES} kind
- * @param {string[]} headers
+ * @param {{ headers: string[], rows?: { cells: (string | undefined)[] }[] }} table
+ * @param {Record<string, string>} [chosen] The header that the user gave for a field. An empty one leaves the field out
  * @returns {Record<string, number[]>}
  */
-export const mapColumns = (kind, headers) => {
-    const gradeOf = ({ rank }) => Math.floor(rank / GRADE.part);
-    const matches = headers
-        .flatMap((header, column) => matchesOf(kind, header).map((match) => ({ ...match, column })))
-        .sort((a, b) => gradeOf(a) - gradeOf(b) || a.order - b.order || a.rank - b.rank);
-    const [columns, taken] = [{}, new Set()];
-    for (const { field, rank, column } of matches) {
-        if (taken.has(column) || (columns[field] && rank >= GRADE.vague)) continue;
-        (columns[field] ??= []).push(column);
-        taken.add(column);
+export const mapColumns = (kind, { headers, rows = [] }, chosen = {}) => {
+    const [columns, takenBy] = [{}, new Map()];
+    for (const [field, header] of Object.entries(chosen)) {
+        const column = header ? headers.findIndex((each) => isSameHeader(each, header)) : -1;
+        if (column >= 0) takenBy.set((columns[field] = [column])[0], {});
     }
+    const sample = new ColumnSample(rows);
+    const matches = headers
+        .flatMap((header, column) =>
+            matchColumn(kind, header).map((match) => ({ ...match, column, depth: header.split(".").length })),
+        )
+        .filter(({ field, column }) => !(field in chosen) && sample.allows(field, column));
+    markMisfits(matches, sample);
+    const first = {};
+    for (const match of matches.sort((a, b) => b.fits - a.fits || bySureness(a, b))) {
+        const { field, rank, column, dayCount, fits } = match;
+        // One column may hold the hours of several days, and a day's own column beats that of a range.
+        const isFree = !takenBy.has(column) || (dayCount > 1 && takenBy.get(column).dayCount > 1);
+        const isOutranked = first[field] && (rank >= GRADE.vague || !fits || dayCount > (first[field].dayCount || 1));
+        if (!isFree || isOutranked) continue;
+        first[field] ??= match;
+        (columns[field] ??= []).push(column);
+        takenBy.set(column, match);
+    }
+    if (!columns.name && columns.nameEn && !("name" in chosen)) columns.name = columns.nameEn;
     return columns;
 };
 
 /**
- * What the readers of formats need to know about a kind's headers.
+ * Refuses a choice of column that names no field or no header.
  * @param {keyof typeof HEADER_NAMES} kind
+ * @param {string[]} headers
+ * @param {Record<string, string>} [chosen]
  */
-export const headerRules = (kind) => ({
-    scoreHeaders: (headers) => {
-        const columns = mapColumns(kind, headers);
-        return columns.name ? Object.keys(columns).length : 0;
-    },
-    isKnownHeader: (header) => matchesOf(kind, header).length > 0,
-});
+export const checkChosenColumns = (kind, headers, chosen = {}) => {
+    for (const [field, header] of Object.entries(chosen)) {
+        const fields = Object.keys(HEADER_NAMES[kind]);
+        if (!fields.includes(field)) {
+            throw new FileError(problem("noSuchField", { field: excerpt(field), known: fields.join(", ") }));
+        }
+        if (header && !headers.some((each) => isSameHeader(each, header))) {
+            throw new FileError(
+                problem("noSuchColumn", { header: excerpt(header), found: excerpt(headers.join(", ")) }),
+            );
+        }
+    }
+};
+
+/**
+ * @typedef {object} HeaderRules What the readers of formats need to know about a kind's headers.
+ * @property {(headers: string[]) => number} scoreHeaders How many fields a row names; under 1 when none is the name
+ * @property {(headers: string[]) => { score: number, nameHeader?: string, hasSpot: boolean }} judgeHeaders
+ * @property {(header: string) => boolean} isKnownHeader
+ * @property {(header: string) => boolean} isSharedHeader Whether a list may give it once for all of its shops
+ */
+
+/**
+ * @param {keyof typeof HEADER_NAMES} kind
+ * @param {Record<string, string>} [chosen]
+ * @returns {HeaderRules}
+ */
+export const headerRules = (kind, chosen = {}) => {
+    const known = new Map();
+    const fieldsNamed = (header) => {
+        if (!known.has(header)) known.set(header, matchColumn(kind, header).sort(bySureness));
+        return known.get(header);
+    };
+    const judgeHeaders = (headers) => {
+        const columns = mapColumns(kind, { headers }, chosen);
+        const count = Object.keys(columns).length;
+        return {
+            score: columns.name ? count : count / 100,
+            nameHeader: headers[columns.name?.[0]],
+            hasSpot: SPOT_FIELDS.some((field) => field in columns),
+        };
+    };
+    return {
+        judgeHeaders,
+        scoreHeaders: (headers) => judgeHeaders(headers).score,
+        isKnownHeader: (header) =>
+            fieldsNamed(header).length > 0 || Object.values(chosen).some((each) => isSameHeader(each, header)),
+        isSharedHeader: (header) =>
+            fieldsNamed(header).some(
+                ({ field, rank }) => SHARED_FIELDS.test(field) && (field !== "cuisine" || rank < GRADE.vague),
+            ),
+    };
+};

@@ -2,15 +2,15 @@ import { Refusal } from "../errors.js";
 
 /** The whole file cannot be imported. Nothing was written. */
 export class FileError extends Refusal {
-    /** @param {string} message What is wrong, and the fix */
-    constructor(message) {
-        super(422, "invalid", message, { file: message });
+    /** @param {import("../errors.js").Reason} reason What is wrong, and the fix */
+    constructor(reason) {
+        super(422, "invalid", reason, { file: reason });
     }
 }
 
 /** One row cannot be imported. It is no `Error`, since 200,000 stack traces would take seconds. */
 export class RowRefusal {
-    /** @param {string} reason What is wrong, and the fix */
+    /** @param {import("../../../core/src/problems.js").Problem} reason What is wrong, and the fix */
     constructor(reason) {
         this.reason = reason;
     }

@@ -38,8 +38,8 @@ const PLACE = {
         店家電話 訂位電話 电话 mobile 手機 | contact 聯絡方式`,
     hours: `hours openinghours 營業時間 opentime openhours businesshours openingtime opentimes openingtimes operatinghours workinghours
         開放時間 營業時段 服務時間 servicetime servicetimeinfo 营业时间 weekdaytext weekdaydescriptions 供餐時間
-        openinghoursspecification
-        | 時間 time opening schedule`,
+        openinghoursspecification 午餐時間 晚餐時間 午餐時段 晚餐時段 lunchhours dinnerhours
+        | 時間 time opening schedule periods`,
     opens: "開始營業時間 營業開始時間 開店時間 開門時間 opens opensat | 開始時間 starttime",
     closes: "結束營業時間 營業結束時間 打烊時間 關店時間 關門時間 closes closesat closetime closingtime | 結束時間 endtime",
     daysOff: `公休日 公休 店休日 店休 休息日 休假日 定休日 休業日 公休時間 休息時間 固定公休 dayoff daysoff closedon closeddays closedday
@@ -49,10 +49,11 @@ const PLACE = {
     weekdays: "平日 平日營業時間 weekdayhours weekdays",
     weekends: "週末 周末 週末營業時間 weekendhours weekend weekends",
     holidays: "假日 假日營業時間 例假日",
+    publicHolidays: "國定假日 國定假日營業時間 publicholidays",
     businessStatus: "businessstatus 營業狀態 營業狀況 營運狀態 營運狀況 經營狀態 是否營業 operatingstatus",
     status: "| status 狀態 現況 servicestatus",
     isGone: "permanentlyclosed 已歇業 歇業 是否歇業 永久停業 永久歇業",
-    goneSince: "歇業日 歇業日期 結束營業日 結束營業日期",
+    goneSince: "歇業日 歇業日期 結束營業日 結束營業日期 closedsince",
     isPaused: "temporarilyclosed 暫停營業",
     closed: "| closed isclosed",
     note: "備註 營業備註 備考 附註 註記 note notes remark remarks memo layeranddescription",
@@ -76,7 +77,10 @@ const RESTAURANT = {
     price: `price pricelevel 價位 價格 pricerange 價格帶 價格區間 價格範圍 價位等級 價格等級 人均消費 平均消費 人均 均消 人均價格 消費 預算 價錢
         cost budget averageprice avgprice priceperperson 价格 价位`,
     cuisine: `cuisine cuisines cuisinetype 料理 料理類型 料理種類 料理類別 菜系 菜式 餐廳類型 餐廳類別 餐飲類型 餐飲類別 美食類型 美食分類 店家類型
-        foodtype restauranttype genre | ${ANY_TYPE} folder`,
+        foodtype restauranttype genre | ${ANY_TYPE} primarytype types folder`,
+    nameEn: "nameen englishname enname nameenglish 英文名稱 英文店名 英文名 店名英文 店名english",
+    imageUrl: "imageurl photourl 圖片網址 圖片連結 照片網址 照片連結",
+    awardOnly: "awardonly",
     dish: DISH,
     published: PUBLISHED,
     url: `| ${ANY_URL}`,
@@ -87,17 +91,21 @@ export const HEADER_NAMES = {
     places: { ...PLACE, url: RESTAURANT.url },
     restaurants: {
         ...PLACE,
+        channelId: "channelid",
         channel: CHANNEL,
         channelUrl: CHANNEL_URL,
         videoUrl: VIDEO_URL,
         videoTitle: "videotitle videoname 影片標題 影片名稱 | title 標題 video 影片 episode 集數",
         videoDate:
-            "videodate 影片日期 上傳日期 發布日期 發佈日期 播出日期 上片日期 uploaddate publishdate publishedat | date 日期",
+            "videodate 影片日期 上傳日期 發布日期 發佈日期 播出日期 上片日期 uploaddate publishdate publishedat | date 日期 published",
+        startSeconds: "startseconds 時間軸 時間點 時間戳 影片時間點",
         ...RESTAURANT,
     },
     awards: {
         ...PLACE,
         year: "year 年份 年度 得獎年份 得獎年度 awardyear editionyear | 年",
+        guide: "guide 指南 評鑑 指南名稱",
+        editionId: "editionid",
         editionTitle: "editiontitle",
         editionPublished: "editionpublished",
         categoryLabel: "categorylabel",
@@ -110,6 +118,7 @@ export const HEADER_NAMES = {
         chain: "chain 通路 通路名稱 超商 賣場 便利商店 連鎖店 販售通路 storechain retailer | store 商店 店家 店名 shop 購買地點 品牌 brand",
         price: "price pricetwd 價格 售價 價錢 定價 單價 价格 pricentd | 價位 金額 cost",
         imageUrl: "imageurl image 圖片 圖片網址 圖片連結 商品圖片 照片 photo photourl picture img imagelink",
+        channelId: "channelid",
         channel: CHANNEL,
         channelUrl: CHANNEL_URL,
         month: `releasemonth month 上市月份 月份 年月 上市年月 推出月份 發售月份 上架月份 releasedate released release 上市日期 上市時間 推出日期

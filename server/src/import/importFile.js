@@ -29,7 +29,7 @@ const sourceOf = (fileName) =>
  */
 export const importFile = async (context, { kind, bytes, fileName, options }, onProgress = () => {}) => {
     const calendar = loadCalendar(context.settings.dataDir);
-    const file = await readList(kind, bytes, options);
+    const file = await readList(kind, bytes, options, context.clock());
     const source = options.source ?? file.table.source ?? sourceOf(fileName);
     const request = { kind, items: file.items, source, options, now: context.clock() };
     const makePlan = (db) => planImport(db, request, onProgress.bind(null, "checking"));

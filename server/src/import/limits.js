@@ -1,4 +1,5 @@
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from "../../../core/src/limits.js";
+import { problem } from "../../../core/src/problems.js";
 import { tooLarge } from "../errors.js";
 
 const MEGABYTE = 1024 * 1024;
@@ -8,14 +9,15 @@ export const HEADER_SEARCH_ROWS = 30;
 
 /** What a file may hold. All but the first two keep a small file from unfolding into more than memory holds. */
 export const LIMITS = {
-    bytes: { max: MAX_IMPORT_BYTES, unit: "MB", per: MEGABYTE },
-    rows: { max: MAX_IMPORT_ROWS, unit: "rows" },
-    columns: { max: 2000, unit: "columns" },
-    cells: { max: 6_000_000, unit: "cells" },
-    elements: { max: 1_000_000, unit: "XML elements" },
-    depth: { max: 64, unit: "levels of nesting" },
-    entries: { max: 2000, unit: "files packed in it" },
-    unpackedBytes: { max: 150 * MEGABYTE, unit: "MB when unpacked", per: MEGABYTE },
+    bytes: { max: MAX_IMPORT_BYTES, code: "fileTooBig", per: MEGABYTE },
+    rows: { max: MAX_IMPORT_ROWS, code: "tooManyRows" },
+    columns: { max: 2000, code: "tooManyColumns" },
+    cells: { max: 6_000_000, code: "tooManyCells" },
+    elements: { max: 4_000_000, code: "tooManyElements" },
+    depth: { max: 64, code: "nestedTooDeep" },
+    lists: { max: 300_000, code: "tooManyLists" },
+    entries: { max: 2000, code: "tooManyPacked" },
+    unpackedBytes: { max: 150 * MEGABYTE, code: "unpackedTooBig", per: MEGABYTE },
 };
 
 /**
@@ -24,8 +26,6 @@ export const LIMITS = {
  * @param {number} amount
  */
 export const checkLimit = (limit, amount) => {
-    const { max, unit, per = 1 } = LIMITS[limit];
-    if (amount <= max) return;
-    const shown = (max / per).toLocaleString("en");
-    throw tooLarge(`The file has more than ${shown} ${unit}. Split it, or leave out what is not needed.`);
+    const { max, code, per = 1 } = LIMITS[limit];
+    if (amount > max) throw tooLarge(problem(code, { max: (max / per).toLocaleString("en") }));
 };

@@ -10,6 +10,11 @@ export const LIST_KINDS = ["places", "restaurants", "awards", "products"];
 const switchedOn = z.union([z.boolean(), z.stringbool()], failsWith("notBoolean")).default(false);
 const optional = (schema) => optionalParameter(schema.optional());
 
+// "name=招牌", once or several times, becomes `{ name: "招牌" }`.
+const chosenColumns = z
+    .preprocess((value) => [value].flat(), z.array(text(200).regex(/^\w+=/, failsWith("notColumnChoice"))).max(100))
+    .transform((choices) => Object.fromEntries(choices.map((each) => each.match(/^(\w+)=(.*)$/s).slice(1))));
+
 /**
  * The options of an import, from the command line or a query.
  * @typedef {z.infer<typeof IMPORT_OPTIONS>} ImportOptions
@@ -22,7 +27,13 @@ export const IMPORT_OPTIONS = z.object({
     cuisine: optional(choice(CUISINES)),
     channel: optional(text(60)),
     guide: optional(text(60)),
-    asOf: optional(date.transform((day) => startOfDay(dayOfIsoDate(day)))),
+    asOf: optional(
+        date
+            .transform((day) => startOfDay(dayOfIsoDate(day)))
+            .refine((start) => start <= Date.now(), failsWith("dateInFuture")),
+    ),
+    replaceCategories: optionalParameter(switchedOn),
+    column: optional(chosenColumns),
     encoding: optional(text(40)),
     sheet: optional(text(200)),
     source: optional(text(200)),

@@ -1,8 +1,12 @@
-import { headerRules, mapColumns } from "./columns.js";
-import { FileError, quoted } from "./errors.js";
+import { problem } from "../../../core/src/problems.js";
+import { checkChosenColumns, headerRules, mapColumns } from "./columns.js";
+import { findCredit } from "./credits.js";
+import { excerpt, FileError } from "./errors.js";
 import { readTable } from "./formats/readTable.js";
 import { isOwnExport, readItems } from "./rows.js";
 import { VALUE_READERS } from "./values.js";
+
+const MAX_HEADERS_OFFERED = 100;
 
 /**
  * @typedef {object} List A file's rows, ready to plan.
@@ -18,21 +22,22 @@ import { VALUE_READERS } from "./values.js";
  * @param {string} kind One of `LIST_KINDS`
  * @param {Buffer} bytes
  * @param {import("./options.js").ImportOptions} options
+ * @param {number} [now] Unix milliseconds
  * @returns {Promise<List>}
  */
-export const readList = async (kind, bytes, options) => {
-    const table = await readTable(bytes, { ...options, ...headerRules(kind) });
-    if (table.headers.length === 0) throw new FileError("The file has no rows.");
-    const columns = mapColumns(kind, table.headers);
+export const readList = async (kind, bytes, options, now = Date.now()) => {
+    const table = await readTable(bytes, { ...options, ...headerRules(kind, options.column) });
+    if (table.headers.length === 0) throw new FileError(problem("noRows"));
+    checkChosenColumns(kind, table.headers, options.column);
+    const columns = mapColumns(kind, table, options.column);
     if (!columns.name) {
-        const headers = quoted(table.headers.join(", "));
-        throw new FileError(
-            `No column of names was found in ${headers}. Head it "name" or "名稱", or check the encoding.`,
-        );
+        const headers = table.headers
+            .filter((header) => header.trim())
+            .slice(0, MAX_HEADERS_OFFERED)
+            .map(excerpt);
+        throw new FileError(problem("noNameColumn", { found: excerpt(headers.join(", ")), headers }));
     }
-    if (kind === "awards" && !columns.year && !options.year) {
-        throw new FileError("The year of the awards is missing. Give it (--year), or add a year column.");
-    }
-    const items = readItems(table, columns, VALUE_READERS[kind]);
-    return { kind, table, columns, items, isExport: isOwnExport(table) };
+    if (kind === "awards" && !columns.year && !options.year) throw new FileError(problem("noAwardYear"));
+    const items = readItems(table, columns, VALUE_READERS[kind], now);
+    return { kind, table: { ...table, credit: findCredit(table) }, columns, items, isExport: isOwnExport(table) };
 };

@@ -1,9 +1,11 @@
 import { isDeepStrictEqual } from "node:util";
+import { problem } from "../../../core/src/problems.js";
+import { dayOf, isoDateOf } from "../../../core/src/taipeiTime.js";
 import { tidyText } from "../../../core/src/text.js";
 import { dateOrderOf } from "./cells/dates.js";
 import { joinHours } from "./cells/hours.js";
 import { filledText, oneLine } from "./cells/plain.js";
-import { quoted, RowRefusal } from "./errors.js";
+import { excerpt, RowRefusal } from "./errors.js";
 
 const MAX_CELL_LENGTH = 10_000;
 // Three shifts on each day of the week.
@@ -14,16 +16,20 @@ const EXPORT_MARKS = [
     ["channelUrl", "productId"],
 ];
 
+/** @typedef {import("../../../core/src/problems.js").Problem} Problem */
+
 /**
  * @typedef {object} Row A table's row, read by field.
  * @property {(field: string) => string | undefined} text Tidied; undefined when blank
  * @property {(field: string) => string | undefined} line As `text`, on one line
  * @property {(field: string) => string[]} texts What each of the field's columns holds, without repeats
  * @property {(field: string) => string | undefined} raw Exactly as written
+ * @property {(field: string) => string} header The header of its column, for a message
  * @property {(field: string) => boolean} has Whether the file has a column for the field
  * @property {(field: string) => "dayFirst" | "monthFirst" | undefined} dateOrder
  * @property {boolean} isExport Whether we wrote the file, so that each cell means just what it says
- * @property {(reason: string) => void} warn
+ * @property {string} today As YYYY-MM-DD
+ * @property {(reason: Problem) => void} warn
  */
 
 /**
@@ -32,8 +38,8 @@ const EXPORT_MARKS = [
  * @property {(string | undefined)[]} cells
  * @property {string} name
  * @property {object} [values] What its cells say
- * @property {string[]} warnings
- * @property {string} [refusal] Why it was refused
+ * @property {Problem[]} warnings
+ * @property {Problem} [refusal] Why it was refused
  * @property {"created" | "updated" | "unchanged"} [outcome]
  * @property {string} [detail] A line that tells it apart, for the preview
  * @property {string} [restaurantId]
@@ -56,10 +62,9 @@ export const attempt = (item, step) => {
 
 const checkCells = ({ headers, isDelimited }, cells, row) => {
     if (isDelimited && cells.slice(headers.length).some(filledText)) {
-        const counts = `${cells.length} cells and the header has ${headers.length}`;
-        throw new RowRefusal(`The row has ${counts}. Put quotation marks around a cell that holds a comma.`);
+        throw new RowRefusal(problem("extraCells", { cells: cells.length, headers: headers.length }));
     }
-    if (row.line("name") === undefined) throw new RowRefusal("The name is missing.");
+    if (row.line("name") === undefined) throw new RowRefusal(problem("noName"));
 };
 
 const differOnlyInHours = (a, b) =>
@@ -80,8 +85,7 @@ const joinSplitHours = (items) => {
         if (texts.length < 2) continue;
         const hours = joinHours(texts);
         for (const { values } of run) values.hours = hours;
-        for (const { warnings } of run.slice(1))
-            warnings.push(`Its hours were added to those of row ${run[0].number}.`);
+        for (const { warnings } of run.slice(1)) warnings.push(problem("hoursJoined", { row: run[0].number }));
     }
     return items;
 };
@@ -98,9 +102,10 @@ export const isOwnExport = ({ headers }) =>
  * @param {import("./formats/readTable.js").Table} table
  * @param {Record<string, number[]>} columns From `mapColumns`
  * @param {(row: Row) => object} readValues
+ * @param {number} now Unix milliseconds
  * @returns {Item[]}
  */
-export const readItems = (table, columns, readValues) => {
+export const readItems = (table, columns, readValues, now) => {
     const isExport = isOwnExport(table);
     const clean = isExport ? (cell) => tidyText(cell ?? "") || undefined : filledText;
     const columnOf = (cells, field) => {
@@ -114,22 +119,25 @@ export const readItems = (table, columns, readValues) => {
         return orders.get(field);
     };
     const has = (field) => field in columns;
+    const header = (field) => excerpt(table.headers[columns[field][0]]);
+    const today = isoDateOf(dayOf(now));
 
     const items = table.rows.map(({ number, cells }) => {
         const warnings = [];
+        const warn = (reason) => warnings.push(reason);
         const raw = (field) => cellOf(cells, field);
         const textAt = (column) => {
-            const refusal = (fault) => new RowRefusal(`The ${quoted(table.headers[column])} cell ${fault}.`);
+            const refusal = (code) => new RowRefusal(problem(code, { header: excerpt(table.headers[column]) }));
             const value = clean(cells[column]);
-            if (value?.length > MAX_CELL_LENGTH) throw refusal("is far too long. Look for a stray quotation mark");
+            if (value?.length > MAX_CELL_LENGTH) throw refusal("cellTooLong");
             // The decoder puts this character where the bytes made no sense.
             if (isExport || !value?.includes("\ufffd")) return value;
-            throw refusal("has damaged characters. Retype them, or give the file's encoding");
+            throw refusal("damagedCharacters");
         };
         const text = (field) => (has(field) ? textAt(columnOf(cells, field)) : undefined);
         const texts = (field) => (has(field) ? [...new Set(columns[field].map(textAt))].filter(Boolean) : []);
         const line = isExport ? text : (field) => oneLine(text(field));
-        const row = { text, line, texts, raw, has, dateOrder, isExport, warn: (reason) => warnings.push(reason) };
+        const row = { text, line, texts, raw, has, header, dateOrder, isExport, today, warn };
         const item = { number, cells, warnings, name: clean(raw("name")) ?? "" };
         attempt(item, () => {
             checkCells(table, cells, row);

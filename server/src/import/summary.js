@@ -1,6 +1,6 @@
 import { statusOf } from "../hours/evaluate.js";
 import { parseHours } from "../hours/parse.js";
-import { quoted } from "./errors.js";
+import { describeProblem, listFileWarnings } from "./rowProblems.js";
 
 const PREVIEW_ROWS = 50;
 const MAX_SHOWN_LENGTH = 100;
@@ -35,13 +35,6 @@ const countUnendorsed = ({ kind, draft: { records } }, accepted) => {
     return [...ids].filter((id) => records.restaurants.get(id).published).length;
 };
 
-const fileWarnings = ({ name, unread }) =>
-    unread.map((other) => ({
-        row: 0,
-        name: shown(other),
-        reason: `Only the sheet ${quoted(name)} was read. Import this one by itself (--sheet).`,
-    }));
-
 /**
  * What an import did, or would do.
  * @param {{ table: object, columns: Record<string, number[]>, items: import("./rows.js").Item[] }} file
@@ -57,10 +50,10 @@ export const summarise = ({ table, columns, items }, plan, calendar) => {
         created: counted(({ outcome }) => outcome === "created"),
         updated: counted(({ outcome }) => outcome === "updated"),
         unchanged: counted(({ outcome }) => outcome === "unchanged"),
-        refused: items.filter(({ refusal }) => refusal).map((item) => about(item, { reason: item.refusal })),
+        refused: items.filter(({ refusal }) => refusal).map((item) => about(item, describeProblem(item.refusal))),
         warnings: [
-            ...fileWarnings(table),
-            ...accepted.flatMap((item) => item.warnings.map((reason) => about(item, { reason }))),
+            ...listFileWarnings(table),
+            ...accepted.flatMap((item) => item.warnings.map((reason) => about(item, describeProblem(reason)))),
         ],
         linked: counted(({ isLinked }) => isLinked),
         hoursNotUnderstood: counted(({ values: { hours } }) => hours && !plan.isReadable(hours)),

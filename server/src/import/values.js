@@ -1,13 +1,14 @@
-import { id, phone } from "../../../core/src/fields.js";
+import { id, imageUrl, phone } from "../../../core/src/fields.js";
+import { problem } from "../../../core/src/problems.js";
 import { readCategory, readChain } from "./cells/choices.js";
 import { readClosure } from "./cells/closure.js";
-import { readCuisine } from "./cells/cuisines.js";
-import { readDate, readInstant, readMonth, readYear } from "./cells/dates.js";
+import { findCuisineInName, readCuisine } from "./cells/cuisines.js";
+import { readDate, readInstant, readMonth, readSeconds, readYear } from "./cells/dates.js";
 import { readHours } from "./cells/hours.js";
 import { readLocation } from "./cells/location.js";
 import { readFlag, readLink, readPhone } from "./cells/plain.js";
 import { readAmount, readPriceLevel } from "./cells/prices.js";
-import { quoted, RowRefusal } from "./errors.js";
+import { excerpt, RowRefusal } from "./errors.js";
 
 // What each kind of row says. A value is undefined where the row is silent, and then never replaces what we have.
 
@@ -21,7 +22,7 @@ const nameOf = ({ line }) => {
 const phoneOf = ({ text, isExport, warn }) => {
     const number = isExport ? text("phone") : readPhone(text("phone"));
     if (number === undefined || phone.safeParse(number).success) return number;
-    warn(`The phone ${quoted(number)} was left out, since it is not a phone number.`);
+    warn(problem("phoneLeftOut", { value: excerpt(number) }));
     return undefined;
 };
 
@@ -35,33 +36,62 @@ const hoursDateOf = ({ text, dateOrder, warn }) => {
     }
 };
 
-const place = (row) => ({
-    placeId: row.text("placeId"),
-    sourceId: row.text("sourceId"),
-    name: nameOf(row),
-    ...readLocation(row),
-    phone: phoneOf(row),
-    hours: readHours(row),
-    closure: readClosure(row),
-    hoursDate: hoursDateOf(row),
-});
+const readPhoto = ({ text, warn }) => {
+    const link = readLink(text("imageUrl"));
+    if (link === undefined || imageUrl.safeParse(link).success) return link;
+    warn(problem("photoLeftOut", { value: excerpt(link) }));
+    return undefined;
+};
 
-const restaurant = (row) => ({
-    ...place(row),
-    // Another program's restaurant id is one of its own, and not one of ours.
-    sourceId: row.text("sourceId") ?? (ownId(row.text("restaurantId")) ? undefined : row.text("restaurantId")),
-    restaurantId: ownId(row.text("restaurantId")),
-    priceLevel: readPriceLevel(row.text("price")),
-    cuisine: readCuisine(row.text("cuisine")),
-    dish: row.line("dish"),
-    published: readFlag(row.text("published"), "published"),
-});
+// Each reader fills the same object: spreading one into the next is several times slower.
+const place = (row) => {
+    const { lat, lng, address, counties } = readLocation(row);
+    return {
+        placeId: row.text("placeId"),
+        sourceId: row.text("sourceId"),
+        name: nameOf(row),
+        lat,
+        lng,
+        address,
+        counties,
+        phone: phoneOf(row),
+        hours: readHours(row),
+        closure: readClosure(row),
+        hoursDate: hoursDateOf(row),
+    };
+};
 
-const channel = ({ text, line }) => ({ channel: line("channel"), channelUrl: readLink(text("channelUrl")) });
+const restaurant = (row) =>
+    Object.assign(place(row), {
+        // Another program's restaurant id is one of its own, and not one of ours.
+        sourceId: row.text("sourceId") ?? (ownId(row.text("restaurantId")) ? undefined : row.text("restaurantId")),
+        restaurantId: ownId(row.text("restaurantId")),
+        priceLevel: readPriceLevel(row.text("price")),
+        cuisine: readCuisine(row.text("cuisine")),
+        cuisineInName: findCuisineInName(row.line("name")),
+        nameEn: row.line("nameEn") === row.line("name") && !row.isExport ? undefined : row.line("nameEn"),
+        imageUrl: readPhoto(row),
+        awardOnly: readFlag(row, "awardOnly"),
+        dish: row.line("dish"),
+        published: readFlag(row, "published"),
+    });
+
+const channel = ({ text, line }) => ({
+    channelId: ownId(text("channelId")),
+    channel: line("channel"),
+    channelUrl: readLink(text("channelUrl")),
+});
 
 // A column named only "link" holds the video when the row names a channel, or when it leads to a video site.
 const isVideoLink = ({ text }, url = "") =>
     /youtu\.?be|tiktok|vimeo|bilibili/i.test(url) || (url !== "" && text("channel") && !/maps|goo\.gl/i.test(url));
+
+const readStart = ({ text, warn }) => {
+    const written = text("startSeconds");
+    const seconds = written && readSeconds(written);
+    if (written && seconds === undefined) warn(problem("startLeftOut", { value: excerpt(written) }));
+    return seconds;
+};
 
 const recommendation = (row) => {
     const [video, url] = [row.line("videoUrl"), row.text("url")];
@@ -69,9 +99,9 @@ const recommendation = (row) => {
     const usesLink = isVideoLink(row, url) && !/:\/\/|\.\w+\//.test(video ?? "");
     const videoUrl = readLink(usesLink ? url : video);
     return {
-        ...channel(row),
         videoUrl,
         videoTitle: row.line("videoTitle") ?? (usesLink ? video : undefined),
+        startSeconds: videoUrl && readStart(row),
         videoDate: videoUrl && readDate(row.text("videoDate"), row.dateOrder("videoDate")),
     };
 };
@@ -79,14 +109,15 @@ const recommendation = (row) => {
 /** @type {Record<string, (row: import("./rows.js").Row) => object>} */
 export const VALUE_READERS = {
     places: place,
-    restaurants: (row) => ({ ...restaurant(row), ...recommendation(row) }),
-    awards: (row) => ({
-        ...restaurant(row),
-        ...readCategory(row.line("category"), row.line("categoryLabel")),
-        year: readYear(row.text("year")),
-        editionTitle: row.text("editionTitle"),
-        editionPublished: readFlag(row.text("editionPublished"), "edition published"),
-    }),
+    restaurants: (row) => Object.assign(restaurant(row), channel(row), recommendation(row)),
+    awards: (row) =>
+        Object.assign(restaurant(row), readCategory(row.line("category"), row.line("categoryLabel")), {
+            year: readYear(row.text("year")),
+            guide: row.line("guide"),
+            editionId: ownId(row.text("editionId")),
+            editionTitle: row.text("editionTitle"),
+            editionPublished: readFlag(row, "editionPublished"),
+        }),
     products: (row) => ({
         ...channel(row),
         productId: ownId(row.text("productId")),
@@ -98,6 +129,6 @@ export const VALUE_READERS = {
         // Even "?" or "無" is what the host said.
         quote: row.text("quote") || row.raw("quote")?.trim() ? row.raw("quote") : undefined,
         videoUrl: readLink(row.text("videoUrl")),
-        published: readFlag(row.text("published"), "published"),
+        published: readFlag(row, "published"),
     }),
 };

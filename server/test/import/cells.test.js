@@ -22,7 +22,15 @@ test("a price is a level, signs or an amount", () =>
         ...{ "1.2E+03": 3, "2.00E+00": 2 },
         ...{ 1: 1, 4: 4, "2.0": 2, $$$: 3, "＄＄": 2, 199: 1, NT$200: 2, "499元": 2, "1,500": 4, "NT$ 1,200/人": 3 },
         ...{ "$200–400": 2, "$1–200": 1, "200以下": 1, "1500以上": 4, "2000+": 4, "N/A": undefined },
-        ...{ 5: REFUSED, 0: REFUSED, "1-2": REFUSED, "1.200": REFUSED, $$$$$: REFUSED, US$30: REFUSED, 時價: REFUSED },
+        ...{
+            5: REFUSED,
+            0: undefined,
+            "1-2": REFUSED,
+            "1.200": REFUSED,
+            $$$$$: REFUSED,
+            US$30: REFUSED,
+            時價: REFUSED,
+        },
     }));
 
 test("a product's price is one whole amount", () =>

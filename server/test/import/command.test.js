@@ -74,3 +74,23 @@ test("places are refreshed from a URL, and a failed download changes nothing", a
     assert.match(failed.stderr, /status 504/);
     assert.deepEqual(countsOf(JSON.parse((await refresh()).stdout)), { updated: 1, unchanged: 1 });
 });
+
+test("--refused replaces only an earlier file of refused rows, and holds no terminal escape", async (t) => {
+    const { foodmap, file } = await withFiles(t);
+    const list = "招牌,\x1b]0;x\x07note,lng\nA\x1b[2J\u009b1m,\x1b[31m,121.5\n";
+    await Promise.all(["list.csv", "other.csv"].map((name) => writeFile(file(name), list)));
+    const run = (input, output) =>
+        foodmap("import", "places", file(input), "--column", "name=招牌", "--refused", file(output));
+
+    assert.match((await run("list.csv", "list.csv")).stderr, /is the list to import/);
+    assert.match((await run("list.csv", "other.csv")).stderr, /is not a list of refused rows/);
+    for (const name of ["list.csv", "other.csv"]) assert.equal(await readFile(file(name), "utf8"), list);
+
+    await writeFile(file("refused.csv"), "name,refusedBecause\r\n");
+    const { stdout } = await run("list.csv", "refused.csv");
+    for (const text of [stdout, await readFile(file("refused.csv"), "utf8")]) {
+        assert.match(text, /The latitude is missing/);
+        assert.doesNotMatch(text, /[^\P{Control}\r\n]/u);
+    }
+    assert.match((await run("refused.csv", "refused.csv")).stderr, /is the list to import/);
+});

@@ -18,7 +18,9 @@ for (const [format, content] of Object.entries(SAMPLE_FILES)) {
 }
 
 const fieldsOf = (kind, headers) =>
-    Object.fromEntries(Object.entries(mapColumns(kind, headers)).map(([field, [column]]) => [field, headers[column]]));
+    Object.fromEntries(
+        Object.entries(mapColumns(kind, { headers })).map(([field, [column]]) => [field, headers[column]]),
+    );
 
 test("headers are known in any case, order and language, and with notes", () => {
     const expected = {

@@ -110,5 +110,85 @@ test("hours that JSON gives as objects keep each day with its times", async () =
     assert.deepEqual((await weekOfJson({ openingHours: listed })).slice(0, 2), [DAY, "closed"]);
     const flagged = { monday: { ...shifts[0], closed: true }, tuesday: shifts[0] };
     assert.deepEqual((await weekOfJson({ hours: flagged })).slice(0, 2), ["closed", "11:00–14:00"]);
-    assert.deepEqual(await weekOfJson({ openingHours: [{ day: 0, hours: DAY }] }), Array(7).fill("unknown"));
+});
+
+test("hours under numbered or unnamed days are left out, and the row says so", async () => {
+    const unnamedWeek = [[], ...Array(6).fill(["11:00", "20:00"])];
+    for (const openingHours of [[{ day: 0, hours: DAY }], unnamedWeek, ["closed", ...Array(6).fill(DAY)]]) {
+        const { values, warnings } = await firstItem([{ openingHours }], JSON.stringify);
+        assert.deepEqual([values.hours, warnings.map(({ code }) => code)], [undefined, ["hoursDataLeftOut"]]);
+    }
+});
+
+test("a day that a scraper missed is unknown, and one that it found empty is closed", async () => {
+    const onlyTuesday = ["unknown", DAY, ...Array(5).fill("unknown")];
+    assert.deepEqual(await weekOf({ open_hours: '{"Tuesday":["11 AM–8 PM"]}' }), onlyTuesday);
+    assert.deepEqual(await weekOf({ open_hours: "{'Tuesday': ['11 AM–8 PM']}" }), onlyTuesday);
+    assert.deepEqual(await weekOfJson({ hours: [{ day: "Tue", open: "11:00", close: "20:00" }] }), onlyTuesday);
+    assert.deepEqual((await weekOfJson({ hours: { mon: [], tue: DAY } })).slice(0, 3), ["closed", DAY, "unknown"]);
+    for (const rows of [
+        [{ hours: { Tuesday: DAY } }, { name: "B", hours: { Monday: DAY } }],
+        [{ Tuesday: DAY }, { name: "B", Monday: DAY }],
+    ]) {
+        assert.deepEqual(weekIn(await firstItem(rows, JSON.stringify)), onlyTuesday);
+    }
+});
+
+test("periods start the week on Sunday, and may run overnight, for days or for ever", async () => {
+    const at = (day, time) => ({ day, time });
+    const weekOfPeriods = (...pairs) =>
+        weekOfJson({ opening_hours: { open_now: true, periods: pairs.map(([open, close]) => ({ open, close })) } });
+    assert.deepEqual(await weekOfPeriods([at(0, "0000")]), Array(7).fill("00:00–24:00"));
+    assert.deepEqual(
+        await weekOfPeriods(
+            [at(1, "1100"), at(1, "1400")],
+            [at(1, "1700"), at(1, "2000")],
+            [at(0, "1800"), at(1, "0200")],
+        ),
+        [SPLIT, ...Array(5).fill("closed"), "18:00–02:00"],
+    );
+    assert.deepEqual(
+        (
+            await weekOfPeriods([
+                { day: 5, hour: 18 },
+                { day: 0, hour: 12, minute: 30 },
+            ])
+        ).slice(3),
+        ["closed", "18:00–24:00", "00:00–24:00", "00:00–12:30"],
+    );
+    assert.deepEqual(await weekOfPeriods([at(7, "1100"), at(7, "1400")]), Array(7).fill("unknown"));
+});
+
+test("pairs of times are shifts", async () => {
+    const pairs = [
+        ["11:00", "14:00"],
+        ["17:00", "20:00"],
+    ];
+    assert.deepEqual(await weekOfJson({ hours: pairs }), Array(7).fill(SPLIT));
+    assert.deepEqual(await weekOfJson({ hours: ["11:00", "20:00"] }), Array(7).fill(DAY));
+    assert.deepEqual(
+        await weekOfJson({ week: { mon: pairs, "tue-sun": ["1100", "2000"] } }),
+        mondayAndRest(SPLIT, DAY),
+    );
+});
+
+test("regular hours beat one week's, whichever comes first", async () => {
+    const lines = (hours) => ({ weekdayDescriptions: [..."一二三四五六日"].map((day) => `星期${day}: ${hours}`) });
+    const record = { currentOpeningHours: lines("休息"), regularOpeningHours: lines(DAY) };
+    assert.deepEqual(await weekOfJson(record), Array(7).fill(DAY));
+    assert.deepEqual(await weekOf({ 本週營業時間: "公休", 時間: DAY }), Array(7).fill(DAY));
+    assert.deepEqual(await weekOfJson({ popular_times: { Monday: { 11: 40 } }, hours: DAY }), Array(7).fill(DAY));
+});
+
+test("a header may name a range of weekdays, and a day's own column beats it", async () => {
+    const expected = [...Array(5).fill(DAY), SPLIT, SPLIT];
+    for (const [week, weekend] of [
+        ["週一至週五", "週六日"],
+        ["營業時間（週一～五）", "週六、週日及國定假日營業時間"],
+        ["Mon-Fri hours", "Sat/Sun"],
+    ]) {
+        assert.deepEqual(await weekOf({ [week]: DAY, [weekend]: SPLIT }), expected, week);
+    }
+    assert.deepEqual(await weekOf({ 週一至週日: DAY, 週一: SPLIT }), mondayAndRest(SPLIT, DAY));
+    assert.deepEqual(await weekOf({ 營業時間: DAY, 週六日: SPLIT }), expected);
 });

@@ -25,7 +25,7 @@ const OVER_THE_LIMIT = {
     "JSON keys": [() => JSON.stringify(Array.from({ length: 3000 }, (_, n) => ({ [`k${n}`]: 1 }))), /2,000 columns/],
     "JSON nesting": [() => "[".repeat(5_000_000), /64 levels/],
     "KML rows": [() => kmlOf("<Placemark/>".repeat(TOO_MANY)), /200,000 rows/],
-    "KML elements": [() => kmlOf("<a/>".repeat(5_000_000)), /XML elements/],
+    "KML elements": [() => kmlOf("<a/>".repeat(4_000_000)), /XML elements/],
     "KML nesting": [() => kmlOf("<Folder>".repeat(1_000_000)), /64 levels/],
     "an archive that unpacks to gigabytes": [() => declaring(2 ** 31, zipOf({ "doc.kml": "x" })), /when unpacked/],
     "a workbook with one far cell": [() => farCell("BXX199999", 199_999), /6,000,000 cells/],

@@ -30,7 +30,11 @@ test("a file that cannot be read, a bad option and a file past a limit are refus
     const { curator } = await testServer(t);
     const send = async (query, content) =>
         (await curator.post(`/curator/import/places?${query}`, upload(content, "list"))).body;
-    assert.match((await send("", "a,b\n1,2")).fields.file, /No column of names/);
+    const { fields, params } = await send("", "a\tb\n1\t2");
+    assert.match(fields.file, /No column of names/);
+    assert.deepEqual([params.cause, params.headers], ["noNameColumn", ["a", "b"]]);
+    assert.equal((await send("column=name%3Da&column=point%3Db", 'a,b\nA,"25,121.5"')).created, 1);
+    assert.deepEqual(Object.keys((await send("column=name&asOf=2999-01-01", LIST)).fields), ["asOf", "column.0"]);
     assert.deepEqual(Object.keys((await send("price=9", LIST)).fields), ["price"]);
     assert.equal((await send("", "[".repeat(100))).code, "too_large");
 });

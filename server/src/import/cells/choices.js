@@ -1,5 +1,6 @@
 import { CATEGORY_LABELS, CHAIN_LABELS } from "../../../../core/src/labels.js";
-import { quoted, RowRefusal } from "../errors.js";
+import { problem } from "../../../../core/src/problems.js";
+import { excerpt, RowRefusal } from "../errors.js";
 import { wordKey } from "./plain.js";
 
 const lookUp = (labels, otherNames) =>
@@ -46,6 +47,5 @@ export const readChain = (text) => {
     const isMangled = /^(7月11日|11-jul|jul-11|\d{4}[-/]0?7[-/]11(t00:00:00)?)$/i.test(text);
     const chain = isMangled ? "seven" : text && CHAINS.get(wordKey(text));
     if (chain || !text) return chain;
-    const known = Object.values(CHAIN_LABELS).map(({ en }) => en);
-    throw new RowRefusal(`The chain ${quoted(text)} is not one of ${known.join(", ")}.`);
+    throw new RowRefusal(problem("unknownChain", { value: excerpt(text), known: Object.values(CHAIN_LABELS) }));
 };

@@ -1,5 +1,7 @@
+import { problem } from "../../../../core/src/problems.js";
 import { closureOf } from "../../hours/parse.js";
-import { quoted, RowRefusal } from "../errors.js";
+import { excerpt, RowRefusal } from "../errors.js";
+import { readLastDay } from "./dates.js";
 import { noteClauses, readFlag, wordKey } from "./plain.js";
 
 const STATUSES = [
@@ -42,16 +44,23 @@ const closureInNotes = (row) => {
     return clause && statusIn(clause);
 };
 
+// A closing date that is only a year or a month has passed once all of it has.
+const hasEnded = ({ text, dateOrder, today }) => {
+    const written = text("goneSince") ?? "";
+    if (!/\d{3}/.test(written)) return false;
+    const lastDay = /^~?\d{4}$/.test(written)
+        ? `${written.slice(-4)}-12-31`
+        : readLastDay(written, dateOrder("goneSince"));
+    return lastDay === undefined || lastDay < today;
+};
+
 /**
  * Whether a row's place is in business: `open`, `temporary`, `permanent`, or undefined when the row does not say.
  * @param {import("../rows.js").Row} row
  */
 export const readClosure = (row) => {
     const { text, isExport, warn } = row;
-    const [isGone, isPaused] = [
-        readFlag(text("isGone"), "closed for good"),
-        readFlag(text("isPaused"), "closed for now"),
-    ];
+    const [isGone, isPaused] = [readFlag(row, "isGone"), readFlag(row, "isPaused")];
     if (isGone || isPaused) return isGone ? "permanent" : "temporary";
     const noted = !isExport && closureInName(text("name"));
     if (noted) return noted;
@@ -61,10 +70,9 @@ export const readClosure = (row) => {
     // "Closed" alone could mean today, for a while, or for good.
     const isUnsure = /^(closed|關閉|休息中?|已關)$/i.test(written) || /^(true|yes|y|1)$/i.test(text("closed"));
     if (text("businessStatus") || isUnsure) {
-        const fix = 'Write "open", "temporarily closed" or "permanently closed"';
-        throw new RowRefusal(`The business status ${quoted(written ?? "closed")} is not clear. ${fix}.`);
+        throw new RowRefusal(problem("unclearStatus", { value: excerpt(written ?? "closed") }));
     }
-    if (written) warn(`The status ${quoted(written)} was left out, since it is not a business status.`);
-    if (/\d{3}/.test(text("goneSince"))) return "permanent";
+    if (written) warn(problem("statusLeftOut", { value: excerpt(written) }));
+    if (hasEnded(row)) return "permanent";
     return closureInNotes(row) ?? (isGone === false ? "open" : undefined);
 };

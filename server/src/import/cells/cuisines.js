@@ -4,6 +4,7 @@ import { foldText } from "../../../../core/src/text.js";
 import { wordKey } from "./plain.js";
 
 const MAX_CUISINE_LENGTH = 200;
+const NO_CUISINE = /^(?:(?:restaurant|fast food|food|establishment|point of interest|餐廳|美食)[\s,、]*)+$/;
 
 // A dish says more than a country, so it comes first: 日式拉麵 is ramen. A trailing * stands for any ending.
 const WORDS = {
@@ -46,11 +47,55 @@ const BY_LABEL = new Map(
 );
 
 /**
- * The cuisine that a cell names, or `other`. A bare number is a source's own code, and names none.
+ * The cuisine that a cell names, or `other`. A source's own code names none, nor does a bare "restaurant".
  * @param {string | undefined} text One name or several, in Chinese or English
  */
 export const readCuisine = (text) => {
     if (text === undefined || /^[\d,.]+$/.test(text)) return undefined;
     const folded = foldText(text.slice(0, MAX_CUISINE_LENGTH)).replaceAll("_", " ");
+    if (NO_CUISINE.test(folded)) return undefined;
     return BY_LABEL.get(wordKey(folded)) ?? PATTERNS.find(([, pattern]) => pattern.test(folded))?.[0] ?? "other";
+};
+
+// Dishes and kinds of shop that stand in names, beside the words above.
+const NAME_WORDS = {
+    beef_noodles: "牛肉麵 牛肉拉麵",
+    hot_pot: "臭臭鍋 石頭鍋 涮肉 涮牛肉 牛肉鍋 麻辣燙 沙茶爐 酸菜白肉",
+    barbecue: "燒鳥 烤場",
+    breakfast: "燒餅 飯糰 飯丸 三明治 吐司 土司",
+    seafood: "活蝦 釣蝦 鮮魚 海味 生蠔 螃蟹",
+    bakery: "貝果 餅店 餅鋪 西點 可頌 bagel*",
+    dessert:
+        "冰果 冰室 冰城 冰廠 綿綿冰 雪花冰 芋圓 湯圓 仙草 愛玉 布丁 甜湯 紅豆餅 車輪餅 麻糬 鬆餅 甜甜圈 綠豆 冰$ gelato",
+    cafe: "珈琲 紅茶 奶茶 茶飲 茶坊 茶行 果汁 牛乳 caffe",
+    street_food: `牛肉湯 羊肉湯 魚湯 四神湯 肉圓 肉丸 碗粿 粿 [肉魚]羹 焿 臭豆腐 蚵仔煎 麵線 鹽酥雞 鹹酥雞 鹽水雞 雞排 滷味 魯味 潤餅 春捲 刈包 割包
+        肉粽 蔥油餅 胡椒餅 水煎包 生煎 包子 肉包 甜不辣 黑輪 關東煮 香腸 米血 魚丸 蝦捲 蘿蔔糕 地瓜球 豬血湯 虱目魚 麻油雞`,
+    japanese: "鮨 刺身 生魚片 豬排 烏龍麵 鰻",
+    southeast_asian: "河粉 叻沙 海南雞 肉骨茶",
+    noodles: "餛飩 扁食 鍋貼 餃子 蒸餃 米苔目 米干 粄條 [意涼乾炒湯仔羹焿肉]麵",
+    rice: "[肉雞鴨骨腳炒]飯 油飯 燒臘 排骨 豬腳",
+    taiwanese: "土雞 甕仔雞 鵝肉 鴨肉 辦桌 小炒",
+    western: "義大利麵 義麵 燉飯",
+    chinese: "烤鴨 小籠 湯包 茶餐廳 點心 酸菜魚",
+};
+const NAME_PATTERNS = Object.entries(WORDS)
+    .map(([cuisine, words]) => [cuisine, patternOf(`${NAME_WORDS[cuisine] ?? ""} ${words}`.trim())])
+    .map(([cuisine, { source }]) => [cuisine, new RegExp(source, "g")]);
+// These say where a shop is or comes from, and not what it sells.
+const NOT_FOOD = /[(【].*|\S*夜市|台灣|中華|中國|部落|北京|上海|杭州|飯店/g;
+const BROAD_WORD = /^([麵飯丼]|小吃|早點|點心|.式|日本|韓國|泰國|越南|法國|義大利)$/;
+
+/**
+ * The cuisine that a shop's name says, if any. The last dish in it decides, as in 阿明海鮮粥, and beats a broad word.
+ * @param {string} name
+ */
+export const findCuisineInName = (name) => {
+    const folded = foldText(name.slice(0, MAX_CUISINE_LENGTH)).replace(NOT_FOOD, " ").trim();
+    const mentions = [];
+    for (const [cuisine, pattern] of NAME_PATTERNS) {
+        for (let match; (match = pattern.exec(folded));)
+            mentions.push({ cuisine, word: match[0], end: pattern.lastIndex });
+    }
+    const isDish = ({ word }) => Number(!BROAD_WORD.test(word));
+    return mentions.sort((a, b) => isDish(b) - isDish(a) || b.end - a.end || b.word.length - a.word.length)[0]?.cuisine;
 };

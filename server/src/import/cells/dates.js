@@ -1,6 +1,7 @@
+import { problem } from "../../../../core/src/problems.js";
 import { DAY_MS, dayOf, dayOfIsoDate, isoDateOf, startOfDay } from "../../../../core/src/taipeiTime.js";
 import { foldText } from "../../../../core/src/text.js";
-import { quoted, RowRefusal } from "../errors.js";
+import { excerpt, RowRefusal } from "../errors.js";
 
 const MAX_DATE_LENGTH = 50;
 const ROC_YEAR_ZERO = 1911;
@@ -77,7 +78,17 @@ export const dateOrderOf = (cells) => {
 export const readDate = (text, order) => {
     const date = text && isoDateFrom(partsOf(text, order));
     if (date || !text) return date;
-    throw new RowRefusal(`The date ${quoted(text)} is not clear. Write the year first, as in 2026-03-04.`);
+    throw new RowRefusal(problem("unclearDate", { value: excerpt(text) }));
+};
+
+/**
+ * The last day of a date or of a month, as text that sorts with `YYYY-MM-DD`. Undefined when it is neither.
+ * @param {string} text
+ * @param {ReturnType<typeof dateOrderOf>} [order]
+ */
+export const readLastDay = (text, order) => {
+    const [year, month, day] = partsOf(text, order);
+    return day ? isoDateFrom([year, month, day]) : isoDateFrom([year, month, 1])?.replace(/01$/, "31");
 };
 
 /**
@@ -102,7 +113,7 @@ export const readMonth = (text, order) => {
     const [year, month, day = 1] = partsOf(text, order);
     const date = isoDateFrom([year, month, day]);
     if (date) return date.slice(0, 7);
-    throw new RowRefusal(`The month ${quoted(text)} is not clear. Write the year first, as in 2026-03.`);
+    throw new RowRefusal(problem("unclearMonth", { value: excerpt(text) }));
 };
 
 /** @param {string | undefined} text */
@@ -112,5 +123,16 @@ export const readYear = (text) => {
     const written = [...new Set(foldText(text).split("\n"))].join(" ");
     const [, year] = written.match(/^(?:民國)? ?(1\d\d|\d,?\d{3})(?:\.0+)? ?年?度?$/) ?? [];
     if (year) return fullYear(year.replace(",", ""));
-    throw new RowRefusal(`The year ${quoted(text)} is not clear. Write one year, such as 2026.`);
+    throw new RowRefusal(problem("unclearYear", { value: excerpt(text) }));
 };
+
+/**
+ * A time in a video, from seconds or from `4:12` or `1:04:12`. Undefined for anything else.
+ * @param {string} text
+ */
+export const readSeconds = (text) =>
+    /^(\d{1,5}|(\d:)?\d{1,3}:[0-5]\d|0\d:\d\d:\d\d)$/.test(foldText(text))
+        ? foldText(text)
+              .split(":")
+              .reduce((seconds, part) => seconds * 60 + Number(part), 0)
+        : undefined;

@@ -1,11 +1,14 @@
+import { problem } from "../../../../core/src/problems.js";
 import { foldText } from "../../../../core/src/text.js";
-import { quoted, RowRefusal } from "../errors.js";
+import { hoursFromStructure } from "../../hours/structured.js";
+import { excerpt, RowRefusal } from "../errors.js";
 import { DAY_FIELDS } from "../headerNames.js";
 import { noteClauses } from "./plain.js";
 
 const DAY_NAMES = ["週一", "週二", "週三", "週四", "週五", "週六", "週日"];
+const DAYS = Object.keys(DAY_FIELDS);
 const SATURDAY = 5;
-const PARTS_OF_WEEK = { weekdays: "平日", weekends: "週六、週日", holidays: "假日" };
+const PARTS_OF_WEEK = { weekdays: "平日", weekends: "週六、週日", holidays: "假日", publicHolidays: "國定假日" };
 const TIME = /^\d{1,2}(:?\d\d){0,2}( ?[ap]m)?$/i;
 const HAS_TIMES = /\d\D+\d|24|點|全天|all day/;
 const NO_DAY_OFF = /^(無休|全年無休|無公休日?|不休|no|never|否|0|false)$/i;
@@ -15,9 +18,30 @@ const DAY_OFF_NOTE = /[公店定]休|[一二三四五六日天]休息?$|closed o
 
 const inOneLine = (texts) => texts.join(", ").replace(/[\r\n]+/g, ", ");
 
-const rangeLine = ({ text, texts }) => {
+const parseData = (text) => {
+    try {
+        // Python writes a list or a dictionary into a cell with single quotes and its own constants.
+        const asJson = (word) => ({ "'": '"', None: "null", True: "true", False: "false" })[word];
+        return JSON.parse(text.includes('"') ? text : text.replace(/'|\b(None|True|False)\b/g, asJson));
+    } catch {
+        return undefined;
+    }
+};
+
+// A cell of hours holds text, or data written as JSON.
+const readCells = ({ texts, isExport, warn }, field) =>
+    texts(field).flatMap((text) => {
+        const data = !isExport && /^[[{]/.test(text) ? parseData(text) : undefined;
+        if (data === undefined) return text;
+        const hours = hoursFromStructure(data);
+        if (!hours && Object.keys(data).length > 0) warn(problem("hoursDataLeftOut", { value: excerpt(text) }));
+        return hours ?? [];
+    });
+
+const rangeLine = (row) => {
+    const { text } = row;
     // Lunch and dinner may each have a column.
-    const hours = texts("hours").join("\n") || undefined;
+    const hours = readCells(row, "hours").join("\n") || undefined;
     const opens = text("opens") ?? hours;
     const times = text("closes") && TIME.test(opens) ? `${opens}-${text("closes")}` : (hours ?? opens);
     return times && text("openDays") ? `${text("openDays").replace(/\n+/g, "、")} ${times}` : times;
@@ -29,17 +53,24 @@ const usualLines = (row) => [
 ];
 
 // A blank day is closed. A day with no column of its own or of its part of the week is not known, nor is a "?".
-const emptyDay = ({ text, raw, has }, field, day) => {
-    if (has(field)) return DOUBT.test(raw(field) ?? "") ? "未知" : "公休";
+const emptyDay = ({ text, raw }, field, day) => {
+    if (raw(field) !== undefined) return DOUBT.test(raw(field)) ? "未知" : "公休";
     return (day < SATURDAY ? text("weekdays") : (text("weekends") ?? text("holidays"))) ?? "未知";
 };
 
 const weekLines = (row) => {
-    const fields = Object.keys(DAY_FIELDS);
-    const cells = fields.map((field) => inOneLine(row.texts(field)).replace(DAY_OFF_MARK, "公休"));
+    if (!DAYS.some(row.has)) return usualLines(row);
+    const cells = DAYS.map((field) => inOneLine(readCells(row, field)).replace(DAY_OFF_MARK, "公休"));
     const line = (hours, day) => hours && `${DAY_NAMES[day]} ${inOneLine([hours])}`;
     if (cells.some((cell) => HAS_TIMES.test(foldText(cell)))) {
-        return cells.map((cell, day) => line(cell || emptyDay(row, fields[day], day), day));
+        // Beside usual hours, columns for only some days give the exceptions.
+        const areExceptions = row.text("hours") && !DAYS.every(row.has);
+        const fill = (day) => (areExceptions && !row.has(DAYS[day]) ? "" : emptyDay(row, DAYS[day], day));
+        return [
+            areExceptions && rangeLine(row),
+            ...cells.map((cell, day) => line(cell || fill(day), day)),
+            row.text("publicHolidays") && `國定假日 ${inOneLine(row.texts("publicHolidays"))}`,
+        ];
     }
     // Where the days hold only marks, a blank one says nothing, and a tick could be for a day open or a day off.
     if (cells.some((cell) => cell && cell !== "公休")) return cells.map((cell, day) => line(cell || "未知", day));
@@ -50,7 +81,7 @@ const daysOffLine = (days) => {
     if (NO_DAY_OFF.test(days)) return undefined;
     const folded = foldText(days);
     if (/^\d{1,2}([\s,、.~-]+\d{1,2})*$/.test(folded)) {
-        throw new RowRefusal(`The day off ${quoted(days)} is not clear. Write it in words, such as 週一 or 每月1日.`);
+        throw new RowRefusal(problem("unclearDayOff", { value: excerpt(days) }));
     }
     // A 休息時間 column may hold a break in the day. Marked so, the reader takes it as one or as unknown.
     if (/\d:\d\d|^\d{4} ?[-~–] ?\d{4}$/.test(folded)) return `休息時間 ${days}`;

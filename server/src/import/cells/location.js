@@ -1,26 +1,26 @@
 import { parseCoordinates, parseDegrees, pointOf } from "../../../../core/src/coordinates.js";
 import { countiesNamed, countyFromAddress } from "../../../../core/src/counties.js";
 import { isInTaiwan } from "../../../../core/src/geo.js";
-import { quoted, RowRefusal } from "../errors.js";
+import { problem } from "../../../../core/src/problems.js";
+import { excerpt, RowRefusal } from "../errors.js";
 
 const MAX_ADDRESS_LENGTH = 1000;
-const FIX = "Give WGS84 degrees, such as 25.0330, 121.5654";
 
 const pointInTwoCells = (lat, lng) => {
-    if (!lat || !lng) throw new RowRefusal(`The ${lat ? "longitude" : "latitude"} is missing. ${FIX}.`);
+    if (!lat || !lng) throw new RowRefusal(problem(lat ? "noLongitude" : "noLatitude"));
     const degrees = [lat, lng].map(parseDegrees);
     return degrees.includes(null) ? null : pointOf(...degrees);
 };
 
-const readPoint = ({ text }) => {
+const readPoint = ({ text, texts }) => {
     const [lat, lng, both] = [text("lat"), text("lng"), text("point")];
     const isSplit = both === undefined ? lat || lng : lat && lng;
-    const loose = () => ["location", "mapLink", "url"].map((field) => parseCoordinates(text(field) ?? ""));
+    const loose = () => ["location", "mapLink", "url"].flatMap(texts).map(parseCoordinates);
     if (!isSplit && both === undefined) return loose().find((point) => point && isInTaiwan(point));
     const point = isSplit ? pointInTwoCells(lat, lng) : parseCoordinates(both);
     if (point && isInTaiwan(point)) return point;
-    const written = quoted(isSplit ? `${lat}, ${lng}` : both.replace("\n", ", "));
-    throw new RowRefusal(`The coordinates ${written} ${point ? "are outside Taiwan" : "cannot be read"}. ${FIX}.`);
+    const value = excerpt(isSplit ? `${lat}, ${lng}` : both.replace("\n", ", "));
+    throw new RowRefusal(problem(point ? "outsideTaiwan" : "unreadableCoordinates", { value }));
 };
 
 /**
@@ -32,10 +32,12 @@ export const readLocation = (row) => {
     const isAddress = location && !parseCoordinates(location) && !location.includes("://");
     const address = row.line("address") ?? (isAddress ? location : undefined);
     const county = row.text("county")?.slice(0, MAX_ADDRESS_LENGTH) ?? "";
-    const named = countiesNamed(county);
+    const named = county ? countiesNamed(county) : [];
     const inWords =
         named.length === 1
             ? named[0]
-            : (countyFromAddress(county) ?? countyFromAddress(address?.slice(0, MAX_ADDRESS_LENGTH) ?? ""));
-    return { ...readPoint(row), address, counties: inWords ? [inWords] : named };
+            : (county && countyFromAddress(county)) ||
+              (address && countyFromAddress(address.slice(0, MAX_ADDRESS_LENGTH)));
+    const { lat, lng } = readPoint(row) ?? {};
+    return { lat, lng, address, counties: inWords ? [inWords] : named };
 };

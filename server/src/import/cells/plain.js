@@ -1,5 +1,6 @@
+import { problem } from "../../../../core/src/problems.js";
 import { foldText, tidyText } from "../../../../core/src/text.js";
-import { quoted, RowRefusal } from "../errors.js";
+import { excerpt, RowRefusal } from "../errors.js";
 
 const NOTHING = /^(?:[-–—－]+|[?？/,]|#?n\/?a|null|none|undefined|\\n|無|无|暫無|無資料|暫無資料|未提供|不詳|未知)$/i;
 const YES = /^(true|yes|y|t|1|是|v|✓|✔|有)$/;
@@ -28,14 +29,16 @@ export const oneLine = (text) => text?.replace(/[\p{Control}\u00a0]+/gu, " ").tr
 export const wordKey = (text) => foldText(text).replace(/[^\p{Letter}\p{Number}]/gu, "");
 
 /**
- * @param {string | undefined} text
- * @param {string} label The column, for the message
+ * A yes or a no.
+ * @param {import("../rows.js").Row} row
+ * @param {string} field
  */
-export const readFlag = (text, label) => {
-    if (text === undefined) return undefined;
-    const word = foldText(text);
+export const readFlag = ({ text, header }, field) => {
+    const written = text(field);
+    if (written === undefined) return undefined;
+    const word = foldText(written);
     if (YES.test(word) || NO.test(word)) return YES.test(word);
-    throw new RowRefusal(`The ${label} value ${quoted(text)} is neither yes nor no. Write true or false.`);
+    throw new RowRefusal(problem("notYesOrNo", { header: header(field), value: excerpt(written) }));
 };
 
 /**

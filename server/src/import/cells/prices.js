@@ -1,6 +1,7 @@
 import { PRICE_BANDS } from "../../../../core/src/enums.js";
+import { problem } from "../../../../core/src/problems.js";
 import { foldText } from "../../../../core/src/text.js";
-import { quoted, RowRefusal } from "../errors.js";
+import { excerpt, RowRefusal } from "../errors.js";
 
 const MAX_PRICE_LENGTH = 60;
 // No meal costs less, so a smaller number is a level on some other scale.
@@ -42,14 +43,14 @@ const amountIn = (text) => {
 export const readPriceLevel = (text) => {
     if (text === undefined) return undefined;
     const folded = foldText(text).replace(/^price_level_/, "");
+    // Places services write 0 where they know no price.
+    if (/^(0(\.0+)?|free|unspecified)$/.test(folded)) return undefined;
     const signs = folded.match(/^(?:nt)?(\${1,4})$/)?.[1].length;
     const level = signs ?? numberIn(folded) ?? LEVEL_WORDS.findIndex((words) => words.test(folded)) + 1;
     const amount = amountIn(withoutUnits(text));
     const band = PRICE_BANDS.find((each) => each.level === level) ?? PRICE_BANDS.findLast(({ from }) => amount >= from);
     if (band) return band.level;
-    throw new RowRefusal(
-        `The price ${quoted(text)} is not clear. Write 1 to 4, $ to $$$$, or an amount such as NT$350.`,
-    );
+    throw new RowRefusal(problem("unclearPrice", { value: excerpt(text) }));
 };
 
 /**
@@ -60,5 +61,5 @@ export const readAmount = (text) => {
     if (text === undefined) return undefined;
     const amount = numberIn(withoutUnits(text));
     if (Number.isInteger(amount)) return amount;
-    throw new RowRefusal(`The price ${quoted(text)} is not clear. Write one whole amount in NT$, such as 1200.`);
+    throw new RowRefusal(problem("unclearAmount", { value: excerpt(text) }));
 };

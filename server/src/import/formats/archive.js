@@ -1,10 +1,12 @@
 import { buffer } from "node:stream/consumers";
 import yauzl from "yauzl";
+import { problem } from "../../../../core/src/problems.js";
 import { Refusal } from "../../errors.js";
 import { FileError } from "../errors.js";
 import { checkLimit } from "../limits.js";
 
-const WORKBOOK_PART = /^xl\/(workbook|styles|sharedStrings|worksheets\/[^/]+|_rels\/workbook)\.xml(\.rels)?$/i;
+const WORKBOOK_PART =
+    /^xl\/(workbook|styles|sharedStrings|worksheets\/[^/]+|_rels\/workbook|worksheets\/_rels\/[^/]+)\.xml(\.rels)?$/i;
 const LIST_FILE = /^(?!__MACOSX).*\.(kml|csv|tsv|json|geojson)$/i;
 
 /** @param {Buffer} bytes */
@@ -16,7 +18,7 @@ export const orDamaged = async (read) => {
         return await read();
     } catch (error) {
         if (error instanceof Refusal) throw error;
-        throw new FileError("The file is damaged, or is not an .xlsx, .kmz or .zip file. Save it again.");
+        throw new FileError(problem("archiveDamaged"));
     }
 };
 

@@ -1,5 +1,6 @@
 import { CsvError, parse } from "csv-parse/sync";
 import { stringify } from "csv-stringify/sync";
+import { problem } from "../../../../core/src/problems.js";
 import { FileError } from "../errors.js";
 import { checkLimit, HEADER_SEARCH_ROWS, LIMITS } from "../limits.js";
 import { defuseFormula, restoreFormula } from "./formulas.js";
@@ -35,7 +36,7 @@ const dialectOf = (text, scoreHeaders) => {
         const rows = parse(text.slice(0, SAMPLE_LENGTH), options);
         const { index, score } = findHeader(rows, scoreHeaders);
         return { delimiter, score, index, header: rows[index] ?? [] };
-    }).sort((a, b) => b.score - a.score);
+    }).sort((a, b) => b.score - a.score || b.header.length - a.header.length);
     // Spaces after a delimiter belong to the cell, unless the header shows that they are padding.
     const ltrim = best.header.slice(1).every((cell) => cell.startsWith(" "));
     return { delimiter: best.delimiter, ltrim, titleRows: best.index };
@@ -44,7 +45,7 @@ const dialectOf = (text, scoreHeaders) => {
 /**
  * Reads CSV or TSV. Rows are numbered as a spreadsheet shows them.
  * @param {string} text
- * @param {import("./readTable.js").ScoreHeaders} scoreHeaders
+ * @param {(headers: string[]) => number} scoreHeaders
  * @returns {import("./readTable.js").Table}
  */
 export const readCsv = (text, scoreHeaders) => {
@@ -65,7 +66,7 @@ export const readCsv = (text, scoreHeaders) => {
     } catch (error) {
         if (!(error instanceof CsvError)) throw error;
         const row = records + error.empty_lines + 1;
-        throw new FileError(`Row ${row} opens a quotation mark that is never closed. Close it, or remove it.`);
+        throw new FileError(problem("openQuotation", { row }));
     }
     return { ...gridTable(rows, scoreHeaders), isDelimited: true };
 };

@@ -6,7 +6,7 @@ export const isBlankRow = (cells) => cells.every((cell) => cell.trim() === "");
 /**
  * The row that reads best as a header, which may be under a title.
  * @param {string[][]} rows
- * @param {import("./readTable.js").ScoreHeaders} scoreHeaders
+ * @param {(headers: string[]) => number} scoreHeaders
  */
 export const findHeader = (rows, scoreHeaders) => {
     const scores = rows.slice(0, HEADER_SEARCH_ROWS).map(scoreHeaders);
@@ -17,7 +17,7 @@ export const findHeader = (rows, scoreHeaders) => {
 /**
  * The table in a sheet's rows.
  * @param {{ number: number, cells: string[] }[]} rows Without the blank ones
- * @param {import("./readTable.js").ScoreHeaders} scoreHeaders
+ * @param {(headers: string[]) => number} scoreHeaders
  * @returns {import("./readTable.js").Table}
  */
 export const gridTable = (rows, scoreHeaders) => {
@@ -41,7 +41,7 @@ const textOf = (value) => {
 /**
  * The table in rows of values of any type.
  * @param {unknown[][]} values
- * @param {import("./readTable.js").ScoreHeaders} scoreHeaders
+ * @param {(headers: string[]) => number} scoreHeaders
  */
 export const valuesTable = (values, scoreHeaders) =>
     gridTable(

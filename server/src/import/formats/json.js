@@ -1,9 +1,10 @@
+import { problem } from "../../../../core/src/problems.js";
 import { FileError } from "../errors.js";
 import { checkLimit } from "../limits.js";
-import { featuresTable, isFeature } from "./geojson.js";
 import { valuesTable } from "./grid.js";
-import { isOverpass, overpassTable } from "./overpass.js";
-import { isObject, recordsTable } from "./records.js";
+import { findLists } from "./jsonLists.js";
+import { readOpenStreetMap } from "./openStreetMap.js";
+import { recordsTable } from "./records.js";
 
 // An object or a list takes the memory of several plain values.
 const CELLS_PER_CONTAINER = 3;
@@ -42,42 +43,29 @@ const parseJson = (text) => {
     try {
         return JSON.parse(withoutNaN(document));
     } catch (error) {
-        throw new FileError(`The file is not valid JSON: ${error.message.replace(/\p{Control}+/gu, " ")}.`);
+        throw new FileError(problem("notJson", { detail: error.message.replace(/\p{Control}+/gu, " ") }));
     }
-};
-
-const listsIn = (value, name) => {
-    if (Array.isArray(value)) return value.some((item) => item && typeof item === "object") ? [{ name, value }] : [];
-    if (!isObject(value)) return [];
-    return Object.entries(value).flatMap(([key, item]) => listsIn(item, name ? `${name}.${key}` : key));
 };
 
 const plainValue = (value) => (value && typeof value === "object" ? JSON.stringify(value) : value);
 
-const tableOf = (list, scoreHeaders) => {
-    if (!list.every(Array.isArray)) return list.some(isFeature) ? featuresTable(list) : recordsTable(list);
-    const rows = list.map((row) => row.map(plainValue));
-    return valuesTable(rows, scoreHeaders);
+const toTable = ({ names, items, isGrid }, rules) => {
+    const grid = isGrid && items.map((row) => row.map(plainValue));
+    const table = grid ? valuesTable(grid, rules.scoreHeaders) : recordsTable(items, rules);
+    return { ...table, name: names[0], joined: names.length > 1 ? names : undefined };
 };
 
 /**
- * The tables in JSON, GeoJSON or an Overpass answer, the longest first.
+ * The tables in JSON, GeoJSON or an Overpass answer, the likeliest first.
  * @param {string} text
- * @param {import("./readTable.js").ScoreHeaders} scoreHeaders
+ * @param {import("../columns.js").HeaderRules & { sheet?: string }} rules
  * @returns {import("./readTable.js").Table[]}
  */
-export const readJson = (text, scoreHeaders) => {
+export const readJson = (text, rules) => {
     const json = parseJson(text);
-    if (isOverpass(json)) return [overpassTable(json)];
-    const lists = isFeature(json) && !json.features ? [] : listsIn(json, "");
-    if (lists.length > 0) {
-        return lists
-            .sort((a, b) => b.value.length - a.value.length)
-            .slice(0, MAX_LISTS)
-            .map(({ name, value }) => ({ name, ...tableOf(value, scoreHeaders) }));
-    }
-    // What is left is one record, or records under their ids.
-    const values = Object.values(json);
-    const isEmpty = Array.isArray(json) || Array.isArray(json.features);
-    return [tableOf(isEmpty ? [] : values.every(isObject) ? values : [json], scoreHeaders)];
+    const mapped = readOpenStreetMap(json, rules);
+    if (mapped) return [mapped];
+    return findLists(json, rules)
+        .slice(0, MAX_LISTS)
+        .map((list) => toTable(list, rules));
 };

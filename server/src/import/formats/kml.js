@@ -1,40 +1,22 @@
-import { kmlWithFolders } from "@tmcw/togeojson";
-import { DOMParser, onErrorStopParsing } from "@xmldom/xmldom";
+import { decodeHTML } from "entities";
+import { problem } from "../../../../core/src/problems.js";
 import { FileError } from "../errors.js";
-import { checkLimit } from "../limits.js";
-import { featuresTable } from "./geojson.js";
+import { findCentre } from "./geojson.js";
+import { RecordsTable } from "./records.js";
+import { visitElements, XmlError } from "./xml.js";
 
-const TAGS = /<!\[CDATA\[|<!--|<\/|\/>|<(?![!?])(Placemark\b)?/g;
-const SECTION_ENDS = { "<![CDATA[": "]]>", "<!--": "-->" };
 const LABELLED_LINE = /^\s*([^\d:：<>]{1,20})[:：](?!\/\/)(.*)$/;
 const MORE_HOURS =
-    /^\s*(週|周|星期|禮拜|每|[平假]日|[午晚]餐|[上中下]午|[早晚]上|[一二三四五六日][\s:：~～至、\d一二三四五六日-]|\d|mon|tue|wed|thu|fri|sat|sun)/i;
-const STYLE = /^(style|icon|label-|stroke|fill|visibility|gx_media)/;
-
-// The parser builds the whole tree, so the limits are checked on the text.
-const checkSize = (text) => {
-    const tags = new RegExp(TAGS);
-    let [depth, elements, placemarks] = [0, 0, 0];
-    for (let match = tags.exec(text); match; match = tags.exec(text)) {
-        const [tag, isPlacemark] = match;
-        if (tag in SECTION_ENDS) {
-            tags.lastIndex = text.indexOf(SECTION_ENDS[tag], tags.lastIndex) + 1 || text.length;
-            checkLimit("elements", ++elements);
-        } else if (tag === "</" || tag === "/>") {
-            depth = Math.max(0, depth - 1);
-        } else {
-            checkLimit("depth", ++depth);
-            checkLimit("elements", ++elements);
-            if (isPlacemark) checkLimit("rows", ++placemarks);
-        }
-    }
-};
+    /^\s*(週|周|星期|禮拜|每|[平假]日|[午晚]餐|[上中下]午|[早晚]上|[一二三四五六日][\s:：~～至、\d一二三四五六日-]|\d{1,2}[:：點]|\d{4} ?[-~～]|mon|tue|wed|thu|fri|sat|sun)/i;
+const OWN_FIELDS = new Set(["name", "address", "phoneNumber"]);
 
 // Google My Maps keeps what its users type in the description, as lines such as "電話：02-1234-5678".
 const readDescription = (description, isKnownHeader) => {
-    const lines = String(description?.value ?? description ?? "")
-        .split(/<br ?\/?>|<\/p>|\n/i)
-        .map((line) => line.replace(/<[^<>]*>/g, "").replaceAll("&nbsp;", " "));
+    const lines = description
+        // GIS programs write a table with a label and a value in each row.
+        .replace(/<\/t[dh]>\s*<td[^<>]*>/gi, "：")
+        .split(/<br ?\/?>|<\/(?:p|div|tr|li)>|\n/i)
+        .map((line) => decodeHTML(line.replace(/<[^<>]*>/g, "")));
     const [labelled, others] = [new Map(), []];
     let last;
     for (const line of lines.filter((each) => each.trim())) {
@@ -51,37 +33,68 @@ const readDescription = (description, isKnownHeader) => {
     return { labelled, others };
 };
 
-const featuresIn = (node, folder, isKnownHeader) => {
-    if (node.children) return node.children.flatMap((child) => featuresIn(child, node.meta?.name, isKnownHeader));
-    const { description, ...properties } = node.properties;
-    const own = Object.entries(properties).filter(([key]) => !STYLE.test(key));
+const readPositions = (text) =>
+    (text.replace(/\s*,\s*/g, ",").match(/\S+/g) ?? []).map((tuple) => tuple.split(",").slice(0, 2).map(Number));
+
+const toRecord = ({ fields, description = "", points, outline }, folder, isKnownHeader) => {
     const { labelled, others } = readDescription(description, isKnownHeader);
-    const loose = { folder, "layer and description": [folder, ...others] };
-    return [{ geometry: node.geometry, properties: { ...loose, ...Object.fromEntries([...labelled, ...own]) } }];
+    const centre = findCentre(points.length > 0 ? points : outline);
+    return {
+        folder,
+        "layer and description": [folder, ...others],
+        ...Object.fromEntries([...labelled, ...[...fields].filter(([key, value]) => value || !labelled.has(key))]),
+        geometry: centre?.some(Boolean) ? centre : null,
+    };
 };
 
-const parseKml = (text) => {
-    try {
-        const document = new DOMParser({ onError: onErrorStopParsing }).parseFromString(text.trimStart(), "text/xml");
-        return kmlWithFolders(document);
-    } catch (error) {
-        const where = error.locator?.lineNumber ? ` at line ${error.locator.lineNumber}` : "";
-        throw new FileError(`The KML is damaged${where}. Export it again.`);
+const noteInPlacemark = (placemark, { name, text, attribute }, parent) => {
+    const isOwn = parent.name === "Placemark";
+    if (isOwn && name === "description") placemark.description = text;
+    else if (isOwn && OWN_FIELDS.has(name)) placemark.fields.set(name, text.trim());
+    else if (name === "coordinates" && parent.name === "Point") placemark.points.push(readPositions(text)[0] ?? []);
+    else if (name === "coordinates") placemark.outline = placemark.outline.concat(readPositions(text));
+    else if (name === "SimpleData" || (name === "value" && parent.name === "Data")) {
+        const key = (name === "value" ? parent.attribute("name") : attribute("name")) ?? "";
+        // A data column called "name" is a second candidate, beside the placemark's own.
+        placemark.fields.set(placemark.fields.has(key) ? `${key} (data)` : key, text.trim());
     }
+};
+
+const newPlacemark = () => ({ fields: new Map(), points: [], outline: [] });
+
+const addPlacemarks = (table, text, isKnownHeader) => {
+    let placemark = newPlacemark();
+    visitElements(text, (element, parents) => {
+        const parent = parents.at(-1);
+        if (element.name === "Placemark") {
+            table.add(toRecord(placemark, parents.findLast(({ title }) => title)?.title, isKnownHeader));
+            placemark = newPlacemark();
+        } else if (element.name === "name" && parent?.name === "Folder") {
+            parent.title = element.text.trim();
+        } else if (parents.some(({ name }) => name === "Placemark")) {
+            noteInPlacemark(placemark, element, parent);
+        }
+    });
 };
 
 /**
- * The table in KML: a row for each placemark, with its data columns and its folder.
- * @param {string} text
- * @param {(header: string) => boolean} isKnownHeader
+ * The table in KML documents: a row for each placemark, with its data columns and its folder.
+ * @param {string[]} texts One document, or all of those in a KMZ file
+ * @param {import("../columns.js").HeaderRules} rules
  */
-export const readKml = (text, isKnownHeader) => {
-    if (!/<(\w+:)?kml\b/.test(text)) {
-        throw new FileError("The file is a web page or XML, but not KML. Use CSV, .xlsx, JSON, GeoJSON or KML.");
+export const readKml = (texts, rules) => {
+    const table = new RecordsTable(rules);
+    for (const text of texts) {
+        if (!/<(\w+:)?kml\b/.test(text)) throw new FileError(problem("notKml"));
+        try {
+            addPlacemarks(table, text, rules.isKnownHeader);
+        } catch (error) {
+            throw error instanceof XmlError ? new FileError(problem("kmlDamaged", { line: error.line })) : error;
+        }
     }
-    checkSize(text);
-    if (text.includes("<NetworkLink") && !text.includes("<Placemark")) {
-        throw new FileError('The KML only links to a map. Export it again without "Keep data up to date".');
+    const { headers, rows } = table.finish();
+    if (rows.length === 0 && texts.some((text) => /<(\w+:)?NetworkLink/.test(text))) {
+        throw new FileError(problem("kmlOnlyLinks"));
     }
-    return featuresTable(featuresIn(parseKml(text), undefined, isKnownHeader));
+    return { headers, rows };
 };

@@ -1,6 +1,7 @@
 import iconv from "iconv-lite";
 import jschardet from "jschardet";
-import { FileError, quoted } from "../errors.js";
+import { problem } from "../../../../core/src/problems.js";
+import { excerpt, FileError } from "../errors.js";
 
 const ENCODINGS = ["utf-8", "utf-8-sig", "big5hkscs", "utf-16", "utf-16-le", "utf-16-be"];
 
@@ -11,9 +12,8 @@ const ENCODINGS = ["utf-8", "utf-8-sig", "big5hkscs", "utf-16", "utf-16-le", "ut
  */
 export const detectEncoding = (bytes, encoding) => {
     const name = encoding ?? jschardet.detect(bytes, { includeEncodings: ENCODINGS }).encoding?.replace(/-sig$/i, "");
-    if (!name) throw new FileError("The file is not UTF-8, Big5 or UTF-16 text. Save it as CSV in UTF-8, or as .xlsx.");
-    if (!iconv.encodingExists(name))
-        throw new FileError(`The encoding ${quoted(name)} is not known. Try utf-8 or big5.`);
+    if (!name) throw new FileError(problem("unknownText"));
+    if (!iconv.encodingExists(name)) throw new FileError(problem("unknownEncoding", { value: excerpt(name) }));
     return name;
 };
 

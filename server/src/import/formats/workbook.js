@@ -1,18 +1,16 @@
 import path from "node:path";
-import { DOMParser } from "@xmldom/xmldom";
 import { zipSync } from "fflate";
 import readWorkbook from "read-excel-file/node";
 import { checkLimit, HEADER_SEARCH_ROWS } from "../limits.js";
 import { orDamaged } from "./archive.js";
 import { valuesTable } from "./grid.js";
+import { addLinkColumns, columnNumber, readRelations } from "./sheetLinks.js";
+import { visitElements } from "./xml.js";
 
 const ROW_OR_CELL = /<(?:\w+:)?(row|c)\s[^<>]*>/g;
 const ADDRESS = /\sr\s*=\s*["']([A-Z]*)([^"']*)/;
 const EXCEL_ROWS = 2 ** 20;
-const BYTES_PER_ELEMENT = "<a/>".length;
 const MERGED_RANGE = /<(?:\w+:)?mergeCell\s+ref\s*=\s*["']([A-Z]{1,3})(\d{1,7}):([A-Z]{1,3})(\d{1,7})/g;
-
-const columnNumber = (letters) => [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
 
 // The reader fills every gap up to a sheet's furthest cell, so that cell decides how much memory it takes.
 const areaOf = (part) => {
@@ -29,23 +27,13 @@ const areaOf = (part) => {
     return Math.max(rows * columns, lastRow);
 };
 
-const elementsIn = (part, tag) => {
-    checkLimit("elements", part.length / BYTES_PER_ELEMENT);
-    const document = new DOMParser({ onError: () => {} }).parseFromString(String(part).trimStart(), "text/xml");
-    return Array.from(document.getElementsByTagNameNS("*", tag));
-};
-
-// The reader does not tell of merged cells, so they are looked up in each sheet's own part.
-const sheetPartsByName = (parts) => {
-    const targets = new Map(
-        elementsIn(parts["xl/_rels/workbook.xml.rels"], "Relationship").map((relation) => [
-            relation.getAttribute("Id"),
-            parts[`xl/worksheets/${path.posix.basename(relation.getAttribute("Target"))}`],
-        ]),
-    );
-    const idOf = (sheet) => Array.from(sheet.attributes).find(({ localName }) => localName === "id")?.value;
-    const sheets = elementsIn(parts["xl/workbook.xml"], "sheet");
-    return new Map(sheets.map((sheet) => [sheet.getAttribute("name"), targets.get(idOf(sheet))]));
+// The reader does not tell of merged cells or links, so they are looked up in each sheet's own parts.
+const findSheetFiles = (parts) => {
+    const [targets, files] = [readRelations(parts["xl/_rels/workbook.xml.rels"]), new Map()];
+    visitElements(String(parts["xl/workbook.xml"]), ({ name, attribute }) => {
+        if (name === "sheet") files.set(attribute("name"), path.posix.basename(targets.get(attribute("id")) ?? ""));
+    });
+    return files;
 };
 
 const mergedRangesIn = (part) =>
@@ -55,7 +43,7 @@ const mergedRangesIn = (part) =>
     });
 
 // A merged cell is stored once, and means the same in every row and column that it covers.
-const spreadMergedCells = (rows, part = "") => {
+const spreadMergedCells = (rows, part) => {
     const ranges = mergedRangesIn(part).filter(({ top, left }) => (rows[top]?.[left] ?? null) !== null);
     let covered = 0;
     const spread = ({ top, bottom, left, right }) => {
@@ -75,7 +63,7 @@ const spreadMergedCells = (rows, part = "") => {
 /**
  * A table for each sheet of a workbook.
  * @param {Record<string, Buffer>} parts From `unpack`
- * @param {import("./readTable.js").ScoreHeaders} scoreHeaders
+ * @param {(headers: string[]) => number} scoreHeaders
  * @returns {Promise<import("./readTable.js").Table[]>}
  */
 export const readSheets = async (parts, scoreHeaders) => {
@@ -86,9 +74,12 @@ export const readSheets = async (parts, scoreHeaders) => {
     // Packed again, so that the reader gets only the bytes that were checked.
     const checked = Buffer.from(zipSync(parts, { level: 0 }).buffer);
     const sheets = await orDamaged(() => readWorkbook(checked, { trim: false }));
-    const sheetParts = await orDamaged(() => sheetPartsByName(parts));
-    return sheets.map(({ sheet, data }) => ({
-        name: sheet,
-        ...valuesTable(spreadMergedCells(data, sheetParts.get(sheet)), scoreHeaders),
-    }));
+    return orDamaged(() => {
+        const files = findSheetFiles(parts);
+        return sheets.map(({ sheet: name, data }) => {
+            const part = parts[`xl/worksheets/${files.get(name)}`] ?? "";
+            const table = valuesTable(spreadMergedCells(data, part), scoreHeaders);
+            return { name, ...addLinkColumns(table, part, parts[`xl/worksheets/_rels/${files.get(name)}.rels`]) };
+        });
+    });
 };

@@ -1,8 +1,5 @@
 import { strToU8, zipSync } from "fflate";
-import { headerRules, mapColumns } from "../../../src/import/columns.js";
-import { readTable } from "../../../src/import/formats/readTable.js";
-import { readItems } from "../../../src/import/rows.js";
-import { VALUE_READERS } from "../../../src/import/values.js";
+import { readList } from "../../../src/import/readList.js";
 
 const MAIN = "http://schemas.openxmlformats.org/spreadsheetml/2006/main";
 const RELATIONS = "http://schemas.openxmlformats.org/officeDocument/2006/relationships";
@@ -58,8 +55,8 @@ export const workbookOf = (sheets, merged) => zipOf(workbookParts(sheets, merged
 export const kmlOf = (inner) =>
     `<?xml version="1.0" encoding="UTF-8"?><kml xmlns="http://www.opengis.net/kml/2.2"><Document>${inner}</Document></kml>`;
 
-/** The rows of a file as the importer reads them, with no database: each has `values` or a `refusal`. */
+/** The rows of a file as the importer reads them, with no database: each has `values`, or a `refusal` in English. */
 export const readFileItems = async (kind, content, options) => {
-    const table = await readTable(Buffer.from(content), { ...options, ...headerRules(kind) });
-    return readItems(table, mapColumns(kind, table.headers), VALUE_READERS[kind]);
+    const { items } = await readList(kind, Buffer.from(content), { year: 2026, ...options }, Date.parse("2027-01-06"));
+    return items.map((item) => ({ ...item, refusal: item.refusal?.message }));
 };
