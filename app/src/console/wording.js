@@ -1,13 +1,17 @@
 import { PROBLEM_MESSAGES } from "@foodmap/core/problems";
 import en from "../i18n/en/console";
+import enGeography from "../i18n/en/geography";
 import i18n from "../i18n/i18n";
 import { priceBand, priceSigns } from "../i18n/filterText";
 import zh from "../i18n/zh/console";
+import zhGeography from "../i18n/zh/geography";
 import zhProblems from "../i18n/zh/problems";
 
 /** Adds the console's texts, which diners never download. */
 export const addConsoleTexts = () => {
     for (const [language, texts] of Object.entries({ en, zh })) i18n.addResourceBundle(language, "console", texts);
+    i18n.addResourceBundle("en", "geography", enGeography);
+    i18n.addResourceBundle("zh", "geography", zhGeography);
     i18n.addResourceBundle("en", "problems", PROBLEM_MESSAGES);
     i18n.addResourceBundle("zh", "problems", zhProblems);
 };

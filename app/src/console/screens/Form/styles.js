@@ -13,6 +13,5 @@ export const useStyles = makeStyles(({ colors }) => ({
     grow: { flexGrow: 1 },
     fill: { flex: 1 },
     padded: { padding: spacing.xl, gap: spacing.sm },
-    map: { height: sizes.mapPicker, overflow: "hidden", borderRadius: radii.card },
     clash: { gap: spacing.sm, padding: spacing.lg, borderRadius: radii.input, backgroundColor: colors.warningTint },
 }));

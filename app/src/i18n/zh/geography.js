@@ -1,0 +1,37 @@
+export default {
+    pin: {
+        door: "已依門牌標上位置",
+        near: "已依左右鄰居的門牌標上位置",
+        area: "只找到地址所在的區域，請在地圖上點選位置。載入該縣市的門牌資料後，多數地址都能自動定位。",
+        nowhere: "找不到這個地址。請補上縣市與鄉鎮市區，或在地圖上點選位置。",
+        far: "圖釘離地址有 {{metres}} 公尺。",
+        move: "把圖釘移過去",
+    },
+    links: {
+        title: "地點服務",
+        help: "讓沒有營業時間的餐廳也有即時狀態",
+        noProvider:
+            "尚未設定地點服務。設定後，沒有營業時間的餐廳也能顯示即時狀態。請伺服器管理者設定 PLACES_PROVIDER。",
+        about: "逐一查詢已發布但沒有營業狀態的餐廳，店名與位置都相符就自動連結。離開此頁後仍會繼續。",
+        start: "查詢並連結",
+        stop: "停止",
+        starting: "準備中…",
+        progress: "{{done}} / {{total}}：已連結 {{linked}}、待確認 {{unsure}}、找不到 {{notFound}}",
+        nothingToDo: "沒有需要連結的餐廳。",
+        failed: "其中 {{failed}} 家沒有得到服務的回應，請稍後再執行一次，會接著查詢。",
+        show: "顯示",
+        states: { unsure: "待確認", linked: "已連結", notFound: "找不到", declined: "不連結" },
+        empty: {
+            unsure: "沒有待確認的配對",
+            linked: "還沒有任何連結",
+            notFound: "沒有找不到的餐廳",
+            declined: "沒有設為不連結的餐廳",
+        },
+        away: "相距 {{metres}} 公尺",
+        choose: "連結",
+        chooseNamed: "連結到{{name}}",
+        none: "都不是",
+        unlink: "取消連結",
+        searchAgain: "下次重新查詢",
+    },
+};
