@@ -18,6 +18,14 @@ const assertListed = (page, names) =>
         assert.deepEqual(listed, names);
     });
 
+const uploadPicture = async (app) => {
+    const picture = await sharp({ create: { width: 40, height: 40, channels: 3, background: "red" } })
+        .png()
+        .toBuffer();
+    const { body } = await app.curator.post("/curator/images", upload(picture, "red.png"));
+    return body.url;
+};
+
 browserTest("check 8: products filter by chain and month, and the detail has the whole quote", async (t) => {
     const app = await startApp(t);
     const { id: channelId } = await app.create("channels");
@@ -56,11 +64,7 @@ browserTest("check 8: products filter by chain and month, and the detail has the
 
 browserTest("a product shows its image, or a placeholder when that is missing or broken", async (t) => {
     const app = await startApp(t);
-    const picture = await sharp({ create: { width: 40, height: 40, channels: 3, background: "red" } })
-        .png()
-        .toBuffer();
-    const { body } = await app.curator.post("/curator/images", upload(picture, "red.png"));
-    await app.create("products", { name: "Pictured", imageUrl: body.url });
+    await app.create("products", { name: "Pictured", imageUrl: await uploadPicture(app) });
     await app.create("products", { name: "Broken", imageUrl: "/images/gone.webp" });
     await app.create("products", { name: "Bare" });
     const { page } = await app.open("/products");
@@ -71,6 +75,20 @@ browserTest("a product shows its image, or a placeholder when that is missing or
     const image = card("Pictured").locator("img");
     await eventually(async () => assert.equal(await image.evaluate((element) => element.naturalWidth), 40));
     await assertAccessible(page);
+});
+
+browserTest("a picture that failed offline comes when the network returns", async (t) => {
+    const app = await startApp(t);
+    await app.create("products", { imageUrl: await uploadPicture(app) });
+    const { page, context } = await app.open("/");
+    await untilStored(page, "catalogue", /cursor/);
+
+    await context.setOffline(true);
+    await page.getByRole("tab", { name: "Products" }).click();
+    await page.getByTestId("product-placeholder").waitFor();
+    await context.setOffline(false);
+    const image = page.getByTestId("product-row").locator("img");
+    await eventually(async () => assert.equal(await image.evaluate((element) => element.naturalWidth), 40));
 });
 
 browserTest("a product is shared as a link, which says so once the product is withdrawn", async (t) => {

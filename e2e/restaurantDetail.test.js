@@ -1,7 +1,18 @@
 import assert from "node:assert/strict";
 import { DAY_MS } from "../core/src/taipeiTime.js";
 import { browserTest } from "./support/app.js";
-import { button, expectResults, expectText, pinOf, shown, startGuide, TAINAN } from "./support/diner.js";
+import {
+    button,
+    expectResults,
+    expectRows,
+    northOf,
+    TAIPEI,
+    expectText,
+    pinOf,
+    shown,
+    startGuide,
+    TAINAN,
+} from "./support/diner.js";
 import { eventually } from "./support/page.js";
 
 browserTest("the detail has today's hours, the week, the shop's note and their age, in both languages", async (t) => {
@@ -89,4 +100,46 @@ browserTest("a link to a restaurant that was removed says so", async (t) => {
     await page.getByText("This restaurant is no longer listed").waitFor();
     await button(page, "Go to the map").click();
     await page.getByText("No restaurants yet").waitFor();
+});
+
+browserTest(
+    "wrong hours are reported in two taps, sent when the network returns, and answered with open places",
+    async (t) => {
+        const app = await startGuide(t);
+        const { id, placeId } = await app.addShop("Shut today", { hours: "06:00-22:00" });
+        await app.addShop("Dinner only", { ...northOf(TAIPEI, 100), hours: "17:00-22:00" });
+        await app.addShop("Next door", { ...northOf(TAIPEI, 200), hours: "06:00-22:00" });
+        const { page, context } = await app.open(`/restaurant/${id}`);
+        await button(page, "Wrong hours? Tell us").click();
+        await button(page, "It was closed").waitFor();
+
+        await context.setOffline(true);
+        await button(page, "It was closed").click();
+        await page.getByText(/kept on this device/).waitFor();
+        await expectRows(page, ["Dinner only", "Next door"]);
+
+        await context.setOffline(false);
+        await expectRows(page, ["Next door"]);
+        await eventually(async () => {
+            const { items } = (await app.curator.get("/curator/reports")).body;
+            assert.deepEqual(
+                items.map((report) => [report.placeId, report.kind]),
+                [[placeId, "was_closed"]],
+            );
+        });
+        await shown(page, "restaurant-row").click();
+        await page.getByRole("heading", { name: "Next door" }).waitFor();
+    },
+);
+
+browserTest("a link with a full stop after it opens, and one that names no screen leads to the map", async (t) => {
+    const app = await startGuide(t);
+    const { id } = await app.addShop("Noodles");
+    const { page } = await app.open(`/restaurant/${id}。`);
+    await page.getByRole("heading", { name: "Noodles" }).waitFor();
+
+    await page.goto("/restaurant/");
+    await page.getByText("Page not found").waitFor();
+    await button(page, "Go to the map").click();
+    await pinOf(page, "Noodles").waitFor();
 });

@@ -19,6 +19,9 @@ const open = (url) => openOutside(url).catch(() => say("notOpened"));
  */
 export const openWebPage = async (url) => (/^https:\/\//i.test(url) ? open(url) : say("notOpened"));
 
+/** @param {string} path Of a page that our own server has, outside the app */
+export const openServerPage = (path) => open(absoluteUrl(path));
+
 /** @param {string} url */
 export const openVideo = (url) => {
     track("open_video");

@@ -4,6 +4,7 @@ import { useAnalytics } from "./analytics";
 import { restoreCatalogue } from "./catalogue/catalogueStore";
 import { restoreClock, useClockTicks } from "./clock";
 import { queryClient } from "./queryClient";
+import { useReportSending } from "./reports";
 import { restoreStatuses } from "./status/statusCache";
 import { useStatusSync } from "./status/useStatusSync";
 import { useAfterLaunch } from "./useAfterLaunch";
@@ -33,6 +34,7 @@ const BackgroundJobs = () => {
     useClockTicks();
     useLocationWatch();
     useAnalytics();
+    useReportSending();
     useAfterLaunch();
     useMergeFollowing();
     useEffect(() => onForeground(restoreChoices), []);

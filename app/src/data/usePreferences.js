@@ -1,7 +1,11 @@
 import { createDeviceValue } from "./deviceValue";
 
 /** `language` is "en" or "zh", or null to follow the device. */
-export const preferences = createDeviceValue("preferences", { language: null, analytics: true });
+export const preferences = createDeviceValue("preferences", {
+    language: null,
+    analytics: true,
+    hasSeenAnalyticsNote: false,
+});
 
 const setLanguage = (language) => preferences.update(() => ({ language }));
 const setAnalytics = (analytics) => preferences.update(() => ({ analytics }));

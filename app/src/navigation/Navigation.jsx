@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { track } from "../data/analytics";
 import { oncePer } from "../domain/collections/memo";
 import { useAppLanguage } from "../hooks/useAppLanguage";
+import NotFound from "../screens/NotFound";
 import ProductDetail from "../screens/ProductDetail";
 import RestaurantDetail from "../screens/RestaurantDetail";
 import Search from "../screens/Search";
@@ -68,6 +69,7 @@ const Navigation = () => {
                 <Stack.Screen name="Search" component={Search} options={{ animation: "fade" }} />
                 <Stack.Screen name="Settings" component={Settings} options={{ title: t("settings") }} />
                 <Stack.Screen name="Console" component={Console} />
+                <Stack.Screen name="NotFound" component={NotFound} options={{ title: t("notFound.title") }} />
             </Stack.Navigator>
         </NavigationContainer>
     );

@@ -4,6 +4,7 @@ import { noteMapShown } from "../map/chosenTime/useChosenAt";
 import MapScreen from "../map/screen";
 import Products from "../screens/Products";
 import Saved from "../screens/Saved";
+import AnalyticsNote from "./AnalyticsNote/AnalyticsNote";
 import Scene from "./Scene";
 import TabBar from "./TabBar/TabBar";
 
@@ -19,22 +20,25 @@ const Tabs = () => {
     const { t } = useTranslation();
     const options = (mode, icon) => ({ title: t(`tabs.${mode}`), icon });
     return (
-        <Tab.Navigator tabBar={renderTabBar} screenLayout={renderScene} screenOptions={{ headerShown: false }}>
-            <Tab.Screen
-                name="Restaurants"
-                component={RestaurantMap}
-                options={options("restaurants", "restaurant")}
-                listeners={mapListeners("restaurants")}
-            />
-            <Tab.Screen
-                name="Awards"
-                component={AwardMap}
-                options={options("awards", "trophy")}
-                listeners={mapListeners("awards")}
-            />
-            <Tab.Screen name="Products" component={Products} options={options("products", "basket")} />
-            <Tab.Screen name="Saved" component={Saved} options={options("saved", "heart")} />
-        </Tab.Navigator>
+        <>
+            <Tab.Navigator tabBar={renderTabBar} screenLayout={renderScene} screenOptions={{ headerShown: false }}>
+                <Tab.Screen
+                    name="Restaurants"
+                    component={RestaurantMap}
+                    options={options("restaurants", "restaurant")}
+                    listeners={mapListeners("restaurants")}
+                />
+                <Tab.Screen
+                    name="Awards"
+                    component={AwardMap}
+                    options={options("awards", "trophy")}
+                    listeners={mapListeners("awards")}
+                />
+                <Tab.Screen name="Products" component={Products} options={options("products", "basket")} />
+                <Tab.Screen name="Saved" component={Saved} options={options("saved", "heart")} />
+            </Tab.Navigator>
+            <AnalyticsNote />
+        </>
     );
 };
 

@@ -1,10 +1,13 @@
+import { getStateFromPath } from "@react-navigation/native";
 import { createURL } from "expo-linking";
 import { CONSOLE_LINKING } from "../console/paths";
 import { API_URL } from "../data/api";
+import { trimLink } from "./trimLink";
 
 /** The app's paths, which are the web's addresses and the phone's links alike. */
 export const linking = {
     prefixes: [createURL("/"), API_URL].filter(Boolean),
+    getStateFromPath: (path, config) => getStateFromPath(trimLink(path), config),
     config: {
         // Puts the map under whatever a link opens, so that Back has somewhere to go.
         initialRouteName: "Tabs",
@@ -15,6 +18,7 @@ export const linking = {
             Search: "search",
             Settings: "settings",
             Console: CONSOLE_LINKING,
+            NotFound: "*",
         },
     },
 };

@@ -3,17 +3,20 @@ import { test } from "node:test";
 import { isWithin, metresBetween } from "@foodmap/core/geo";
 import fc from "fast-check";
 import { boundsOf, itemsIn, nearestTo } from "../../src/map/domain/area.js";
-import { itemsOf, without } from "../../src/domain/filters/filters.js";
-import { byDistance, byName } from "../../src/domain/catalogue/sorting.js";
+import { itemsOf, select, without } from "../../src/domain/filters/filters.js";
+import { byDistance, byName, findNeighbours, sortResults } from "../../src/domain/catalogue/sorting.js";
+import { restaurantSource } from "../../src/domain/catalogue/sources.js";
 import {
     anyPoint,
     anySelection,
+    catalogueOf,
     forAll,
     idsOf,
     restaurant,
     selectAll,
     sortedIdsOf,
     TAINAN,
+    video,
 } from "./support/catalogues.js";
 
 const anyPosition = fc.oneof(anyPoint, fc.constant({ lat: -33.4, lng: -70.6 }));
@@ -72,4 +75,25 @@ test("the list by name is what the collator gives, with namesakes and after a fi
             itemsOf(selection).sort((a, b) => compare(a.name, b.name)),
         );
     });
+});
+
+test("the other orders go by the newest video, and by channels and then videos, with ties from the nearest", () => {
+    const north = (id, step) => restaurant(id, { lat: TAINAN.lat + step / 1000, lng: TAINAN.lng });
+    const restaurants = ["none", "nearOnce", "farOnce", "thrice", "twoChannels"].map(north);
+    const recommendations = [
+        video("nearOnce", "a", { videoDate: null }),
+        video("farOnce", "a", { videoDate: "2026-05-01" }),
+        ...["2024-01-01", "2026-04-01", "2025-01-01"].map((videoDate) => video("thrice", "a", { videoDate })),
+        ...["a", "b"].map((channel) => video("twoChannels", channel, { videoDate: "2025-06-01" })),
+    ];
+    const selection = select(restaurantSource(catalogueOf({ restaurants, recommendations })), {});
+    const listed = (order) => idsOf(sortResults(selection, order, TAINAN));
+    assert.deepEqual(listed("newest"), ["farOnce", "thrice", "twoChannels", "none", "nearOnce"]);
+    assert.deepEqual(listed("recommended"), ["twoChannels", "thrice", "nearOnce", "farOnce", "none"]);
+});
+
+test("a restaurant's neighbours leave out itself and what is too far", () => {
+    const north = (id, degrees) => restaurant(id, { placeId: id, lat: TAINAN.lat + degrees, lng: TAINAN.lng });
+    const all = [north("far", 0.02), north("second", 0.005), north("self", 0), north("first", -0.001)];
+    assert.deepEqual(idsOf(findNeighbours(all, all[2], 1000)), ["first", "second"]);
 });

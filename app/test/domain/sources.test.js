@@ -69,6 +69,12 @@ test("products go from the newest, filtered or not", () => {
     assert.deepEqual(valuesOf(source, "month"), ["2026-03", "2026-01", "2025-12"]);
 });
 
+test("an edit does not move a product within its month", () => {
+    const added = (id, createdAt, updatedAt) => ({ ...product(id, "seven", "2026-01"), createdAt, updatedAt });
+    const products = [added("edited", "2026-01-01", "2026-01-09"), added("newer", "2026-01-02", "2026-01-02")];
+    assert.deepEqual(idsOf(productSource({ ...catalogue, products }).items), ["newer", "edited"]);
+});
+
 test("a source is built again only when a list that it uses changes", () => {
     const source = restaurantSource(catalogue);
     assert.equal(restaurantSource({ ...catalogue, products: [] }), source);

@@ -35,15 +35,15 @@ const nameRanks = oncePer((items) => {
  */
 export const centimetresBetween = (position, item) => Math.round(metresBetween(position, item) * 100);
 
+const nearestFirst = (items, position) =>
+    pick(items, ascendingOrder(items.map((item) => centimetresBetween(position, item))));
+
 /**
  * A selection's restaurants from the nearest.
  * @param {import("../filters/filters.js").Selection} selection
  * @param {{ lat: number, lng: number }} position
  */
-export const byDistance = (selection, position) => {
-    const items = itemsOf(selection);
-    return pick(items, ascendingOrder(items.map((item) => centimetresBetween(position, item))));
-};
+export const byDistance = (selection, position) => nearestFirst(itemsOf(selection), position);
 
 /** @param {import("../filters/filters.js").Selection} selection */
 export const byName = (selection) =>
@@ -74,4 +74,15 @@ export const sortResults = (selection, order, origin) => {
     const scores = items.map(({ id }) => SCORES[order](videos.get(id) ?? []));
     const highest = scores.reduce((a, b) => Math.max(a, b), 0);
     return pick(items, ascendingOrder(scores.map((score) => highest - score)));
+};
+
+/**
+ * The other places within some metres of a restaurant, from the nearest.
+ * @param {object[]} restaurants
+ * @param {{ placeId: string, lat: number, lng: number }} centre
+ * @param {number} metres
+ */
+export const findNeighbours = (restaurants, centre, metres) => {
+    const near = restaurants.filter((each) => each.placeId !== centre.placeId && metresBetween(centre, each) <= metres);
+    return nearestFirst(near, centre);
 };

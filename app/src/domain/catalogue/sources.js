@@ -94,8 +94,12 @@ const winners = untilChanged((restaurants, recommendations, awardEntries, channe
 const featured = untilChanged((products, channels) =>
     sourceOf(
         {
+            // A copy stored by 1.0.0 has no `createdAt`.
             items: [...products].sort(
-                (a, b) => newestFirst(a.releaseMonth, b.releaseMonth) || newestFirst(a.updatedAt, b.updatedAt),
+                (a, b) =>
+                    newestFirst(a.releaseMonth, b.releaseMonth) ||
+                    newestFirst(a.createdAt ?? a.updatedAt, b.createdAt ?? b.updatedAt) ||
+                    (a.id < b.id ? -1 : 1),
             ),
         },
         {

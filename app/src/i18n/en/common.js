@@ -14,6 +14,7 @@ export default {
     loading: "Loading",
     offline: "Offline — showing saved data; open status unavailable",
     crashed: "Something went wrong on this screen",
+    notFound: { title: "Page not found", hint: "The link may be cut short or mistyped." },
     canvas: {
         label: "Map",
         cluster: "{{count}} restaurants here",

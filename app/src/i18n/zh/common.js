@@ -14,6 +14,7 @@ export default {
     loading: "載入中",
     offline: "目前離線，顯示已儲存的資料，無法取得營業狀態",
     crashed: "這個畫面發生問題",
+    notFound: { title: "找不到這個頁面", hint: "連結可能不完整，或是打錯了。" },
     canvas: {
         label: "地圖",
         cluster: "這裡有 {{count}} 家餐廳",

@@ -10,13 +10,14 @@ import { ageOfHours, hasAnyHours } from "../../domain/status/hoursFacts";
  * The week's hours, what the shop adds to them, and how old they are.
  * @param {object} props
  * @param {object} props.restaurant
+ * @param {React.ReactNode} [props.children] Shown last, and alone for a place that has closed for good
  */
-const HoursCard = ({ restaurant: { placeId, phone } }) => {
+const HoursCard = ({ restaurant: { placeId, phone }, children }) => {
     const { t } = useTranslation("restaurant");
     const now = useNow();
     const statusOf = useStatuses([placeId]);
     const status = statusOf(placeId);
-    if (status?.state === "permanently_closed") return null;
+    if (status?.state === "permanently_closed") return children;
 
     const hasHours = hasAnyHours(status);
     const age = (hasHours || status?.note) && status.hoursUpdatedAt ? ageOfHours(status.hoursUpdatedAt, now) : null;
@@ -35,6 +36,7 @@ const HoursCard = ({ restaurant: { placeId, phone } }) => {
                     {t(`updated.${age.unit}`, { count: age.count })}
                 </AppText>
             )}
+            {children}
         </SectionCard>
     );
 };

@@ -10,6 +10,7 @@ import AddressCard from "./AddressCard";
 import AwardsCard from "./AwardsCard";
 import HoursCard from "./HoursCard";
 import RecommendationsCard from "./RecommendationsCard";
+import ReportLink from "./report/ReportLink";
 import { useStyles } from "./styles";
 import SummaryCard from "./SummaryCard";
 import TopBar from "./TopBar";
@@ -52,7 +53,9 @@ const Page = ({ restaurant }) => {
                             <RecommendationsCard restaurantId={restaurant.id} />
                         </View>
                         <View style={[styles.cards, isWide && styles.fill]}>
-                            <HoursCard restaurant={restaurant} />
+                            <HoursCard restaurant={restaurant}>
+                                <ReportLink restaurant={restaurant} />
+                            </HoursCard>
                             <AddressCard restaurant={restaurant} />
                             <AwardsCard restaurantId={restaurant.id} />
                         </View>

@@ -1,7 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { openServerPage } from "../../actions/links";
 import Button from "../../components/atoms/Button/Button";
 import Chip from "../../components/atoms/Chip/Chip";
+import Icon from "../../components/atoms/Icon/Icon";
 import Toggle from "../../components/atoms/Toggle/Toggle";
 import Header from "../../components/molecules/Header/Header";
 import Screen from "../../components/molecules/Screen/Screen";
@@ -44,6 +46,14 @@ const Settings = ({ navigation }) => {
                             value={analytics}
                             onChange={(isOn) => setAnalytics(isOn).then(warnUnlessStored)}
                         />
+                    </SettingsRow>
+                    <SettingsRow
+                        role="link"
+                        icon="document-text-outline"
+                        title={t("policy")}
+                        onPress={() => openServerPage("/privacy")}
+                    >
+                        <Icon name="open-outline" color="action" />
                     </SettingsRow>
                 </SectionCard>
                 <SectionCard icon="language" title={t("language.title")}>
