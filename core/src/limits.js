@@ -10,4 +10,5 @@ export const MAX_IMPORT_BYTES = 50 * 1024 * 1024;
 export const MAX_IMPORT_ROWS = 200_000;
 export const MAX_IDS_AT_ONCE = 5000;
 export const BIN_DAYS = 30;
+export const STORED_IMAGE_SIDE = 1200;
 export const MAX_IMAGE_BYTES = 10 * 1024 * 1024;

@@ -29,6 +29,7 @@ import reportRoutes from "./routes/reports.js";
 import serviceRoutes from "./routes/service.js";
 import streetRoutes from "./routes/streets.js";
 import webRoutes from "./routes/web.js";
+import winnerRoutes from "./routes/winners.js";
 
 const UPLOAD_TIME_LIMIT_MS = 5 * 60 * 1000;
 // Shorter than the app waits, so that a save which it has given up on never lands later.
@@ -42,6 +43,7 @@ const ROUTES = [
     recordRoutes,
     mergeRoutes,
     binRoutes,
+    winnerRoutes,
     eventRoutes,
     reportRoutes,
     geographyRoutes,

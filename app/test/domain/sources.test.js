@@ -40,6 +40,15 @@ test("the restaurants leave out winners that no channel recommends", () => {
     assert.deepEqual(sortedIdsOf(restaurantSource(catalogue).items), ["both", "plain", "recommended"]);
 });
 
+test("a restaurant that says whether it is there for an award is taken at its word", () => {
+    const saying = (awardOnly) => ({
+        ...catalogue,
+        restaurants: catalogue.restaurants.map((one) => ({ ...one, awardOnly })),
+    });
+    assert.deepEqual(sortedIdsOf(restaurantSource(saying(true)).items), ["both", "recommended"]);
+    assert.equal(restaurantSource(saying(false)).items.length, catalogue.restaurants.length);
+});
+
 test("a restaurant counts once for a channel that went twice", () => {
     const source = restaurantSource(catalogue);
     assert.deepEqual(countValues(source, {}).channel, { alpha: 2, zulu: 1 });

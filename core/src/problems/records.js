@@ -15,4 +15,8 @@ export default {
     restore_needs_restaurant: "Its restaurant was deleted. Restore that first",
     addressNotFound: "No house number matches this address. Correct it, or give its coordinates",
     already_placed: "This winner has already been placed",
+    progressiveTooLarge:
+        "A progressive image may have at most {{megapixels}} megapixels. Shrink it, or save it as an ordinary JPEG",
+    formatTooLarge: "{{format}} images may have at most {{megapixels}} megapixels. Shrink it, or save it as JPEG",
+    heicImage: "HEIC photos cannot be read here. Add it from the phone app, or save it as JPEG",
 };

@@ -23,10 +23,10 @@ const toColumns = (contents) => ({ contents: JSON.stringify(contents), recordCou
  * @param {import("../records/write.js").Writing} writing
  * @param {{ kind: string, titles: string[], contents: BinContents }} item `titles` name the records that were chosen
  */
-export const addItem = async ({ db, stamp }, { kind, titles, contents }) => {
+export const addItem = async ({ db, stamp, sweepTime }, { kind, titles, contents }) => {
     await db
         .deleteFrom("bin")
-        .where("deletedAt", "<", stamp - KEPT_MS)
+        .where("deletedAt", "<", sweepTime - KEPT_MS)
         .execute();
     const row = { id: randomUUID(), kind, title: titles[0], searchText: foldText(titles.join("\n")), deletedAt: stamp };
     await db

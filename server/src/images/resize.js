@@ -1,12 +1,16 @@
+import { STORED_IMAGE_SIDE } from "../../../core/src/limits.js";
 import { oneAtATime } from "../../../core/src/oneAtATime.js";
 import { problem } from "../../../core/src/problems.js";
 import { invalidField, tooLarge } from "../errors.js";
 
-export const MAX_IMAGE_PIXELS = 40_000_000;
+export const MAX_IMAGE_PIXELS = 65_000_000;
 // A progressive image, a GIF or an AVIF is held whole while it is decoded. The others pass through in strips.
-const MAX_HELD_PIXELS = { progressive: 13_000_000, gif: 4_000_000, heif: 4_000_000 };
+const HELD_FORMATS = {
+    progressive: { maxPixels: 13_000_000, code: "progressiveTooLarge" },
+    gif: { maxPixels: 4_000_000, code: "formatTooLarge", name: "GIF" },
+    heif: { maxPixels: 4_000_000, code: "formatTooLarge", name: "AVIF" },
+};
 const MAX_SIDE = 16_000;
-const STORED_IMAGE_SIDE = 1200;
 const TIME_LIMIT_SECONDS = 20;
 
 // Photographs only. An SVG is a document that can refer to other files, so it is never parsed.
@@ -24,10 +28,14 @@ const notImage = () => {
     throw invalidField("file", "notImage");
 };
 
-const checkSize = ({ width, height, format, isProgressive }) => {
-    const maxPixels = MAX_HELD_PIXELS[format] ?? (isProgressive ? MAX_HELD_PIXELS.progressive : MAX_IMAGE_PIXELS);
-    if (width * height > maxPixels || Math.max(width, height) > MAX_SIDE) {
-        throw tooLarge(problem("imageTooLarge", { megapixels: maxPixels / 1_000_000, side: MAX_SIDE }));
+const checkImage = ({ width, height, format, compression, isProgressive }) => {
+    if (compression === "hevc") throw invalidField("file", "heicImage");
+    if (width * height > MAX_IMAGE_PIXELS || Math.max(width, height) > MAX_SIDE) {
+        throw tooLarge(problem("imageTooLarge", { megapixels: MAX_IMAGE_PIXELS / 1_000_000, side: MAX_SIDE }));
+    }
+    const held = HELD_FORMATS[format] ?? (isProgressive && HELD_FORMATS.progressive);
+    if (held && width * height > held.maxPixels) {
+        throw tooLarge(problem(held.code, { format: held.name, megapixels: held.maxPixels / 1_000_000 }));
     }
 };
 
@@ -35,7 +43,7 @@ const resize = async (bytes) => {
     if (bytes.length === 0) notImage();
     // Loaded at the first upload: most servers never need its memory.
     const sharp = await loadSharp();
-    checkSize(await sharp(bytes, { limitInputPixels: false }).metadata().catch(notImage));
+    checkImage(await sharp(bytes, { limitInputPixels: false }).metadata().catch(notImage));
     return sharp(bytes, { autoOrient: true, failOn: "error" })
         .resize(STORED_IMAGE_SIDE, STORED_IMAGE_SIDE, { fit: "inside", withoutEnlargement: true })
         .webp()

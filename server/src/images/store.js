@@ -37,7 +37,7 @@ const dropUnusedImages = async (db, now) => {
  * @param {Buffer} bytes
  */
 export const saveImage = (context, bytes) =>
-    write(context, async ({ db }) => {
+    write(context, async ({ db, sweepTime }) => {
         const id = createHash("sha256").update(bytes).digest("hex").slice(0, ID_LENGTH);
         const createdAt = context.clock();
         await db
@@ -45,7 +45,7 @@ export const saveImage = (context, bytes) =>
             .values({ id, bytes, createdAt })
             .onConflict((stored) => stored.column("id").doUpdateSet({ createdAt }))
             .execute();
-        await dropUnusedImages(db, createdAt);
+        await dropUnusedImages(db, sweepTime);
         return id;
     });
 

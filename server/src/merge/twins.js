@@ -1,8 +1,8 @@
 import { metresBetween } from "../../../core/src/geo.js";
 import { oneAtATime } from "../../../core/src/oneAtATime.js";
-
+import { doorKey } from "../addresses/doorKey.js";
 import { inBatches, inPages, inSnapshot } from "../db/batches.js";
-import { doorOf, nameLikeness } from "../places/names.js";
+import { nameLikeness } from "../places/names.js";
 import { findListed } from "../records/list.js";
 import { wordsOf } from "../records/search.js";
 
@@ -19,7 +19,7 @@ const readRestaurants = (db) =>
         const restaurants = [];
         const query = snapshot.selectFrom("restaurants").select(["id", "name", "address", "lat", "lng", "searchText"]);
         for await (const rows of inPages(query, "id")) {
-            for (const row of rows) restaurants.push({ ...row, door: doorOf(row.address) });
+            for (const row of rows) restaurants.push({ ...row, door: doorKey(row.address) });
         }
         return restaurants.sort((a, b) => (a.name < b.name ? -1 : Number(a.name > b.name)));
     });

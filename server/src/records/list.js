@@ -19,7 +19,7 @@ const unpublishedWinnerCount = (eb) =>
 
 const ofEdition = {
     editionYear: parent("editions", "editionId", "year"),
-    editionTitle: parent("editions", "editionId", "title"),
+    editionGuide: parent("editions", "editionId", "guide"),
 };
 const restaurantName = parent("restaurants", "restaurantId", "name");
 const channelName = parent("channels", "channelId", "name");

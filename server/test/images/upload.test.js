@@ -48,14 +48,16 @@ test("a file that is no photograph is refused under its field", async (t) => {
     assert.equal((await diner.get("/images/missing.webp")).status, 404);
 });
 
-test("an image that would take too much memory to decode is refused", async (t) => {
+test("an image that would take too much memory to decode is refused, with the cause", async (t) => {
     const { curator } = await testServer(t);
-    const statusOf = async (image) =>
-        (await curator.post("/curator/images", upload(await image.toBuffer(), "a"))).status;
-    assert.equal(await statusOf(picture(4000, 3500).jpeg()), 201);
-    assert.equal(await statusOf(picture(4000, 3500).jpeg({ progressive: true })), 413);
-    assert.equal(await statusOf(picture(16_001, 1).png()), 413);
-    assert.equal(await statusOf(picture(16_000, 1).png()), 201);
+    const outcomeOf = async (image) => {
+        const { status, body } = await curator.post("/curator/images", upload(await image.toBuffer(), "a"));
+        return status === 413 ? body.params.cause : status;
+    };
+    assert.equal(await outcomeOf(picture(8064, 6048).jpeg({ optimiseCoding: false })), 201);
+    assert.equal(await outcomeOf(picture(4000, 3500).jpeg({ progressive: true })), "progressiveTooLarge");
+    assert.equal(await outcomeOf(picture(16_001, 1).png()), "imageTooLarge");
+    assert.equal(await outcomeOf(picture(16_000, 1).png()), 201);
 });
 
 test("an old upload that no product uses goes when another comes", async (t) => {

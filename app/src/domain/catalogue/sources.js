@@ -69,7 +69,7 @@ const buildRestaurantSource = (shown, recommendations, channels) => {
 const recommended = untilChanged((restaurants, recommendations, awardEntries, channels) => {
     const recommendedIds = new Set(columnOf(recommendations, "restaurantId"));
     const winnerIds = new Set(columnOf(awardEntries, "restaurantId"));
-    // A copy that was stored by 1.0.0 has no `awardOnly`.
+    // `awardOnly` is missing in a copy stored by 1.0.0, and null when its maker did not say.
     const shown = restaurants.filter(
         ({ id, awardOnly }) => !(awardOnly ?? winnerIds.has(id)) || recommendedIds.has(id),
     );

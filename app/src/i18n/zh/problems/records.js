@@ -14,4 +14,7 @@ export default {
     restore_needs_restaurant: "它的餐廳已被刪除，請先還原餐廳",
     addressNotFound: "找不到這個地址的門牌，請修正地址或改填座標",
     already_placed: "這家得獎店家已經有位置了",
+    progressiveTooLarge: "漸進式圖片最多 {{megapixels}} 百萬像素，請縮小或另存成一般的 JPEG",
+    formatTooLarge: "{{format}} 圖片最多 {{megapixels}} 百萬像素，請縮小或另存成 JPEG",
+    heicImage: "這裡無法讀取 HEIC 照片，請用手機 App 加入，或另存成 JPEG",
 };
