@@ -133,7 +133,7 @@ browserTest("a problem shows under its field, whether the form or the server fin
     await ui.field("restaurantId").getByText("This restaurant is already in this edition").waitFor();
 });
 
-browserTest("saving again after a lost reply creates nothing twice", async (t) => {
+browserTest("saving again after a lost reply creates nothing twice, and is no clash", async (t) => {
     const app = await startApp(t);
     const { page, ui } = await openConsole(app, "/console/channels");
     await ui.press("New");
@@ -147,9 +147,6 @@ browserTest("saving again after a lost reply creates nothing twice", async (t) =
     await ui.see("The server had a problem");
 
     await ui.fill({ Name: "Second try" });
-    await ui.press("Save");
-    await ui.field("name").getByText("First try").waitFor();
-    await ui.press("Keep mine");
     await ui.press("Save");
     await ui.rows.getByText("Second try").waitFor();
     assert.equal((await storedRecords(app, "channels")).length, 1);

@@ -11,6 +11,7 @@ import { useAuth } from "../data/useAuth";
  * @property {object} base The values that the edit began from
  * @property {string | null} updatedAt The version that `base` shows, or null for a new record
  * @property {object} clashes By field, what another curator saved where this edit has something else
+ * @property {object[]} [attempts] The values of each try to save it
  */
 
 const stored = createDeviceValue("consoleDrafts", { drafts: [] });

@@ -3,11 +3,14 @@ import { useEffect, useState } from "react";
 import { restoreDrafts } from "./drafts";
 import { addConsoleTexts } from "./wording";
 import { useGoBack } from "../hooks/useGoBack";
+import ConsoleBin from "./screens/Bin";
 import ConsoleForm from "./screens/Form";
 import ConsoleHome from "./screens/Home";
 import ConsoleImport from "./screens/Import";
 import ConsoleList from "./screens/List";
 import ConsoleNeedsHours from "./screens/NeedsHours";
+import ConsoleMerge from "./screens/Merge";
+import ConsolePlaceWinner from "./screens/PlaceWinner";
 import Gate from "./Gate";
 
 addConsoleTexts();
@@ -37,6 +40,9 @@ const Console = () => {
             <Stack.Screen name="ConsoleForm" component={ConsoleForm} />
             <Stack.Screen name="ConsoleNeedsHours" component={ConsoleNeedsHours} />
             <Stack.Screen name="ConsoleImport" component={ConsoleImport} />
+            <Stack.Screen name="ConsoleMerge" component={ConsoleMerge} />
+            <Stack.Screen name="ConsoleBin" component={ConsoleBin} />
+            <Stack.Screen name="ConsolePlaceWinner" component={ConsolePlaceWinner} />
         </Stack.Navigator>
     );
 };

@@ -12,6 +12,7 @@ import { fromPlace } from "./fromPlace";
  * @property {(values: object) => boolean} [when] Shown, and saved, only while this holds
  * @property {(string | number)[]} [options] Of a choice
  * @property {string} [kind] What a reference points to
+ * @property {object} [seed] What a record that is created from a reference starts with
  * @property {typeof fromPlace} [fills] The other values that picking a record sets
  */
 
@@ -23,6 +24,7 @@ import { fromPlace } from "./fromPlace";
  * @property {(record: object, t: Function) => (string | null)[]} details
  * @property {(record: object) => (string | false)[]} [tags] Keys of the texts `tags.*`
  * @property {boolean} [publishable]
+ * @property {boolean} [byEdition] Its list is narrowed by edition, and its records are deleted together
  */
 
 const today = () => isoDateOf(dayOf(Date.now()));
@@ -35,6 +37,7 @@ const phone = { name: "phone", type: "phone", optional: true };
 const dish = { name: "dish", type: "text", optional: true };
 const videoUrl = { name: "videoUrl", type: "link" };
 const imageUrl = { name: "imageUrl", type: "image", optional: true };
+const editionId = { name: "editionId", type: "reference", kind: "editions" };
 const channelId = { name: "channelId", type: "reference", kind: "channels" };
 const published = { name: "published", type: "toggle" };
 
@@ -43,6 +46,14 @@ export const isUnendorsed = ({ recommendationCount, awardCount }) => recommendat
 
 export const CUISINE_FIELD = { name: "cuisine", type: "choice", options: CUISINES };
 export const PRICE_FIELD = { name: "priceLevel", type: "choice", options: PRICE_LEVELS };
+
+const CATEGORY_FIELDS = [
+    { name: "category", type: "choice", options: AWARD_CATEGORIES },
+    { name: "categoryLabel", type: "text", optional: true, when: ({ category }) => category === "other" },
+];
+
+const describeAward = ({ editionYear, editionGuide, category, categoryLabel }, t) =>
+    [editionYear, editionGuide, categoryLabel ?? t(`common:category.${category}`)].filter(Boolean).join(" · ");
 
 /** @type {Record<string, Kind>} */
 export const KINDS = {
@@ -109,19 +120,37 @@ export const KINDS = {
     },
     awardEntries: {
         icon: "trophy-outline",
+        byEdition: true,
         fields: [
-            { name: "editionId", type: "reference", kind: "editions" },
-            { name: "restaurantId", type: "reference", kind: "restaurants" },
-            { name: "category", type: "choice", options: AWARD_CATEGORIES },
-            { name: "categoryLabel", type: "text", optional: true, when: ({ category }) => category === "other" },
+            editionId,
+            { name: "restaurantId", type: "reference", kind: "restaurants", seed: { awardOnly: true } },
+            ...CATEGORY_FIELDS,
             dish,
         ],
         title: (entry) => entry.restaurantName,
-        details: (entry, t) => [
-            `${entry.editionYear} · ${entry.categoryLabel ?? t(`common:category.${entry.category}`)}`,
-            entry.dish,
-        ],
+        details: (entry, t) => [describeAward(entry, t), entry.dish],
         tags: (entry) => [entry.restaurantPublished === false && "restaurantUnpublished"],
+    },
+    unplacedWinners: {
+        icon: "help-circle-outline",
+        byEdition: true,
+        fields: [
+            editionId,
+            name,
+            ...CATEGORY_FIELDS,
+            dish,
+            { name: "county", type: "choice", options: COUNTIES, optional: true },
+            address,
+            phone,
+            { ...CUISINE_FIELD, optional: true },
+            { ...PRICE_FIELD, optional: true },
+            { name: "hours", type: "hours", optional: true },
+        ],
+        title: nameOf,
+        details: (winner, t) => [
+            describeAward(winner, t),
+            winner.address || (winner.county && t(`common:county.${winner.county}`)),
+        ],
     },
     products: {
         icon: "basket-outline",
@@ -160,7 +189,15 @@ export const KINDS = {
 };
 
 /** The kinds that have a list of their own, in the order in which an empty catalogue is filled. */
-export const LISTED_KINDS = ["channels", "restaurants", "editions", "awardEntries", "products", "places"];
+export const LISTED_KINDS = [
+    "channels",
+    "restaurants",
+    "editions",
+    "awardEntries",
+    "unplacedWinners",
+    "products",
+    "places",
+];
 
 /** The field that identifies a record of this kind. */
 export const idFieldOf = (kind) => (kind === "places" ? "placeId" : "id");

@@ -1,4 +1,5 @@
 import { KIND_PATHS } from "@foodmap/core/enums";
+import { MAX_IDS_AT_ONCE } from "@foodmap/core/limits";
 import { api } from "../data/api";
 import { idFieldOf } from "./kinds";
 
@@ -46,13 +47,20 @@ export const deleteRecord = (kind, id) =>
         if (error.kind !== "notFound") throw error;
     });
 
-/** Publishes or unpublishes any number of records. */
-export const publishRecords = async (kind, ids, published) => {
-    for (let from = 0; from < ids.length; from += LARGEST_PAGE) {
-        const body = { ids: ids.slice(from, from + LARGEST_PAGE), published };
-        await api.post(`${pathOf(kind)}/publish`, body, { timeout: BATCH_TIMEOUT_MS });
+const postInBatches = async (path, ids, body) => {
+    for (let from = 0; from < ids.length; from += MAX_IDS_AT_ONCE) {
+        await api.post(path, { ...body, ids: ids.slice(from, from + MAX_IDS_AT_ONCE) }, { timeout: BATCH_TIMEOUT_MS });
     }
 };
+
+/** Publishes or unpublishes any number of records. */
+export const publishRecords = (kind, ids, published) => postInBatches(`${pathOf(kind)}/publish`, ids, { published });
+
+/** Moves any number of award entries or unplaced winners to the bin. */
+export const deleteRecords = (kind, ids) => postInBatches(`${pathOf(kind)}/delete`, ids);
+
+/** The reply to a POST that may change many records. */
+export const act = async (path, body) => (await api.post(path, body, { timeout: BATCH_TIMEOUT_MS })).data;
 
 /** The status that an hours text gives at an instant, in Unix milliseconds. */
 export const previewHours = async (text, ms) =>

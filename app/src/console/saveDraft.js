@@ -21,12 +21,28 @@ export const blankDraft = (kind, id, seed) => {
     return { kind, id, values, base: values, updatedAt: null, clashes: {} };
 };
 
-const rebase = async ({ kind, id, base, updatedAt }, fields) => {
-    const theirs = draftOfRecord(kind, id, await readRecord(kind, id));
-    // A new record that exists already was saved by an earlier try. No one knows what that held, so every difference
-    // is put to the curator.
-    const merged = mergeEdits({ base: updatedAt ? base : {}, mine: valuesOf(kind, fields), theirs: theirs.values });
-    return { ...theirs, ...merged };
+/**
+ * A draft that remembers what it is about to send. If the reply is lost, the stored record may hold those values.
+ * @param {import("./drafts").Draft} draft One that has passed `checkValues`
+ */
+export const withAttempt = (draft) => ({
+    ...draft,
+    attempts: [...(draft.attempts ?? []), valuesOf(draft.kind, checkValues(draft.kind, draft.values).value)],
+});
+
+/**
+ * A draft moved onto a later version of its record. What the curator's own attempts saved is no clash.
+ * @param {import("./drafts").Draft} draft
+ * @param {object} mine The values that the form holds
+ * @param {object} record
+ * @returns {import("./drafts").Draft}
+ */
+export const rebaseDraft = ({ kind, id, base, updatedAt, attempts = [] }, mine, record) => {
+    const theirs = draftOfRecord(kind, id, record);
+    const own = Object.entries(theirs.values).filter(([name, value]) => attempts.some((sent) => sent[name] === value));
+    // A new record's blanks are not a version that both sides began from.
+    const known = { ...(updatedAt && base), ...Object.fromEntries(own) };
+    return { ...theirs, ...mergeEdits({ base: known, mine, theirs: theirs.values }) };
 };
 
 /**
@@ -48,7 +64,7 @@ export const saveDraft = async (draft) => {
         if (!CLASH_CODES.includes(error.code)) throw error;
     }
 
-    const merged = await rebase(draft, fields);
+    const merged = rebaseDraft(draft, valuesOf(kind, fields), await readRecord(kind, id));
     const isSettled = Object.keys(merged.clashes).length === 0 && "value" in checkValues(kind, merged.values);
     if (!isSettled) return { outcome: "clashed", draft: merged };
     const tookTheirs = !sameValues(valuesOf(kind, fields), merged.values);

@@ -63,8 +63,8 @@ export const valuesOf = (kind, record) =>
         return value === null ? emptyValueOf(field) : (WRITERS[field.type]?.(value) ?? value);
     });
 
-// A map app's Share button gives a short link, which holds no point.
-const coordinatesProblem = (text) =>
+/** The code of the problem with text that `pointOf` cannot read. A map app's short link holds no point. */
+export const coordinatesProblem = (text) =>
     /https?:\/\//i.test(text) && !parseCoordinates(text) ? "linkWithoutPoint" : "notCoordinates";
 
 /**

@@ -1,3 +1,4 @@
+import { BIN_DAYS } from "@foodmap/core/limits";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import IconButton from "../../components/atoms/IconButton/IconButton";
@@ -24,6 +25,7 @@ const DeleteButton = ({ kind, record, onDeleted }) => {
     const [isAsking, setIsAsking] = useState(false);
     const id = idOf(kind, record);
     const name = KINDS[kind].title(record);
+    const effect = t(`remove.effects.${kind}`, { defaultValue: "" });
 
     const removal = useWrite(async () => {
         await deleteRecord(kind, id);
@@ -44,7 +46,7 @@ const DeleteButton = ({ kind, record, onDeleted }) => {
             <ConfirmDialog
                 isOpen={isAsking}
                 title={t(`kinds.${kind}.deleteQuestion`)}
-                message={`${name}\n${t([`remove.effects.${kind}`, "remove.final"])}`}
+                message={[name, effect, t("remove.restorable", { days: BIN_DAYS })].filter(Boolean).join("\n")}
                 confirmTitle={t("remove.confirm")}
                 isBusy={removal.isPending}
                 onConfirm={() => removal.mutate()}

@@ -2,8 +2,12 @@ import { makeStyles } from "../../theme/makeStyles";
 import { sizes, spacing } from "../../theme/theme";
 
 export const useStyles = makeStyles(({ colors }) => ({
-    row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+    row: { flexShrink: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
     tags: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xxs },
+    withAction: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+    lines: { flex: 1, gap: spacing.xxs },
+    lineAction: { marginRight: spacing.md },
+    padded: { padding: spacing.md },
     stack: { gap: spacing.md },
     grid: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.xs },
     cell: { width: "100%", padding: spacing.xs },

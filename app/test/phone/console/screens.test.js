@@ -4,6 +4,19 @@ import { renderApp } from "../../support/renderApp";
 jest.mock("expo-crypto", () => ({ getRandomBytes: (length) => require("node:crypto").randomBytes(length) }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock("expo-image-manipulator", () => {
+    const manipulate = () => {
+        let size = { width: 6048, height: 8064 };
+        const saveAsync = async ({ format }) => ({ uri: `file:///${size.width}x${size.height}.${format}` });
+        const context = {
+            resize: (to) => (size = to) && context,
+            renderAsync: async () => ({ ...size, saveAsync, release() {} }),
+            release() {},
+        };
+        return context;
+    };
+    return { ImageManipulator: { manipulate }, SaveFormat: { JPEG: "jpeg", PNG: "png" } };
+});
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-file-system", () => {
     const written = new Map();
@@ -117,7 +130,7 @@ test("the form's and the server's messages are both translated", async () => {
     await screen.findByText("無法修改");
 });
 
-test("a product's fields bring their keypads, and a photo from the library is uploaded", async () => {
+test("a product's fields bring their keypads, and a photo from the library is uploaded as a small JPEG", async () => {
     const { press, screen, sent } = await openConsole("products", {
         routes: { "POST /curator/images": () => ({ url: "/images/one.webp" }) },
     });
@@ -129,12 +142,12 @@ test("a product's fields bring their keypads, and a photo from the library is up
         { ios: "numbers-and-punctuation", android: undefined }[Platform.OS],
     );
 
-    const photo = { uri: "file:///photos/1.jpg", fileName: "1.jpg", mimeType: "image/jpeg" };
+    const photo = { uri: "file:///photos/1.heic", fileName: "1.heic", mimeType: "image/heic" };
     require("expo-image-picker").launchImageLibraryAsync.mockResolvedValue({ assets: [photo] });
     await press("Upload a photo");
     await screen.findByDisplayValue("/images/one.webp");
     const [{ body, headers }] = sent("POST /curator/images");
-    expect(body.getAll("file")).toEqual([{ uri: photo.uri, name: "1.jpg", type: "image/jpeg" }]);
+    expect(body.getAll("file")).toEqual([{ uri: "file:///900x1200.jpeg", name: "photo.jpeg", type: "image/jpeg" }]);
     expect(headers["Content-Type"]).toBe("multipart/form-data");
 });
 

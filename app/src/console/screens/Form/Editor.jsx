@@ -9,8 +9,9 @@ import ConsolePage from "../../components/ConsolePage";
 import ErrorBanner from "../../components/ErrorBanner";
 import { useConnection } from "../../../data/useConnection";
 import { useGoBack } from "../../../hooks/useGoBack";
-import { IMAGE_UPLOAD } from "./controls/ImageUpload";
+import { IMAGE_UPLOAD } from "./controls/usePhotoUpload";
 import Duplicates from "./Duplicates";
+import { FollowYear, PublishNote } from "./EditionExtras";
 import Field from "./Field";
 import LeaveGuard from "./LeaveGuard";
 import Recommendations from "./Recommendations";
@@ -18,7 +19,10 @@ import { useStyles } from "./styles";
 import { useEditor } from "./useEditor";
 
 /** What a kind's form shows besides its fields, by the field that it follows. */
-const EXTRAS = { restaurants: { name: Duplicates, published: Recommendations } };
+const EXTRAS = {
+    editions: { year: FollowYear, published: PublishNote },
+    restaurants: { name: Duplicates, published: Recommendations },
+};
 
 /**
  * A record's fields and its Save button.

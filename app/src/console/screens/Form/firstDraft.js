@@ -1,24 +1,42 @@
 import { restoreDrafts } from "../../drafts";
 import { claimNewId } from "../../newId";
 import { fetchRecord, recallRecord } from "../../queries";
-import { readRecord } from "../../requests";
+import { pathOf, read, readRecord } from "../../requests";
 import { blankDraft, draftOfRecord } from "../../saveDraft";
-import { valuesOf } from "../../values";
+import { blankValues, valuesOf } from "../../values";
+import { isNewestYear, NEWEST_EDITION } from "./newestEdition";
+
+const newDraft = async (kind, id, seed) => {
+    const page = kind === "editions" && (await read(pathOf(kind), NEWEST_EDITION).catch(() => undefined));
+    return blankDraft(kind, id, page ? { ...seed, isLatest: isNewestYear(blankValues(kind).year, page) } : seed);
+};
+
+// A draft that an earlier release left lacks the fields that have been added since.
+const completeDraft = async (draft) => {
+    const { kind, id, values, base, updatedAt } = draft;
+    const blanks = blankValues(kind);
+    if (Object.keys(blanks).every((name) => name in values)) return draft;
+    const stored = updatedAt && (await fetchRecord(kind, id));
+    const added = stored ? valuesOf(kind, stored) : blanks;
+    return { ...draft, values: { ...added, ...values }, base: { ...added, ...base } };
+};
 
 /**
  * What a form opens on: the draft that was left, else a blank record, else the stored one.
- * @param {{ kind: string, id: string, isNew?: boolean, name?: string, restaurantId?: string }} params
+ * @param {{ kind: string, id: string, isNew?: boolean, name?: string, restaurantId?: string, awardOnly?: boolean }} params
  * @param {ReturnType<typeof import("../../drafts").useDraftShelf>} shelf
  * @returns {Promise<import("../../drafts").Draft>}
  */
-export const firstDraft = async ({ kind, id, isNew, name, restaurantId }, shelf) => {
+export const firstDraft = async ({ kind, id, isNew, name, restaurantId, awardOnly }, shelf) => {
     await restoreDrafts();
     const left = shelf.find(kind, id);
-    if (left) return left;
+    if (left) return completeDraft(left);
     if (isNew) {
         // The browser's Forward button returns to a "new" form whose record has since been saved.
         const saved = !claimNewId(id) && (await fetchRecord(kind, id));
-        return saved ? draftOfRecord(kind, id, saved) : blankDraft(kind, id, { name, restaurantId });
+        return saved
+            ? draftOfRecord(kind, id, saved)
+            : newDraft(kind, id, { name, restaurantId, awardOnly: Boolean(awardOnly) });
     }
 
     try {

@@ -4,8 +4,8 @@ import { useForm, useWatch } from "react-hook-form";
 import { useDraftShelf } from "../../drafts";
 import { KINDS } from "../../kinds";
 import { fetchRecord, useWrite } from "../../queries";
-import { draftOfRecord, saveDraft } from "../../saveDraft";
-import { checkValues, isShown, mergeEdits, sameValues, toFormProblems } from "../../values";
+import { draftOfRecord, rebaseDraft, saveDraft, withAttempt } from "../../saveDraft";
+import { checkValues, isShown, sameValues, toFormProblems } from "../../values";
 import { readFieldProblems } from "../../wording";
 import { handOver } from "./handover";
 
@@ -56,9 +56,8 @@ export const useEditor = (start, asker) => {
 
     const catchUp = useEffectEvent((record) => {
         if (!record || saving.isPending || record.updatedAt <= origin.updatedAt) return;
-        const theirs = draftOfRecord(kind, id, record);
-        const merged = mergeEdits({ base: origin.base, mine: form.getValues(), theirs: theirs.values });
-        setOrigin({ ...theirs, clashes: { ...origin.clashes, ...merged.clashes } });
+        const merged = rebaseDraft(origin, form.getValues(), record);
+        setOrigin({ ...merged, clashes: { ...origin.clashes, ...merged.clashes } });
         fill(merged.values);
         revealFirst(merged.clashes);
     });
@@ -87,7 +86,11 @@ export const useEditor = (start, asker) => {
             if (asker) handOver(asker, result.record);
             onSaved(result);
         };
-        const send = (checked) => saving.mutate({ ...origin, values: checked }, { onSuccess, onError: showRefusal });
+        const send = (checked) => {
+            const draft = { ...origin, values: checked };
+            setOrigin(withAttempt(draft));
+            saving.mutate(draft, { onSuccess, onError: showRefusal });
+        };
         saving.reset();
         return form.handleSubmit(send, revealFirst)();
     };
@@ -104,6 +107,7 @@ export const useEditor = (start, asker) => {
         id,
         form,
         values,
+        base: origin.base,
         fields,
         clashes,
         isDirty,

@@ -36,6 +36,18 @@ const ConsoleHome = ({ navigation }) => {
                     help={t("transfer.help")}
                     onPress={() => navigation.navigate("ConsoleImport")}
                 />
+                <SettingsRow
+                    icon="git-merge-outline"
+                    title={t("merge.title")}
+                    help={t("merge.help")}
+                    onPress={() => navigation.navigate("ConsoleMerge")}
+                />
+                <SettingsRow
+                    icon="trash-outline"
+                    title={t("bin.title")}
+                    help={t("bin.help")}
+                    onPress={() => navigation.navigate("ConsoleBin")}
+                />
             </SectionCard>
             <SignOut />
         </ConsolePage>

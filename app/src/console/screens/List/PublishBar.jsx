@@ -1,6 +1,6 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import AppText from "../../../components/atoms/AppText/AppText";
 import Button from "../../../components/atoms/Button/Button";
 import Banner from "../../../components/molecules/Banner/Banner";
 import { showToast } from "../../../components/molecules/Toast/Toast";
@@ -9,6 +9,7 @@ import { isUnendorsed } from "../../kinds";
 import { useWrite } from "../../queries";
 import { publishRecords } from "../../requests";
 import { useConnection } from "../../../data/useConnection";
+import SelectionCount from "./SelectionCount";
 import { styles } from "./styles";
 
 /**
@@ -17,7 +18,9 @@ import { styles } from "./styles";
  * @param {string} props.kind
  * @param {ReturnType<typeof import("./useSelection").useSelection>} props.selection
  */
-const PublishBar = ({ kind, selection: { records, clear } }) => {
+const PublishBar = ({ kind, selection }) => {
+    const { records, clear } = selection;
+    const navigation = useNavigation();
     const { t } = useTranslation("console");
     const { isOnline } = useConnection();
     const ids = records.map(({ id }) => id);
@@ -28,6 +31,11 @@ const PublishBar = ({ kind, selection: { records, clear } }) => {
         showToast({ message: t(published ? "publish.published" : "publish.unpublished", { count: ids.length }) });
         clear();
     });
+
+    const openMerge = () => {
+        navigation.navigate("ConsoleMerge", { first: ids[0], second: ids[1] });
+        clear();
+    };
 
     const button = (published, variant) => (
         <Button
@@ -46,13 +54,11 @@ const PublishBar = ({ kind, selection: { records, clear } }) => {
             {unendorsed > 0 && (
                 <Banner isInset tone="warning" message={t("publish.unendorsed", { count: unendorsed })} />
             )}
-            <View style={styles.tools}>
-                <AppText role="status" weight="bold" style={styles.count}>
-                    {t("publish.selected", { count: ids.length })}
-                </AppText>
-                <Button variant="plain" title={t("publish.clear")} onPress={clear} />
-            </View>
+            <SelectionCount selection={selection} />
             <View style={styles.buttons}>
+                {kind === "restaurants" && ids.length === 2 && (
+                    <Button variant="quiet" title={t("merge.open")} onPress={openMerge} style={styles.button} />
+                )}
                 {button(false, "quiet")}
                 {button(true, "primary")}
             </View>

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import IconButton from "../../../components/atoms/IconButton/IconButton";
 import ListCard from "../../../components/molecules/ListCard/ListCard";
@@ -9,20 +10,27 @@ import { useOpenForm } from "../../useOpenForm";
 import { styles } from "./styles";
 
 /**
- * A record in its list: tap to edit, tick to publish, or delete.
+ * A record in its list: tap to open it, tick it, or delete it.
  * @param {object} props
  * @param {string} props.kind
  * @param {object} props.record
  * @param {ReturnType<typeof import("./useSelection").useSelection>} props.selection
+ * @param {{ editionId?: string }} props.filters The list's
  */
-const RecordCard = ({ kind, record, selection }) => {
+const RecordCard = ({ kind, record, selection, filters }) => {
     const shared = useSharedStyles();
     const { t } = useTranslation("console");
+    const navigation = useNavigation();
     const { edit } = useOpenForm();
-    const { icon, title, publishable } = KINDS[kind];
+    const { icon, title, publishable, byEdition } = KINDS[kind];
     const isTicked = selection.has(record.id);
 
-    const tick = publishable && (
+    const open = () =>
+        kind === "unplacedWinners"
+            ? navigation.navigate("ConsolePlaceWinner", { id: record.id, editionId: filters.editionId })
+            : edit(kind, record);
+
+    const tick = (publishable || byEdition) && (
         <IconButton
             role="checkbox"
             aria-checked={isTicked}
@@ -36,11 +44,11 @@ const RecordCard = ({ kind, record, selection }) => {
 
     return (
         <ListCard
-            icon={publishable ? undefined : icon}
+            icon={tick ? undefined : icon}
             leading={tick}
             trailing={<DeleteButton kind={kind} record={record} onDeleted={() => selection.remove(record.id)} />}
             isSelected={isTicked}
-            onPress={() => edit(kind, record)}
+            onPress={open}
             style={shared.card}
         >
             <RecordSummary kind={kind} record={record} />

@@ -13,9 +13,12 @@ import { idOf, KINDS } from "../../kinds";
 import { pathOf } from "../../requests";
 import { useOpenForm } from "../../useOpenForm";
 import { usePagedList } from "../../usePagedList";
+import DeleteBar from "./DeleteBar";
+import EditionFilter from "./EditionFilter";
 import PublishBar from "./PublishBar";
 import RecordCard from "./RecordCard";
 import { styles } from "./styles";
+import UnpublishedWinners from "./UnpublishedWinners";
 import { useSelection } from "./useSelection";
 
 const PUBLISHED_BY_VIEW = { all: undefined, published: true, unpublished: false };
@@ -26,10 +29,14 @@ const ConsoleList = ({ route }) => {
     const { t } = useTranslation("console");
     const { create } = useOpenForm();
     const [view, setView] = useState("all");
-    const list = usePagedList(pathOf(kind), { published: PUBLISHED_BY_VIEW[view] });
+    const [editionId, setEditionId] = useState("");
+    const { publishable, byEdition } = KINDS[kind];
+    const list = usePagedList(pathOf(kind), { published: PUBLISHED_BY_VIEW[view], editionId: editionId || undefined });
     const { scrollRef, search, setSearch, params, query } = list;
     const selection = useSelection(kind);
     const total = query.data?.total ?? 0;
+
+    const SelectionBar = publishable ? PublishBar : DeleteBar;
 
     const empty = {
         icon: KINDS[kind].icon,
@@ -41,20 +48,25 @@ const ConsoleList = ({ route }) => {
         <ConsolePage
             title={t(`kinds.${kind}.title`)}
             actions={<Pill isOn role="button" icon="add" title={t("list.new")} onPress={() => create(kind)} />}
-            footer={selection.records.length > 0 ? <PublishBar kind={kind} selection={selection} /> : null}
+            footer={selection.records.length > 0 ? <SelectionBar kind={kind} selection={selection} /> : null}
             scrollRef={scrollRef}
         >
             <DraftList kind={kind} />
             <SearchBox label={t(`kinds.${kind}.search`)} value={search} onChange={setSearch} />
-            {KINDS[kind].publishable && (total > 0 || view !== "all") && (
+            {kind === "editions" && <UnpublishedWinners editions={query.data?.items ?? []} />}
+            {(publishable || byEdition) && (total > 0 || list.isNarrowed) && (
                 <View style={styles.tools}>
-                    <Choices
-                        label={t("list.show")}
-                        options={Object.keys(PUBLISHED_BY_VIEW)}
-                        titleOf={(option) => t(`list.views.${option}`)}
-                        value={view}
-                        onChange={setView}
-                    />
+                    {byEdition ? (
+                        <EditionFilter value={editionId} onChange={setEditionId} />
+                    ) : (
+                        <Choices
+                            label={t("list.show")}
+                            options={Object.keys(PUBLISHED_BY_VIEW)}
+                            titleOf={(option) => t(`list.views.${option}`)}
+                            value={view}
+                            onChange={setView}
+                        />
+                    )}
                     {total > 0 && (
                         <Button
                             variant="plain"
@@ -70,7 +82,9 @@ const ConsoleList = ({ route }) => {
             <PagedCards
                 list={list}
                 keyOf={(record) => idOf(kind, record)}
-                renderCard={(record) => <RecordCard kind={kind} record={record} selection={selection} />}
+                renderCard={(record) => (
+                    <RecordCard kind={kind} record={record} selection={selection} filters={params} />
+                )}
                 empty={empty}
             />
         </ConsolePage>

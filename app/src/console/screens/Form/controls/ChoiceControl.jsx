@@ -3,10 +3,11 @@ import Choices from "../../../components/Choices";
 import { optionText } from "../../../wording";
 
 /** @param {import("../Field").ControlProps} props */
-const ChoiceControl = ({ field: { name, options }, label, value, onChange, disabled }) => {
+const ChoiceControl = ({ field: { name, options, optional }, label, value, onChange, disabled }) => {
     const { t } = useTranslation();
     const titleOf = (option) => optionText(t, name, option);
-    return <Choices {...{ label, options, titleOf, value, onChange, disabled }} />;
+    const choose = (option) => onChange(optional && option === value ? "" : option);
+    return <Choices {...{ label, options, titleOf, value, disabled }} onChange={choose} />;
 };
 
 export default ChoiceControl;

@@ -57,7 +57,7 @@ const ReferenceControl = ({ field, editor, label, value, onChange, isInvalid, di
                 inputRef={inputRef}
                 isInvalid={isInvalid}
                 onPick={pick}
-                onCreate={(search) => create(kind, { name: search || undefined, asker })}
+                onCreate={(search) => create(kind, { ...field.seed, name: search || undefined, asker })}
                 onCancel={isChanging ? () => setIsChanging(false) : undefined}
             />
         );

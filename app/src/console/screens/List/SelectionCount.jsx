@@ -1,0 +1,23 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import AppText from "../../../components/atoms/AppText/AppText";
+import Button from "../../../components/atoms/Button/Button";
+import { styles } from "./styles";
+
+/**
+ * How many records are ticked, and the way to untick them.
+ * @param {{ selection: ReturnType<typeof import("./useSelection").useSelection> }} props
+ */
+const SelectionCount = ({ selection: { records, clear } }) => {
+    const { t } = useTranslation("console");
+    return (
+        <View style={styles.tools}>
+            <AppText role="status" weight="bold" style={styles.count}>
+                {t("publish.selected", { count: records.length })}
+            </AppText>
+            <Button variant="plain" title={t("publish.clear")} onPress={clear} />
+        </View>
+    );
+};
+
+export default SelectionCount;
