@@ -104,6 +104,8 @@ export const RECORD_SCHEMAS = {
         phone,
         hours,
         permanentlyClosed: flag.default(false),
+        closure: orKept(choice(["temporary", "moved"])),
+        closedUntil: orKept(field.date),
         updatedAt,
     }),
 };

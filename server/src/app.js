@@ -20,7 +20,9 @@ import binRoutes from "./routes/bin.js";
 import catalogueRoutes from "./routes/catalogue.js";
 import eventRoutes from "./routes/events.js";
 import geographyRoutes from "./routes/geography.js";
+import factRoutes from "./routes/facts.js";
 import imageRoutes from "./routes/images.js";
+import importRoutes from "./routes/imports.js";
 import listRoutes from "./routes/lists.js";
 import mergeRoutes from "./routes/merge.js";
 import placeRoutes from "./routes/places.js";
@@ -47,7 +49,9 @@ const ROUTES = [
     eventRoutes,
     reportRoutes,
     geographyRoutes,
+    factRoutes,
     imageRoutes,
+    importRoutes,
     listRoutes,
     streetRoutes,
     appLinkRoutes,

@@ -8,6 +8,7 @@ import addDemoCommand from "./demo.js";
 import addExportCommand from "./export.js";
 import addImportCommand from "./import.js";
 import addGeographyImports from "./importGeography.js";
+import addImportsCommand from "./imports.js";
 import addServeCommand from "./serve.js";
 import addStatsCommand from "./stats.js";
 
@@ -17,6 +18,7 @@ const COMMANDS = [
     addCuratorCommand,
     addImportCommand,
     addGeographyImports,
+    addImportsCommand,
     addExportCommand,
     addBackupCommands,
     addStatsCommand,

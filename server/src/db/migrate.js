@@ -1,6 +1,7 @@
 import { DEFAULT_MIGRATION_TABLE, Migrator } from "kysely";
 import { unavailable } from "../errors.js";
 import * as initial from "./migrations/001-initial.js";
+import * as facts from "./migrations/002-facts.js";
 import * as records from "./migrations/003-records.js";
 import * as geography from "./migrations/004-geography.js";
 import * as usageAndReports from "./migrations/005-usage-and-reports.js";
@@ -8,6 +9,7 @@ import * as usageAndReports from "./migrations/005-usage-and-reports.js";
 /** Applied in the order of their names. One that has been released is never edited. */
 export const MIGRATIONS = {
     "001-initial": initial,
+    "002-facts": facts,
     "003-records": records,
     "004-geography": geography,
     "005-usage-and-reports": usageAndReports,

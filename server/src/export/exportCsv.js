@@ -3,13 +3,13 @@ import { writeCsv } from "../import/formats/csv.js";
 import { TABLES } from "./tables.js";
 
 // The same records give the same file, whatever database they are in.
-const ORDER = ["year", "name", "address", "placeId", "productId", "videoUrl", "channel"];
+const ORDER = ["year", "name", "address", "placeId", "productId", "videoUrl", "channel", "county", "editionId"];
 
 const cellOf = (records, column) => records.find((record) => record && column in record)?.[column];
 
 const inOrder = (a, b) => {
     for (const column of ORDER) {
-        const [first, second] = [cellOf(a, column), cellOf(b, column)];
+        const [first, second] = [cellOf(a, column) ?? "", cellOf(b, column) ?? ""];
         if (first !== second) return first < second ? -1 : 1;
     }
     return 0;

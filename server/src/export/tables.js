@@ -1,8 +1,10 @@
-import { Groups } from "../import/groups.js";
+import { Groups } from "../groups.js";
 import { allRecords } from "../records/read.js";
 
-// Each column is named as the importer reads it, so that an export imports back unchanged.
+// Each column is named as the importer reads it, so that an export imports back unchanged. New ones go last.
 const PLACE = ["name", "address", "lat", "lng", "phone", "hours", "permanentlyClosed", "hoursUpdatedAt"];
+const PAUSE = ["closure", "closedUntil"];
+const SHOWN_AS = ["nameEn", "imageUrl", "awardOnly"];
 const RESTAURANT = [...PLACE, "county", "cuisine", "priceLevel", "published"];
 const ENTRY = ["year", "category", "categoryLabel", "dish"];
 const PRODUCT = ["name", "chain", "priceTwd", "releaseMonth", "quote", "videoUrl", "imageUrl"];
@@ -12,8 +14,17 @@ const IDS = ["placeId", "restaurantId"];
 const indexed = async (db, kind, cellsOf = (record) => record) =>
     new Map((await allRecords(db, kind)).map((record) => [record.id ?? record.placeId, cellsOf(record)]));
 
-const channelCells = ({ name, videoPlatformUrl }) => ({ channel: name, channelUrl: videoPlatformUrl });
-const editionCells = ({ year, title, published }) => ({ year, editionTitle: title, editionPublished: published });
+const channelCells = ({ id, name, videoPlatformUrl }) => ({
+    channelId: id,
+    channel: name,
+    channelUrl: videoPlatformUrl,
+});
+const editionCells = ({ year, guide, title, published }) => ({
+    year,
+    guide,
+    editionTitle: title,
+    editionPublished: published,
+});
 
 const readRestaurants = async (db) => {
     const [places, channels] = [await indexed(db, "places"), await indexed(db, "channels", channelCells)];
@@ -32,10 +43,12 @@ const readRestaurants = async (db) => {
 const readAwards = async (db) => {
     const [places, restaurants] = [await indexed(db, "places"), await indexed(db, "restaurants")];
     const editions = await indexed(db, "editions", editionCells);
-    return (await allRecords(db, "awardEntries")).map((entry) => {
+    const placed = (await allRecords(db, "awardEntries")).map((entry) => {
         const restaurant = restaurants.get(entry.restaurantId);
         return [restaurant, places.get(restaurant.placeId), entry, editions.get(entry.editionId)];
     });
+    const unplaced = (await allRecords(db, "unplacedWinners")).filter(({ restaurantId }) => restaurantId === null);
+    return [...placed, ...unplaced.map((winner) => [winner, editions.get(winner.editionId)])];
 };
 
 const readProducts = async (db) => {
@@ -47,13 +60,38 @@ const readProducts = async (db) => {
 /** The columns of each kind of export, and its rows. A row is a list of records: the first with a column fills it. */
 export const TABLES = {
     places: {
-        columns: [...PLACE, "placeId"],
+        columns: [...PLACE, "placeId", ...PAUSE],
         read: async (db) => (await allRecords(db, "places")).map((place) => [place]),
     },
     restaurants: {
-        columns: [...RESTAURANT, ...CHANNEL, "videoTitle", "videoUrl", "videoDate", "dish", ...IDS],
+        columns: [
+            ...RESTAURANT,
+            ...CHANNEL,
+            "videoTitle",
+            "videoUrl",
+            "videoDate",
+            "dish",
+            ...IDS,
+            ...PAUSE,
+            ...SHOWN_AS,
+            "startSeconds",
+            "channelId",
+        ],
         read: readRestaurants,
     },
-    awards: { columns: [...ENTRY, ...RESTAURANT, "editionTitle", "editionPublished", ...IDS], read: readAwards },
-    products: { columns: [...PRODUCT, ...CHANNEL, "published", "productId"], read: readProducts },
+    awards: {
+        columns: [
+            ...ENTRY,
+            ...RESTAURANT,
+            "editionTitle",
+            "editionPublished",
+            ...IDS,
+            ...PAUSE,
+            ...SHOWN_AS,
+            "guide",
+            "editionId",
+        ],
+        read: readAwards,
+    },
+    products: { columns: [...PRODUCT, ...CHANNEL, "published", "productId", "channelId"], read: readProducts },
 };

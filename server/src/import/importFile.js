@@ -1,45 +1,86 @@
+import { problem } from "../../../core/src/problems.js";
 import { inSnapshot } from "../db/batches.js";
+import { Refusal } from "../errors.js";
 import { loadCalendar } from "../hours/calendar.js";
 import { write } from "../records/write.js";
+import { excerpt, FileError } from "./errors.js";
 import { planImport } from "./plan/plan.js";
-import { savePlan } from "./plan/savePlan.js";
+import { isOutdated, savePlan } from "./plan/savePlan.js";
 import { readList } from "./readList.js";
 import { refusedRowsCsv } from "./refusedRows.js";
-import { summarise } from "./summary.js";
+import { nameSource } from "./sourceName.js";
+import { countOutcomes, summarise } from "./summary.js";
 
-const MAX_SOURCE_LENGTH = 200;
+const PLANS_OUTSIDE_THE_LOCK = 3;
 
-// "list (2).csv" is a second download of "list.csv".
-const sourceOf = (fileName) =>
-    fileName
-        .slice(0, MAX_SOURCE_LENGTH)
-        .replace(/( ?\(\d+\))?\.\w+$/, "")
-        .replace(/\p{Other}/gu, "") || "upload";
+const checkCategories = ({ categoryClashes: clashes }) => {
+    if (clashes.length === 0) return;
+    const [{ edition, name }] = clashes;
+    throw new FileError(problem("categoriesWouldChange", { edition, name: excerpt(name), count: clashes.length }));
+};
+
+const isToBeSaved = ({ options, items }) => {
+    const refusedCount = items.filter(({ refusal }) => refusal).length;
+    return !options.dryRun && (refusedCount === 0 || (!options.atomic && refusedCount < items.length));
+};
+
+// Other writers carry on while a plan is made. It is made again if they got in its way, and at last under the lock.
+const planAndSave = async (context, request, onProgress) => {
+    const makePlan = async (readDatabase) => {
+        const plan = await planImport(readDatabase, request, onProgress.bind(null, "checking"));
+        checkCategories(plan);
+        return plan;
+    };
+    const save = async (writing, plan) => {
+        const details = { credit: request.file.table.credit ?? null, ...countOutcomes(plan.items) };
+        await savePlan(writing, plan, details, onProgress.bind(null, "saving"));
+        return Object.assign(plan, { isSaved: true });
+    };
+
+    for (let tries = 0; tries < PLANS_OUTSIDE_THE_LOCK; tries++) {
+        const plan = await makePlan((read) => inSnapshot(context.db, read));
+        if (!isToBeSaved(plan)) return plan;
+        const saved = await write(context, async (writing) =>
+            (await isOutdated(writing.db, plan)) ? null : save(writing, plan),
+        ).catch((error) => {
+            // A record that the plan refers to was deleted meanwhile.
+            if (!(error instanceof Refusal && error.status === 422)) throw error;
+        });
+        if (saved) return saved;
+    }
+    return write(context, async (writing) => {
+        const plan = await makePlan((read) => read(writing.db));
+        return isToBeSaved(plan) ? save(writing, plan) : plan;
+    });
+};
 
 /**
- * Imports a list in one transaction: the good rows go in, and each bad row is named with its reason.
- * Throws a `Refusal` when the file as a whole cannot be read.
+ * Imports rows in one transaction: the good ones go in, and each bad one is named with its reason. With
+ * `options.atomic`, one bad row keeps them all out. Afterwards `file.items` hold their outcomes.
  * @param {{ db: import("kysely").Kysely, settings: { dataDir: string }, clock: () => number }} context
- * @param {object} request
- * @param {"places" | "restaurants" | "awards" | "products"} request.kind
- * @param {Buffer} request.bytes
- * @param {string} request.fileName Or the URL. It names the source of the rows' ids
- * @param {import("./options.js").ImportOptions} request.options
+ * @param {{ file: import("./readList.js").List, source: string, options: import("./options.js").ImportOptions }} request
  * @param {(stage: "checking" | "saving", done: number, total: number) => void} [onProgress]
  */
-export const importFile = async (context, { kind, bytes, fileName, options }, onProgress = () => {}) => {
+export const importRows = async (context, { file, source, options }, onProgress = () => {}) => {
     const calendar = loadCalendar(context.settings.dataDir);
-    const file = await readList(kind, bytes, options, context.clock());
-    const source = options.source ?? file.table.source ?? sourceOf(fileName);
-    const request = { kind, items: file.items, source, options, now: context.clock() };
-    const makePlan = (db) => planImport(db, request, onProgress.bind(null, "checking"));
+    const plan = await planAndSave(context, { file, source, options, now: context.clock() }, onProgress);
+    file.items = plan.items;
+    return summarise(file, plan, calendar);
+};
 
-    const plan = options.dryRun
-        ? await inSnapshot(context.db, makePlan)
-        : await write(context, async (writing) => {
-              const made = await makePlan(writing.db);
-              await savePlan(writing, made, onProgress.bind(null, "saving"));
-              return made;
-          });
-    return { ...summarise(file, plan, calendar), refusedCsv: refusedRowsCsv(kind, file) };
+/**
+ * Reads a list and imports its rows. Throws a `Refusal` when the file as a whole cannot be imported.
+ * @param {Parameters<typeof importRows>[0]} context
+ * @param {object} request
+ * @param {string} request.kind One of `LIST_KINDS`
+ * @param {Buffer} request.bytes
+ * @param {string} request.fileName Or the URL. It names the source
+ * @param {import("./options.js").ImportOptions} request.options
+ * @param {Parameters<typeof importRows>[2]} [onProgress]
+ */
+export const importFile = async (context, { kind, bytes, fileName, options }, onProgress) => {
+    const file = await readList(kind, bytes, options, context.clock());
+    const source = options.source ?? file.table.source ?? nameSource(fileName);
+    const summary = await importRows(context, { file, source, options }, onProgress);
+    return { ...summary, refusedCsv: refusedRowsCsv(kind, file) };
 };

@@ -1,19 +1,21 @@
-import { statusOf } from "../hours/evaluate.js";
-import { parseHours } from "../hours/parse.js";
+import { isReadable } from "../facts/hoursText.js";
+import { statusFromAnswer } from "../status/fromAnswer.js";
 import { describeProblem, listFileWarnings } from "./rowProblems.js";
 
 const PREVIEW_ROWS = 50;
 const MAX_SHOWN_LENGTH = 100;
 
-const shown = (text) => text.slice(0, MAX_SHOWN_LENGTH).replace(/[\p{Control}\p{Surrogate}]+/gu, " ");
+const shorten = (text) => text.slice(0, MAX_SHOWN_LENGTH).replace(/[\p{Control}\p{Surrogate}]+/gu, " ");
 
-const coverageOf = ({ draft: { records }, now }, calendar) => {
+const countCoverage = ({ draft: { records }, directory, now }, calendar) => {
     const states = new Map();
     const hasStatus = ({ placeId }) => {
-        const { hours, permanentlyClosed } = records.places.get(placeId) ?? {};
-        if (permanentlyClosed || !hours) return permanentlyClosed;
-        if (!states.has(hours)) states.set(hours, statusOf(parseHours(hours), now, calendar).state);
-        return states.get(hours) !== "unknown";
+        const place = directory.find(placeId);
+        if (!place) return false;
+        const readState = () => statusFromAnswer({ ...place, fetchedAt: now }, now, calendar).state;
+        if (place.permanentlyClosed || place.closure) return readState() !== "unknown";
+        if (!states.has(place.hours)) states.set(place.hours, readState());
+        return states.get(place.hours) !== "unknown";
     };
     const count = (restaurants) => ({
         published: restaurants.length,
@@ -35,37 +37,79 @@ const countUnendorsed = ({ kind, draft: { records } }, accepted) => {
     return [...ids].filter((id) => records.restaurants.get(id).published).length;
 };
 
+const describeRow = ({ number, name }) => ({ row: number, name: shorten(name) });
+
+const describeRowProblem = ([item, found]) => ({ ...describeRow(item), ...describeProblem(found) });
+
+const formatValue = (value) => {
+    if (value?.state) return [value.state, value.until].filter(Boolean).join(" ");
+    if (value?.lat) return `${value.lat}, ${value.lng}`;
+    return typeof value === "string" ? shorten(value) || null : (value ?? null);
+};
+
+const describeChange = ([item, { field, from, to, isApplied }]) => ({
+    ...describeRow(item),
+    field,
+    from: formatValue(from),
+    to: formatValue(to),
+    isApplied,
+});
+
+const WHOLE_FILE = { number: 0, name: "" };
+
+const pairWith = (items, key) => {
+    const pairs = [];
+    for (const item of items) for (const each of item[key] ?? []) pairs.push([item, each]);
+    return pairs;
+};
+
 /**
- * What an import did, or would do.
- * @param {{ table: object, columns: Record<string, number[]>, items: import("./rows.js").Item[] }} file
+ * How many rows had each outcome.
+ * @param {import("./rows.js").Item[]} items
+ */
+export const countOutcomes = (items) => {
+    const counts = { created: 0, updated: 0, unchanged: 0, refused: 0 };
+    for (const { refusal, outcome } of items) counts[refusal ? "refused" : outcome]++;
+    return counts;
+};
+
+/**
+ * What an import did, or would do. `options.maxListed` cuts its lists short, and their counts stay whole.
+ * @param {import("./readList.js").List} file
  * @param {import("./plan/plan.js").Plan} plan
  * @param {object} calendar From `loadCalendar`
  */
-export const summarise = ({ table, columns, items }, plan, calendar) => {
+export const summarise = ({ table, columns }, plan, calendar) => {
+    const { items, options } = plan;
     const accepted = items.filter(({ refusal }) => !refusal);
-    const counted = (test) => accepted.filter(test).length;
-    const about = (item, rest) => ({ row: item.number, name: shown(item.name), ...rest });
+    const count = (test) => accepted.filter(test).length;
+    const refusals = items.filter(({ refusal }) => refusal).map((item) => [item, item.refusal]);
+    const warnings = pairWith([{ ...WHOLE_FILE, warnings: plan.fileWarnings }, ...accepted], "warnings");
+    const fileWarnings = listFileWarnings(table);
+    const changes = pairWith(accepted, "changes");
     const used = new Set(Object.values(columns).flat());
     return {
-        created: counted(({ outcome }) => outcome === "created"),
-        updated: counted(({ outcome }) => outcome === "updated"),
-        unchanged: counted(({ outcome }) => outcome === "unchanged"),
-        refused: items.filter(({ refusal }) => refusal).map((item) => about(item, describeProblem(item.refusal))),
-        warnings: [
-            ...listFileWarnings(table),
-            ...accepted.flatMap((item) => item.warnings.map((reason) => about(item, describeProblem(reason)))),
-        ],
-        linked: counted(({ isLinked }) => isLinked),
-        hoursNotUnderstood: counted(({ values: { hours } }) => hours && !plan.isReadable(hours)),
+        importId: plan.isSaved ? plan.importId : null,
+        ...countOutcomes(items),
+        refused: refusals.slice(0, options.maxListed).map(describeRowProblem),
+        refusedCount: refusals.length,
+        warnings: [...fileWarnings, ...warnings.slice(0, options.maxListed).map(describeRowProblem)],
+        warningCount: fileWarnings.length + warnings.length,
+        changes: changes.slice(0, options.maxListed).map(describeChange),
+        changeCount: changes.length,
+        linked: count(({ isLinked }) => isLinked),
+        unplaced: count(({ isUnplaced }) => isUnplaced),
+        vanished: plan.vanishedCount,
+        hoursNotUnderstood: count(({ values: { hours } }) => hours && !isReadable(hours)),
         withoutRecommendation: countUnendorsed(plan, accepted),
-        coverage: coverageOf(plan, calendar),
+        coverage: countCoverage(plan, calendar),
         columns: Object.fromEntries(
-            Object.entries(columns).map(([field, [column]]) => [field, shown(table.headers[column].trim())]),
+            Object.entries(columns).map(([field, [column]]) => [field, shorten(table.headers[column].trim())]),
         ),
-        ignoredColumns: table.headers.filter((header, column) => !used.has(column) && header.trim()).map(shown),
-        dryRun: plan.options.dryRun,
+        ignoredColumns: table.headers.filter((header, column) => !used.has(column) && header.trim()).map(shorten),
+        dryRun: options.dryRun,
         preview: accepted
             .slice(0, PREVIEW_ROWS)
-            .map((item) => about(item, { outcome: item.outcome, detail: item.detail })),
+            .map((item) => ({ ...describeRow(item), outcome: item.outcome, detail: item.detail })),
     };
 };

@@ -156,22 +156,20 @@ export const nameLikeness = (a, b) => {
 export const isSameName = (a, b) => nameLikeness(a, b) >= LIKENESS.respelt;
 
 /**
- * The road and number in a Chinese address, or undefined.
- * @param {string | undefined} address
+ * A phone number, however it is written. Undefined when it is missing or too short.
+ * @param {string | null} [phone]
  */
-export const doorOf = (address = "") =>
-    fold(address)
-        .replace(/\s/g, "")
-        .replace(/[一二三四五六七八九](?=段)/g, (digit) => "一二三四五六七八九".indexOf(digit) + 1)
-        .match(/[^縣市區鄉鎮村里鄰\d]{1,2}(?:路|街|大道)(?:\d段)?(?:\d+[巷弄]){0,2}\d+(?:[-之]\d+)?號/)?.[0]
-        .replace("之", "-");
+export const phoneKey = (phone) => {
+    const digits = phone?.split(/[,;#，；、/]/)[0].replace(/\D/g, "");
+    return digits?.length >= PHONE_DIGITS ? digits.slice(-PHONE_DIGITS) : undefined;
+};
 
 /**
  * A phone number and a house number together, however each is written. Undefined when either is missing.
  * @param {{ phone?: string | null, address?: string }} place
  */
-export const contactOf = ({ phone, address }) => {
-    const digits = phone?.split(/[,;#，；、/]/)[0].replace(/\D/g, "");
-    const house = digits?.length >= PHONE_DIGITS && fold(address ?? "").match(/(\d+)(?:[-之]\d+)? ?號/)?.[1];
-    return house ? `${digits.slice(-PHONE_DIGITS)} ${house}` : undefined;
+export const contactKey = ({ phone, address }) => {
+    const digits = phoneKey(phone);
+    const house = digits && address?.normalize("NFKC").match(/(?<!\d)(\d+)(?:[-之]\d+)? ?號/)?.[1];
+    return house ? `${digits} ${house}` : undefined;
 };

@@ -1,23 +1,31 @@
-import { conflict, invalidField, notFound } from "../errors.js";
+import { conflict, invalidField, noSuchRecord } from "../errors.js";
+import { saveCuratorPlace } from "../facts/curator.js";
+import { setApartFromPlace } from "../facts/followPlaces.js";
 import { changedFields, withCorrections } from "./corrections.js";
-import { followPlace } from "./followPlace.js";
-import { KINDS } from "./kinds.js";
+import { KINDS, pickFields } from "./kinds.js";
 import { findRecord, findRecords } from "./read.js";
-import { removeRecord } from "./remove.js";
 import { saveRecords } from "./save.js";
 
 // What a curator does to records. Each `input` has passed its schema.
 
+const toEdited = async ({ db, stamp }, kind, input, stored) => {
+    const record = withCorrections(kind, input, stored);
+    if (kind !== "restaurants") return record;
+    const hasOtherPlace = stored && stored.placeId !== input.placeId;
+    const statusChangedAt = hasOtherPlace ? new Date(stamp).toISOString() : (stored?.statusChangedAt ?? null);
+    return setApartFromPlace({ ...record, statusChangedAt }, await findRecord(db, "places", input.placeId), stored);
+};
+
 const saveEdit = async (writing, kind, input, stored) => {
-    const [saved] = await saveRecords(writing, kind, [withCorrections(writing, kind, input, stored)]);
-    if (kind === "places") await followPlace(writing, saved, stored);
-    return findRecord(writing.db, kind, saved[KINDS[kind].key]);
+    if (kind === "places") return saveCuratorPlace(writing, input, stored);
+    const [{ id }] = await saveRecords(writing, kind, [await toEdited(writing, kind, input, stored)]);
+    return findRecord(writing.db, kind, id);
 };
 
 /** The record with this id. Throws a 404 when there is none. */
 export const existingRecord = async (db, kind, id) => {
     const record = await findRecord(db, kind, id);
-    if (!record) throw notFound("There is no such record");
+    if (!record) throw noSuchRecord();
     return record;
 };
 
@@ -26,7 +34,8 @@ export const createRecord = async (writing, kind, input) => {
     const id = input[KINDS[kind].key];
     const stored = id && (await findRecord(writing.db, kind, id));
     if (!stored) return { record: await saveEdit(writing, kind, input), isNew: true };
-    if (changedFields(stored, input).length > 0) throw conflict("duplicate_id", "Another record already has this id");
+    const sent = pickFields(await toEdited(writing, kind, input), Object.keys(input));
+    if (changedFields(stored, sent).length > 0) throw conflict("duplicate_id");
     return { record: stored, isNew: false };
 };
 
@@ -39,15 +48,9 @@ export const updateRecord = async (writing, kind, id, input) => {
     const stored = await existingRecord(writing.db, kind, id);
     if ((input[key] ?? id) !== id) throw invalidField(key, "cannotChange");
     if (input.updatedAt && Date.parse(input.updatedAt) !== Date.parse(stored.updatedAt)) {
-        throw conflict("stale", "Someone else has changed this record since you opened it");
+        throw conflict("stale");
     }
     return saveEdit(writing, kind, { published: stored.published, ...input, [key]: id }, stored);
-};
-
-/** Deletes a record. Throws a 404 when there is none. */
-export const deleteRecord = async (writing, kind, id) => {
-    await existingRecord(writing.db, kind, id);
-    await removeRecord(writing, kind, id);
 };
 
 /** Publishes or unpublishes those of these records that exist, and gives how many changed. */
@@ -57,7 +60,7 @@ export const publishRecords = async (writing, kind, ids, published) => {
     const saved = await saveRecords(
         writing,
         kind,
-        changed.map((record) => withCorrections(writing, kind, { ...record, published }, record)),
+        changed.map((record) => withCorrections(kind, { ...record, published }, record)),
     );
     return saved.length;
 };

@@ -12,7 +12,7 @@ const FLAGS = new Set([
     "publishesWithEdition",
     "hiddenUntilUsed",
 ]);
-const INSTANTS = new Set(["updatedAt", "createdAt", "hoursUpdatedAt"]);
+const INSTANTS = new Set(["updatedAt", "createdAt", "hoursUpdatedAt", "hoursStoredAt", "statusChangedAt"]);
 const LISTS = new Set(["correctedFields", "otherNames"]);
 
 // What a curator may leave out, or never sends, and a reply always has.
@@ -20,6 +20,7 @@ const ALWAYS_SHOWN = {
     updatedAt: instant,
     createdAt: instant,
     hoursUpdatedAt: instant.nullable(),
+    statusChangedAt: instant.nullable(),
     isLatest: flag,
     awardOnly: flag.nullable(),
     otherNames: z.array(z.string()),
@@ -57,7 +58,7 @@ export const KINDS = {
         searched: ["name"],
     }),
     restaurants: describe("restaurants", {
-        serverFields: ["otherNames"],
+        serverFields: ["otherNames", "statusChangedAt"],
         privateFields: ["correctedFields", "publishesWithEdition"],
         keptFields: ["nameEn", "imageUrl", "awardOnly", "otherNames", "publishesWithEdition"],
         searched: ["name", "address", "nameEn", "otherNames"],
@@ -94,7 +95,8 @@ export const KINDS = {
     places: describe("places", {
         key: "placeId",
         serverFields: ["hoursUpdatedAt"],
-        privateFields: ["correctedFields"],
+        privateFields: ["correctedFields", "hoursStoredAt", "statedCounty", "reviews"],
+        keptFields: ["closure", "closedUntil"],
         searched: ["name", "address"],
     }),
 };
@@ -104,6 +106,7 @@ export const SYNCED_KINDS = Object.keys(KINDS).filter((kind) => kind !== "places
 
 const toColumn = (field, value) => {
     if (field === "awardOnly" && value === null) return null;
+    if (field === "reviews") return value?.length > 0 ? JSON.stringify(value) : null;
     if (FLAGS.has(field)) return Number(value ?? false);
     if (LISTS.has(field)) return JSON.stringify(value ?? []);
     if (value == null) return null;
@@ -111,6 +114,7 @@ const toColumn = (field, value) => {
 };
 
 const fromColumn = (field, value) => {
+    if (field === "reviews") return value ? JSON.parse(value) : [];
     if (value === null) return null;
     if (FLAGS.has(field)) return value === 1;
     if (LISTS.has(field)) return JSON.parse(value);

@@ -18,9 +18,9 @@ const checkOncePerEdition = async (db, batch) => {
     const restaurantIds = batch.map(({ restaurantId }) => restaurantId);
     const holders = new Map();
     for (const entry of [...(await findRecords(db, "awardEntries", restaurantIds, "restaurantId")), ...batch]) {
-        const seat = `${entry.editionId} ${entry.restaurantId}`;
-        if ((holders.get(seat) ?? entry.id) !== entry.id) throw invalidField("restaurantId", "alreadyInEdition");
-        holders.set(seat, entry.id);
+        const pair = `${entry.editionId} ${entry.restaurantId}`;
+        if ((holders.get(pair) ?? entry.id) !== entry.id) throw invalidField("restaurantId", "alreadyInEdition");
+        holders.set(pair, entry.id);
     }
 };
 
@@ -50,7 +50,7 @@ const saveEditions = async (writing, batch, isImport) => {
  * Creates or replaces any number of records, in time proportional to their number, and gives them back in order with
  * their `id` and `updatedAt`. Throws a `Refusal` when one breaks a rule between records.
  * @param {import("./write.js").Writing} writing
- * @param {keyof typeof KINDS} kind
+ * @param {keyof typeof KINDS} kind Any but places, which are made of facts
  * @param {object[]} records Whole records that passed their schema, no id twice. One without an id is given one
  * @param {{ isImport?: boolean }} [options]
  */

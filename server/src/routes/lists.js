@@ -1,8 +1,11 @@
 import { MAX_IMPORT_BYTES } from "../../../core/src/limits.js";
 import { TAKES_FILE } from "../http/openApi.js";
 import { uploadedFile } from "../http/uploadedFile.js";
-import { jobRunner } from "../import/jobs.js";
 import { IMPORT_OPTIONS, LIST_KINDS } from "../import/options.js";
+import { jobRunner } from "../jobs/runner.js";
+
+// A reply lists this many refused rows, warnings and changes. Its counts and its CSV cover them all.
+const MAX_LISTED = 500;
 
 const IMPORT = {
     ...TAKES_FILE,
@@ -17,7 +20,12 @@ const listRoutes = async (app, context) => {
     for (const kind of LIST_KINDS) {
         app.post(`/curator/import/${kind}`, { schema: IMPORT }, async (request) => {
             const { bytes, filename } = await uploadedFile(request, MAX_IMPORT_BYTES);
-            return runJob("import", { kind, bytes, fileName: filename ?? "", options: request.query });
+            return runJob("import", {
+                kind,
+                bytes,
+                fileName: filename ?? "",
+                options: { ...request.query, maxListed: MAX_LISTED },
+            });
         });
 
         app.get(`/curator/export/${kind}`, { schema: EXPORT }, async (_request, reply) => {

@@ -1,6 +1,16 @@
 import { CATALOGUE_KINDS } from "../../../core/src/enums.js";
+import { BLANK, pickDiffering, toSaid } from "../facts/fields.js";
+import { addStatements } from "../facts/savePlaces.js";
 import { saveRecords } from "../records/save.js";
 import { write } from "../records/write.js";
+
+const toStatement = (place) => ({
+    placeId: place.placeId,
+    source: "sample",
+    sourceKind: "list",
+    said: pickDiffering(toSaid(place), BLANK),
+    observedAt: Date.parse(place.updatedAt),
+});
 
 /**
  * Puts a sample catalogue and its places into the database.
@@ -9,7 +19,6 @@ import { write } from "../records/write.js";
  */
 export const storeSample = (context, sample) =>
     write(context, async (writing) => {
-        const places = sample.places.map((place) => ({ ...place, hoursUpdatedAt: place.hours && place.updatedAt }));
-        await saveRecords(writing, "places", places);
+        await addStatements(writing, sample.places.map(toStatement));
         for (const kind of CATALOGUE_KINDS) await saveRecords(writing, kind, sample[kind]);
     });

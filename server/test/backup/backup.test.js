@@ -8,6 +8,7 @@ import { backUp } from "../../src/backup/backUp.js";
 import { checkBackup, restore } from "../../src/backup/restore.js";
 import { EMPTIED_TABLES, KEPT_TABLES, UNTOUCHED_TABLES } from "../../src/backup/tables.js";
 import { saveImage } from "../../src/images/store.js";
+import { importFile } from "../../src/import/importFile.js";
 import { sampleCatalogue } from "../../src/sample/catalogue.js";
 import { storeSample } from "../../src/sample/store.js";
 import { runCommand } from "../support/command.js";
@@ -34,7 +35,8 @@ const fill = async (server) => {
     await create("products", { quote: " two\nlines \u2028 𩵚 ", published: false });
     await addCurator(db, LOGIN.username, LOGIN.password);
     for (let index = 0; index < 25; index++) await saveImage(server, Buffer.from([0, 255, 10, index]));
-    await db.insertInto("placeSources").values({ source: "file", sourceId: "1", placeId: "sample-1" }).execute();
+    const list = Buffer.from("name,lat,lng,price\nImported,25.04,121.54,1");
+    await importFile(server, { kind: "restaurants", bytes: list, fileName: "list.csv", options: {} });
     await db
         .insertInto("landmarks")
         .values({ id: "1", name: "夜市", kind: "night_market", lat: 25, lng: 121.5 })
@@ -91,7 +93,7 @@ for (const [from, to] of MOVES) {
         const source = await testServer(t, { env: await freshEnvironment(t, { postgres: from }) });
         await fill(source);
         const file = path.join(await temporaryFolder(t), "guide.backup");
-        assert.match((await runCommand(["backup", file], source)).stdout, /restaurants: 401/);
+        assert.match((await runCommand(["backup", file], source)).stdout, /restaurants: 402/);
         assert.equal((await stat(file)).mode & 0o077, 0);
 
         const env = await freshEnvironment(t, { postgres: to });

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { splitName, namesAgree } from "../../src/places/names.js";
-import { countsOf, spot, testImporter } from "./support/importer.js";
+import { countsOf, like, spot, testImporter } from "./support/importer.js";
 
 const PUBLISH = { year: 2026, price: 2, publish: true };
 const HOURS = "11:00-20:00";
@@ -91,7 +91,7 @@ test("a winner is linked to the restaurant or place that we have when the name a
     assert.deepEqual([summary.linked, summary.coverage.winners.withStatus], [2, 2]);
     assert.deepEqual(
         (await all("restaurants")).map(({ name, priceLevel }) => `${name} ${priceLevel}`),
-        ["山園餐廳 2", "月光軒 4", "阿明鹹粥 西門店 2"],
+        ["山園餐廳 2", "月光軒 4", "阿明鹹粥 2"],
     );
 });
 
@@ -104,8 +104,8 @@ test("a winner that could be two places close by is refused with both", async (t
     assert.match((await run("awards", [winner("阿明鹹粥")], PUBLISH)).refused[0].reason, /一店.*二店/);
 });
 
-test("a county and a name are linked when exactly one fits, and refused rows can be completed and imported", async (t) => {
-    const { run, all } = await testImporter(t);
+test("a county and a name are linked when exactly one fits, and other winners wait without a place", async (t) => {
+    const { run, all, sync } = await testImporter(t);
     const tainan = { lat: 22.99, lng: 120.2 };
     const places = [
         ["獨家肉圓", spot()],
@@ -117,35 +117,84 @@ test("a county and a name are linked when exactly one fits, and refused rows can
         "places",
         places.map(([name, point]) => ({ name, ...point, hours: HOURS })),
     );
-    const rows = [
-        ["台北市", "獨家肉圓"],
-        ["台北市", "老牌米糕"],
-        ["台北市", "沒聽過"],
-        ["", "獨家肉圓"],
-    ];
-    const { refused, refusedCsv, created } = await run(
-        "awards",
-        rows.map(([縣市, 店名]) => ({ 縣市, 店名 })),
-        PUBLISH,
-    );
-    assert.equal(created, 1);
-    assert.deepEqual(
-        refused.map(({ row }) => row),
-        [3, 4, 5],
-    );
-    assert.match(refused[0].reason, /"老牌米糕".*"老牌米糕 二店"/);
+    const rows = ["獨家肉圓", "老牌米糕", "沒聽過", "還沒找到"].map((店名) => ({ 縣市: "台北市", 店名 }));
+    const first = await run("awards", rows, PUBLISH);
+    assert.deepEqual([countsOf(first), first.unplaced], [{ created: 4 }, 3]);
+    assert.match(first.warnings[0].reason, /"老牌米糕".*"老牌米糕 二店"/);
 
     const { placeId } = (await all("places")).find(({ name }) => name === "老牌米糕");
-    const completed = refusedCsv
-        .replace("老牌米糕,", `老牌米糕,${placeId}`)
-        .replace("沒聽過,,,,", "沒聽過,,25.05,121.52,");
-    const second = await run("awards", completed, PUBLISH);
-    assert.deepEqual(countsOf(second), { created: 2, refused: 1 });
+    const completed = [
+        { ...rows[1], placeId },
+        { ...rows[2], ...spot(5000) },
+    ];
+    const second = await run("awards", completed, { ...PUBLISH, fileName: "completed.csv" });
     assert.deepEqual(second.coverage.winners, { published: 3, withStatus: 2 });
-    assert.equal(second.refusedCsv.split("\r\n")[0], refusedCsv.split("\r\n")[0]);
+    assert.deepEqual(countsOf(await run("awards", rows, PUBLISH)), { unchanged: 4 });
+    assert.deepEqual(
+        (await sync()).unplacedWinners.map(({ name, county }) => [name, county]),
+        [["還沒找到", "taipei"]],
+    );
 });
 
-test("waiting winners get their hours from a later import of places, and keep their names", async (t) => {
+test("a row that gives a placeId leaves the name, address and spot, and the preview says what it does", async (t) => {
+    const { run, all } = await testImporter(t);
+    const shop = { name: "老牌米糕本舖", address: "臺北市大安區範例路1號", ...spot() };
+    await run("restaurants", [{ ...shop, price: 1 }], { publish: true });
+    const [{ placeId }] = await all("places");
+    const row = { name: "老牌米糕", address: "大安區", placeId, price: 2, hours: HOURS, published: false };
+    const preview = await run("awards", [row], { ...PUBLISH, dryRun: true, fileName: "refused.csv" });
+    assert.deepEqual(
+        preview.changes.map(({ field, to, isApplied }) => [field, to, isApplied]),
+        [
+            ["hours", HOURS, true],
+            ["name", row.name, false],
+            ["address", row.address, false],
+            ["published", false, false],
+            ["priceLevel", 2, true],
+        ],
+    );
+    await run("awards", [row], { ...PUBLISH, fileName: "refused.csv" });
+    const expected = { ...shop, priceLevel: 2, published: true };
+    assert.deepEqual(like((await all("restaurants"))[0], expected), expected);
+});
+
+test("two guides share a year, and a second list replaces categories only on the curator's word", async (t) => {
+    const { run, all } = await testImporter(t);
+    const list = (category, options) =>
+        run("awards", [winner("A", { category }), winner(category)], { ...PUBLISH, ...options });
+    const categories = async () => {
+        const titles = new Map((await all("editions")).map(({ id, title }) => [id, title]));
+        const [{ id }] = await all("restaurants");
+        const entries = (await all("awardEntries")).filter(({ restaurantId }) => restaurantId === id);
+        return entries.map(({ editionId, category }) => `${titles.get(editionId)}: ${category}`).sort();
+    };
+    await list("小吃", { fileName: "first.csv" });
+    await assert.rejects(list("甜點", { fileName: "second.csv" }), /--guide.*--replace-categories/);
+    assert.equal((await all("awardEntries")).length, 2);
+    await list("甜點", { fileName: "second.csv", guide: "Sweet Guide" });
+    assert.deepEqual(await categories(), ["2026: snack", "Sweet Guide 2026: dessert"]);
+
+    await list("bowl", { fileName: "first.csv" });
+    assert.deepEqual(await categories(), ["2026: bowl", "Sweet Guide 2026: dessert"]);
+    await list("小吃", { fileName: "third.csv", replaceCategories: true });
+    assert.deepEqual(await categories(), ["2026: snack", "Sweet Guide 2026: dessert"]);
+});
+
+test("a draft edition changes nothing that a diner sees, and publishing it brings its winners", async (t) => {
+    const { run, all, sync, update } = await testImporter(t);
+    await run("restaurants", [{ name: "A", ...spot(), price: 1 }], { publish: true });
+    const before = await sync();
+    const rows = [winner("A", { price: 4, cuisine: "拉麵", hours: HOURS, phone: "02-2345-6789" }), winner("B")];
+    await run("awards", rows, { year: 2026, price: 2, fileName: "awards.csv" });
+    assert.deepEqual({ ...(await sync()), cursor: 0 }, { ...before, cursor: 0 });
+
+    await update("editions", (await all("editions"))[0], { published: true });
+    const { restaurants, awardEntries } = await sync();
+    assert.equal(awardEntries.length, 2);
+    assert.deepEqual(restaurants.map(({ name, awardOnly }) => `${name} ${awardOnly}`).sort(), ["A false", "B true"]);
+});
+
+test("waiting winners get their hours from a later import of places, whose names then count", async (t) => {
     const { run, all } = await testImporter(t);
     await run("awards", [winner("月光軒 Moonlight"), winner("阿明鹹粥")], PUBLISH);
     const places = (hours) =>
@@ -156,7 +205,7 @@ test("waiting winners get their hours from a later import of places, and keep th
     assert.deepEqual(countsOf(await run("places", places("09:00-10:00"))), { updated: 3 });
     assert.deepEqual(
         (await all("restaurants")).map(({ name }) => name),
-        ["月光軒 Moonlight", "阿明鹹粥"],
+        ["月光軒", "阿明鹹粥總店"],
     );
 });
 

@@ -36,19 +36,50 @@ test("a name with the same phone and house number is one place, though two sourc
     assert.equal((await run("places", [other])).linked, 1);
 });
 
-test("a source's id keeps its place through a new name and a move, and the restaurant follows", async (t) => {
+test("a source's id keeps its place through a new name or a move, and the restaurant follows", async (t) => {
     const { run, all } = await testImporter(t);
-    await run("restaurants", [{ id: "shop-1", ...SHOP }], { price: 1 });
+    await run("restaurants", [{ id: "shop-1", ...SHOP }], { price: 1, fileName: "台南 店家.csv" });
     const [{ placeId }] = await all("places");
-    const moved = { name: "阿明二代", lat: 22.99, lng: 120.2 };
-    assert.deepEqual(countsOf(await run("places", [{ id: "shop-1", ...moved }], { fileName: "list (2).csv" })), {
-        updated: 1,
-    });
+    const renamed = { id: "shop-1", name: "阿明二代", ...spot() };
+    const fileName = encodeURIComponent("台南 店家 (2).csv");
+    assert.deepEqual(countsOf(await run("places", [renamed], { fileName })), { updated: 1 });
+    const moved = { name: renamed.name, lat: 22.99, lng: 120.2 };
+    const { warnings } = await run("places", [{ id: "shop-1", ...moved }], { fileName });
+    assert.match(warnings[0].reason, /moves from Taipei to Tainan/);
     const expected = { ...moved, placeId, county: "tainan" };
     assert.deepEqual(
         (await all("restaurants")).map((each) => like(each, expected)),
         [expected],
     );
+});
+
+test("an id under which both the name and the spot differ is another shop", async (t) => {
+    const { run, sync, all } = await testImporter(t);
+    await run("restaurants", [{ id: "A001", ...SHOP }], { price: 1, publish: true, fileName: "data.csv" });
+    const before = await sync();
+    const other = { id: "A001", name: "港邊海產", lat: 22.62, lng: 120.3 };
+    assert.deepEqual(countsOf(await run("restaurants", [other], { price: 1, fileName: "data (1).csv" })), {
+        created: 1,
+    });
+    assert.deepEqual((await sync()).restaurants, before.restaurants);
+    assert.deepEqual(
+        (await all("places")).flatMap(({ reviews }) => reviews),
+        [],
+    );
+});
+
+test("two shops of one name close together are branches when their addresses and phones differ", async (t) => {
+    const { run } = await testImporter(t);
+    const branch = (number, metres) => ({
+        ...SHOP,
+        ...spot(metres),
+        address: `臺北市中正區範例路${number}號`,
+        phone: `02-2345-00${number}`,
+    });
+    const rows = [branch(11, 0), branch(12, 70), branch(13, 0)];
+    assert.deepEqual(countsOf(await run("places", rows)), { created: 3 });
+    assert.deepEqual(countsOf(await run("places", rows.toReversed())), { unchanged: 3 });
+    assert.equal((await run("places", [{ ...branch(12, 10), phone: "0912345678" }], { fileName: "b.csv" })).created, 0);
 });
 
 test("row numbers and repeated ids never turn one shop into another", async (t) => {
@@ -64,23 +95,30 @@ test("row numbers and repeated ids never turn one shop into another", async (t) 
     assert.equal((await all("places")).map(({ name }) => name).join(""), "ABCDEF");
 });
 
-test("two sources that disagree do not undo each other on every run", async (t) => {
-    const { run } = await testImporter(t);
+test("of two undated sources the first stands until the second changes, and then neither undoes the other", async (t) => {
+    const { run, all } = await testImporter(t);
     const first = () => run("places", [{ id: "a-1", ...SHOP }], { fileName: "a.csv" });
-    const second = () => run("places", [{ id: "b-1", ...SHOP, hours: "12:00-21:00" }], { fileName: "b.csv" });
-    const outcomes = [await first(), await second(), await first(), await second()].map(countsOf);
-    assert.deepEqual(outcomes, [{ created: 1 }, { updated: 1 }, { unchanged: 1 }, { unchanged: 1 }]);
+    const second = (hours) => run("places", [{ id: "b-1", ...SHOP, hours }], { fileName: "b.csv" });
+    await first();
+    assert.match((await second("12:00-21:00")).warnings[0].reason, /--as-of/);
+    assert.equal((await all("places"))[0].hours, SHOP.hours);
+    const outcomes = [await second("13:00-22:00"), await first(), await second("13:00-22:00")].map(countsOf);
+    assert.deepEqual(outcomes, [{ updated: 1 }, { unchanged: 1 }, { unchanged: 1 }]);
+    assert.equal((await all("places"))[0].hours, "13:00-22:00");
 });
 
-test("hours carry their source's date, else the import's, and older ones do not replace newer", async (t) => {
-    const { run, all, clock } = await testImporter(t);
-    await run("places", [SHOP, { ...SHOP, name: "Dated", 更新時間: "2024-05-06 10:00:00" }]);
-    assert.deepEqual(
-        (await all("places")).map((place) => place.hoursUpdatedAt),
-        ["2024-05-06T02:00:00.000Z", new Date(clock()).toISOString()],
-    );
+test("hours carry their row's date, else their file's, else none, and older ones do not replace newer", async (t) => {
+    const { run, all } = await testImporter(t);
+    const dates = async () => (await all("places")).map((place) => place.hoursUpdatedAt);
+    const rows = [SHOP, { ...SHOP, name: "Dated", 更新時間: "2024-05-06 10:00:00" }];
+    await run("places", rows);
+    assert.deepEqual(await dates(), ["2024-05-06T02:00:00.000Z", null]);
+    const asOf = "2025-01-01T00:00:00.000Z";
+    await run("places", rows, { asOf: Date.parse(asOf) });
+    assert.deepEqual(await dates(), ["2024-05-06T02:00:00.000Z", asOf]);
+
     const old = { id: "x-1", ...SHOP, hours: "08:00-09:00", phone: "02-2345-6789", updated: "2020-01-01" };
-    await run("places", [old]);
+    await run("places", [old], { fileName: "old.csv" });
     assert.deepEqual(like((await all("places"))[1], { hours: "", phone: "" }), { hours: SHOP.hours, phone: old.phone });
 });
 
@@ -95,7 +133,7 @@ test("a curator's correction wins field by field, even of the name and the spot"
         (await all("places")).map((place) => like(place, expected)),
         [expected],
     );
-    assert.match(summary.warnings[0].reason, /Kept what a curator set: hours/);
+    assert.match(summary.warnings[0].reason, /Kept what a curator set: .*hours/);
 });
 
 test("a blank cell blanks nothing", async (t) => {

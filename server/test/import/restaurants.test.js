@@ -103,7 +103,8 @@ test("a dry run gives the same summary and writes nothing", async (t) => {
     const rows = [SHOP, { name: "Nowhere" }];
     const preview = await run("restaurants", rows, { publish: true, dryRun: true });
     assert.deepEqual(await all("places"), []);
-    assert.deepEqual(await run("restaurants", rows, { publish: true, dryRun: false }), { ...preview, dryRun: false });
+    const saved = await run("restaurants", rows, { publish: true, dryRun: false });
+    assert.deepEqual({ ...saved, importId: null, dryRun: true }, preview);
 });
 
 test("an import that fails while saving leaves nothing", async (t) => {

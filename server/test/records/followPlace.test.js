@@ -29,9 +29,11 @@ test("a place's new name and phone reach a restaurant that had none of its own",
     }
 });
 
-test("new hours leave a restaurant as it was, on a spot of its own", async (t) => {
+test("new hours change only a restaurant's statusChangedAt, on a spot of its own", async (t) => {
     const { restaurant, correct } = await shopOnPlace(t, { lat: 25.0401, county: "new_taipei" });
-    assert.deepEqual(await correct({ hours: "24小時" }), restaurant);
+    const { statusChangedAt, ...rest } = await correct({ hours: "24小時" });
+    assert.deepEqual({ ...rest, statusChangedAt: null }, restaurant);
+    assert.ok(statusChangedAt > restaurant.updatedAt);
 });
 
 test("a place that is first added under a restaurant moves it, and blanks nothing", async (t) => {

@@ -1,83 +1,100 @@
 import { CATEGORY_LABELS } from "../../../../core/src/labels.js";
+import { UNNAMED_SOURCE } from "../../facts/statements.js";
 import { wordKey } from "../cells/plain.js";
-import { quoted, RowRefusal } from "../errors.js";
-import { correctedFieldsOf } from "./draft.js";
-import { checkStaysUnseen, publishing } from "./publishing.js";
+import { excerpt } from "../errors.js";
+import { isCorrected } from "./draft.js";
+import { stageEdition } from "./editions.js";
+import { refusal, warn, warnOfCuratorFields } from "./problems.js";
 import { stageRestaurant } from "./stageRestaurant.js";
+import { unplacedStager } from "./unplacedWinners.js";
 
-const seatOf = ({ editionId, restaurantId }) => `${editionId} ${restaurantId}`;
-const categoryOf = ({ category, categoryLabel }) => categoryLabel ?? CATEGORY_LABELS[category].en;
+const identifyEntry = ({ editionId, restaurantId }) => `${editionId} ${restaurantId}`;
+const labelCategory = ({ category, categoryLabel }) =>
+    categoryLabel ? { en: excerpt(categoryLabel), zh: excerpt(categoryLabel) } : CATEGORY_LABELS[category];
 
-const findEdition = ({ draft }, year, title) => {
-    const ofYear = [...draft.records.editions.values()].filter((edition) => edition.year === year);
-    const titled = ofYear.find((edition) => edition.title === title);
-    // A file may hold two editions of one year. Otherwise a year's only edition is the one, whatever it is called now.
-    if (titled || ofYear.every((edition) => title && !edition.updatedAt)) return titled;
-    if (ofYear.length === 1) return ofYear[0];
-    const titles = ofYear.map((edition) => quoted(edition.title)).join(", ");
-    throw new RowRefusal(`${year} has several editions: ${titles}. Name one in an editionTitle column.`);
-};
+// A list may correct itself. Any other would overwrite another guide's categories.
+const mayReplaceCategory = ({ options, isExport, directory, source }, { placeId, rowKey }) =>
+    options.replaceCategories ||
+    isExport ||
+    directory
+        .listStatements(placeId)
+        .some((each) => each.source === source || (each.source === UNNAMED_SOURCE && each.rowKeys.includes(rowKey)));
 
-const stageEdition = (plan, { year = plan.options.year, editionTitle, editionPublished }) => {
-    const { draft } = plan;
-    if (!year) throw new RowRefusal("The year is missing. Fill it in, or give a year for the file (--year).");
-    const stored = findEdition(plan, year, editionTitle);
-    const published = publishing(plan, editionPublished);
-    return stored
-        ? draft.update("editions", stored, { published })
-        : draft.create("editions", { year, title: editionTitle ?? String(year), published: Boolean(published) });
-};
+// A draft edition changes nothing that a diner sees.
+const isShownToDiners = ({ restaurantsAt, draft }, placeId) =>
+    restaurantsAt
+        .of(placeId)
+        .some((id) => !draft.createdIds.restaurants.has(id) && draft.records.restaurants.get(id).published);
 
 /**
- * Makes the function that stages a row of award winners: its edition, place, restaurant and entry.
+ * Makes the function that stages a row of award winners: its edition, and its place, restaurant and entry, or else an
+ * unplaced winner.
  * @param {import("./plan.js").Plan} plan
  */
 export const awardStager = (plan) => {
-    const { draft } = plan;
-    const entries = [...draft.records.awardEntries.values()];
-    const seats = new Map(entries.map((entry) => [seatOf(entry), { entry }]));
-    const labels = new Map(entries.map(({ categoryLabel }) => [wordKey(categoryLabel ?? ""), categoryLabel]));
+    const { draft, options } = plan;
+    const unplaced = unplacedStager(plan);
+    const entries = new Map([...draft.records.awardEntries.values()].map((entry) => [identifyEntry(entry), { entry }]));
+    const winners = [...draft.records.awardEntries.values(), ...draft.records.unplacedWinners.values()];
+    const labels = new Map(winners.map(({ categoryLabel }) => [wordKey(categoryLabel ?? ""), categoryLabel]));
     // Each label is a filter value, so "Bib Gourmand" and "bib gourmand" must not become two.
-    const usualSpelling = (label) => (label && wordKey(label) && labels.get(wordKey(label))) || label;
+    const respell = (label) => (label && wordKey(label) && labels.get(wordKey(label))) || label;
 
-    const stageEntry = (item, seat, { entry: stored, number } = {}) => {
+    const updateEntry = (item, edition, { entry: stored, row }) => {
         const { category, categoryLabel: label, dish } = item.values;
-        const categoryLabel = stored?.categoryLabel === label ? label : usualSpelling(label);
-        const fields = { ...seat, category, categoryLabel, dish };
-        if (!stored) return draft.create("awardEntries", { ...fields, category: category ?? "other" });
-        const differs = category && categoryOf(fields) !== categoryOf(stored);
-        if (number && differs) {
-            throw new RowRefusal(
-                `Row ${number} already has it as ${quoted(categoryOf(stored))}, and an edition lists a restaurant once.`,
-            );
-        }
-        if (number) {
-            item.warnings.push(`It is the same winner as row ${number}.`);
+        const fields = { category, categoryLabel: stored.categoryLabel === label ? label : respell(label), dish };
+        const differs = category && labelCategory(fields).en !== labelCategory(stored).en;
+        if (row && differs) throw refusal("sameWinnerOtherCategory", { row, category: labelCategory(stored) });
+        if (row) {
+            warn(item, "sameWinner", { row });
             return stored;
         }
         // A category and its label are one choice.
-        if (differs && correctedFieldsOf(stored).some((field) => field.startsWith("category"))) {
-            item.warnings.push("Kept what a curator set: category.");
+        if (differs && (isCorrected(stored, "category") || isCorrected(stored, "categoryLabel"))) {
+            warnOfCuratorFields(item, ["category"]);
             return draft.update("awardEntries", stored, { dish });
         }
-        if (differs)
-            item.warnings.push(
-                `Its category was ${quoted(categoryOf(stored))}, and an edition lists a restaurant once.`,
-            );
+        if (differs) warn(item, "categoryReplaced", { category: labelCategory(stored) });
+        if (differs && !mayReplaceCategory(plan, item))
+            plan.categoryClashes.push({ edition: edition.title, name: item.name });
         return draft.update("awardEntries", stored, fields);
     };
 
+    const stageEntry = (item, edition, restaurant) => {
+        const { category = "other", categoryLabel, dish } = item.values;
+        const ids = { editionId: edition.id, restaurantId: restaurant.id };
+        const listed = entries.get(identifyEntry(ids));
+        // An entry has no flag of its own: it shows as soon as its edition and its restaurant do.
+        if (!listed && !options.publish && edition.published && restaurant.published) throw refusal("winnerWouldShow");
+        const entry = listed
+            ? updateEntry(item, edition, listed)
+            : draft.create("awardEntries", { ...ids, category, categoryLabel: respell(categoryLabel), dish });
+        draft.whenKept(() => entries.set(identifyEntry(ids), { entry, row: listed?.row ?? item.number }));
+        return entry;
+    };
+
+    const stageWinner = (item, edition) => {
+        const placed = item.values.lat === undefined && !item.values.placeId && unplaced.findRestaurant(edition, item);
+        if (placed) {
+            Object.assign(item, { placeId: placed.placeId, restaurantId: placed.id, detail: placed.address });
+            return stageEntry(item, edition, placed);
+        }
+        const { category, categoryLabel, hours, closure, priceLevel } = item.values;
+        if (!item.placeId) return unplaced.stage(edition, item, { category, categoryLabel: respell(categoryLabel) });
+
+        const isLeftAlone = !edition.published && !plan.isExport && isShownToDiners(plan, item.placeId);
+        const { restaurant } = stageRestaurant(plan, item, { isLeftAlone });
+        if (isLeftAlone && (hours || closure || (priceLevel ?? restaurant.priceLevel) !== restaurant.priceLevel)) {
+            warn(item, "keptFromDraft");
+        }
+        unplaced.markPlaced(edition, item, restaurant);
+        return stageEntry(item, edition, restaurant);
+    };
+
     return (item) => {
-        const edition = stageEdition(plan, item.values);
-        const { restaurant } = stageRestaurant(plan, item);
-        const seat = { editionId: edition.id, restaurantId: restaurant.id };
-        const taken = seats.get(seatOf(seat));
-        const entry = stageEntry(item, seat, taken);
-        if (!taken) checkStaysUnseen(plan, { edition, restaurant });
-        item.detail = `${edition.year} ${categoryOf(entry)} · ${item.detail}`;
-        draft.whenKept(() => {
-            seats.set(seatOf(seat), { entry, number: taken?.number ?? item.number });
-            if (entry.categoryLabel) labels.set(wordKey(entry.categoryLabel), entry.categoryLabel);
-        });
+        const edition = stageEdition(plan, item);
+        const winner = stageWinner(item, edition);
+        item.detail = [`${edition.year} ${labelCategory(winner).en}`, item.detail].filter(Boolean).join(" · ");
+        if (winner.categoryLabel) draft.whenKept(() => labels.set(wordKey(winner.categoryLabel), winner.categoryLabel));
     };
 };

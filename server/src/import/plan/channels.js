@@ -1,5 +1,5 @@
-import { RowRefusal } from "../errors.js";
 import { nameKey } from "../../places/names.js";
+import { refusal } from "./problems.js";
 
 /**
  * Makes `stageChannel(values, videoChannelId)`, which gives the channel that a row names, and stages it when it is new.
@@ -7,24 +7,30 @@ import { nameKey } from "../../places/names.js";
  * @param {import("./plan.js").Plan} plan
  */
 export const channelStager = ({ draft, options }) => {
-    const channels = [...draft.records.channels.values()];
+    const { channels } = draft.records;
     const idsByName = new Map([
-        ...channels.map(({ id, name }) => [nameKey(name), id]),
-        ...channels.map(({ id, name }) => [name, id]),
+        ...[...channels.values()].map(({ id, name }) => [nameKey(name), id]),
+        ...[...channels.values()].map(({ id, name }) => [name, id]),
     ]);
 
-    return ({ channel: name = options.channel, channelUrl: videoPlatformUrl }, videoChannelId) => {
-        if (!name)
-            throw new RowRefusal(
-                "The channel is missing. Fill in a channel column, or name one for rows that lack it (--channel).",
-            );
-        const stored = draft.records.channels.get(idsByName.get(name) ?? idsByName.get(nameKey(name)));
+    const findChannel = (name, channelId) => {
+        const own = channels.get(channelId);
+        if (own?.name === name) return own;
+        const named = channels.get(idsByName.get(name) ?? idsByName.get(nameKey(name)));
+        // An export tells two channels of one name apart by their ids.
+        return channelId && !own && draft.createdIds.channels.has(named?.id) ? undefined : named;
+    };
+
+    return ({ channel: name = options.channel, channelUrl: videoPlatformUrl, channelId }, videoChannelId) => {
+        if (!name) throw refusal("channelMissing");
+        const stored = findChannel(name, channelId);
         if (stored) return stored.videoPlatformUrl ? stored : draft.update("channels", stored, { videoPlatformUrl });
         // A name that we no longer know, on a video whose channel was edited, is that channel's old name.
-        const edited = draft.records.channels.get(videoChannelId);
+        const edited = channels.get(videoChannelId);
         if (edited && edited.updatedAt !== edited.createdAt) return edited;
-        const channel = draft.create("channels", { name, videoPlatformUrl });
-        draft.whenKept(() => idsByName.set(nameKey(name), channel.id));
+        const id = channels.has(channelId) ? undefined : channelId;
+        const channel = draft.create("channels", { id, name, videoPlatformUrl, hiddenUntilUsed: !options.publish });
+        draft.whenKept(() => idsByName.set(name, channel.id).set(nameKey(name), channel.id));
         return channel;
     };
 };

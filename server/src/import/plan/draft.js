@@ -1,103 +1,101 @@
 import { randomUUID } from "node:crypto";
-import { checkRecord } from "../../../../core/src/records.js";
-import { KINDS } from "../../records/kinds.js";
 import { allRecords } from "../../records/read.js";
-import { quoted, RowRefusal } from "../errors.js";
+import { checkOrRefuse, noteChange, warnOfCuratorFields } from "./problems.js";
 
-const inWords = (field) => field.replace(/[A-Z]/g, " $&").toLowerCase();
-
-/** The fields of a record that a curator has set. Half of one spot and half of another is neither, so both count. */
-export const correctedFieldsOf = ({ correctedFields: fields = [] }) =>
-    fields.includes("lat") || fields.includes("lng") ? [...fields, "lat", "lng"] : fields;
-
-const check = (kind, record) => {
-    const { value, fields } = checkRecord(kind, record);
-    if (value) return { ...record, ...value };
-    const [[field, message]] = Object.entries(fields).slice(-1);
-    const label = kind === "channels" && field === "name" ? "channel" : inWords(field);
-    if (record[field] === undefined) throw new RowRefusal(`The ${label} is missing.`);
-    throw new RowRefusal(`The ${label} ${quoted(record[field])} is not accepted: ${message}.`);
-};
+/** Whether a curator has set a field of a record. */
+export const isCorrected = (record, field) => record.correctedFields?.includes(field) ?? false;
 
 /**
- * Our records in memory, as an import would leave them. A row's changes are staged, and are kept only if the whole row
- * is accepted. A preview is a draft that is never saved.
+ * Our records in memory, as an import would leave them. A row's changes are kept only if the whole row is accepted.
+ * A preview is a draft that is never saved.
  */
 export class Draft {
     /** @type {Record<string, Map<string, object>>} */
     records = {};
-    /** The ids of the new and changed records of each kind. @type {Record<string, Set<string>>} */
-    changedIds = {};
-    #staged = [];
+    /** The ids of the new records of each kind. @type {Record<string, Set<string>>} */
+    createdIds = {};
+    /** The changed fields of each stored record. @type {Record<string, Map<string, object>>} */
+    patches = {};
+    #item;
+    #outcome;
+    #mainKinds;
     #whenKept = [];
-    #warn;
 
     /**
      * @param {import("kysely").Kysely} db
-     * @param {(keyof typeof KINDS)[]} kinds Each after those that it refers to
+     * @param {string[]} kinds Each after those that it refers to
+     * @param {string[]} mainKinds Those whose creation counts as a row's
      */
-    static async load(db, kinds) {
+    static async load(db, kinds, mainKinds) {
         const draft = new Draft();
+        draft.#mainKinds = mainKinds;
         for (const kind of kinds) {
-            const records = await allRecords(db, kind);
-            draft.records[kind] = new Map(records.map((record) => [record[KINDS[kind].key], record]));
-            draft.changedIds[kind] = new Set();
+            draft.records[kind] = new Map((await allRecords(db, kind)).map((record) => [record.id, record]));
+            draft.createdIds[kind] = new Set();
+            draft.patches[kind] = new Map();
         }
         return draft;
     }
 
-    /** Those of `fields` that say something new, without what a curator has set. */
-    changesTo(stored, fields, { isQuiet = false } = {}) {
-        const corrected = correctedFieldsOf(stored);
+    /** Stages a new record, and gives it with its id. */
+    create(kind, fields) {
+        const record = checkOrRefuse(kind, { ...fields, id: fields.id ?? randomUUID() });
+        this.countChange(kind, { isNew: true });
+        this.whenKept(() => {
+            this.records[kind].set(record.id, record);
+            this.createdIds[kind].add(record.id);
+        });
+        return record;
+    }
+
+    /** Stages those of `fields` that are given, differ and were not set by a curator. Gives the record as it will be. */
+    update(kind, stored, fields) {
         const differing = Object.keys(fields).filter(
             (field) => fields[field] !== undefined && fields[field] !== stored[field],
         );
-        const kept = differing.filter((field) => corrected.includes(field));
-        if (kept.length > 0 && !isQuiet) this.#warn(`Kept what a curator set: ${kept.map(inWords).join(", ")}.`);
-        return Object.fromEntries(
-            differing.filter((field) => !kept.includes(field)).map((field) => [field, fields[field]]),
-        );
-    }
+        if (differing.length === 0) return stored;
+        const kept = differing.filter((field) => isCorrected(stored, field));
+        warnOfCuratorFields(this.#item, kept);
+        const patch = {};
+        for (const field of differing) {
+            const isApplied = !kept.includes(field);
+            noteChange(this.#item, { field, from: stored[field], to: fields[field], isApplied });
+            if (isApplied) patch[field] = fields[field];
+        }
+        if (kept.length === differing.length) return stored;
 
-    /** Stages a new record, and gives it with its id. */
-    create(kind, fields) {
-        const { key } = KINDS[kind];
-        const record = check(kind, { ...fields, [key]: fields[key] ?? randomUUID() });
-        this.#staged.push({ kind, record, isNew: true });
+        const record = checkOrRefuse(kind, { ...stored, ...patch });
+        this.countChange(kind, { isNew: false });
+        this.whenKept(() => {
+            this.records[kind].set(record.id, record);
+            if (this.createdIds[kind].has(record.id)) return;
+            this.patches[kind].set(record.id, { ...this.patches[kind].get(record.id), ...patch });
+        });
         return record;
     }
 
-    /** Stages what `changesTo` allows, and gives the record as it will be. */
-    update(kind, stored, fields, options) {
-        const changes = this.changesTo(stored, fields, options);
-        if (Object.keys(changes).length === 0) return stored;
-        const record = check(kind, { ...stored, ...changes });
-        this.#staged.push({ kind, record, isNew: false });
-        return record;
+    /** Counts a change towards the row's outcome. */
+    countChange(kind, { isNew }) {
+        if (isNew && this.#mainKinds.includes(kind)) this.#outcome = "created";
+        else if (this.#outcome === "unchanged") this.#outcome = "updated";
     }
 
-    /** Puts off a change to an index until the row is accepted. */
+    /** Puts off an action until the row is accepted. */
     whenKept(action) {
         this.#whenKept.push(action);
     }
 
     /**
-     * Runs the staging of one row, and keeps its changes unless it throws.
-     * @param {keyof typeof KINDS} mainKind The kind whose creation counts as the row's
-     * @param {(reason: string) => void} warn
-     * @param {() => void} stage
-     * @returns {"created" | "updated" | "unchanged"}
+     * Stages one row, and keeps its changes and sets its outcome unless `stage` throws.
+     * @param {import("../rows.js").Item} item
+     * @param {(item: import("../rows.js").Item) => void} stage
      */
-    applyRow(mainKind, warn, stage) {
-        [this.#staged, this.#whenKept, this.#warn] = [[], [], warn];
-        stage();
-        for (const { kind, record } of this.#staged) {
-            const id = record[KINDS[kind].key];
-            this.records[kind].set(id, record);
-            this.changedIds[kind].add(id);
-        }
+    applyRow(item, stage) {
+        this.#item = item;
+        this.#outcome = "unchanged";
+        this.#whenKept = [];
+        stage(item);
         for (const action of this.#whenKept) action();
-        if (this.#staged.some(({ kind, isNew }) => isNew && kind === mainKind)) return "created";
-        return this.#staged.length > 0 ? "updated" : "unchanged";
+        item.outcome = this.#outcome;
     }
 }

@@ -1,10 +1,10 @@
+// Which place a row is. The rules are in docs/importing.md.
 import { metresBetween } from "../../../../core/src/geo.js";
-import { COUNTY_LABELS } from "../../../../core/src/labels.js";
-import { quoted, RowRefusal } from "../errors.js";
+import { problem } from "../../../../core/src/problems.js";
 import { countyOf } from "../../places/county.js";
-import { differByInsert, differByTranslation, doorOf, splitName, nameKey, namesAgree } from "../../places/names.js";
-import { SAME_PLACE_METRES } from "./placeIndex.js";
-import { fieldsChangedSince } from "./sources.js";
+import { differByInsert, differByTranslation, isSameName, nameKey, namesAgree, phoneKey } from "../../places/names.js";
+import { excerpt } from "../errors.js";
+import { Listing, MAX_COMPARED, SAME_PLACE_METRES } from "./placeIndex.js";
 
 const MAX_CANDIDATES_SHOWN = 5;
 // Two sources can put one street door this far apart.
@@ -12,133 +12,157 @@ const SAME_DOOR_METRES = 2000;
 
 /**
  * @typedef {object} Match
- * @property {string} placeId
- * @property {"ownId" | "source" | "name" | "likeness"} by
- * @property {{ digest: string | null }} [link] What the row's source said of the place last time
+ * @property {string} [placeId]
+ * @property {"ownId" | "rowKey" | "name"} [by]
+ * @property {Listing[]} [candidates] In place of the others, when the row could be several
  */
 
 const onePerPlace = (listings) => [...new Map(listings.map((listing) => [listing.placeId, listing])).values()];
 
-const described = (listings) => {
+const isNear = (a, b, metres = SAME_PLACE_METRES) => metresBetween(a, b) <= metres;
+
+/** Some listings, as a problem's parameter. */
+export const describeCandidates = (listings) => {
     const shown = listings.toSorted((a, b) => (a.key > b.key) - (a.key < b.key)).slice(0, MAX_CANDIDATES_SHOWN);
-    const more = listings.length > shown.length ? `, and ${listings.length - shown.length} more` : "";
-    const line = ({ name, address, lat, lng, placeId }) =>
-        `${quoted(name)} at ${quoted(address || `${lat}, ${lng}`)} (${placeId})`;
-    return shown.map(line).join("; ") + more;
+    const describe = ({ name, address, lat, lng, placeId }) =>
+        problem("placeCandidate", { name: excerpt(name), where: excerpt(address || `${lat}, ${lng}`), placeId });
+    const count = listings.length - shown.length;
+    return [...shown.map(describe), ...(count > 0 ? [problem("moreCandidates", { count })] : [])];
 };
 
-const byOwnId = ({ draft, restaurantsAt }, { restaurantId, placeId }) => {
-    const isOurs = draft.records.places.has(placeId) || restaurantsAt.has(placeId);
-    const found = draft.records.restaurants.get(restaurantId)?.placeId ?? (isOurs && placeId);
+const areBranches = (a, b) => {
+    const phones = [phoneKey(a.phone), phoneKey(b.phone)];
+    return phones.every(Boolean) && phones[0] !== phones[1] && Boolean(a.door && b.door) && a.door !== b.door;
+};
+
+const matchOwnId = ({ directory, restaurantsAt, findRestaurant }, { values: { restaurantId, placeId } }) => {
+    const isOurs = directory.placeRows.has(placeId) || restaurantsAt.has(placeId);
+    const found = findRestaurant(restaurantId)?.placeId ?? (isOurs && placeId);
     return found ? { placeId: found, by: "ownId" } : undefined;
 };
 
-const matchOf = (link) => link && { placeId: link.placeId, by: "source", link };
+// What the source called the place last time counts as much as what we call it, since a curator may have changed that.
+const compareWith = ({ directory }, { listing }, { placeId, said }) => {
+    const { name, spot } = JSON.parse(said);
+    const place = directory.placeRows.get(placeId);
+    return {
+        nameAgrees: [name, place.name].some((each) => each && isSameName(each, listing.name)),
+        spotAgrees: [spot, place].some((each) => each && isNear(each, listing)),
+    };
+};
 
 // A bare number may be only a row's position, and the next file of the same name numbers other shops the same way.
-const isBareNumber = ({ sourceId }) => /^\d{1,6}$/.test(sourceId);
+const isBareNumber = (rowKey) => /^\d{1,6}$/.test(rowKey);
 
-const bySureId = (row, { own }) =>
-    own && (!isBareNumber(own) || !fieldsChangedSince(own, row).some((field) => ["name", "lat", "lng"].includes(field)))
-        ? matchOf(own)
-        : undefined;
+const toKeyMatch = (row) => row && { placeId: row.placeId, by: "rowKey" };
 
-// The shop has moved or has a new name, and either its id is a bare number or the file has another name too.
-const byLikelyId = ({ draft, keysInFile }, row, { own, others }) =>
-    matchOf(
-        [own, ...others.filter((link) => !isBareNumber(link))].filter(Boolean).find((link) => {
-            const place = draft.records.places.get(link.placeId);
-            if (!fieldsChangedSince(link, row).includes("name")) return true;
-            return metresBetween(place, row) <= SAME_PLACE_METRES && !keysInFile.has(nameKey(place.name));
-        }),
+const matchSureRowKey = (plan, item) => {
+    const { own, others } = plan.directory.findByRowKey(item.rowKey);
+    // A key that is no id holds the row's name and where it is.
+    if (!item.hasSourceId) {
+        const isThisShop = ({ said }) => !areBranches(new Listing(JSON.parse(said)), item.listing);
+        return toKeyMatch([...own, ...others].find(isThisShop));
+    }
+    const comparisons = own.map((row) => ({ ...row, ...compareWith(plan, item, row) }));
+    return toKeyMatch(
+        comparisons.find(({ nameAgrees, spotAgrees }) => nameAgrees && spotAgrees) ??
+            comparisons.find(({ nameAgrees, spotAgrees }) => (nameAgrees || spotAgrees) && !isBareNumber(item.rowKey)),
     );
-
-const byName = ({ index, placeIdsInFile }, row) => {
-    // Two rows that each bring their own placeId are two places, as in an export.
-    const listing = index.named(row.key, row).find(({ placeId }) => !row.placeId || !placeIdsInFile.has(placeId));
-    return listing && { placeId: listing.placeId, by: "name" };
 };
+
+// The shop has moved or has a new name, and its id is a bare number or came under another file name.
+const matchLikelyRowKey = (plan, item) => {
+    if (!item.hasSourceId) return undefined;
+    const { own, others } = plan.directory.findByRowKey(item.rowKey);
+    const fits = (row) => {
+        const { nameAgrees, spotAgrees } = compareWith(plan, item, row);
+        return nameAgrees || (spotAgrees && !plan.hasRowNamed(nameKey(plan.directory.placeRows.get(row.placeId).name)));
+    };
+    const rows = isBareNumber(item.rowKey) ? own : [...own, ...others];
+    return toKeyMatch(rows.filter(({ placeId }) => !plan.itemsByPlace.has(placeId)).find(fits));
+};
+
+const matchName = ({ index, placeIdsInFile }, { listing: row }) => {
+    const near = index.findNamed(row, row);
+    const atDoor = near.length >= MAX_COMPARED ? index.findAtDoor(row).filter((each) => isNear(each, row)) : [];
+    const [nearest] = [...near, ...atDoor]
+        // Two rows that each bring their own placeId are two places, as in an export.
+        .filter((each) => !(row.placeId && placeIdsInFile.has(each.placeId)) && !areBranches(each, row))
+        .sort((a, b) => metresBetween(row, a) - metresBetween(row, b) || (a.placeId < b.placeId ? -1 : 1));
+    return nearest && { placeId: nearest.placeId, by: "name" };
+};
+
+const matchOnly = (listings) => (listings.length === 1 ? { placeId: listings[0].placeId, by: "name" } : undefined);
 
 // Sources disagree on a shop's spot and on the tail of its name far more often than on its phone and house number.
-const byContact = ({ index }, row) => {
-    const listings = index
-        .withContact(row)
-        .filter(
-            (listing) => metresBetween(listing, row) <= SAME_DOOR_METRES && differByTranslation(listing.key, row.key),
-        );
-    return onePerPlace(listings).length === 1 ? { placeId: listings[0].placeId, by: "likeness" } : undefined;
-};
+const matchContact = (row, withContact) =>
+    matchOnly(
+        onePerPlace(
+            withContact.filter((each) => isNear(each, row, SAME_DOOR_METRES) && differByTranslation(each.key, row.key)),
+        ),
+    );
 
-const sharingContact = ({ index }, row) =>
-    index.withContact(row).filter((listing) => metresBetween(listing, row) <= SAME_PLACE_METRES);
-
-const byLikeness = (plan, row) => {
-    const { index, claims, keysInFile } = plan;
-    const door = doorOf(row.address);
-    const isSameDoor = (listing) => metresBetween(listing, row) <= SAME_DOOR_METRES && doorOf(listing.address) === door;
+const matchLikeness = (plan, row, withContact) => {
+    const { index } = plan;
+    const isSameDoor = (each) => isNear(each, row, SAME_DOOR_METRES) && each.door === row.door;
+    const isRespelt = (each) =>
+        isNear(each, row) && (differByInsert(each.key, row.key) || namesAgree(each.forms, row.forms));
     // A file that lists both names knows them as two shops.
-    const isFree = ({ placeId, key }) => !claims.has(placeId) && (key === row.key || !keysInFile.has(key));
-    const atDoor = door ? index.atDoor(row.key, door).filter(isSameDoor) : [];
-    const respelt = sharingContact(plan, row).filter(
-        ({ name, key }) => differByInsert(key, row.key) || namesAgree(splitName(name), splitName(row.name)),
+    const isFree = ({ placeId, key }) => !plan.itemsByPlace.has(placeId) && (key === row.key || !plan.hasRowNamed(key));
+    const isNamesake = index
+        .findNamed(row)
+        .slice(0, MAX_COMPARED)
+        .some((each) => each.isMatchedLoosely);
+    const atDoor = isNamesake ? index.findAtDoor(row).filter((each) => each.isMatchedLoosely && isSameDoor(each)) : [];
+    const listings = onePerPlace(
+        [...index.findAlike(row, row), ...atDoor, ...withContact.filter(isRespelt)].filter(
+            (each) => isFree(each) && !areBranches(each, row),
+        ),
     );
-    const listings = onePerPlace([...index.alike(row.name, row), ...atDoor, ...respelt].filter(isFree));
-    const fitting = listings.length > 1 && door ? listings.filter(isSameDoor) : listings;
-    if (fitting.length === 1) return { placeId: fitting[0].placeId, by: "likeness" };
-    return listings.length > 0 ? { candidates: listings } : undefined;
+    const fitting = listings.length > 1 && row.door ? listings.filter(isSameDoor) : listings;
+    return matchOnly(fitting) ?? (listings.length > 0 ? { candidates: listings } : undefined);
 };
 
-const byCounty = ({ index }, { name, key, counties, address }) => {
-    const door = doorOf(address);
-    const fits = (listing) =>
-        (counties.length === 0 || counties.includes((listing.county ??= countyOf(listing)))) &&
-        (!door || (doorOf(listing.address) ?? door) === door);
-    const exact = onePerPlace(index.named(key).filter(fits));
-    const candidates = onePerPlace([...exact, ...index.alike(name).filter(fits)]);
-    if (counties.length > 0 && exact.length === 1 && candidates.length === 1)
-        return { placeId: exact[0].placeId, by: "likeness" };
-
-    const where = counties.length > 0 ? ` in ${counties.map((county) => COUNTY_LABELS[county].en).join(" or ")}` : "";
-    const lacking = counties.length > 0 ? "The coordinates are missing" : "The coordinates and the county are missing";
-    throw new RowRefusal(
-        candidates.length === 0
-            ? `${lacking}, and we have no such place${where}. Add its latitude and longitude.`
-            : `${lacking}. It could be ${described(candidates)}. Add the right placeId, or its latitude and longitude.`,
-    );
-};
-
-// One owner may run two shops behind one door, so only a curator can tell.
-const pointOutNeighbours = (plan, row, warn) => {
-    const isStored = ({ placeId }) => plan.draft.records.places.get(placeId)?.updatedAt;
-    const listings = onePerPlace(sharingContact(plan, row).filter(isStored));
-    if (listings.length === 0) return;
-    warn(
-        `It has the phone and house number of ${described(listings)}. If it is that shop, add its placeId to the row.`,
-    );
+const matchCounty = ({ index }, { listing: row, values: { counties } }) => {
+    const fits = (each) =>
+        (counties.length === 0 || counties.includes((each.county ??= countyOf(each)))) &&
+        (!row.door || !each.door || each.door === row.door);
+    const exact = onePerPlace(index.findNamed(row).filter(fits));
+    const candidates = onePerPlace([...exact, ...index.findAlike(row).filter(fits)]);
+    return (counties.length > 0 && candidates.length === 1 && matchOnly(exact)) || { candidates };
 };
 
 /**
- * The place that a row is, or undefined for a new one. Refuses a row that could be several, or has no spot and is none.
+ * The place that a row certainly is, among those that we had.
  * @param {import("./plan.js").Plan} plan
- * @param {object} row Its values
- * @param {(reason: string) => void} warn
+ * @param {import("../rows.js").Item} item
  * @returns {Match | undefined}
  */
-export const findPlace = (plan, row, warn) => {
-    const links = plan.sources.linksOf(plan.sources.identify(row));
-    const known = byOwnId(plan, row) ?? (row.placeId && !row.sourceId ? undefined : bySureId(row, links));
-    if (known) return known;
-    if (row.lat === undefined) return byLikelyId(plan, row, links) ?? byCounty(plan, row);
+export const findSurePlace = (plan, item) =>
+    matchOwnId(plan, item) ??
+    (item.values.placeId && !item.hasSourceId ? undefined : matchSureRowKey(plan, item)) ??
+    (item.values.lat === undefined ? undefined : matchName(plan, item));
 
-    const found =
-        byName(plan, row) ??
-        byLikelyId(plan, row, row.sourceId ? links : { others: [] }) ??
-        (row.placeId ? undefined : (byContact(plan, row) ?? byLikeness(plan, row)));
-    if (!found) pointOutNeighbours(plan, row, warn);
-    if (!found?.candidates) return found;
-    const doubt = `It could be ${described(found.candidates)}`;
-    if (plan.kind === "awards")
-        throw new RowRefusal(`${doubt}. Add the right placeId, or any new one to keep it apart.`);
-    warn(`${doubt}, so it was linked to none.`);
-    return undefined;
+/**
+ * The place that any other row is, or undefined for a new one. A row with no spot is never a new one.
+ * @param {import("./plan.js").Plan} plan
+ * @param {import("../rows.js").Item} item
+ * @returns {Match | undefined}
+ */
+export const findLikelyPlace = (plan, item) => {
+    const { listing: row, values } = item;
+    if (plan.itemsByPlace.has(values.placeId)) return { placeId: values.placeId, by: "ownId" };
+    if (values.lat === undefined) return matchLikelyRowKey(plan, item) ?? matchCounty(plan, item);
+    const found = matchName(plan, item) ?? matchLikelyRowKey(plan, item);
+    if (found || values.placeId) return found;
+    const withContact = plan.index.findWithContact(row);
+    return matchContact(row, withContact) ?? matchLikeness(plan, row, withContact);
 };
+
+/** The places that we had with a row's phone and house number. One owner may run two shops behind one door. */
+export const findNeighbours = ({ index, directory }, { listing: row }) =>
+    directory.placeRows.size === 0
+        ? []
+        : onePerPlace(
+              index.findWithContact(row).filter((each) => isNear(each, row) && directory.placeRows.has(each.placeId)),
+          );

@@ -1,106 +1,130 @@
 import { metresBetween } from "../../../../core/src/geo.js";
-import { Groups } from "../groups.js";
-import { contactOf, doorOf, splitName, nameKey, namesAgree } from "../../places/names.js";
+import { doorKey } from "../../addresses/doorKey.js";
+import { Groups } from "../../groups.js";
+import { contactKey, nameKey, namesAgree, splitName } from "../../places/names.js";
 
 /** Two listings of one name this close together are one place. */
 export const SAME_PLACE_METRES = 100;
+/** A row is compared with at most this many listings that share a key, so that an import's time stays linear. */
+export const MAX_COMPARED = 20;
 
-// A little over SAME_PLACE_METRES of latitude, so a match is in a point's own band or the next.
-const BAND_DEGREES = 0.001;
-const bandOf = ({ lat }) => Math.floor(lat / BAND_DEGREES);
+// A little over SAME_PLACE_METRES anywhere in Taiwan, so a match is in a point's own cell or the next.
+const CELL_DEGREES = 0.00105;
+const STEPS = [-1, 0, 1];
+const findCell = ({ lat, lng }, north = 0, east = 0) =>
+    (Math.floor(lat / CELL_DEGREES) + north) * 1e6 + Math.floor(lng / CELL_DEGREES) + east;
 
-/** Listings by a form of their name and their latitude, so that a chain of any size is searched in constant time. */
-class FormIndex {
-    #anywhere = new Groups();
-    #banded = new Groups();
+/** Listings by a key. Those of a key that many share, such as a chain's name, are also kept by where they are. */
+class KeyIndex {
+    #listings = new Groups();
+    #cells = new Map();
 
-    add(form, listing) {
-        this.#anywhere.add(form, listing);
-        this.#banded.add(`${bandOf(listing)} ${form}`, listing);
+    add(key, listing) {
+        this.#listings.add(key, listing);
+        const listings = this.#listings.of(key);
+        if (listings.length <= MAX_COMPARED) return;
+        const isFirstCrowded = !this.#cells.has(key);
+        if (isFirstCrowded) this.#cells.set(key, new Groups());
+        for (const each of isFirstCrowded ? listings : [listing]) this.#cells.get(key).add(findCell(each), each);
     }
 
-    anywhere(form) {
-        return this.#anywhere.of(form);
-    }
-
-    near(form, point) {
-        if (!this.#anywhere.has(form)) return [];
-        return [-1, 0, 1]
-            .flatMap((step) => this.#banded.of(`${bandOf(point) + step} ${form}`))
-            .filter((listing) => metresBetween(point, listing) <= SAME_PLACE_METRES);
+    /** Within `SAME_PLACE_METRES` of a point, or anywhere. */
+    find(key, point) {
+        const listings = this.#listings.of(key);
+        if (!point || listings.length === 0) return listings;
+        const cells = this.#cells.get(key);
+        const inCell = (north, east) => cells.of(findCell(point, north, east)).slice(0, MAX_COMPARED);
+        const around = cells ? STEPS.flatMap((north) => STEPS.flatMap((east) => inCell(north, east))) : listings;
+        return around.filter((listing) => metresBetween(point, listing) <= SAME_PLACE_METRES);
     }
 }
 
-/**
- * @typedef {object} Listing A name and spot under which we know a place: its own, or its restaurant's.
- * @property {string} placeId
- * @property {string} name
- * @property {string} key From `nameKey`
- * @property {string} address
- * @property {number} lat
- * @property {number} lng
- * @property {string} [county]
- */
+/** A name and spot under which we know a place: its own, its restaurant's or a row's. Its keys are made when needed. */
+export class Listing {
+    #key;
+    #door;
+    #forms;
 
-/** Finds the places that we have by name and spot. */
+    /** @param {{ placeId?: string, name: string, address?: string, phone?: string, lat?: number, lng?: number }} record */
+    constructor({ placeId, name, address, phone, lat, lng, county }, isMatchedLoosely = false) {
+        this.placeId = placeId;
+        this.name = name;
+        this.address = address;
+        this.phone = phone;
+        this.lat = lat;
+        this.lng = lng;
+        this.county = county;
+        this.isMatchedLoosely = isMatchedLoosely;
+    }
+
+    get key() {
+        return (this.#key ??= nameKey(this.name));
+    }
+
+    get door() {
+        return (this.#door ??= doorKey(this.address) ?? "");
+    }
+
+    get forms() {
+        return (this.#forms ??= splitName(this.name));
+    }
+}
+
+const listForms = ({ forms }) => [...new Set([...forms.whole, ...forms.parts])];
+
+/** Finds the places that we have by name and spot. Each way of looking is indexed when it is first used. */
 export class PlaceIndex {
-    #exact = new FormIndex();
-    #alike = new FormIndex();
-    #doors = new Groups();
-    #contacts = new Groups();
+    #listings = [];
+    #indexes = new Map();
+    #hasLoose = false;
 
-    /**
-     * @param {{ placeId: string, name: string, address: string, lat: number, lng: number, county?: string }} record
-     * @param {boolean} isMatchedLoosely Whether `alike` and `atDoor` should find it too
-     */
-    add({ placeId, name, address, phone, lat, lng, county }, isMatchedLoosely) {
-        const listing = { placeId, name, address, lat, lng, county, key: nameKey(name) };
-        this.#exact.add(listing.key, listing);
-        const contact = contactOf({ phone, address });
-        if (contact) this.#contacts.add(`${contact} ${listing.key[0]}`, listing);
-        if (!isMatchedLoosely) return;
-        listing.forms = splitName(name);
-        const door = doorOf(address);
-        if (door) this.#doors.add(`${door} ${listing.key}`, listing);
-        for (const form of new Set([...listing.forms.whole, ...listing.forms.parts])) this.#alike.add(form, listing);
+    /** @param {Listing} listing */
+    add(listing) {
+        this.#listings.push(listing);
+        this.#hasLoose ||= listing.isMatchedLoosely;
     }
 
-    /**
-     * The listings of this very name: within 100 m of a point and nearest first, or anywhere.
-     * @returns {Listing[]}
-     */
-    named(key, point) {
-        if (!point) return this.#exact.anywhere(key);
-        return this.#exact
-            .near(key, point)
-            .sort((a, b) => metresBetween(point, a) - metresBetween(point, b) || (a.placeId < b.placeId ? -1 : 1));
+    #index(name, listKeys) {
+        if (!this.#indexes.has(name)) this.#indexes.set(name, { index: new KeyIndex(), size: 0 });
+        const entry = this.#indexes.get(name);
+        while (entry.size < this.#listings.length) {
+            const listing = this.#listings[entry.size++];
+            for (const key of listKeys(listing)) entry.index.add(key, listing);
+        }
+        return entry.index;
     }
 
-    /**
-     * The listings of this very name at a road and number.
-     * @returns {Listing[]}
-     */
-    atDoor(key, door) {
-        return this.#doors.of(`${door} ${key}`);
+    /** The listings of a row's very name: within 100 m of a point, or anywhere. */
+    findNamed(row, point) {
+        return this.#index("name", ({ key }) => [key]).find(row.key, point);
     }
 
-    /**
-     * The listings with a row's phone and house number, whose name starts as its name does.
-     * @returns {Listing[]}
-     */
-    withContact(row) {
-        return this.#contacts.of(`${contactOf(row)} ${row.key[0]}`);
+    /** The listings of a row's very name at its road and number. */
+    findAtDoor(row) {
+        if (!row.door || this.findNamed(row).length === 0) return [];
+        const index = this.#index("door", ({ key, door }) => (door ? [`${door} ${key}`] : []));
+        return index.find(`${row.door} ${row.key}`).slice(0, MAX_COMPARED);
     }
 
-    /**
-     * The listings whose name agrees with this one: within 100 m of a point, or anywhere.
-     * @returns {Listing[]}
-     */
-    alike(name, point) {
-        const forms = splitName(name);
-        const found = [...forms.whole, ...forms.parts].flatMap((form) =>
-            point ? this.#alike.near(form, point) : this.#alike.anywhere(form),
+    /** The listings with a row's phone and house number, whose name starts as its name does. A crowd identifies none. */
+    findWithContact(row) {
+        const listKeys = (listing) => {
+            const contact = contactKey(listing);
+            return contact ? [`${contact} ${listing.key[0]}`] : [];
+        };
+        const listings = listKeys(row).flatMap((key) =>
+            this.#index("contact", listKeys)
+                .find(key)
+                .slice(0, MAX_COMPARED + 1),
         );
-        return [...new Set(found)].filter((listing) => namesAgree(forms, listing.forms));
+        return listings.length > MAX_COMPARED ? [] : listings;
+    }
+
+    /** The listings that are matched loosely and whose name agrees with a row's: within 100 m of a point, or anywhere. */
+    findAlike(row, point) {
+        if (!this.#hasLoose) return [];
+        const index = this.#index("forms", (listing) => (listing.isMatchedLoosely ? listForms(listing) : []));
+        const found = new Set(listForms(row).flatMap((form) => index.find(form, point)));
+        return [...found].filter((listing) => namesAgree(row.forms, listing.forms));
     }
 }

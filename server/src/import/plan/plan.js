@@ -1,110 +1,127 @@
+import { randomUUID } from "node:crypto";
 import { inBatches } from "../../db/batches.js";
-import { parseHours } from "../../hours/parse.js";
-import { Groups } from "../groups.js";
+import { selectVersion } from "../../db/version.js";
+import { Groups } from "../../groups.js";
+import { nameKey } from "../../places/names.js";
+import { countImportEvents } from "../history.js";
 import { attempt } from "../rows.js";
 import { awardStager } from "./awards.js";
+import { Directory } from "./directory.js";
 import { Draft } from "./draft.js";
-import { nameKey } from "../../places/names.js";
+import { matchPlaces } from "./matchPlaces.js";
 import { PlaceIndex } from "./placeIndex.js";
 import { productStager } from "./products.js";
 import { restaurantStager } from "./restaurants.js";
-import { Sources } from "./sources.js";
-import { noteRepeat, stagePlace } from "./stagePlace.js";
+import { stagePlace, warnOfRepeat } from "./stagePlace.js";
+import { stageVanished } from "./vanished.js";
 
 /**
- * @typedef {object} Plan What the staging of every row shares.
+ * @typedef {object} Plan What an import would do, and what the staging of every row shares.
+ * @property {string} importId
  * @property {"places" | "restaurants" | "awards" | "products"} kind
+ * @property {string} source
+ * @property {boolean} isExport
+ * @property {Record<string, number[]>} columns
  * @property {import("../options.js").ImportOptions} options
  * @property {number} now Unix milliseconds
- * @property {object[]} rows The values of every row that could be read
+ * @property {{ stamp: number, epoch: string, importEvents: number }} version Of the database that it was made on
+ * @property {number} storedAt Later than every stored statement
+ * @property {import("../rows.js").Item[]} items Every row, with its outcome or its refusal
  * @property {Draft} draft
- * @property {Sources} sources
+ * @property {Directory} directory
  * @property {PlaceIndex} index
- * @property {Groups} restaurantsAt Restaurant ids by `placeId`
- * @property {Set<string>} keysInFile The `nameKey` of every row
- * @property {Set<string>} placeIdsInFile
- * @property {Map<string, import("../rows.js").Item>} claims The first row for each place, by `placeId`
  * @property {boolean} matchesLoosely Whether a name may match any place's in another form, and not only a winner's
- * @property {(hours: string | null | undefined) => boolean} isReadable
+ * @property {Groups} restaurantsAt Restaurant ids by `placeId`
+ * @property {Groups} itemsByPlace The rows that are each place, the deciding one first
+ * @property {Map<string, import("../rows.js").Item>} firstItems The first accepted row of each place
+ * @property {Set<string>} placeIdsInFile
+ * @property {(key: string) => boolean} hasRowNamed By `nameKey`
+ * @property {(id?: string) => object | undefined} findRestaurant Follows a merge
+ * @property {{ edition: string, name: string }[]} categoryClashes Winners whose category came from another list
+ * @property {import("../../../../core/src/problems.js").Problem[]} fileWarnings
+ * @property {number} vanishedCount
  */
 
-const placeStager = (plan) => (item) => noteRepeat(item, stagePlace(plan, item).earlierRow);
+const placeStager = (plan) => (item) => warnOfRepeat(item, stagePlace(plan, item).earlierRow);
 
 const STAGING = {
-    places: { mainKind: "places", stager: placeStager, needs: [] },
-    restaurants: { mainKind: "restaurants", stager: restaurantStager, needs: ["channels", "recommendations"] },
-    awards: { mainKind: "awardEntries", stager: awardStager, needs: [] },
-    products: { mainKind: "products", stager: productStager, needs: ["channels", "products"] },
+    places: { mainKinds: ["places"], stager: placeStager, needs: [] },
+    restaurants: { mainKinds: ["restaurants"], stager: restaurantStager, needs: ["channels", "recommendations"] },
+    awards: { mainKinds: ["awardEntries", "unplacedWinners"], stager: awardStager, needs: ["unplacedWinners"] },
+    products: { mainKinds: ["products"], stager: productStager, needs: ["channels", "products"] },
 };
 
 // Every summary counts the restaurants and winners that have a status.
-const ALWAYS_NEEDED = ["places", "restaurants", "editions", "awardEntries"];
-
-const readableCheck = () => {
-    const answers = new Map();
-    return (hours) => {
-        if (!hours) return false;
-        if (!answers.has(hours)) {
-            const { understood, closure } = parseHours(hours);
-            answers.set(hours, understood || closure !== null);
-        }
-        return answers.get(hours);
-    };
-};
-
-const indexPlaces = ({ draft: { records }, index, restaurantsAt, matchesLoosely }) => {
-    const winnerIds = new Set([...records.awardEntries.values()].map(({ restaurantId }) => restaurantId));
-    for (const place of records.places.values()) index.add(place, matchesLoosely);
-    for (const restaurant of records.restaurants.values()) {
-        restaurantsAt.add(restaurant.placeId, restaurant.id);
-        const place = records.places.get(restaurant.placeId);
-        const isWinner = winnerIds.has(restaurant.id);
-        const isListed = ["name", "lat", "lng"].every((field) => place?.[field] === restaurant[field]);
-        if (!isListed || (isWinner && !matchesLoosely)) index.add(restaurant, matchesLoosely || isWinner);
-    }
-};
+const ALWAYS_NEEDED = ["restaurants", "editions", "awardEntries"];
 
 // Of a place's rows the first decides, so those that give its status go first, and a shop that reopened before its old
 // listing. A row without coordinates may be a place that a later row brings, so it goes last.
-const turnOf = ({ lat, closure }) => (lat === undefined ? 3 : ({ open: 0, temporary: 1, permanent: 1 }[closure] ?? 2));
+const rankRow = ({ values: { lat, closure } }) => (lat === undefined ? 3 : !closure ? 2 : closure === "open" ? 0 : 1);
+const inDecidingOrder = (a, b) => rankRow(a) - rankRow(b) || a.number - b.number;
+
+const loadPlan = async (db, { file, source, options, now }) => {
+    const { kind, isExport, columns } = file;
+    const { mainKinds, needs } = STAGING[kind];
+    // A plan may be made again, so it leaves the file's own items as they are.
+    const items = file.items.map((item) => ({ ...item, warnings: [...item.warnings] }));
+    const rows = items.flatMap(({ values }) => values ?? []);
+    const version = {
+        ...(await selectVersion(db).executeTakeFirstOrThrow()),
+        importEvents: await countImportEvents(db),
+    };
+    const draft = await Draft.load(db, [...ALWAYS_NEEDED, ...needs], mainKinds);
+    const { restaurants } = draft.records;
+    const restaurantsAt = new Groups();
+    for (const { placeId, id } of restaurants.values()) restaurantsAt.add(placeId, id);
+    const merges = new Map((await db.selectFrom("merges").selectAll().execute()).map(({ id, intoId }) => [id, intoId]));
+    let rowNames;
+    return {
+        importId: randomUUID(),
+        kind,
+        source,
+        isExport,
+        columns,
+        options,
+        now,
+        version,
+        storedAt: Math.max(now, version.stamp + 1),
+        items,
+        draft,
+        directory: await Directory.load(db, source),
+        index: new PlaceIndex(),
+        matchesLoosely: kind === "awards" || rows.some(({ fromVideo }) => fromVideo),
+        restaurantsAt,
+        itemsByPlace: new Groups(),
+        firstItems: new Map(),
+        placeIdsInFile: new Set(rows.map(({ placeId }) => placeId)),
+        hasRowNamed: (key) => (rowNames ??= new Set(rows.map(({ name }) => nameKey(name)))).has(key),
+        findRestaurant: (id) => restaurants.get(id) ?? restaurants.get(merges.get(id)),
+        categoryClashes: [],
+        fileWarnings: [],
+        vanishedCount: 0,
+    };
+};
 
 /**
- * Works out what a file's rows would change, and writes nothing. Each item gets its outcome or its refusal.
- * @param {import("kysely").Kysely} db
- * @param {{ kind: Plan["kind"], items: import("../rows.js").Item[], source: string, options: Plan["options"], now: number }} request
+ * Works out what a file's rows would change, and writes nothing.
+ * @param {<T>(read: (db: import("kysely").Kysely) => Promise<T>) => Promise<T>} readDatabase Runs `read` on one snapshot
+ * @param {{ file: import("../readList.js").List, source: string, options: Plan["options"], now: number }} request
  * @param {(done: number, total: number) => void} onProgress
  * @returns {Promise<Plan>}
  */
-export const planImport = async (db, { kind, items, source, options, now }, onProgress) => {
-    const { mainKind, stager, needs } = STAGING[kind];
-    const readable = items.filter(({ values }) => values);
-    const rows = readable.map(({ values }) => Object.assign(values, { key: nameKey(values.name) }));
-    const plan = {
-        kind,
-        options,
-        now,
-        rows,
-        draft: await Draft.load(db, [...ALWAYS_NEEDED, ...needs]),
-        sources: await Sources.load(db, source, rows),
-        index: new PlaceIndex(),
-        restaurantsAt: new Groups(),
-        keysInFile: new Set(rows.map(({ key }) => key)),
-        placeIdsInFile: new Set(rows.map(({ placeId }) => placeId)),
-        claims: new Map(),
-        matchesLoosely: kind === "awards",
-        isReadable: readableCheck(),
-    };
-    if (kind !== "products") indexPlaces(plan);
+export const planImport = async (readDatabase, request, onProgress) => {
+    const plan = await readDatabase((db) => loadPlan(db, request));
+    const { kind, items, draft } = plan;
+    const ordered = items.filter(({ values, refusal }) => values && !refusal).sort(inDecidingOrder);
+    if (kind !== "products") matchPlaces(plan, ordered);
+    for (const rows of plan.itemsByPlace.values()) if (rows.length > 1) rows.sort(inDecidingOrder);
 
-    const ordered = readable.toSorted((a, b) => turnOf(a.values) - turnOf(b.values));
-    const stage = stager(plan);
+    const stage = STAGING[kind].stager(plan);
     let done = 0;
     for await (const batch of inBatches(ordered)) {
-        for (const item of batch) {
-            const warn = (reason) => item.warnings.push(reason);
-            attempt(item, () => (item.outcome = plan.draft.applyRow(mainKind, warn, () => stage(item))));
-        }
+        for (const item of batch) if (!item.refusal) attempt(item, () => draft.applyRow(item, stage));
         onProgress((done += batch.length), ordered.length);
     }
+    if (["places", "restaurants"].includes(kind) && !plan.isExport && !plan.matchesLoosely) stageVanished(plan, items);
     return plan;
 };

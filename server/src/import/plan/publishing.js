@@ -1,22 +1,15 @@
-import { RowRefusal } from "../errors.js";
+import { noteChange, warn } from "./problems.js";
 
 /**
- * `true` when a row is to be published, else undefined: an import never unpublishes.
+ * `true` when a row's record is to be published, else undefined: an import never unpublishes.
  * @param {import("./plan.js").Plan} plan
- * @param {boolean | undefined} cell What the row itself says
+ * @param {import("../rows.js").Item} item
+ * @param {{ cell?: boolean, stored?: { published: boolean } }} record What the row itself says, and what we have
  */
-export const publishing = ({ options }, cell) => (options.publish && cell !== false) || undefined;
-
-/**
- * Refuses a new recommendation or award entry that diners would see although the import does not publish. Neither has
- * a flag of its own: it shows as soon as its parents are published.
- * @param {import("./plan.js").Plan} plan
- * @param {Record<string, { published: boolean }>} parents By the word for each
- */
-export const checkStaysUnseen = ({ options }, parents) => {
-    if (options.publish || !Object.values(parents).every(({ published }) => published)) return;
-    const named = Object.keys(parents).join(" and ");
-    throw new RowRefusal(
-        `Diners would see it at once, under its published ${named}. Publish this import (--publish) to add it.`,
-    );
+export const decidePublished = ({ options }, item, { cell, stored }) => {
+    if (cell === false && stored?.published) {
+        warn(item, "keptPublished");
+        noteChange(item, { field: "published", from: true, to: false, isApplied: false });
+    }
+    return (options.publish && cell !== false) || undefined;
 };

@@ -1,8 +1,9 @@
-import { Groups } from "../groups.js";
+import { videoKey } from "../../../../core/src/videoLinks.js";
+import { Groups } from "../../groups.js";
 import { channelStager } from "./channels.js";
-import { correctedFieldsOf } from "./draft.js";
-import { checkStaysUnseen } from "./publishing.js";
-import { noteRepeat } from "./stagePlace.js";
+import { isCorrected } from "./draft.js";
+import { refusal, warn } from "./problems.js";
+import { warnOfRepeat } from "./stagePlace.js";
 import { stageRestaurant } from "./stageRestaurant.js";
 
 /**
@@ -10,51 +11,60 @@ import { stageRestaurant } from "./stageRestaurant.js";
  * @param {import("./plan.js").Plan} plan
  */
 export const restaurantStager = (plan) => {
-    const { draft } = plan;
+    const { draft, options } = plan;
     const stageChannel = channelStager(plan);
-    const byRestaurant = new Groups();
-    const remember = (recommendation) => byRestaurant.add(recommendation.restaurantId, recommendation);
-    draft.records.recommendations.forEach(remember);
+    const [byVideo, correctedByTitle] = [new Groups(), new Groups()];
+    const channelsByVideo = new Map();
+    const remember = (recommendation, video) => {
+        const { restaurantId, channelId, videoTitle } = recommendation;
+        byVideo.add(`${video} ${channelId}`, recommendation);
+        channelsByVideo.set(video, channelId);
+        if (isCorrected(recommendation, "videoUrl") || isCorrected(recommendation, "channelId")) {
+            correctedByTitle.add(`${restaurantId} ${videoTitle}`, recommendation);
+        }
+    };
+    const identifyVideo = (restaurantId, videoUrl) => `${restaurantId} ${videoKey(videoUrl)}`;
+    for (const each of draft.records.recommendations.values())
+        remember(each, identifyVideo(each.restaurantId, each.videoUrl));
     const seenIds = new Set();
 
-    const findRecommendation = (fields) => {
-        const all = byRestaurant.of(fields.restaurantId);
-        const same = all.filter(
-            ({ channelId, videoUrl }) => channelId === fields.channelId && videoUrl === fields.videoUrl,
-        );
+    const findRecommendation = (fields, video) => {
+        const same = byVideo.of(`${video} ${fields.channelId}`);
         const hasSameWords = ({ videoTitle, dish }) =>
             videoTitle === fields.videoTitle && dish === (fields.dish ?? null);
         // A curator may have mended the link or changed the channel since the last import.
-        const wasCorrected = (stored) =>
-            ["videoUrl", "channelId"].some((field) => correctedFieldsOf(stored).includes(field)) &&
-            stored.videoTitle === fields.videoTitle &&
-            (stored.videoUrl === fields.videoUrl || stored.channelId === fields.channelId) &&
-            !seenIds.has(stored.id);
-        return same.find(hasSameWords) ?? same[0] ?? all.find(wasCorrected);
+        const wasMended = ({ id, videoUrl, channelId }) =>
+            (videoUrl === fields.videoUrl || channelId === fields.channelId) && !seenIds.has(id);
+        return (
+            same.find(hasSameWords) ??
+            same[0] ??
+            correctedByTitle.of(`${fields.restaurantId} ${fields.videoTitle}`).find(wasMended)
+        );
     };
 
     const stageRecommendation = (restaurant, row) => {
-        const { videoUrl, videoTitle, videoDate, dish } = row;
-        const known = byRestaurant.of(restaurant.id).find((each) => each.videoUrl === videoUrl);
-        const channelId = stageChannel(row, known?.channelId).id;
-        const fields = { restaurantId: restaurant.id, channelId, videoUrl, videoTitle, videoDate, dish };
-        const stored = findRecommendation(fields);
+        const { videoUrl, videoTitle, videoDate, dish, startSeconds } = row;
+        const video = identifyVideo(restaurant.id, videoUrl);
+        const channelId = stageChannel(row, channelsByVideo.get(video)).id;
+        const fields = { restaurantId: restaurant.id, channelId, videoUrl, videoTitle, videoDate, dish, startSeconds };
+        const stored = findRecommendation(fields, video);
         if (seenIds.has(stored?.id)) return;
+        // A recommendation has no flag of its own: it shows as soon as its restaurant does.
+        if (!stored && !options.publish && restaurant.published) throw refusal("recommendationWouldShow");
         const recommendation = stored
             ? draft.update("recommendations", stored, fields)
             : draft.create("recommendations", { ...fields, videoTitle: videoTitle ?? restaurant.name });
-        if (!stored) checkStaysUnseen(plan, { restaurant });
         draft.whenKept(() => {
             seenIds.add(recommendation.id);
-            if (!stored) remember(recommendation);
+            if (!stored) remember(recommendation, video);
         });
     };
 
     return (item) => {
         const { restaurant, earlierRow } = stageRestaurant(plan, item);
-        const { videoUrl, channel = plan.options.channel } = item.values;
+        const { videoUrl, channel = options.channel } = item.values;
         if (videoUrl) stageRecommendation(restaurant, item.values);
-        else if (channel) item.warnings.push("No recommendation was made, since the row has no video link.");
-        else noteRepeat(item, earlierRow);
+        else if (channel) warn(item, "noRecommendationMade");
+        else warnOfRepeat(item, earlierRow);
     };
 };

@@ -1,22 +1,117 @@
 import { inBatches } from "../../db/batches.js";
+import { addStatements, resolvePlaces } from "../../facts/savePlaces.js";
+import { UNNAMED_SOURCE } from "../../facts/statements.js";
+import { KINDS, pickFields } from "../../records/kinds.js";
+import { findRecords } from "../../records/read.js";
 import { saveRecords } from "../../records/save.js";
+import { countImportEvents, describeCreated, recordImport } from "../history.js";
+import { isCorrected } from "./draft.js";
+import { readSource } from "./rowFacts.js";
+
+const listCreated = ({ records, createdIds }, kind) => [...createdIds[kind]].map((id) => records[kind].get(id));
+
+const selectChanged = (db, table, column, { stamp }) =>
+    db.selectFrom(table).select(`${column} as id`).where("updatedAt", ">", stamp).execute();
+
+const hasLostPlace = async (db, { directory }) => {
+    const placeIds = directory.added
+        .map(({ placeId }) => placeId)
+        .filter((placeId) => directory.placeRows.has(placeId));
+    for await (const batch of inBatches([...new Set(placeIds)])) {
+        const found = await db.selectFrom("places").select("placeId").where("placeId", "in", batch).execute();
+        if (found.length < batch.length) return true;
+    }
+    return false;
+};
 
 /**
- * Writes what a plan changed, parents first.
+ * Whether a write since the plan was made calls for a new plan. Most do not: places are resolved again as they are
+ * saved, and a record's changes are applied to it as it then is.
+ * @param {import("kysely").Kysely} db
+ * @param {import("./plan.js").Plan} plan
+ */
+export const isOutdated = async (db, plan) => {
+    const { version, draft } = plan;
+    const { stamp, epoch } = await db.selectFrom("syncClock").select(["stamp", "epoch"]).executeTakeFirstOrThrow();
+    if (stamp === version.stamp && epoch === version.epoch) return false;
+    if (epoch !== version.epoch || (await countImportEvents(db)) !== version.importEvents) return true;
+
+    const newlyUsedPlaces = new Set(listCreated(draft, "restaurants").map(({ placeId }) => placeId));
+    for (const table of ["places", "restaurants"]) {
+        if ((await selectChanged(db, table, "placeId", version)).some(({ id }) => newlyUsedPlaces.has(id))) return true;
+    }
+    // A curator may have made the very record that the plan makes.
+    for (const kind of Object.keys(draft.records).filter((each) => each !== "restaurants")) {
+        if (draft.createdIds[kind].size === 0) continue;
+        if ((await selectChanged(db, kind, "id", version)).some(({ id }) => !draft.records[kind].has(id))) return true;
+    }
+    return hasLostPlace(db, plan);
+};
+
+const adoptUnnamed = async (writing, plan) => {
+    for await (const placeIds of inBatches(plan.directory.adoptedIds)) {
+        await writing.db
+            .updateTable("placeFacts")
+            .set(readSource(plan, {}))
+            .where("placeId", "in", placeIds)
+            .where("source", "=", UNNAMED_SOURCE)
+            .execute();
+        await resolvePlaces(writing, placeIds);
+    }
+};
+
+const applyPatches = async (writing, kind, patches, ids) => {
+    const [records, changes] = [[], []];
+    for (const stored of await findRecords(writing.db, kind, ids)) {
+        const fields = Object.keys(patches.get(stored.id)).filter((field) => !isCorrected(stored, field));
+        const after = pickFields(patches.get(stored.id), fields);
+        // Publishing a winner also clears this flag, which an undo must set again.
+        if (after.published && stored.publishesWithEdition) after.publishesWithEdition = false;
+        records.push({ ...stored, ...after });
+        changes.push({ id: stored.id, before: pickFields(stored, Object.keys(after)), after });
+    }
+    await saveRecords(writing, kind, records, { isImport: true });
+    return changes;
+};
+
+/**
+ * Writes what a plan changed, parents first, with the record of the import that an undo needs.
  * @param {import("../../records/write.js").Writing} writing
  * @param {import("./plan.js").Plan} plan
+ * @param {object} details For the list of imports: its `credit` and its counts
  * @param {(done: number, total: number) => void} onProgress
  */
-export const savePlan = async (writing, { draft: { records, changedIds }, sources }, onProgress) => {
-    const total = Object.values(changedIds).reduce((sum, ids) => sum + ids.size, 0);
+export const savePlan = async (writing, plan, details, onProgress) => {
+    const { draft, directory } = plan;
+    const kinds = Object.keys(KINDS).filter((kind) => kind in draft.records);
+    const placeCount = new Set(directory.added.map(({ placeId }) => placeId)).size;
+    const total = kinds.reduce((sum, kind) => sum + draft.createdIds[kind].size + draft.patches[kind].size, placeCount);
     let done = 0;
-    for (const [kind, changed] of Object.entries(changedIds)) {
+    const advance = (count) => onProgress((done += count), total);
+
+    const recordChanges = await recordImport(writing, {
+        id: plan.importId,
+        kind: plan.kind,
+        source: plan.source,
+        ...details,
+    });
+    await adoptUnnamed(writing, plan);
+    await addStatements(writing, directory.added, advance);
+    for (const kind of kinds) {
         // Sorted for the same reason as in `saveRecords`, which sees only one batch.
-        for await (const ids of inBatches([...changed].sort())) {
-            const batch = ids.map((id) => records[kind].get(id));
-            await saveRecords(writing, kind, batch, { isImport: true });
-            onProgress((done += ids.length), total);
+        for await (const ids of inBatches([...draft.createdIds[kind]].sort())) {
+            const records = ids.map((id) => draft.records[kind].get(id));
+            await saveRecords(writing, kind, records, { isImport: true });
+            await recordChanges(
+                kind,
+                "created",
+                records.map((record) => describeCreated(kind, record)),
+            );
+            advance(ids.length);
+        }
+        for await (const ids of inBatches([...draft.patches[kind].keys()])) {
+            await recordChanges(kind, "updated", await applyPatches(writing, kind, draft.patches[kind], ids));
+            advance(ids.length);
         }
     }
-    await sources.save(writing.db);
 };

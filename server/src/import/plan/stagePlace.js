@@ -1,143 +1,150 @@
-import { dayOf } from "../../../../core/src/taipeiTime.js";
-import { closureOf } from "../../hours/parse.js";
-import { countyOf } from "../../places/county.js";
-import { findPlace } from "./findPlace.js";
-import { fieldsChangedSince } from "./sources.js";
+import { BLANK, pickDiffering, toSaid } from "../../facts/fields.js";
+import { followPlace } from "../../facts/followPlaces.js";
+import { findVanishing, saysAnythingNew } from "../../facts/history.js";
+import { isReadable } from "../../facts/hoursText.js";
+import { IDENTITY_FIELDS, resolvePlace } from "../../facts/resolve.js";
+import { CURATOR, sourceKey, UNNAMED_SOURCE } from "../../facts/statements.js";
+import { Groups } from "../../groups.js";
+import { describeMove } from "../../places/county.js";
+import { noteChange, refusal, warn, warnOfCuratorFields } from "./problems.js";
+import { readSaid, readSource, toStatement } from "./rowFacts.js";
 
-const PAUSED = "暫停營業";
-/** The fields of a place that its restaurant repeats. */
-const SHARED_FIELDS = ["name", "address", "lat", "lng", "phone"];
-
-const pick = (record, fields) => Object.fromEntries(fields.map((field) => [field, record[field]]));
-
-// A temporary closure lives in the hours text, so that the hours are still there when it ends.
-const hoursFrom = ({ hours, closure }, stored) => {
-    const text = hours ?? stored ?? "";
-    if (closure === "temporary") return closureOf(text) ? text : `${PAUSED}\n${text}`.trim();
-    const hasReopened = closure === "open" && hours === undefined && text.startsWith(PAUSED);
-    return hasReopened ? text.slice(PAUSED.length).trim() || null : hours;
+const groupBy = (items, keyOf) => {
+    const groups = new Groups();
+    for (const item of items) groups.add(keyOf(item), item);
+    return groups;
 };
 
-const fieldsFrom = (row, stored) => ({
-    ...pick(row, SHARED_FIELDS),
-    hours: hoursFrom(row, stored?.hours),
-    permanentlyClosed: row.closure && row.closure === "permanent",
-});
-
-const hoursDateOf = ({ now }, { hoursDate }) => (hoursDate <= now ? hoursDate : undefined);
-
-const confirmedAt = (plan, row) => new Date(hoursDateOf(plan, row) ?? plan.now).toISOString();
-
-const isOverruled = ({ claims }, { closure = "open" }, { placeId }) =>
-    closure !== "open" && claims.get(placeId)?.values.closure === "open";
-
-// Which fields of a place that we have a row may set.
-const fieldsToOffer = (plan, row, { match, stored, said, restaurant }) => {
-    const hasBetterHours = plan.isReadable(said.hours) && !plan.isReadable(stored.hours);
-    const gaps = ["address", "phone", "hours"].filter(
-        (field) => !stored[field] || (field === "hours" && hasBetterHours),
-    );
-    const closes = said.permanentlyClosed ? ["permanentlyClosed"] : [];
-    // A source that repeats itself does not undo what another has said since.
-    const news = match.link ? fieldsChangedSince(match.link, said) : Object.keys(said);
-    if (isOverruled(plan, row, stored)) return [];
-    if (plan.claims.has(stored.placeId)) return [...gaps, ...closes].filter((field) => news.includes(field));
-    if (match.link) return news;
-
-    if (dayOf(hoursDateOf(plan, row)) < dayOf(Date.parse(stored.hoursUpdatedAt))) return gaps;
-    const losesHours =
-        match.by !== "ownId" && row.sourceId && plan.isReadable(stored.hours) && !plan.isReadable(said.hours);
-    const status = ["permanentlyClosed", ...(losesHours ? [] : ["hours"])];
-    if (match.by === "ownId" && (restaurant || plan.kind === "places")) return news;
-    if (match.by === "name" && plan.kind !== "awards") return [...status, "address", "lat", "lng", "phone"];
-    return [...status, ...gaps];
+const isNew = (statement, own) => {
+    if (saysAnythingNew(statement, own) || findVanishing(own)) return true;
+    const knownKeys = new Set(own.flatMap(({ rowKeys }) => rowKeys));
+    return statement.rowKeys.some((rowKey) => !knownKeys.has(rowKey));
 };
 
-const updatePlace = (plan, row, found) => {
-    const { stored, said, restaurant } = found;
-    // An exported restaurant carries its own name and spot, which are no news about its place.
-    const isEcho = (field) =>
-        found.match.by === "ownId" && SHARED_FIELDS.includes(field) && restaurant?.[field] === said[field];
-    const offered = fieldsToOffer(plan, row, found).filter((field) => !isEcho(field));
-    const changes = plan.draft.changesTo(stored, pick(said, offered));
-    const isReconfirmed = said.hours === stored.hours && hoursDateOf(plan, row) > Date.parse(stored.hoursUpdatedAt);
-    const hasNewHours = "hours" in changes || "permanentlyClosed" in changes;
-    if (hasNewHours || isReconfirmed) changes.hoursUpdatedAt = confirmedAt(plan, row);
-    if (plan.draft.records.places.has(stored.placeId)) return plan.draft.update("places", stored, changes);
-    return hasNewHours ? plan.draft.create("places", { ...stored, ...changes }) : { ...stored, ...changes };
+// 1.0.0 did not record which file a row without an id came from. The first file to repeat the row is taken for it.
+const adoptUnnamed = (plan, stored, { placeId, source, sourceKind, rowKeys }) => {
+    const unnamed = stored.filter((statement) => statement.source === UNNAMED_SOURCE);
+    const isRepeated = unnamed.some((statement) => statement.rowKeys.some((rowKey) => rowKeys.includes(rowKey)));
+    if (!isRepeated || source !== plan.source) return;
+    for (const statement of unnamed) Object.assign(statement, { source, sourceKind });
+    plan.draft.whenKept(() => plan.directory.adoptedIds.push(placeId));
 };
 
-// With an outside provider, a restaurant's place is in no directory of ours, and its export says nothing of its status.
-const placeBehind = (restaurant) => ({
-    ...pick(restaurant, ["placeId", ...SHARED_FIELDS]),
-    hours: null,
-    permanentlyClosed: false,
-    hoursUpdatedAt: null,
-});
-
-const createPlace = (plan, row, said) => {
-    if (row.restaurantId && row.placeId && !row.closure && !row.hours) return placeBehind(row);
-    const hoursUpdatedAt = said.hours || said.permanentlyClosed ? confirmedAt(plan, row) : null;
-    return plan.draft.create("places", { ...said, placeId: row.placeId, hoursUpdatedAt });
+const listNewStatements = (plan, items, stored, place) => {
+    const bySource =
+        items.length === 1 ? [items] : groupBy(items, ({ values }) => readSource(plan, values).source).values();
+    const statements = [...bySource].map((rows) => toStatement(plan, rows, place));
+    if (stored.length === 0) return statements;
+    adoptUnnamed(plan, stored, statements[0]);
+    const own = groupBy(stored, sourceKey);
+    return statements.filter((statement) => isNew(statement, own.of(sourceKey(statement))));
 };
 
-const follow = ({ draft }, restaurant, before, after) => {
-    const changed = SHARED_FIELDS.filter((field) => before[field] !== after[field]);
-    const hasMoved = changed.includes("lat") || changed.includes("lng");
-    const moved = hasMoved ? { lat: after.lat, lng: after.lng, county: countyOf(after) ?? undefined } : {};
-    return draft.update("restaurants", restaurant, { ...pick(after, changed), ...moved }, { isQuiet: true });
+const givesStatus = ({ values: { hours, closure } }) => Boolean(hours || closure);
+
+// A restaurant at an outside provider has no place of ours until a row gives its status.
+const adoptRestaurant = ({ importId, storedAt }, restaurant) => {
+    const said = pickDiffering(toSaid(restaurant), BLANK, IDENTITY_FIELDS);
+    return {
+        ...CURATOR,
+        placeId: restaurant.placeId,
+        said,
+        observedAt: Date.parse(restaurant.updatedAt),
+        storedAt,
+        importId,
+    };
+};
+
+const noteKept = (item, after, said) => {
+    const now = toSaid(after);
+    const kept = pickDiffering(said, now);
+    for (const [field, to] of Object.entries(kept)) noteChange(item, { field, from: now[field], to, isApplied: false });
+    const isCurators = (field) => after.correctedFields.includes(field);
+    warnOfCuratorFields(item, Object.keys(kept).filter(isCurators));
+    if (kept.hours && !isCurators("hours")) warn(item, isReadable(kept.hours) ? "keptHours" : "keptReadableHours");
+    if (kept.closure?.state === "open" && !isCurators("closure")) warn(item, "keptClosed");
+};
+
+const noteChanges = ({ draft }, item, before, after) => {
+    const from = { ...toSaid(before), hoursUpdatedAt: before.hoursUpdatedAt ?? null };
+    const changed = pickDiffering({ ...toSaid(after), hoursUpdatedAt: after.hoursUpdatedAt }, from, Object.keys(from));
+    for (const [field, to] of Object.entries(changed)) {
+        if (field !== "hoursUpdatedAt" || !("hours" in changed))
+            noteChange(item, { field, from: from[field], to, isApplied: true });
+        draft.countChange("places", { isNew: false });
+    }
+    const move = changed.spot && describeMove(before, after);
+    if (move) item.warnings.push(move);
+};
+
+const resolveRows = (plan, item, items, restaurants) => {
+    const { directory, draft } = plan;
+    const before = directory.find(item.placeId);
+    const [placeless] = before ? [] : restaurants;
+    const isExportOfPlaceless = plan.isExport && item.values.restaurantId && !before;
+    if ((placeless || isExportOfPlaceless) && !items.some(givesStatus)) return undefined;
+
+    const stored = directory.listStatements(item.placeId);
+    const added = listNewStatements(plan, items, stored, before ?? placeless);
+    if (added.length === 0) return before;
+    const [{ said }] = added;
+    if (placeless) added.push(adoptRestaurant(plan, placeless));
+    const after = resolvePlace([...stored, ...added]);
+    if (!after) throw refusal("noSpotNoPlace");
+
+    if (before ?? placeless) {
+        noteChanges(plan, item, before ?? placeless, after);
+        noteKept(item, after, plan.isExport ? said : readSaid(item.values));
+    } else {
+        draft.countChange("places", { isNew: true });
+    }
+    draft.whenKept(() => directory.add(added, after));
+    return after;
+};
+
+const warnOfEarlierRow = (item, earlier, place) => {
+    const { closure = "open", hours } = item.values;
+    if (closure !== "open" && earlier.values.closure === "open") {
+        warn(item, "samePlaceInBusiness", { row: earlier.number });
+    } else if (hours && hours !== place?.hours && !item.values.fromVideo && isReadable(hours)) {
+        warn(item, "samePlaceOtherHours", { row: earlier.number });
+    }
 };
 
 /**
- * Stages a row's place, new or changed, and the change to the restaurants that are there.
+ * Stages what a file says of a row's place, all at its first accepted row.
  * @param {import("./plan.js").Plan} plan
  * @param {import("../rows.js").Item} item
- * @returns {{ place: object, restaurant?: object, match?: import("./findPlace.js").Match, earlierRow?: number }}
+ * @param {{ isLeftAlone?: boolean }} [options] Whether the row may say nothing of the place
+ * @returns {{ place?: object, restaurants: object[], earlierRow?: number }} The place, unless only a restaurant stands
+ *     there, and the restaurants there, as they will be
  */
-export const stagePlace = (plan, item) => {
-    const { draft, claims, sources, index } = plan;
-    const row = item.values;
-    const match = findPlace(plan, row, (reason) => item.warnings.push(reason));
-    const there = plan.restaurantsAt.of(match?.placeId).map((id) => draft.records.restaurants.get(id));
-    const own =
-        plan.kind === "places"
-            ? undefined
-            : row.restaurantId
-              ? there.find(({ id }) => id === row.restaurantId)
-              : there[0];
-    const stored = match && (draft.records.places.get(match.placeId) ?? placeBehind(there[0]));
-    const said = fieldsFrom(row, stored);
-    const place = match
-        ? updatePlace(plan, row, { match, stored, said, restaurant: own })
-        : createPlace(plan, row, said);
-    const followers = there.map((restaurant) => follow(plan, restaurant, stored, place));
-    const earlierRow = claims.get(place.placeId)?.number;
-
-    if (isOverruled(plan, row, place)) {
-        item.warnings.push(
-            `Row ${earlierRow} is the same place and says that it is in business, so it was not closed.`,
-        );
-    } else if (earlierRow && said.hours && said.hours !== place.hours && plan.isReadable(said.hours)) {
-        item.warnings.push(`Row ${earlierRow} is the same place with other hours, and those were kept.`);
-    }
+export const stagePlace = (plan, item, { isLeftAlone = false } = {}) => {
+    const { directory, draft, firstItems } = plan;
+    const { placeId, match } = item;
+    const there = plan.restaurantsAt.of(placeId).map((id) => draft.records.restaurants.get(id));
+    const earlier = firstItems.get(placeId);
+    const before = directory.find(placeId);
+    if (earlier) warnOfEarlierRow(item, earlier, before);
+    const items = plan.itemsByPlace.of(placeId);
+    const saysNothing = earlier || isLeftAlone || (items.length === 1 && match.isRepeat);
+    const place = saysNothing ? before : resolveRows(plan, item, items, there);
+    const restaurants =
+        place === before ? there : there.map((each) => ({ ...each, ...followPlace(each, before, place) }));
 
     draft.whenKept(() => {
-        const { placeId } = place;
-        item.isLinked = !earlierRow && (match?.by === "name" || match?.by === "likeness");
-        if (!earlierRow) claims.set(placeId, item);
-        if (place.name !== stored?.name || place.lat !== stored.lat) index.add(place, plan.matchesLoosely);
-        if (match?.by !== "ownId" && draft.records.places.has(placeId))
-            sources.remember(sources.identify(row), placeId, said);
+        if (earlier || isLeftAlone) return;
+        firstItems.set(placeId, item);
+        item.isLinked = match.by === "name" && (Boolean(before) || there.length > 0);
+        for (const restaurant of restaurants) draft.records.restaurants.set(restaurant.id, restaurant);
     });
-    item.detail = place.address || `${place.lat}, ${place.lng}`;
-    return { place, restaurant: followers[there.indexOf(own)], match, earlierRow };
+    const { address, lat, lng } = place ?? there[0] ?? item.values;
+    item.spot = { lat, lng };
+    item.detail = address || `${lat}, ${lng}`;
+    return { place, restaurants, earlierRow: earlier?.number };
 };
 
-/**
- * Points out a row that only repeats an earlier one.
- * @param {import("../rows.js").Item} item
- * @param {number} [earlierRow]
- */
-export const noteRepeat = ({ warnings }, earlierRow) => {
-    if (earlierRow && warnings.length === 0) warnings.push(`It is the same place as row ${earlierRow}.`);
+/** Points out a row that only repeats an earlier one. */
+export const warnOfRepeat = (item, earlierRow) => {
+    if (earlierRow && item.warnings.length === 0) warn(item, "samePlace", { row: earlierRow });
 };

@@ -1,59 +1,92 @@
 import { COUNTY_LABELS } from "../../../../core/src/labels.js";
-import { RowRefusal } from "../errors.js";
-import { countyAt, countyOf } from "../../places/county.js";
-import { publishing } from "./publishing.js";
+import { pickDiffering, toSaid } from "../../facts/fields.js";
+import { findCounty, setApartFromPlace } from "../../facts/followPlaces.js";
+import { countyAt } from "../../places/county.js";
+import { nameKey } from "../../places/names.js";
+import { noteChange, refusal, warn, warnOfCuratorFields } from "./problems.js";
+import { decidePublished } from "./publishing.js";
+import { listSetApart, readSaid } from "./rowFacts.js";
 import { stagePlace } from "./stagePlace.js";
 
-const countyFor = ({ counties }, spot) => {
-    const county = counties.length === 1 ? counties[0] : countyOf(spot);
-    if (county && (counties.length === 0 || counties.includes(county))) return county;
-    const names = counties.map((each) => COUNTY_LABELS[each].en).join(" or ");
-    throw new RowRefusal(
-        names
-            ? `The county could be ${names}, and the coordinates are in neither.`
-            : "The coordinates are at sea or abroad. Check them, or add the county.",
-    );
+const chooseCounty = ({ counties }, place) => {
+    const county = findCounty(place);
+    if (counties.length > 1 && !counties.includes(county)) {
+        throw refusal("countyInNeither", { first: COUNTY_LABELS[counties[0]], second: COUNTY_LABELS[counties[1]] });
+    }
+    if (!county && counties.length === 0) throw refusal("countyUnknown");
+    return county ?? counties[0];
 };
 
-const createRestaurant = (plan, { values: row, warnings }, { place, match }) => {
-    const priceLevel = row.priceLevel ?? plan.options.price;
-    if (!priceLevel)
-        throw new RowRefusal(
-            "The price is missing. Fill in a price column, or give a price for rows that lack one (--price).",
-        );
-    const own = match?.by === "ownId" ? row : {};
-    const spot = { address: own.address ?? place.address, lat: own.lat ?? place.lat, lng: own.lng ?? place.lng };
+const takeFromPlace = (item, place) => {
+    const { name, address, lat, lng, phone } = place;
+    // Diners may search for the name that the video or the award list gave.
+    const hasOtherName = item.listing.name !== name && item.listing.key !== nameKey(name);
+    const otherNames = hasOtherName ? [item.values.name] : [];
+    return { name, address, lat, lng, phone, county: chooseCounty(item.values, place), otherNames };
+};
+
+// An exported restaurant comes back with what a curator had set apart.
+const takeFromExport = ({ values: row, placeId }, place) => {
+    const { name, address = "", lat = place?.lat, lng = place?.lng, phone = null } = row;
+    const county = row.counties.length === 1 ? row.counties[0] : chooseCounty(row, { address, lat, lng });
+    const restaurant = { placeId, name, address, lat, lng, phone, county, correctedFields: [] };
+    return { ...setApartFromPlace(restaurant, place), otherNames: [] };
+};
+
+const warnOfStrayPin = (item, restaurant) => {
+    const actual = countyAt(restaurant);
+    if (actual === restaurant.county) return;
+    const county = COUNTY_LABELS[restaurant.county];
+    if (actual) warn(item, "pinInOtherCounty", { county, actual: COUNTY_LABELS[actual] });
+    else warn(item, "pinAtSea", { county });
+};
+
+const createRestaurant = (plan, item, { place, restaurants }) => {
+    const { options, kind } = plan;
+    const row = item.values;
+    const priceLevel = row.priceLevel ?? options.price;
+    if (!priceLevel) throw refusal("priceMissing");
     const restaurant = plan.draft.create("restaurants", {
-        ...spot,
+        ...(plan.isExport && row.restaurantId
+            ? takeFromExport(item, place)
+            : takeFromPlace(item, place ?? restaurants[0])),
         id: row.restaurantId,
-        placeId: place.placeId,
-        name: row.name,
-        phone: own.phone ?? place.phone,
-        county: countyFor(row, spot),
-        cuisine: row.cuisine ?? plan.options.cuisine ?? "other",
+        placeId: item.placeId,
+        nameEn: row.nameEn,
+        imageUrl: row.imageUrl,
+        cuisine: row.cuisine ?? options.cuisine ?? row.cuisineInName ?? "other",
         priceLevel,
-        published: publishing(plan, row.published),
+        published: decidePublished(plan, item, { cell: row.published }),
+        awardOnly: row.awardOnly ?? (plan.isExport && plan.columns.awardOnly ? null : kind === "awards"),
+        publishesWithEdition: kind === "awards" && row.published !== false,
     });
-    const actual = countyAt(spot);
-    if (actual !== restaurant.county) {
-        const where = actual ? `in ${COUNTY_LABELS[actual].en}` : "at sea or abroad";
-        warnings.push(
-            `The row says ${COUNTY_LABELS[restaurant.county].en}, but its coordinates are ${where}. Check the pin.`,
-        );
-    }
-    plan.draft.whenKept(() => plan.restaurantsAt.add(place.placeId, restaurant.id));
+    warnOfStrayPin(item, restaurant);
+    plan.draft.whenKept(() => plan.restaurantsAt.add(item.placeId, restaurant.id));
     return restaurant;
 };
 
-const updateRestaurant = (plan, { values: row }, { restaurant, match, earlierRow }) => {
+const noteKeptApart = (item, restaurant) => {
+    const now = toSaid(restaurant);
+    const kept = pickDiffering(readSaid(item.values), now, listSetApart(restaurant));
+    for (const [field, to] of Object.entries(kept)) noteChange(item, { field, from: now[field], to, isApplied: false });
+    warnOfCuratorFields(item, Object.keys(kept));
+};
+
+const updateRestaurant = (plan, item, restaurant, earlierRow) => {
+    const row = item.values;
+    const isOwnRow = plan.isExport && row.restaurantId === restaurant.id;
+    if (isOwnRow) noteKeptApart(item, restaurant);
     // An award list knows a cuisine less well than the list that brought the restaurant, and "other" says nothing.
-    const mayReplace =
-        restaurant.cuisine === "other" || (!earlierRow && (plan.kind !== "awards" || match.by === "ownId"));
+    const mayReplaceCuisine = restaurant.cuisine === "other" || (!earlierRow && (plan.kind !== "awards" || isOwnRow));
+    // A pin that the row moves takes its county along, so only an edited county cell counts.
+    const [county] = isOwnRow && row.counties.length === 1 ? row.counties : [];
+    const isCountyEdited = county !== plan.draft.records.restaurants.get(restaurant.id).county;
     return plan.draft.update("restaurants", restaurant, {
-        cuisine: mayReplace && row.cuisine !== "other" ? row.cuisine : undefined,
-        priceLevel: earlierRow ? undefined : row.priceLevel,
-        county: match.by === "ownId" && row.counties.length === 1 ? row.counties[0] : undefined,
-        published: publishing(plan, row.published),
+        cuisine: mayReplaceCuisine && row.cuisine !== "other" ? row.cuisine : undefined,
+        ...(!earlierRow && { priceLevel: row.priceLevel, nameEn: row.nameEn, imageUrl: row.imageUrl }),
+        county: isCountyEdited ? county : undefined,
+        awardOnly: isOwnRow ? row.awardOnly : undefined,
+        published: decidePublished(plan, item, { cell: row.published, stored: restaurant }),
     });
 };
 
@@ -61,11 +94,20 @@ const updateRestaurant = (plan, { values: row }, { restaurant, match, earlierRow
  * Stages a row's place and its restaurant.
  * @param {import("./plan.js").Plan} plan
  * @param {import("../rows.js").Item} item
+ * @param {{ isLeftAlone?: boolean }} [options] Whether the row may change neither
  * @returns {{ restaurant: object, earlierRow?: number }} With the number of an earlier row for the same place
  */
-export const stageRestaurant = (plan, item) => {
-    const staged = stagePlace(plan, item);
-    const restaurant = (staged.restaurant ? updateRestaurant : createRestaurant)(plan, item, staged);
+export const stageRestaurant = (plan, item, { isLeftAlone = false } = {}) => {
+    const staged = stagePlace(plan, item, { isLeftAlone });
+    const { restaurants, earlierRow } = staged;
+    const { restaurantId } = item.values;
+    const ownId = plan.findRestaurant(restaurantId)?.id;
+    const stored = restaurantId ? restaurants.find(({ id }) => id === ownId) : restaurants[0];
+    const restaurant = !stored
+        ? createRestaurant(plan, item, staged)
+        : isLeftAlone
+          ? stored
+          : updateRestaurant(plan, item, stored, earlierRow);
     item.restaurantId = restaurant.id;
-    return { restaurant, earlierRow: staged.earlierRow };
+    return { restaurant, earlierRow };
 };

@@ -18,8 +18,8 @@ const runInChild = (message) =>
             killSignal: "SIGKILL",
         });
         // All that is known of a job that cannot start, as when an upgrade is replacing its files.
-        let lastWords = "";
-        child.stderr.setEncoding("utf8").on("data", (text) => (lastWords = (lastWords + text).slice(-LOGGED_LENGTH)));
+        let stderrTail = "";
+        child.stderr.setEncoding("utf8").on("data", (text) => (stderrTail = (stderrTail + text).slice(-LOGGED_LENGTH)));
         child.on("message", ({ result, failure }) => {
             if (!failure) return resolve(result);
             reject(failure.status ? Refusal.from(failure) : Object.assign(new Error(failure.message), failure));
@@ -27,7 +27,7 @@ const runInChild = (message) =>
         child.on("error", reject);
         child.on("close", (code, signal) => {
             const overLimit = tooLarge(problem("jobTooLarge"));
-            reject(signal ? overLimit : new Error(`The job ended with code ${code}: ${lastWords}`));
+            reject(signal ? overLimit : new Error(`The job ended with code ${code}: ${stderrTail}`));
         });
         child.send(message);
     });

@@ -1,8 +1,8 @@
 import { openDatabase } from "../db/open.js";
 import { exportCsv } from "../export/exportCsv.js";
-import { importFile } from "./importFile.js";
+import { importFile } from "../import/importFile.js";
 
-// The process that `jobs.js` starts: one message in, one out.
+// The process that `runner.js` starts: one message in, one out.
 
 const JOBS = { import: importFile, export: exportCsv };
 

@@ -1,0 +1,97 @@
+import { randomUUID } from "node:crypto";
+import { TAIWAN_BOUNDS } from "../../../../core/src/geo.js";
+import { fillsGapsOnly } from "../../facts/resolve.js";
+import { attempt } from "../rows.js";
+import { describeCandidates, findLikelyPlace, findNeighbours, findSurePlace } from "./findPlace.js";
+import { Listing } from "./placeIndex.js";
+import { checkOrRefuse, refusal, warn } from "./problems.js";
+import { assignRowKeys, readDate, readSaid, readSource } from "./rowFacts.js";
+
+const indexPlaces = ({ draft: { records }, directory, index, matchesLoosely }) => {
+    const winnerIds = new Set([...records.awardEntries.values()].map(({ restaurantId }) => restaurantId));
+    for (const place of directory.placeRows.values()) {
+        const isOnlyMentioned = directory.statementRows.of(place.placeId).every(fillsGapsOnly);
+        index.add(new Listing(place, matchesLoosely || isOnlyMentioned));
+    }
+    for (const restaurant of records.restaurants.values()) {
+        const place = directory.placeRows.get(restaurant.placeId);
+        const isWinner = winnerIds.has(restaurant.id);
+        const isListed = ["name", "lat", "lng"].every((field) => place?.[field] === restaurant[field]);
+        const names = [
+            (!isListed || (isWinner && !matchesLoosely)) && restaurant.name,
+            restaurant.nameEn,
+            ...restaurant.otherNames,
+        ];
+        for (const name of names.filter(Boolean))
+            index.add(new Listing({ ...restaurant, name }, matchesLoosely || isWinner));
+    }
+};
+
+// Most of a daily file is word for word what its source said last time.
+const findRepeated = (plan, { rowKey, values }) => {
+    const { own } = plan.directory.findByRowKey(rowKey);
+    if (own.length === 0 || values.placeId || values.restaurantId) return undefined;
+    const said = JSON.stringify(readSaid(values));
+    return own.find((row) => row.said === said && row.sourceKind === readSource(plan, values).sourceKind);
+};
+
+const checkPlaceFields = ({ placeId, name, address, phone, hours, closedUntil, lat, lng }) => {
+    const spot = { lat: lat ?? TAIWAN_BOUNDS.south, lng: lng ?? TAIWAN_BOUNDS.west };
+    checkOrRefuse("places", { placeId, name, address, phone, hours, closedUntil, ...spot });
+};
+
+const assign = (plan, item, match) => {
+    item.match = match;
+    item.placeId = match.placeId;
+    plan.itemsByPlace.add(match.placeId, item);
+};
+
+const matchSurely = (plan, item) => {
+    const repeated = findRepeated(plan, item);
+    if (repeated) {
+        const isLatest = plan.directory.statementRows
+            .of(repeated.placeId)
+            .every((row) => row.source !== repeated.source || row.storedAt <= repeated.storedAt);
+        const isRepeat = isLatest && repeated.observedAt === readDate(plan, item.values);
+        return assign(plan, item, { placeId: repeated.placeId, by: "rowKey", isRepeat });
+    }
+    checkPlaceFields(item.values);
+    const match = findSurePlace(plan, item);
+    if (match) assign(plan, item, match);
+};
+
+const addPlace = (plan, item) => {
+    const neighbours = findNeighbours(plan, item);
+    if (neighbours.length > 0) warn(item, "sharesContact", { candidates: describeCandidates(neighbours) });
+    assign(plan, item, { placeId: item.values.placeId ?? randomUUID() });
+    item.listing.placeId = item.placeId;
+    plan.index.add(item.listing);
+};
+
+const matchOrAdd = (plan, item) => {
+    const match = findLikelyPlace(plan, item);
+    if (match?.placeId) return assign(plan, item, match);
+    const candidates = match && describeCandidates(match.candidates);
+    if (item.values.lat === undefined) {
+        // A winner is kept without a place.
+        if (plan.kind === "awards") return (item.candidates = candidates);
+        throw candidates.length > 0 ? refusal("noSpotSeveralPlaces", { candidates }) : refusal("noSpotNoPlace");
+    }
+    if (candidates && plan.kind === "awards") throw refusal("winnerCouldBe", { candidates });
+    if (candidates) warn(item, "linkedToNone", { candidates });
+    return addPlace(plan, item);
+};
+
+/**
+ * Gives each item its `placeId` and `match`, or refuses it. The sure matches are made first, so that a guess never
+ * takes a place that another row certainly is.
+ * @param {import("./plan.js").Plan} plan
+ * @param {import("../rows.js").Item[]} items
+ */
+export const matchPlaces = (plan, items) => {
+    indexPlaces(plan);
+    for (const item of items) item.listing = new Listing(item.values, plan.matchesLoosely);
+    assignRowKeys(items);
+    for (const item of items) attempt(item, () => matchSurely(plan, item));
+    for (const item of items) if (!item.refusal && !item.match) attempt(item, () => matchOrAdd(plan, item));
+};
