@@ -1,10 +1,7 @@
 import { metresBetween } from "../../../core/src/geo.js";
-import { oneAtATime } from "../../../core/src/oneAtATime.js";
 import { doorKey } from "../addresses/doorKey.js";
 import { inBatches, inPages, inSnapshot } from "../db/batches.js";
 import { nameLikeness } from "../places/names.js";
-import { findListed } from "../records/list.js";
-import { wordsOf } from "../records/search.js";
 
 const NEAR_METRES = 30;
 // A little over NEAR_METRES, in both directions, anywhere in Taiwan.
@@ -13,15 +10,21 @@ const NEAR_DEGREES = 0.00032;
 const SAME_DOOR_METRES = 1000;
 // Hundreds of shops can share a market's pin. In the order of their names, each is compared with the last few.
 const MAX_COMPARED = 60;
+// Less than this is a letter or two that names share by chance.
+const TELLING_LIKENESS = 0.2;
 
 const readRestaurants = (db) =>
     inSnapshot(db, async (snapshot) => {
-        const restaurants = [];
+        const restaurants = new Map();
         const query = snapshot.selectFrom("restaurants").select(["id", "name", "address", "lat", "lng", "searchText"]);
         for await (const rows of inPages(query, "id")) {
-            for (const row of rows) restaurants.push({ ...row, door: doorKey(row.address) });
+            for (const row of rows) restaurants.set(row.id, { ...row, door: doorKey(row.address), editionIds: [] });
         }
-        return restaurants.sort((a, b) => (a.name < b.name ? -1 : Number(a.name > b.name)));
+        const entries = snapshot.selectFrom("awardEntries").select(["id", "restaurantId", "editionId"]);
+        for await (const rows of inPages(entries, "id")) {
+            for (const { restaurantId, editionId } of rows) restaurants.get(restaurantId).editionIds.push(editionId);
+        }
+        return [...restaurants.values()].sort((a, b) => (a.name < b.name ? -1 : Number(a.name > b.name)));
     });
 
 const toCell = ({ lat, lng }, north = 0, east = 0) =>
@@ -31,7 +34,28 @@ const listCellsAround = (point) => [-1, 0, 1].flatMap((north) => [-1, 0, 1].map(
 
 const areTogether = (a, b) => metresBetween(a, b) <= (a.door && a.door === b.door ? SAME_DOOR_METRES : NEAR_METRES);
 
-const findTwins = async (db) => {
+const hasChinese = ({ name }) => /\p{Script=Han}/u.test(name);
+
+// A name and its translation have no likeness. They come from different lists, since a list names a shop once.
+const mayBeTranslation = (a, b) =>
+    hasChinese(a) !== hasChinese(b) && !a.editionIds.some((id) => b.editionIds.includes(id));
+
+const rank = ({ restaurants, likeness }) =>
+    likeness >= TELLING_LIKENESS ? 1 + likeness : Number(mayBeTranslation(...restaurants));
+
+const sortLikeliestFirst = (pairs) =>
+    pairs
+        .map((pair) => ({ pair, order: rank(pair) }))
+        .sort((a, b) => b.order - a.order || a.pair.metres - b.pair.metres)
+        .map(({ pair }) => pair);
+
+/**
+ * The pairs of restaurants at one door or within 30 m: those with like names first, then a Chinese name beside a
+ * foreign one, then the rest, each from the nearest.
+ * @param {import("kysely").Kysely} db
+ * @returns {Promise<{ restaurants: object[], likeness: number, metres: number }[]>}
+ */
+export const findTwins = async (db) => {
     const pairs = [];
     // By cell and by door.
     const earlier = new Map();
@@ -59,38 +83,5 @@ const findTwins = async (db) => {
             }
         }
     }
-    return pairs.sort((a, b) => b.likeness - a.likeness || a.metres - b.metres);
-};
-
-/**
- * Makes `listTwins({q, limit, offset})`: the pairs of restaurants at one door or within 30 m, as `{items, total}`, the
- * likeliest twins first. They are found once for a version of the database.
- * @param {import("../app.js").Context} context
- */
-export const twinsList = ({ db, currentVersion }) => {
-    const inTurn = oneAtATime();
-    let found = {};
-
-    const readPairs = async () => {
-        const { stamp, epoch } = await currentVersion();
-        if (found.stamp !== stamp || found.epoch !== epoch) found = { stamp, epoch, pairs: await findTwins(db) };
-        return found.pairs;
-    };
-
-    return async ({ q, limit, offset }) => {
-        const words = wordsOf(q);
-        const matching = (await inTurn(readPairs)).filter(({ restaurants }) =>
-            words.every((word) => restaurants.some(({ searchText }) => searchText.includes(word))),
-        );
-        const page = matching.slice(offset, offset + limit);
-        const listed = await findListed(
-            db,
-            "restaurants",
-            page.flatMap(({ restaurants }) => restaurants.map(({ id }) => id)),
-        );
-        const items = page
-            .map((pair) => ({ ...pair, restaurants: pair.restaurants.map(({ id }) => listed.get(id)) }))
-            .filter(({ restaurants }) => restaurants.every(Boolean));
-        return { items, total: matching.length };
-    };
+    return sortLikeliestFirst(pairs);
 };

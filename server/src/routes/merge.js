@@ -3,7 +3,7 @@ import { id } from "../../../core/src/fields.js";
 import { readPathId } from "../http/pathId.js";
 import { LIST_QUERY } from "../http/queries.js";
 import { mergeRestaurants } from "../merge/mergeRestaurants.js";
-import { twinsList } from "../merge/twins.js";
+import { twinsList } from "../merge/twinsList.js";
 import { forApi, KINDS } from "../records/kinds.js";
 import { write } from "../records/write.js";
 

@@ -109,6 +109,8 @@ test("twins are the pairs at one door or within 30 m, by likeness of name", asyn
     const [first, second] = [await at("春風樓", 0), await at("春風樓 Spring Breeze", 29)];
     await at("冰果室", -10);
     await at("春風樓", 100);
+    await at("冬雪", 500);
+    await at("Winter Snow", 520);
     await at("秋月麵店", 1000, "台北市大安區測試路2段8號");
     await at("秋月麵店", 1200, "106臺北市大安區測試路二段8號1樓");
     await at("秋月麵店", 9000, "台北市北投區測試路2段8號");
@@ -116,9 +118,9 @@ test("twins are the pairs at one door or within 30 m, by likeness of name", asyn
     const list = async (query = "") => (await server.curator.get(encodeURI(`/curator/restaurant-twins?${query}`))).body;
     assert.deepEqual(
         (await list()).items.map(({ metres }) => metres),
-        [200, 29, 10],
+        [200, 29, 20, 10],
     );
     assert.equal((await list("q=冰果")).total, 1);
     await merge(server, second, first);
-    assert.equal((await list()).total, 2);
+    assert.equal((await list()).total, 3);
 });

@@ -10,6 +10,7 @@ import { showToast } from "../../../components/molecules/Toast/Toast";
 import { useConnection } from "../../../data/useConnection";
 import Choices from "../../components/Choices";
 import ErrorBanner from "../../components/ErrorBanner";
+import PinPicker from "../../components/PinPicker/PinPicker";
 import RecordLine from "../../components/RecordLine";
 import { useStyles } from "../../components/styles";
 import { useWrite } from "../../queries";
@@ -17,7 +18,6 @@ import { act, recordPathOf } from "../../requests";
 import { useOpenForm } from "../../useOpenForm";
 import { coordinatesProblem, pointOf } from "../../values";
 import { optionText, problemText, readFieldProblems } from "../../wording";
-import MapPicker from "../Form/controls/MapPicker";
 import Candidates from "./Candidates";
 
 const KIND = "unplacedWinners";
@@ -110,7 +110,14 @@ const WinnerForm = ({ winner, startPrice, onPriceChosen, onPlaced }) => {
                     autoComplete="off"
                 />
             </FormField>
-            <MapPicker label={winner.name} value={coordinates} onChange={setCoordinates} disabled={placing.isPending} />
+            <PinPicker
+                address={address}
+                county={winner.county}
+                label={winner.name}
+                value={coordinates}
+                onChange={setCoordinates}
+                disabled={placing.isPending}
+            />
             <ErrorBanner error={placing.error} />
             <Button
                 title={t("placeWinner.submit")}
