@@ -21,7 +21,7 @@ const ProductCards = ({ product }) => {
         <View style={styles.cards}>
             <SectionCard>
                 <ProductImage url={product.imageUrl} size="large" />
-                <AppText variant="display" selectable>
+                <AppText role="heading" aria-level={2} variant="display" selectable>
                     {product.name}
                 </AppText>
                 <IconRow icon="storefront-outline" variant="body" color="text">

@@ -30,7 +30,7 @@ const ProductDetail = ({ navigation, route }) => {
     const toList = { title: t("browse"), onPress: () => navigation.popTo("Tabs", { screen: "Products" }) };
 
     return (
-        <Screen header={<Header title={title} onBack={goBack} actions={share} />}>
+        <Screen header={<Header title={t("title")} onBack={goBack} actions={share} />}>
             {phase === "ready" && <ProductCards product={product} />}
             {phase === "removed" && <EmptyState icon="basket-outline" message={t("removed")} action={toList} />}
             {(phase === "loading" || phase === "unavailable") && <CatalogueWait phase={phase} onRetry={refresh} />}

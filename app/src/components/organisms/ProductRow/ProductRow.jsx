@@ -24,7 +24,9 @@ const ProductRow = ({ product, onPress, ...rest }) => {
             onPress={() => onPress(product)}
             {...rest}
         >
-            <AppText variant="subtitle">{product.name}</AppText>
+            <AppText variant="subtitle" style={styles.name}>
+                {product.name}
+            </AppText>
             <AppText variant="caption" color="muted">
                 {[chain, price].filter(Boolean).join(" · ")}
             </AppText>

@@ -2,5 +2,12 @@ import { StyleSheet } from "react-native";
 import { spacing } from "../../../theme/theme";
 
 export const styles = StyleSheet.create({
-    source: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md, rowGap: spacing.xxs },
+    name: { marginTop: spacing.xxs },
+    source: {
+        marginBottom: spacing.xxs,
+        flexDirection: "row",
+        flexWrap: "wrap",
+        columnGap: spacing.md,
+        rowGap: spacing.xxs,
+    },
 });

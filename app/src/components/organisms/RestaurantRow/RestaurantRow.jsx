@@ -61,7 +61,7 @@ const RestaurantRow = ({
             {...rest}
         >
             <View style={styles.top}>
-                <AppText variant="subtitle" numberOfLines={2} style={styles.name}>
+                <AppText variant="subtitle" numberOfLines={3} style={styles.name}>
                     {number ? `${number} ${name}` : name}
                 </AppText>
                 {distance && (
@@ -70,11 +70,13 @@ const RestaurantRow = ({
                     </AppText>
                 )}
             </View>
-            <AppText variant="caption" color="muted" numberOfLines={2}>
+            <AppText variant="caption" color="muted">
                 {[t(`common:cuisine.${cuisine}`), priceSigns(priceLevel), area].join(" · ")}
             </AppText>
             <View style={styles.status}>
-                <StatusLine status={status} now={now} at={at} isPending={isPending} />
+                <View style={styles.statusLine}>
+                    <StatusLine status={status} now={now} at={at} isPending={isPending} />
+                </View>
                 {at === null && distance && closesBeforeArrival(status, now, distance.walkMinutes) && (
                     <AppText variant="caption" weight="semibold" color="warning">
                         {t("closesBeforeArrival")}

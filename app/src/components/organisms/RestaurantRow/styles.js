@@ -11,4 +11,5 @@ export const styles = StyleSheet.create({
         columnGap: spacing.xs,
         rowGap: spacing.hair,
     },
+    statusLine: { maxWidth: "100%" },
 });
