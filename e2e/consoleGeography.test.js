@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { importAddresses } from "../server/src/addresses/importAddresses.js";
+import { createStandIn } from "../server/src/places/standIn.js";
 import { doorsFile } from "../server/test/addresses/support.js";
 import { browserTest, startApp } from "./support/app.js";
 import { openConsole, storedRecords } from "./support/console.js";
@@ -37,4 +38,28 @@ browserTest("an address places the pin, opens the map on its district, or is poi
     await ui.rows.first().waitFor();
     const [{ lat, lng }] = await storedRecords(app, "places");
     assert.deepEqual([lat, lng], [25.03, 121.55]);
+});
+
+browserTest("the console links restaurants to the places service, and a curator settles the unsure", async (t) => {
+    const listing = (placeId, name, lat) => ({ placeId, name, lat, lng: 121.5, address: "", openNow: true });
+    const records = [listing("a", "Harbour Noodles", 25.0002), listing("b", "Hill Dumplings", 25.104)];
+    const app = await startApp(t, { provider: createStandIn({ records }) });
+    const placeIds = [];
+    for (const [name, lat] of Object.entries({ "Harbour Noodles": 25, "Hill Dumplings": 25.1 })) {
+        const { placeId } = await app.create("places", { name, lat, lng: 121.5, hours: null });
+        placeIds.push((await app.create("restaurants", { name, lat, lng: 121.5, placeId })).placeId);
+    }
+    const { page, ui } = await openConsole(app);
+    await ui.press(/^Places service/);
+    await ui.press("Find and link");
+    await ui.see("2 of 2: 1 linked, 1 unsure, 0 not found");
+    await ui.see("445 m away");
+    await assertAccessible(page);
+
+    await ui.press("Link to Hill Dumplings");
+    await ui.see("No match is waiting for you");
+    await ui.choose("Linked");
+    await ui.see("1–2 of 2");
+    const { body } = await app.diner.post("/status", { placeIds });
+    assert.deepEqual([body[0].state, body[1].state], ["open", "open"]);
 });

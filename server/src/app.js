@@ -26,6 +26,7 @@ import importRoutes from "./routes/imports.js";
 import listRoutes from "./routes/lists.js";
 import mergeRoutes from "./routes/merge.js";
 import placeRoutes from "./routes/places.js";
+import providerLinkRoutes from "./routes/providerLinks.js";
 import recordRoutes from "./routes/records.js";
 import reportRoutes from "./routes/reports.js";
 import serviceRoutes from "./routes/service.js";
@@ -39,6 +40,7 @@ const WRITE_WAIT_MS = REQUEST_TIMEOUT_MS - 2000;
 
 const ROUTES = [
     placeRoutes,
+    providerLinkRoutes,
     serviceRoutes,
     authRoutes,
     catalogueRoutes,

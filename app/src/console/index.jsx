@@ -11,6 +11,7 @@ import ConsoleList from "./screens/List";
 import ConsoleNeedsHours from "./screens/NeedsHours";
 import ConsoleMerge from "./screens/Merge";
 import ConsolePlaceWinner from "./screens/PlaceWinner";
+import ConsoleProviderLinks from "./screens/ProviderLinks";
 import Gate from "./Gate";
 
 addConsoleTexts();
@@ -39,6 +40,7 @@ const Console = () => {
             <Stack.Screen name="ConsoleList" component={ConsoleList} />
             <Stack.Screen name="ConsoleForm" component={ConsoleForm} />
             <Stack.Screen name="ConsoleNeedsHours" component={ConsoleNeedsHours} />
+            <Stack.Screen name="ConsoleProviderLinks" component={ConsoleProviderLinks} />
             <Stack.Screen name="ConsoleImport" component={ConsoleImport} />
             <Stack.Screen name="ConsoleMerge" component={ConsoleMerge} />
             <Stack.Screen name="ConsoleBin" component={ConsoleBin} />

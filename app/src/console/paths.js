@@ -5,6 +5,7 @@ export const CONSOLE_LINKING = {
     screens: {
         ConsoleHome: "",
         ConsoleNeedsHours: "needs-hours",
+        ConsoleProviderLinks: "places-service",
         ConsoleImport: "import",
         ConsoleMerge: "merge",
         ConsoleBin: "bin",

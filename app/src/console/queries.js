@@ -41,17 +41,20 @@ export const recallRecord = (kind, id) => queryClient.getQueryData(recordKey(kin
 /** Forgets all that the curator has read. */
 export const forgetRecords = () => queryClient.removeQueries({ queryKey: [ROOT] });
 
+/** Reads the console's lists and the diner's catalogue and statuses again. */
+export const refreshAfterWrite = () => {
+    queryClient.invalidateQueries({ queryKey: [ROOT] });
+    refreshCatalogue();
+    forgetStatuses();
+};
+
 /**
- * A write, after which the console's lists and the diner's catalogue and statuses are read again. That follows a
- * failure too, since a request that timed out may still have been carried out.
+ * A write, after which all is read again. That follows a failure too, since a request that timed out may still have
+ * been carried out.
  * @param {(input: unknown) => Promise<unknown>} write
  */
 export const useWrite = (write) =>
     useMutation({
         mutationFn: write,
-        onSettled: () => {
-            queryClient.invalidateQueries({ queryKey: [ROOT] });
-            refreshCatalogue();
-            forgetStatuses();
-        },
+        onSettled: refreshAfterWrite,
     });

@@ -9,6 +9,7 @@ import addExportCommand from "./export.js";
 import addImportCommand from "./import.js";
 import addGeographyImports from "./importGeography.js";
 import addImportsCommand from "./imports.js";
+import addPlacesCommand from "./places.js";
 import addServeCommand from "./serve.js";
 import addStatsCommand from "./stats.js";
 
@@ -20,6 +21,7 @@ const COMMANDS = [
     addGeographyImports,
     addImportsCommand,
     addExportCommand,
+    addPlacesCommand,
     addBackupCommands,
     addStatsCommand,
 ];

@@ -1,7 +1,10 @@
 import * as z from "zod";
 import { OPEN_STATES } from "../../../core/src/enums.js";
 import { REQUEST_TIMEOUT_MS, STATUS_TTL_MS } from "../../../core/src/limits.js";
+import { problem } from "../../../core/src/problems.js";
+import { placeId as placeIdSchema } from "../../../core/src/records.js";
 import { unavailable } from "../errors.js";
+import { hoursFromStructure } from "../hours/structured.js";
 import { batchCache } from "../status/batchCache.js";
 
 /** Short of the app's own limit, so that the app gets an answer. */
@@ -15,7 +18,10 @@ const HOURS_ANSWER = z.object({
     openNow: z.boolean().nullish(),
     state: z.enum(OPEN_STATES).nullish(),
     permanentlyClosed: z.boolean().nullish(),
-    hours: z.string().nullish(),
+    hours: z
+        .unknown()
+        .transform((hours) => (hours ? hoursFromStructure(hours) : undefined))
+        .optional(),
     todayHours: z.string().nullish(),
     weeklyHours: z.array(z.string()).length(7).nullish(),
     hoursUpdatedAt: z.iso.datetime({ offset: true }).nullish(),
@@ -31,35 +37,51 @@ const FOUND_PLACE = z.object({
     address: z.string().default(""),
 });
 
-const REPLIES = { hours: z.array(HOURS_ANSWER), search: z.array(FOUND_PLACE) };
+const hasStorableId = ({ placeId }) => placeIdSchema.safeParse(placeId).success;
 
-// A provider may ignore the signal, so the wait ends whether or not its work does.
-const withTimeLimit = (work) => {
+const REPLIES = {
+    hours: z.array(HOURS_ANSWER),
+    search: z.array(FOUND_PLACE).transform((found) => found.filter(hasStorableId)),
+};
+
+/**
+ * Calls a provider's `search` or `hours`, and checks its reply. A provider may ignore its signal, so the wait ends
+ * whether or not its work does.
+ * @param {{ search: Function, hours: Function }} provider
+ * @param {"search" | "hours"} method
+ * @param {string | string[]} argument
+ * @param {{ signal?: AbortSignal, timeLimitMs?: number, near?: { lat: number, lng: number } }} [options]
+ */
+export const askProvider = async (provider, method, argument, options = {}) => {
+    const { signal: stopSignal, timeLimitMs = PROVIDER_TIMEOUT_MS, ...hints } = options;
     const controller = new AbortController();
-    let timer;
-    const timeUp = new Promise((_resolve, reject) => {
-        timer = setTimeout(() => {
-            reject(new Error(`No answer within ${PROVIDER_TIMEOUT_MS} ms`));
-            controller.abort();
-        }, PROVIDER_TIMEOUT_MS);
-    });
-    return Promise.race([work(controller.signal), timeUp]).finally(() => clearTimeout(timer));
+    const { signal } = controller;
+    const stop = () => controller.abort(stopSignal.reason);
+    const timer = setTimeout(() => controller.abort(new Error(`No answer within ${timeLimitMs} ms`)), timeLimitMs);
+    const aborted = new Promise((_resolve, reject) => signal.addEventListener("abort", () => reject(signal.reason)));
+    stopSignal?.addEventListener("abort", stop);
+    try {
+        return REPLIES[method].parse(await Promise.race([provider[method](argument, { ...hints, signal }), aborted]));
+    } finally {
+        clearTimeout(timer);
+        stopSignal?.removeEventListener("abort", stop);
+    }
 };
 
 /**
  * A provider that is not ours, with its replies checked, cut off when slow, and kept for 15 minutes.
  * @param {{ search: Function, hours: Function }} provider
  * @param {{ clock: () => number, log: import("fastify").FastifyBaseLogger }} options
- * @returns {import("./provider.js").Places}
+ * @returns {Pick<import("./provider.js").Places, "search" | "hours">}
  */
 export const outsidePlaces = (provider, { clock, log }) => {
     const ask = async (method, argument) => {
         try {
-            return REPLIES[method].parse(await withTimeLimit(async (signal) => provider[method](argument, { signal })));
+            return await askProvider(provider, method, argument);
         } catch (error) {
             // Not the error itself: an HTTP client's holds the request, with the operator's key.
             log.error({ method, cause: error?.message }, "The places provider failed");
-            throw unavailable("The places service is unavailable. Try again shortly");
+            throw unavailable(problem("providerUnavailable"));
         }
     };
 

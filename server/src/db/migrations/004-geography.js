@@ -37,4 +37,5 @@ export const up = async ({ schema }) => {
         .addColumn("candidates", "text")
         .addColumn("checkedAt", "bigint", required)
         .execute();
+    await schema.createIndex("providerLinks_providerPlaceId").on("providerLinks").column("providerPlaceId").execute();
 };

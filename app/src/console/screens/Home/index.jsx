@@ -31,6 +31,12 @@ const ConsoleHome = ({ navigation }) => {
                     onPress={() => navigation.navigate("ConsoleNeedsHours")}
                 />
                 <SettingsRow
+                    icon="link-outline"
+                    title={t("geography:links.title")}
+                    help={t("geography:links.help")}
+                    onPress={() => navigation.navigate("ConsoleProviderLinks")}
+                />
+                <SettingsRow
                     icon="swap-vertical-outline"
                     title={t("transfer.title")}
                     help={t("transfer.help")}
