@@ -72,6 +72,8 @@ export default defineConfig([
         rules: forbidImports(["node:*", "react*", "**/server/**", "**/app/**"]),
     },
     { files: ["server/src/**"], rules: forbidImports(["@foodmap/*", "**/app/src/**"]) },
+    // An export writes the importer's formats, so the importer knows nothing of exports.
+    { files: ["server/src/import/**"], rules: forbidImports(["@foodmap/*", "**/app/src/**", "**/export/**"]) },
     {
         files: APP_FILES,
         extends: [expo],

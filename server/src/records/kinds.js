@@ -88,6 +88,7 @@ export const KINDS = {
         searched: ["name", "address", "categoryLabel", "dish"],
     }),
     products: describe("products", {
+        serverFields: ["createdAt"],
         privateFields: ["correctedFields"],
         references: { channelId: "channels" },
         searched: ["name", "releaseMonth"],

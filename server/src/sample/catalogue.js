@@ -121,7 +121,7 @@ const makeAwardEntries = ({ random, size, record }, shops, editions) => {
     );
 };
 
-const makeProducts = ({ random, size, record, daysAgo }, channels) =>
+const makeProducts = ({ random, size, record, updatedAt, daysAgo }, channels) =>
     times(size * PER_RESTAURANT.products, (index) => {
         const flavour = random.pick(words.PRODUCT_FLAVOURS);
         return record({
@@ -133,6 +133,7 @@ const makeProducts = ({ random, size, record, daysAgo }, channels) =>
             releaseMonth: daysAgo(random.below(540)).slice(0, 7),
             quote: fill(random.pick(words.QUOTES), { flavour }),
             videoUrl: `https://example.com/videos/product-${index + 1}`,
+            createdAt: updatedAt,
             published: true,
         });
     });

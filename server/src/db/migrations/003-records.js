@@ -11,6 +11,7 @@ const NEW_COLUMNS = [
     ["restaurants", "publishesWithEdition", "smallint", startingAs(0)],
     ["recommendations", "startSeconds", "integer"],
     ["editions", "guide", "text"],
+    ["products", "createdAt", "bigint"],
 ];
 
 const NEW_TABLES = {
@@ -114,5 +115,9 @@ export const up = async (db) => {
     for (const [table, column] of NEW_INDEXES) {
         await db.schema.createIndex(`${table}_${column}`).on(table).column(column).execute();
     }
+    await db
+        .updateTable("products")
+        .set((eb) => ({ createdAt: eb.ref("updatedAt") }))
+        .execute();
     await markAwardOnly(db);
 };
