@@ -23,7 +23,7 @@ browserTest("the needs-hours list leads to the form that sets hours, or closes a
     await ui.rows.first().getByText("Award winner").waitFor();
     await assertAccessible(page);
 
-    await ui.press(/^Winner/);
+    await ui.press("Edit place");
     await ui.fill({ "Opening hours (optional)": "看老闆心情" });
     await ui.see("could not be read");
     await ui.fill({ "Opening hours (optional)": "24小時" });
@@ -34,7 +34,7 @@ browserTest("the needs-hours list leads to the form that sets hours, or closes a
     await ui.press("Save");
     await ui.see("1–1 of 1");
 
-    await ui.press(/^Another/);
+    await ui.press("Edit place");
     await ui.flip("Permanently closed");
     await ui.press("Save");
     await ui.see("Every published restaurant has its hours");

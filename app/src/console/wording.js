@@ -1,10 +1,12 @@
 import { PROBLEM_MESSAGES } from "@foodmap/core/problems";
 import en from "../i18n/en/console";
 import enGeography from "../i18n/en/geography";
+import enHoursQueue from "../i18n/en/hoursQueue";
 import i18n from "../i18n/i18n";
 import { priceBand, priceSigns } from "../i18n/filterText";
 import zh from "../i18n/zh/console";
 import zhGeography from "../i18n/zh/geography";
+import zhHoursQueue from "../i18n/zh/hoursQueue";
 import zhProblems from "../i18n/zh/problems";
 
 /** Adds the console's texts, which diners never download. */
@@ -12,6 +14,8 @@ export const addConsoleTexts = () => {
     for (const [language, texts] of Object.entries({ en, zh })) i18n.addResourceBundle(language, "console", texts);
     i18n.addResourceBundle("en", "geography", enGeography);
     i18n.addResourceBundle("zh", "geography", zhGeography);
+    i18n.addResourceBundle("en", "hoursQueue", enHoursQueue);
+    i18n.addResourceBundle("zh", "hoursQueue", zhHoursQueue);
     i18n.addResourceBundle("en", "problems", PROBLEM_MESSAGES);
     i18n.addResourceBundle("zh", "problems", zhProblems);
 };

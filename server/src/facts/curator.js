@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { noSuchRecord } from "../errors.js";
 import { findRecord, findRecords } from "../records/read.js";
 import { storeRecords } from "../records/store.js";
+import { clearReports } from "../reports/store.js";
 import { BLANK, pickDiffering, toSaid } from "./fields.js";
 import { listFacts } from "./history.js";
 import { FACT_FIELDS } from "./resolve.js";
@@ -18,6 +19,7 @@ export const addCuratorStatement = async (writing, placeId, said) => {
     if (Object.keys(said).length > 0) {
         await addStatements(writing, [{ ...CURATOR, placeId, said, observedAt: writing.stamp }]);
     }
+    if (["hours", "closure", "checked"].some((field) => field in said)) await clearReports(writing.db, placeId);
     return findRecord(writing.db, "places", placeId);
 };
 

@@ -1,7 +1,8 @@
 import * as z from "zod";
-import { instant } from "../../../core/src/fields.js";
+import { instant, text } from "../../../core/src/fields.js";
+import { MAX_HOURS_LENGTH } from "../../../core/src/limits.js";
 import { placeId } from "../../../core/src/records.js";
-import { confirmHours, listPlaceFacts } from "../facts/curator.js";
+import { confirmHours, listPlaceFacts, saveCuratorHours } from "../facts/curator.js";
 import { FACT_FIELDS } from "../facts/resolve.js";
 import { readPathId } from "../http/pathId.js";
 import { existingRecord } from "../records/edits.js";
@@ -29,6 +30,13 @@ const CONFIRM = {
     response: { 200: KINDS.places.apiSchema },
 };
 
+const HOURS = {
+    tags: ["places"],
+    summary: "Set a place's hours alone, as of now",
+    body: z.object({ hours: text(MAX_HOURS_LENGTH) }),
+    response: { 200: KINDS.places.apiSchema },
+};
+
 const factRoutes = async (app, context) => {
     app.get("/curator/places/:id/facts", { schema: FACTS }, async (request) => {
         const place = await existingRecord(context.db, "places", readPathId(request, placeId));
@@ -38,6 +46,11 @@ const factRoutes = async (app, context) => {
     app.post("/curator/places/:id/confirm-hours", { schema: CONFIRM }, async (request) => {
         const id = readPathId(request, placeId);
         return forApi("places", await write(context, (writing) => confirmHours(writing, id)));
+    });
+
+    app.put("/curator/places/:id/hours", { schema: HOURS }, async (request) => {
+        const id = readPathId(request, placeId);
+        return forApi("places", await write(context, (writing) => saveCuratorHours(writing, id, request.body)));
     });
 };
 

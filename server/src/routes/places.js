@@ -1,17 +1,17 @@
 import { constants } from "node:zlib";
 import * as z from "zod";
 import { OPEN_STATES } from "../../../core/src/enums.js";
-import { failsWith, instant, optionalText, orNull } from "../../../core/src/fields.js";
+import { choice, failsWith, instant, optionalText, orNull } from "../../../core/src/fields.js";
 import { MAX_HOURS_LENGTH, STATUS_BATCH_SIZE } from "../../../core/src/limits.js";
 import { dayOf } from "../../../core/src/taipeiTime.js";
 import { statusOf } from "../hours/evaluate.js";
 import { describeTableEnd, loadCalendar } from "../hours/calendar.js";
 import { parseHours } from "../hours/parse.js";
 import { PUBLIC } from "../http/access.js";
-import { LIST_QUERY } from "../http/queries.js";
+import { LIST_QUERY, optionalParameter } from "../http/queries.js";
 import { openPlaces } from "../places/provider.js";
 import { wordsOf } from "../records/search.js";
-import { needsHoursList } from "../status/needsHours.js";
+import { hoursQueue, QUEUE_REASONS } from "../status/hoursQueue.js";
 import { statusReplies } from "../status/replies.js";
 
 const HOURS = z.object({
@@ -66,8 +66,8 @@ const PREVIEW = {
 };
 
 const NEEDS_HOURS = {
-    summary: "Published restaurants whose status is unknown, winners first",
-    querystring: LIST_QUERY,
+    summary: "Restaurants whose hours are reported, in conflict, unknown or old, winners first",
+    querystring: LIST_QUERY.extend({ reason: optionalParameter(choice(QUEUE_REASONS).optional()) }),
 };
 
 const placeRoutes = async (app, context) => {
@@ -77,7 +77,7 @@ const placeRoutes = async (app, context) => {
     if (tableEnd) app.log.warn(tableEnd);
     const places = await openPlaces(context, app.log);
     const replyFor = statusReplies({ ...context, places, calendar });
-    const listNeedingHours = needsHoursList({ ...context, places, calendar });
+    const listNeedingHours = hoursQueue({ ...context, places, calendar });
 
     app.post("/status", { config: PUBLIC, schema: STATUS, compress: QUICKLY }, async (request, reply) => {
         const body = await replyFor(request.body.placeIds);

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { brotliDecompressSync, gunzipSync } from "node:zlib";
 import { MINUTE_MS } from "../../../core/src/taipeiTime.js";
-import { testClock, testServer } from "../support/server.js";
+import { testServer } from "../support/server.js";
 
 const seconds = (iso) => Date.parse(iso) / 1000;
 
@@ -126,39 +126,4 @@ test("the preview reads a text at an instant, or now, and refuses one that is to
     assert.equal((await preview({ text: "" })).body.state, "unknown");
     assert.ok((await preview({ text: "1".repeat(2001) })).body.fields.text);
     assert.ok((await preview({ text: "11:00-14:00", at: "noon" })).body.fields.at);
-});
-
-test("needs-hours lists published restaurants of unknown status, winners first, until they get hours", async (t) => {
-    const { create, update, curator } = await testServer(t);
-    const add = async (name, placeFields, published = true) => {
-        const place = await create("places", placeFields);
-        return { place, restaurant: await create("restaurants", { name, placeId: place.placeId, published }) };
-    };
-    await add("Known", { hours: "11:00-21:00" });
-    await add("Gone", { hours: null, permanentlyClosed: true });
-    await add("Draft", { hours: null }, false);
-    await add("Blank", { hours: null });
-    await create("restaurants", { name: "Absent from the directory" });
-    const winner = await add("臺南 winner", { hours: "請電洽" });
-    await create("awardEntries", { restaurantId: winner.restaurant.id });
-
-    const list = async (query = "") => {
-        const { items, total } = (await curator.get(`/curator/needs-hours?${query}`)).body;
-        return [total, ...items.map(({ name, isWinner }) => (isWinner ? `${name}!` : name))];
-    };
-    assert.deepEqual(await list(), [3, "臺南 winner!", "Absent from the directory", "Blank"]);
-    assert.deepEqual(await list("limit=1&offset=2"), [3, "Blank"]);
-    assert.deepEqual(await list(`q=${encodeURIComponent("台南")}`), [1, "臺南 winner!"]);
-    await update("places", winner.place, { hours: "11:00-21:00" });
-    assert.deepEqual(await list(), [2, "Absent from the directory", "Blank"]);
-});
-
-test("needs-hours follows the clock, for hours that are known on some days only", async (t) => {
-    const { create, curator, clock } = await testServer(t, { clock: testClock("2026-03-04T23:59:00+08:00") });
-    const { placeId } = await create("places", { hours: "週三 11:00-21:00\n週四 未知" });
-    await create("restaurants", { placeId });
-    const total = async () => (await curator.get("/curator/needs-hours")).body.total;
-    assert.equal(await total(), 0);
-    clock.advance(MINUTE_MS);
-    assert.equal(await total(), 1);
 });

@@ -35,8 +35,15 @@ const Pager = ({ offset, total, onTurn }) => {
  * @param {(item: object) => string} props.keyOf
  * @param {(item: object) => React.ReactNode} props.renderCard
  * @param {object} props.empty Props for the `EmptyState` of a list that nothing narrows
+ * @param {boolean} [props.isOneColumn] Even on a wide screen
  */
-const PagedCards = ({ list: { query, isNarrowed, offset, turnPage }, keyOf, renderCard, empty }) => {
+const PagedCards = ({
+    list: { query, isNarrowed, offset, turnPage },
+    keyOf,
+    renderCard,
+    empty,
+    isOneColumn = false,
+}) => {
     const styles = useStyles();
     const { t } = useTranslation("console");
     const { isWide } = useLayout();
@@ -51,7 +58,11 @@ const PagedCards = ({ list: { query, isNarrowed, offset, turnPage }, keyOf, rend
             {error?.kind !== "offline" && <ErrorBanner error={error} onRetry={refetch} />}
             <View role="list" style={styles.grid}>
                 {data.items.map((item) => (
-                    <View key={keyOf(item)} role="listitem" style={[styles.cell, isWide && styles.halfCell]}>
+                    <View
+                        key={keyOf(item)}
+                        role="listitem"
+                        style={[styles.cell, isWide && !isOneColumn && styles.halfCell]}
+                    >
                         {renderCard(item)}
                     </View>
                 ))}

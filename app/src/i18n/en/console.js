@@ -223,7 +223,7 @@ export default {
     },
     needsHours: {
         title: "Needs hours",
-        help: "Published restaurants whose status is unknown, winners first",
+        help: "Hours that are reported, in conflict, unknown or old",
         empty: "Every published restaurant has its hours",
     },
     transfer: {

@@ -213,7 +213,7 @@ export default {
     },
     needsHours: {
         title: "待補營業時間",
-        help: "已發布但營業狀態不明的餐廳，得獎店家優先",
+        help: "有人回報、不一致、不明或過舊的營業時間",
         empty: "已發布的餐廳都有營業時間了",
     },
     transfer: {

@@ -7,7 +7,7 @@ import FormField from "../../../components/molecules/FormField/FormField";
 import { problemText } from "../../wording";
 import Clash from "./Clash";
 import ChoiceControl from "./controls/ChoiceControl";
-import HoursPreview from "./controls/HoursPreview";
+import HoursPreview from "../../components/HoursPreview";
 import ImageUpload from "./controls/ImageUpload";
 import MapPicker from "./controls/MapPicker";
 import ReferenceControl from "./controls/ReferenceControl";
@@ -28,7 +28,9 @@ import { useStyles } from "./styles";
 
 // Any other type is typed as text.
 const CONTROLS = { choice: ChoiceControl, reference: ReferenceControl };
-const AIDS = { coordinates: MapPicker, hours: HoursPreview, image: ImageUpload };
+const HoursAid = ({ value, editor }) => !editor.values.permanentlyClosed && <HoursPreview hours={value} />;
+
+const AIDS = { coordinates: MapPicker, hours: HoursAid, image: ImageUpload };
 
 /**
  * One field of a record's form, drawn by its type.

@@ -1,46 +1,67 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { create } from "zustand";
 import AppText from "../../../components/atoms/AppText/AppText";
-import Tag from "../../../components/atoms/Tag/Tag";
-import ListCard from "../../../components/molecules/ListCard/ListCard";
 import ConsolePage from "../../components/ConsolePage";
 import PagedCards from "../../components/PagedCards";
-import RecordSummary from "../../components/RecordSummary";
 import SearchBox from "../../components/SearchBox";
-import { useStyles } from "../../components/styles";
-import { useOpenForm } from "../../useOpenForm";
 import { usePagedList } from "../../usePagedList";
+import HoursEntry from "./HoursEntry";
+import QueueCard from "./QueueCard";
 
-/** The published restaurants whose status is unknown, winners first. Each opens its place's form. */
+// Outside the screen, since the sign-in after a 401 takes the screen's place.
+const useTypedByPlace = create(() => ({}));
+
+const percent = ({ withStatus, total }) => Math.floor((100 * withStatus) / total);
+
+const Coverage = ({ coverage = {} }) => {
+    const { t } = useTranslation("hoursQueue");
+    return Object.entries(coverage)
+        .filter(([, { total }]) => total > 0)
+        .map(([group, counts]) => (
+            <AppText key={group} weight="bold">
+                {t(`coverage.${group}`, { ...counts, percent: percent(counts) })}
+            </AppText>
+        ));
+};
+
+/** The restaurants whose hours need a curator. One card at a time takes hours, and the next one follows by itself. */
 const ConsoleNeedsHours = () => {
-    const styles = useStyles();
-    const { t } = useTranslation("console");
-    const { open } = useOpenForm();
+    const { t } = useTranslation("hoursQueue");
     const list = usePagedList("/curator/needs-hours");
-    const { scrollRef, search, setSearch } = list;
+    const { scrollRef, search, setSearch, query } = list;
+    const [chosenId, setChosenId] = useState();
+    const typedByPlace = useTypedByPlace();
 
-    const renderCard = ({ restaurantId, placeId, isWinner, ...place }) => (
-        <ListCard icon="time-outline" onPress={() => open("places", placeId, { restaurantId })} style={styles.card}>
-            <RecordSummary kind="places" record={place} />
-            {isWinner && (
-                <View style={styles.tags}>
-                    <Tag icon="trophy" title={t("tags.winner")} />
-                </View>
+    const items = query.data?.items ?? [];
+    const current = items.find(({ restaurantId }) => restaurantId === chosenId) ?? items[0];
+    const goToNext = () => setChosenId(items[items.indexOf(current) + 1]?.restaurantId);
+
+    const renderCard = (item) => (
+        <QueueCard item={item} onChoose={item === current ? undefined : () => setChosenId(item.restaurantId)}>
+            {item === current && (
+                <HoursEntry
+                    item={item}
+                    text={typedByPlace[item.placeId] ?? ""}
+                    // While a search is being typed, the keys stay with its box.
+                    takesFocus={item.restaurantId === chosenId || search === ""}
+                    onChangeText={(text) => useTypedByPlace.setState({ [item.placeId]: text })}
+                    onDone={goToNext}
+                />
             )}
-        </ListCard>
+        </QueueCard>
     );
 
     return (
-        <ConsolePage title={t("needsHours.title")} scrollRef={scrollRef}>
-            <AppText variant="small" color="muted">
-                {t("needsHours.help")}
-            </AppText>
-            <SearchBox label={t("kinds.restaurants.search")} value={search} onChange={setSearch} />
+        <ConsolePage title={t("console:needsHours.title")} scrollRef={scrollRef}>
+            <Coverage coverage={query.data?.coverage} />
+            <SearchBox label={t("console:kinds.restaurants.search")} value={search} onChange={setSearch} />
             <PagedCards
+                isOneColumn
                 list={list}
                 keyOf={({ restaurantId }) => restaurantId}
                 renderCard={renderCard}
-                empty={{ icon: "checkmark-circle-outline", message: t("needsHours.empty") }}
+                empty={{ icon: "checkmark-circle-outline", message: t("console:needsHours.empty") }}
             />
         </ConsolePage>
     );

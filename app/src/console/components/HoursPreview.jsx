@@ -1,25 +1,26 @@
 import { MAX_HOURS_LENGTH } from "@foodmap/core/limits";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import AppText from "../../../../components/atoms/AppText/AppText";
-import Banner from "../../../../components/molecules/Banner/Banner";
-import SectionCard from "../../../../components/molecules/SectionCard/SectionCard";
-import StatusLine from "../../../../components/molecules/StatusLine/StatusLine";
-import WeeklyHours from "../../../../components/molecules/WeeklyHours/WeeklyHours";
-import ErrorBanner from "../../../components/ErrorBanner";
-import { previewHours } from "../../../requests";
-import { useDebounced } from "../../../../hooks/useDebounced";
-import { serverNow, useNow } from "../../../../data/clock";
+import AppText from "../../components/atoms/AppText/AppText";
+import Banner from "../../components/molecules/Banner/Banner";
+import SectionCard from "../../components/molecules/SectionCard/SectionCard";
+import StatusLine from "../../components/molecules/StatusLine/StatusLine";
+import WeeklyHours from "../../components/molecules/WeeklyHours/WeeklyHours";
+import ErrorBanner from "./ErrorBanner";
+import { previewHours } from "../requests";
+import { useDebounced } from "../../hooks/useDebounced";
+import { serverNow, useNow } from "../../data/clock";
 
 /**
  * How the server reads the hours that are being typed, as diners would see them.
- * @param {import("../Field").ControlProps} props
+ * @param {object} props
+ * @param {string} props.hours
  */
-const HoursPreview = ({ value, editor }) => {
+const HoursPreview = ({ hours }) => {
     const { t } = useTranslation("console");
     const now = useNow();
-    const text = useDebounced(value.trim());
-    const enabled = text !== "" && text.length <= MAX_HOURS_LENGTH && !editor.values.permanentlyClosed;
+    const text = useDebounced(hours.trim());
+    const enabled = text !== "" && text.length <= MAX_HOURS_LENGTH;
     const { data, error, refetch } = useQuery({
         queryKey: ["hoursPreview", text],
         queryFn: () => previewHours(text, serverNow()),

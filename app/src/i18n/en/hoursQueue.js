@@ -1,0 +1,33 @@
+export default {
+    coverage: {
+        pins: "{{percent}}% of pins have a status ({{withStatus}} of {{total}})",
+        winners: "{{percent}}% of winners have a status ({{withStatus}} of {{total}})",
+    },
+    reason: { reported: "Reported", conflict: "In conflict", unknown: "Unknown", old: "Old or undated" },
+    report: {
+        was_closed: "A diner found it closed",
+        was_open: "A diner found it open",
+        gone: "A diner says that it has closed for good",
+        moved: "A diner says that it has moved",
+        other_hours: "A diner saw other hours",
+    },
+    review: {
+        conflict: "{{source}} now says “{{value}}”. Curators set “{{ours}}”",
+        unreadable: "{{source}} has newer hours that cannot be read: “{{value}}”",
+        vanished: "{{source}} no longer lists it",
+    },
+    closure: { open: "In business", temporary: "Temporarily closed", moved: "Moved", permanent: "Permanently closed" },
+    nothing: "Nothing",
+    datedHours: "Hours as of {{date}}: {{hours}}",
+    undatedHours: "Undated hours: {{hours}}",
+    choose: "Enter hours",
+    lookUp: "Look it up",
+    editPlace: "Edit place",
+    label: "Opening hours",
+    help: "Paste them as the shop wrote them. Enter saves and goes to the next",
+    save: "Save",
+    stillRight: "Still right",
+    skip: "Skip",
+    saved: "Saved the hours of {{name}}",
+    confirmed: "Confirmed the hours of {{name}}",
+};

@@ -1,0 +1,33 @@
+export default {
+    coverage: {
+        pins: "{{percent}}% 的店家有營業狀態（{{withStatus}} / {{total}}）",
+        winners: "{{percent}}% 的得獎店家有營業狀態（{{withStatus}} / {{total}}）",
+    },
+    reason: { reported: "有人回報", conflict: "資料不一致", unknown: "時間不明", old: "過舊或沒有日期" },
+    report: {
+        was_closed: "有人到了發現沒開",
+        was_open: "有人發現其實有開",
+        gone: "有人回報已歇業",
+        moved: "有人回報已搬家",
+        other_hours: "有人看到不同的營業時間",
+    },
+    review: {
+        conflict: "{{source}} 現在寫「{{value}}」，編輯人員設定的是「{{ours}}」",
+        unreadable: "{{source}} 有較新但無法判讀的營業時間：「{{value}}」",
+        vanished: "{{source}} 已不再列出這家店",
+    },
+    closure: { open: "營業中", temporary: "暫停營業", moved: "已搬遷", permanent: "永久歇業" },
+    nothing: "空白",
+    datedHours: "{{date}} 的營業時間：{{hours}}",
+    undatedHours: "沒有日期的營業時間：{{hours}}",
+    choose: "填寫時間",
+    lookUp: "上網查詢",
+    editPlace: "編輯地點",
+    label: "營業時間",
+    help: "照店家的寫法貼上即可。按 Enter 儲存並前往下一家",
+    save: "儲存",
+    stillRight: "仍然正確",
+    skip: "略過",
+    saved: "已儲存「{{name}}」的營業時間",
+    confirmed: "已確認「{{name}}」的營業時間",
+};
