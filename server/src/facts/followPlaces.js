@@ -45,16 +45,16 @@ const isBlank = (value) => value === null || value === "";
  */
 export const setApartFromPlace = (input, place, stored) => {
     const restaurant = { ...input };
-    const wasApart = (field) =>
-        stored?.placeId === input.placeId && stored.correctedFields.includes(field) && stored[field] === input[field];
+    const isSamePlace = stored?.placeId === input.placeId;
+    const staysApart = (group) =>
+        isSamePlace && group.every((field) => stored.correctedFields.includes(field) && stored[field] === input[field]);
     for (const field of place ? ["address", "phone"] : []) {
-        const isCleared = stored?.placeId === input.placeId && (!isBlank(stored[field]) || wasApart(field));
+        const isCleared = isSamePlace && (!isBlank(stored[field]) || staysApart([field]));
         if (isBlank(input[field]) && !isCleared) restaurant[field] = place[field];
     }
     const shared = place && { ...place, county: findCounty(place) };
-    const isApart = (field) =>
-        wasApart(field) || (shared ? restaurant[field] !== shared[field] : !isBlank(restaurant[field]));
-    const apart = [...SHARED_GROUPS, ["county"]].filter((group) => group.some(isApart)).flat();
+    const differs = (field) => (shared ? restaurant[field] !== shared[field] : !isBlank(restaurant[field]));
+    const apart = [...SHARED_GROUPS, ["county"]].filter((group) => staysApart(group) || group.some(differs)).flat();
     const others = input.correctedFields.filter((field) => !SHARED_FIELDS.includes(field));
     return { ...restaurant, correctedFields: [...others, ...apart] };
 };

@@ -23,8 +23,8 @@ export const like = (record, expected) => Object.fromEntries(Object.keys(expecte
  * A test server, with `run(kind, content, options)` to import rows, text or bytes, and `all(kind)` to read records.
  * @param {import("node:test").TestContext} t
  */
-export const testImporter = async (t) => {
-    const server = await testServer(t);
+export const testImporter = async (t, serverOptions) => {
+    const server = await testServer(t, serverOptions);
     const run = (kind, content, { fileName = "list.csv", ...options } = {}) => {
         const bytes = Buffer.from(Array.isArray(content) ? csvOf(content) : content);
         return importFile(server, { kind, bytes, fileName, options });
