@@ -1,7 +1,17 @@
 import assert from "node:assert/strict";
 import { browserTest } from "./support/app.js";
-import { button, expectRows, expectText, northOf, rowLines, shown, startGuide, TAIPEI } from "./support/diner.js";
-import { assertAccessible, eventually } from "./support/page.js";
+import {
+    button,
+    expectRows,
+    expectText,
+    northOf,
+    rowLines,
+    shown,
+    startGuide,
+    TAINAN,
+    TAIPEI,
+} from "./support/diner.js";
+import { assertAccessible, eventually, VIEWPORTS } from "./support/page.js";
 
 const topRow = (page, testId) =>
     shown(page, testId).evaluateAll(
@@ -104,3 +114,44 @@ for (const colorScheme of ["light", "dark"]) {
         }
     });
 }
+
+browserTest("the list measures from the middle of a map that has left the diner, and says so", async (t) => {
+    const app = await startGuide(t);
+    await app.addShop("Home", northOf(TAIPEI, 100));
+    await app.addShop("Away", { ...TAINAN, county: "tainan" });
+    const { page } = await app.open("/", { position: TAIPEI, viewport: VIEWPORTS.desktop });
+    await expectRows(page, ["Home", "Away"]);
+    const note = page.getByText(/Distances from the map's centre/);
+    assert.equal(await note.count(), 0);
+
+    await shown(page, "restaurant-row").filter({ hasText: "Away" }).click();
+    await button(page, "Show on map").click();
+    await note.waitFor();
+    await expectRows(page, ["Away", "Home"]);
+    assert.doesNotMatch((await rowLines(page)).join(), /walk/);
+
+    await button(page, "Go to my location").click();
+    await expectRows(page, ["Home", "Away"]);
+    assert.equal(await note.count(), 0);
+});
+
+browserTest("a chosen time carries into Detail and Saved, which name it and can drop it", async (t) => {
+    const app = await startGuide(t);
+    await app.addShop("Dinner", { hours: "17:00-22:00" });
+    const { page } = await app.open("/", { position: TAIPEI });
+    await button(page, "Open at…").click();
+    await page.getByRole("radio", { name: "Fri" }).click();
+    await page.getByLabel("Exact time").fill("1845");
+    await button(page, "Apply").click();
+    await shown(page, "list-toggle").click();
+    await shown(page, "restaurant-row").click();
+    await expectText(shown(page, "restaurant-detail"), /Status at 18:45, Fri.*Open.*until 22:00/);
+
+    await button(page, "Save").click();
+    await button(page, "Back").click();
+    await page.getByRole("tab", { name: "Saved" }).click();
+    await expectText(shown(page, "chosen-time"), /18:45, Fri/);
+    await expectText(shown(page, "restaurant-row"), /Open.*until 22:00/);
+    await button(page, "Back to now").click();
+    await expectText(shown(page, "restaurant-row"), /Closed now/);
+});
