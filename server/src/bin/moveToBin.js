@@ -1,3 +1,4 @@
+import { readStatements } from "../facts/statements.js";
 import { KINDS } from "../records/kinds.js";
 import { findRecords } from "../records/read.js";
 import { CHILDREN, removeRecords } from "../records/remove.js";
@@ -18,7 +19,7 @@ const findTitles = async (db, kind, records) => {
  * records need one.
  * @param {import("../records/write.js").Writing} writing
  * @param {keyof typeof KINDS} kind
- * @param {object[]} records At least one
+ * @param {object[]} records At least one, and of places only one
  * @param {Partial<import("./store.js").BinContents>} [others] More to keep in the same item
  */
 export const moveToBin = async (writing, kind, records, others = {}) => {
@@ -28,6 +29,7 @@ export const moveToBin = async (writing, kind, records, others = {}) => {
     for (const child of CHILDREN[kind] ?? []) {
         contents.records[child.kind] = await findRecords(db, child.kind, ids, child.field);
     }
+    if (kind === "places") contents.statements = (await readStatements(db, ids)).of(ids[0]);
     await addItem(writing, { kind, titles: await findTitles(db, kind, records), contents });
     await removeRecords(writing, kind, ids);
 };

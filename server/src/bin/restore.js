@@ -5,6 +5,7 @@ import { KINDS } from "../records/kinds.js";
 import { findRecords } from "../records/read.js";
 import { saveRecords } from "../records/save.js";
 import { checkNameIsFree } from "../records/uniqueNames.js";
+import { catchUpWithPlaces, restorePlace } from "./restorePlace.js";
 import { readContents, replaceContents } from "./store.js";
 
 const MISSING_PARENT_CODES = {
@@ -62,18 +63,24 @@ const findOrphans = async (db, kind, records) => {
     return orphans;
 };
 
-const restoreRecords = async (writing, kind, binned) => {
+const saveRestored = async (writing, kind, records, { statements }) => {
+    if (kind === "places") return restorePlace(writing, statements);
+    if (kind === "restaurants") return saveRecords(writing, kind, await catchUpWithPlaces(writing.db, records));
+    // Another edition has been the latest meanwhile, and stays so.
+    return saveRecords(
+        writing,
+        kind,
+        records.map(({ isLatest, ...record }) => record),
+    );
+};
+
+const restoreRecords = async (writing, kind, contents) => {
     const { db } = writing;
-    const records = await withoutStored(db, kind, await followMerges(db, binned));
+    const records = await withoutStored(db, kind, await followMerges(db, contents.records[kind]));
     const orphans = await findOrphans(db, kind, records);
     const restorable = records.filter((record) => !orphans.has(record));
     for (const record of restorable) await checkNameIsFree(db, kind, record);
-    // Another edition has been the latest meanwhile, and stays so.
-    await saveRecords(
-        writing,
-        kind,
-        restorable.map(({ isLatest, ...record }) => record),
-    );
+    if (restorable.length > 0) await saveRestored(writing, kind, restorable, contents);
     return { count: restorable.length, orphans };
 };
 
@@ -90,7 +97,7 @@ export const restoreFromBin = async (writing, id) => {
     const [left, missingFields] = [{}, []];
     let restored = 0;
     for (const kind of Object.keys(KINDS).filter((each) => contents.records[each])) {
-        const { count, orphans } = await restoreRecords(writing, kind, contents.records[kind]);
+        const { count, orphans } = await restoreRecords(writing, kind, contents);
         if (kind === "restaurants" && contents.merge) await undoMerge(writing, contents.merge);
         restored += count;
         left[kind] = [...orphans.keys()];

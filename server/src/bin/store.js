@@ -7,6 +7,7 @@ import { holdsWord, wordsOf } from "../records/search.js";
 /**
  * @typedef {object} BinContents What one deletion took away.
  * @property {Record<string, object[]>} records By kind
+ * @property {import("../facts/statements.js").Statement[]} [statements] Of a place
  * @property {import("../merge/mergeRestaurants.js").Merge} [merge] When it was a merge
  */
 

@@ -7,6 +7,7 @@ import { findRecord, findRecords } from "../records/read.js";
 import { removeRecords } from "../records/remove.js";
 import { saveRecords } from "../records/save.js";
 import { combineFields } from "./combine.js";
+import { mergePlaces, planPlaceMerge } from "./mergePlaces.js";
 import { recordMerge } from "./survivors.js";
 
 /**
@@ -16,6 +17,7 @@ import { recordMerge } from "./survivors.js";
  * @property {Record<string, string[]>} movedIds By kind
  * @property {string[]} earlierIds The restaurants that had been merged into the loser
  * @property {{ before: object, after: object }} fields The survivor's
+ * @property {import("./mergePlaces.js").PlaceMerge} [place]
  */
 
 /** By kind, what a restaurant has only one of. Where both have one, the survivor's stays. */
@@ -63,7 +65,9 @@ export const mergeRestaurants = async (writing, id, intoId) => {
         awardEntries.map((entry) => entry.id),
     );
     const fields = { before: pickFields(survivor, Object.keys(after)), after };
-    const merge = { id, intoId, movedIds, fields, earlierIds: await recordMerge(db, id, intoId) };
+    const place = await planPlaceMerge(writing, loser);
+    const merge = { id, intoId, movedIds, fields, place, earlierIds: await recordMerge(db, id, intoId) };
     await moveToBin(writing, "restaurants", [loser], { records: { awardEntries }, merge });
+    if (place) await mergePlaces(writing, place, survivor.placeId);
     return findRecord(db, "restaurants", intoId);
 };

@@ -1,7 +1,14 @@
 import { metresBetween } from "../../../core/src/geo.js";
 import { doorKey } from "../addresses/doorKey.js";
 import { inBatches, inPages, inSnapshot } from "../db/batches.js";
+import { Groups } from "../groups.js";
 import { nameLikeness } from "../places/names.js";
+
+/**
+ * @typedef {object} Twins
+ * @property {Map<string, object>} restaurants By id
+ * @property {{ restaurants: object[], likeness: number, metres: number, rank: number }[]} pairs
+ */
 
 const NEAR_METRES = 30;
 // A little over NEAR_METRES, in both directions, anywhere in Taiwan.
@@ -13,22 +20,28 @@ const MAX_COMPARED = 60;
 // Less than this is a letter or two that names share by chance.
 const TELLING_LIKENESS = 0.2;
 
+const NO_TWINS = { restaurants: new Map(), pairs: [] };
+
 const readRestaurants = (db) =>
     inSnapshot(db, async (snapshot) => {
         const restaurants = new Map();
         const query = snapshot.selectFrom("restaurants").select(["id", "name", "address", "lat", "lng", "searchText"]);
         for await (const rows of inPages(query, "id")) {
-            for (const row of rows) restaurants.set(row.id, { ...row, door: doorKey(row.address), editionIds: [] });
+            for (const row of rows) restaurants.set(row.id, { ...row, editionIds: [] });
         }
         const entries = snapshot.selectFrom("awardEntries").select(["id", "restaurantId", "editionId"]);
         for await (const rows of inPages(entries, "id")) {
             for (const { restaurantId, editionId } of rows) restaurants.get(restaurantId).editionIds.push(editionId);
         }
-        return [...restaurants.values()].sort((a, b) => (a.name < b.name ? -1 : Number(a.name > b.name)));
+        return [...restaurants.values()];
     });
 
+const isUnchanged = (now, before) =>
+    ["searchText", "lat", "lng"].every((field) => now[field] === before?.[field]) &&
+    now.editionIds.join() === before.editionIds.join();
+
 const toCell = ({ lat, lng }, north = 0, east = 0) =>
-    `${Math.floor(lat / NEAR_DEGREES) + north} ${Math.floor(lng / NEAR_DEGREES) + east}`;
+    (Math.floor(lat / NEAR_DEGREES) + north) * 1_000_000 + Math.floor(lng / NEAR_DEGREES) + east;
 
 const listCellsAround = (point) => [-1, 0, 1].flatMap((north) => [-1, 0, 1].map((east) => toCell(point, north, east)));
 
@@ -40,48 +53,47 @@ const hasChinese = ({ name }) => /\p{Script=Han}/u.test(name);
 const mayBeTranslation = (a, b) =>
     hasChinese(a) !== hasChinese(b) && !a.editionIds.some((id) => b.editionIds.includes(id));
 
-const rank = ({ restaurants, likeness }) =>
-    likeness >= TELLING_LIKENESS ? 1 + likeness : Number(mayBeTranslation(...restaurants));
-
-const sortLikeliestFirst = (pairs) =>
-    pairs
-        .map((pair) => ({ pair, order: rank(pair) }))
-        .sort((a, b) => b.order - a.order || a.pair.metres - b.pair.metres)
-        .map(({ pair }) => pair);
+const toPair = (a, b) => {
+    const likeness = nameLikeness(a.name, b.name);
+    const rank = likeness >= TELLING_LIKENESS ? 1 + likeness : Number(mayBeTranslation(a, b));
+    return { restaurants: [a, b], likeness, metres: Math.round(metresBetween(a, b)), rank };
+};
 
 /**
  * The pairs of restaurants at one door or within 30 m: those with like names first, then a Chinese name beside a
  * foreign one, then the rest, each from the nearest.
  * @param {import("kysely").Kysely} db
- * @returns {Promise<{ restaurants: object[], likeness: number, metres: number }[]>}
+ * @param {Twins} [last] An earlier result. Only restaurants that have changed since are compared again
+ * @returns {Promise<Twins>}
  */
-export const findTwins = async (db) => {
-    const pairs = [];
-    // By cell and by door.
-    const earlier = new Map();
+export const findTwins = async (db, last = NO_TWINS) => {
+    const restaurants = new Map();
+    const byCellAndDoor = new Groups();
+    const add = (restaurant) => {
+        restaurants.set(restaurant.id, restaurant);
+        byCellAndDoor.add(toCell(restaurant), restaurant);
+        if (restaurant.door) byCellAndDoor.add(restaurant.door, restaurant);
+    };
+    const findAround = (restaurant) =>
+        [...listCellsAround(restaurant), restaurant.door]
+            .flatMap((key) => byCellAndDoor.of(key).slice(-MAX_COMPARED))
+            .filter((other) => areTogether(restaurant, other));
+
+    const changed = [];
     for await (const batch of inBatches(await readRestaurants(db))) {
-        for (const restaurant of batch) {
-            const doors = restaurant.door ? [restaurant.door] : [];
-            const around = [...listCellsAround(restaurant), ...doors].flatMap(
-                (key) =>
-                    earlier
-                        .get(key)
-                        ?.slice(-MAX_COMPARED)
-                        .filter((other) => areTogether(restaurant, other)) ?? [],
-            );
-            for (const other of new Set(around)) {
-                const likeness = nameLikeness(other.name, restaurant.name);
-                pairs.push({
-                    restaurants: [other, restaurant],
-                    likeness,
-                    metres: Math.round(metresBetween(other, restaurant)),
-                });
-            }
-            for (const key of [toCell(restaurant), ...doors]) {
-                if (!earlier.has(key)) earlier.set(key, []);
-                earlier.get(key).push(restaurant);
-            }
+        for (const row of batch) {
+            const before = last.restaurants.get(row.id);
+            if (isUnchanged(row, before)) add(before);
+            else changed.push({ ...row, door: doorKey(row.address) });
         }
     }
-    return sortLikeliestFirst(pairs);
+
+    const pairs = last.pairs.filter((pair) => pair.restaurants.every(({ id }) => restaurants.has(id)));
+    for await (const batch of inBatches(changed.sort((a, b) => (a.name > b.name) - (a.name < b.name)))) {
+        for (const restaurant of batch) {
+            for (const other of new Set(findAround(restaurant))) pairs.push(toPair(other, restaurant));
+            add(restaurant);
+        }
+    }
+    return { restaurants, pairs: pairs.sort((a, b) => b.rank - a.rank || a.metres - b.metres) };
 };

@@ -14,8 +14,9 @@ export const twinsList = ({ db, currentVersion }) => {
 
     const readPairs = async () => {
         const { stamp, epoch } = await currentVersion();
-        if (found.stamp !== stamp || found.epoch !== epoch) found = { stamp, epoch, pairs: await findTwins(db) };
-        return found.pairs;
+        if (found.stamp !== stamp || found.epoch !== epoch)
+            found = { stamp, epoch, twins: await findTwins(db, found.twins) };
+        return found.twins.pairs;
     };
 
     return async ({ q, limit, offset }) => {
@@ -30,7 +31,7 @@ export const twinsList = ({ db, currentVersion }) => {
             page.flatMap(({ restaurants }) => restaurants.map(({ id }) => id)),
         );
         const items = page
-            .map((pair) => ({ ...pair, restaurants: pair.restaurants.map(({ id }) => listed.get(id)) }))
+            .map(({ rank, ...pair }) => ({ ...pair, restaurants: pair.restaurants.map(({ id }) => listed.get(id)) }))
             .filter(({ restaurants }) => restaurants.every(Boolean));
         return { items, total: matching.length };
     };

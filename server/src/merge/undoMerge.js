@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import { findRecord, findRecords } from "../records/read.js";
 import { saveRecords } from "../records/save.js";
+import { splitPlaces } from "./mergePlaces.js";
 import { findSurvivors, forgetMerge } from "./survivors.js";
 
 const revertFields = async (writing, intoId, { before, after }) => {
@@ -15,7 +16,7 @@ const revertFields = async (writing, intoId, { before, after }) => {
  * @param {import("../records/write.js").Writing} writing
  * @param {import("./mergeRestaurants.js").Merge} merge
  */
-export const undoMerge = async (writing, { id, intoId, movedIds, earlierIds, fields }) => {
+export const undoMerge = async (writing, { id, intoId, movedIds, earlierIds, fields, place }) => {
     const { db } = writing;
     // The survivor may itself have been merged since.
     const holderId = (await findSurvivors(db, [id])).get(id);
@@ -28,5 +29,7 @@ export const undoMerge = async (writing, { id, intoId, movedIds, earlierIds, fie
         );
     }
     await revertFields(writing, intoId, fields);
+    const holder = holderId && (await findRecord(db, "restaurants", holderId));
+    if (place) await splitPlaces(writing, place, holder?.placeId);
     await forgetMerge(db, id, earlierIds);
 };

@@ -1,7 +1,8 @@
 import { checkRecord } from "../../../core/src/records.js";
 import { geocode, placesPin } from "../addresses/geocode.js";
 import { conflict, invalid, invalidField } from "../errors.js";
-import { countyOf } from "../places/county.js";
+import { findCounty } from "../facts/followPlaces.js";
+import { addStatements } from "../facts/savePlaces.js";
 import { publishImportedWinners } from "../records/actions.js";
 import { createRecord, existingRecord } from "../records/edits.js";
 import { pickFields } from "../records/kinds.js";
@@ -18,6 +19,8 @@ import { write } from "../records/write.js";
  * @property {number} [lng]
  * @property {number | null} priceLevel For a new restaurant, in place of the list's
  */
+
+const AWARD_LIST = { source: "unplaced winners", sourceKind: "awards" };
 
 /** An unplaced winner. Throws a `Refusal` when there is none, or it has been placed. */
 export const findUnplaced = async (db, id) => {
@@ -46,19 +49,27 @@ const locate = async (db, { county }, { address, lat, lng }) => {
     return { lat: found.lat, lng: found.lng };
 };
 
+// The curator gave only the address and the spot. The phone and the hours are the list's, and their age is unknown.
+const createPlace = async (writing, { name, phone, hours }, location) => {
+    const { placeId } = await createChecked(writing, "places", { name, ...location });
+    const said = { ...(phone && { phone }), ...(hours && { hours }) };
+    if (phone || hours) await addStatements(writing, [{ ...AWARD_LIST, placeId, said, observedAt: null }]);
+    return findRecord(writing.db, "places", placeId);
+};
+
 const findOrCreateRestaurant = async (writing, winner, { restaurantId, placeId, address, priceLevel }, spot) => {
     const { db } = writing;
     if (restaurantId) return findPicked(db, "restaurants", "restaurantId", restaurantId);
     const place = placeId
         ? await findPicked(db, "places", "placeId", placeId)
-        : await createChecked(writing, "places", { name: winner.name, phone: winner.phone, address, ...spot });
+        : await createPlace(writing, winner, { address, ...spot });
     const [atPlace] = await findRecords(db, "restaurants", [place.placeId], "placeId");
     return (
         atPlace ??
         createChecked(writing, "restaurants", {
             ...pickFields(place, ["placeId", "address", "lat", "lng", "phone"]),
             name: winner.name,
-            county: countyOf(place) ?? winner.county,
+            county: findCounty(place) ?? winner.county,
             cuisine: winner.cuisine ?? "other",
             priceLevel: priceLevel ?? winner.priceLevel,
             // Being award-only, it reaches diners only once its edition does.

@@ -43,6 +43,23 @@ test("a restaurant comes back with its recommendations, and one whose channel is
     assert.equal((await restore()).status, 404);
 });
 
+test("a restored place keeps its facts, and a restored restaurant is where its place now is", async (t) => {
+    const { curator, create, update, urlOf, sync } = await testServer(t);
+    const place = await create("places");
+    const facts = (await curator.get(`${urlOf("places", place)}/facts`)).body;
+    await curator.delete(urlOf("restaurants", await create("restaurants", { placeId: place.placeId })));
+    await curator.delete(urlOf("places", place));
+    await restoreLast(curator);
+    assert.deepEqual((await curator.get(`${urlOf("places", place)}/facts`)).body, facts);
+
+    await update("places", place, { address: "臺南市中西區測試路8號", lat: 22.99, lng: 120.2 });
+    await restoreLast(curator);
+    assert.deepEqual(
+        (await sync()).restaurants.map(({ lat, county }) => [lat, county]),
+        [[22.99, "tainan"]],
+    );
+});
+
 test("an edition's entries are deleted and restored together, and one that was made again stays single", async (t) => {
     const { curator, create, sync } = await testServer(t);
     const { id: editionId } = await create("editions");

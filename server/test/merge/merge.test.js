@@ -50,6 +50,42 @@ test("a merge moves what the survivor lacks, and restoring the loser undoes it",
     assert.deepEqual(withoutStamps(await sync()), withoutStamps(before));
 });
 
+for (const hasPlace of [true, false]) {
+    test(`a survivor ${hasPlace ? "with" : "without"} a place takes the loser's hours and reports, until it is restored`, async (t) => {
+        const server = await testServer(t);
+        const { create, curator, diner, sync } = server;
+        const at = async (place) =>
+            create("restaurants", {
+                name: place.name,
+                lat: place.lat,
+                placeId: (await create("places", place)).placeId,
+            });
+        const fields = { name: "春風樓", lat: 25.01 };
+        const survivor = await (hasPlace ? at({ ...fields, hours: null }) : create("restaurants", fields));
+        const loser = await at({ name: "Spring Breeze", lat: 25.02, hours: "24小時" });
+        await diner.post("/reports", { placeId: loser.placeId, kind: "was_closed" });
+        const read = async () => ({
+            states: (await diner.post("/status", { placeIds: [survivor.placeId, loser.placeId] })).body.map(
+                ({ state }) => state,
+            ),
+            reported: (await curator.get("/curator/reports")).body.items.map(({ placeId }) => placeId),
+            places: (await curator.get("/curator/places")).body.items.map(withoutStamps).sort((a, b) => a.lat - b.lat),
+            restaurants: withoutStamps((await sync()).restaurants),
+        });
+        const before = await read();
+
+        const { body } = await merge(server, loser, survivor);
+        const after = await read();
+        assert.deepEqual([body.name, body.lat], [fields.name, fields.lat]);
+        assert.deepEqual(
+            [after.states, after.reported, after.places.length],
+            [["open", "unknown"], [survivor.placeId], 1],
+        );
+        await restoreLast(curator);
+        assert.deepEqual(await read(), before);
+    });
+}
+
 test("a chain of merges maps every old id straight to the last survivor", async (t) => {
     const server = await testServer(t);
     const [a, b, c] = [
@@ -123,4 +159,9 @@ test("twins are the pairs at one door or within 30 m, by likeness of name", asyn
     assert.equal((await list("q=冰果")).total, 1);
     await merge(server, second, first);
     assert.equal((await list()).total, 3);
+    await server.update("restaurants", first, { lat: 25 + 105 / 111_195 });
+    assert.deepEqual(
+        (await list()).items.map(({ metres }) => metres),
+        [5, 200, 20],
+    );
 });

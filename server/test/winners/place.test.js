@@ -12,7 +12,7 @@ const setUp = async (t, fields) => {
 };
 
 test("diners get only what the list said of an unplaced winner, until an address places it", async (t) => {
-    const { curator, create, sync, winner, place } = await setUp(t, { phone: "06-1234567" });
+    const { curator, create, sync, winner, place } = await setUp(t, { phone: "06-1234567", hours: "11:00-21:00" });
     const { id, editionId } = winner;
     const before = await sync();
     assert.deepEqual(before.unplacedWinners, [
@@ -34,6 +34,8 @@ test("diners get only what the list said of an unplaced winner, until an address
         restaurants.map(({ name, lat, county, phone, awardOnly }) => [name, lat, county, phone, awardOnly]),
         [["阿甲牛肉湯", TAINAN.lat, "tainan", "06-1234567", true]],
     );
+    const [status] = (await curator.post("/status", { placeIds: [restaurants[0].placeId] })).body;
+    assert.deepEqual([status.state, status.hoursUpdatedAt], ["open", null]);
     assert.equal((await curator.get("/curator/unplaced-winners")).body.total, 0);
     assert.equal((await place({ ...TAINAN, priceLevel: 1 })).body.code, "already_placed");
 });
