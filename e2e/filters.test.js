@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { browserTest } from "./support/app.js";
 import {
+    ANY_PIN,
     button,
     checkbox,
     expectResults,
@@ -52,10 +53,10 @@ browserTest("each price is one tap, and all four fit a phone in both modes", asy
     const { page } = await (await threeShops(t)).open("/", { position: TAIPEI });
     await shown(page, "price-2").click();
     await expectResults(page, 1);
-    await expectShown(page, /^pin-/, 0);
+    await expectShown(page, ANY_PIN, 0);
     await shown(page, "price-1").click();
     await expectResults(page, 3);
-    await expectShown(page, /^pin-/, 2);
+    await expectShown(page, ANY_PIN, 2);
 
     for (const path of ["/", "/awards"]) {
         await page.goto(path);
@@ -111,5 +112,6 @@ browserTest("a county moves the map; the view outlasts a change of tab, and the 
 
     await page.reload();
     await button(page, "Remove filter: Taichung").waitFor();
+    await pinOf(page, "Taichung ramen").waitFor();
     await expectResults(page, 1);
 });

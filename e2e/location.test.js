@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { browserTest } from "./support/app.js";
 import {
+    ANY_PIN,
     button,
     expectRows,
     expectShown,
@@ -24,7 +25,7 @@ const acrossTaiwan = async (t) => {
 };
 
 const expectAllTaiwanThenNames = async (page, note) => {
-    await expectShown(page, /^pin-/, BY_NAME.length);
+    await expectShown(page, ANY_PIN, BY_NAME.length);
     await shown(page, "list-toggle").click();
     await page.getByText(note).waitFor();
     await expectRows(page, BY_NAME);

@@ -3,6 +3,7 @@ import { STATUS_BATCH_SIZE } from "../core/src/limits.js";
 import { MINUTE_MS } from "../core/src/taipeiTime.js";
 import { browserTest } from "./support/app.js";
 import {
+    ANY_PIN,
     button,
     expectResults,
     expectRows,
@@ -36,7 +37,7 @@ browserTest("Open now hides closed places, keeps unknown ones hollow, and says h
     await shown(page, "open-now").click();
 
     await expectText(shown(page, "open-line"), /1 open · 1 unknown · 2 closed/);
-    await expectShown(page, /^pin-/, 2);
+    await expectShown(page, ANY_PIN, 2);
     await expectShown(page, "pin-unknown", 1);
     await expectResults(page, 6);
     assert.ok(!statusBatches(requests).flat().includes(far.placeId));

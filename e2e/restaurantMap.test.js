@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { createStandIn } from "../server/src/places/standIn.js";
 import { browserTest } from "./support/app.js";
 import {
+    ANY_PIN,
     button,
     expectResults,
     expectRows,
@@ -93,7 +94,7 @@ browserTest("all of Taiwan is in view, clusters add up, and a tap zooms in", asy
     const app = await startGuide(t, { sample: 300 });
     const { page } = await app.open("/");
     const counts = async () => (await shown(page, "cluster").allTextContents()).map(Number);
-    const inView = async () => (await counts()).reduce((sum, count) => sum + count, await shown(page, /^pin-/).count());
+    const inView = async () => (await counts()).reduce((sum, count) => sum + count, await shown(page, ANY_PIN).count());
 
     await shown(page, "cluster").first().waitFor();
     const total = Number(await shown(page, "result-count").textContent());
@@ -131,7 +132,7 @@ browserTest("the list is by distance, and sits beside the map on a wide screen",
         ["350 m", "1.4 km", "264 km"],
     );
     await expectResults(page, 3);
-    await expectShown(page, /^pin-/, 0);
+    await expectShown(page, ANY_PIN, 0);
 
     await shown(page, "list-toggle").click();
     await expectRows(page, []);
@@ -179,7 +180,7 @@ browserTest("with no result in view one tap goes to the nearest, and Locate come
 
     await button(page, "Go to my location").click();
     await button(page, "Go to the nearest result").waitFor();
-    await expectShown(page, /^pin-/, 0);
+    await expectShown(page, ANY_PIN, 0);
 });
 
 browserTest("Retry brings the catalogue after a first launch with no network", async (t) => {

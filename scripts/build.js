@@ -7,6 +7,7 @@ import { inputsHash } from "./buildInputs.js";
 import { precompress } from "./precompress.js";
 import { APP, EXPO, EXPO_ENV, fail, runNode, WEB_BUILD } from "./run.js";
 import { writeServiceWorker } from "./serviceWorker.js";
+import { writeVillages } from "./villages.js";
 
 const { values } = parseArgs({
     options: {
@@ -36,6 +37,8 @@ const exported = runNode([EXPO, "export", "--platform", "web", "--output-dir", s
 if (exported) {
     await writeServiceWorker(staging);
     await precompress(staging);
+    // Each is small, and there are too many to compress in good time.
+    await writeVillages(staging);
     await rm(out, { recursive: true, force: true });
     await cp(staging, out, { recursive: true });
     await writeFile(stamp, hash);

@@ -32,7 +32,7 @@ export const writeServiceWorker = async (dir) => {
     const { warnings } = await generateSW({
         swDest: path.join(dir, "sw.js"),
         globDirectory: dir,
-        globPatterns: ["**/*.{html,js,css,ttf,woff2,ico}"],
+        globPatterns: ["**/*.{html,js,css,ttf,woff2,ico}", "**/cuisines/*.png"],
         globIgnores: ["**/noto-sans-tc-*"],
         manifestTransforms: [(entries) => ({ manifest: entries.filter(isForDiners) })],
         dontCacheBustURLsMatching: HASHED_FILES,
@@ -45,6 +45,11 @@ export const writeServiceWorker = async (dir) => {
                 urlPattern: isHashedFile,
                 handler: "CacheFirst",
                 options: { cacheName: "used-files", expiration: { maxEntries: 12 } },
+            },
+            {
+                urlPattern: /\/villages\//,
+                handler: "StaleWhileRevalidate",
+                options: { cacheName: "villages", expiration: { maxEntries: 40 } },
             },
         ],
         skipWaiting: true,

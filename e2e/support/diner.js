@@ -37,16 +37,25 @@ export const button = (page, name) => page.getByRole("button", { name, exact: ty
 
 export const checkbox = (page, name) => page.getByRole("checkbox", { name });
 
+/** The test id of a pin or a dot, whatever its status. */
+export const ANY_PIN = /^pin-(?!name|sheet)/;
+
 /** The pin of the restaurant with this name. */
-export const pinOf = (page, name) => shown(page, /^pin-/).and(page.getByRole("button", { name }));
+export const pinOf = (page, name) => shown(page, ANY_PIN).and(page.getByRole("button", { name }));
 
 /** Waits until this many elements with a test id are on show. */
 export const expectShown = (page, testId, count) =>
     eventually(async () => assert.equal(await shown(page, testId).count(), count, `Number of ${testId}`));
 
-/** Waits until the one `result-count` holds this number and nothing else. */
-export const expectResults = (page, count) =>
-    eventually(async () => assert.deepEqual(await shown(page, "result-count").allTextContents(), [String(count)]));
+/** Waits until the one `result-count` holds this number and nothing else. A bare map has its list opened meanwhile. */
+export const expectResults = async (page, count) => {
+    const [total, toggle] = [shown(page, "result-count"), shown(page, "list-toggle")];
+    await total.or(toggle).first().waitFor();
+    const isBareMap = (await total.count()) === 0 && /List|列表/.test(await toggle.textContent());
+    if (isBareMap) await toggle.dispatchEvent("click");
+    await eventually(async () => assert.deepEqual(await total.allTextContents(), [String(count)]));
+    if (isBareMap) await toggle.dispatchEvent("click");
+};
 
 /** Waits until an element's text matches. */
 export const expectText = (locator, pattern) =>

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import { noteMapShown } from "../map/chosenTime/useChosenAt";
 import MapScreen from "../map/screen";
 import Products from "../screens/Products";
@@ -9,6 +10,9 @@ import Scene from "./Scene";
 import TabBar from "./TabBar/TabBar";
 
 const Tab = createBottomTabNavigator();
+
+// For the reason that Scene.jsx gives, Android's maps must stay on the window.
+const KEPT_ATTACHED = Platform.OS === "android" && { detachInactiveScreens: false };
 
 const RestaurantMap = () => <MapScreen mode="restaurants" />;
 const AwardMap = () => <MapScreen mode="awards" />;
@@ -21,7 +25,12 @@ const Tabs = () => {
     const options = (mode, icon) => ({ title: t(`tabs.${mode}`), icon });
     return (
         <>
-            <Tab.Navigator tabBar={renderTabBar} screenLayout={renderScene} screenOptions={{ headerShown: false }}>
+            <Tab.Navigator
+                {...KEPT_ATTACHED}
+                tabBar={renderTabBar}
+                screenLayout={renderScene}
+                screenOptions={{ headerShown: false }}
+            >
                 <Tab.Screen
                     name="Restaurants"
                     component={RestaurantMap}

@@ -40,6 +40,12 @@ export const dark = {
         land: "#1D2027",
         countyBorder: "#5A5F6D",
         townBorder: "#363A45",
+        park: "#1D2E24",
+        road: "#30343F",
+        mainRoad: "#3D4250",
+        highway: "#514B3F",
+        roadEdge: "#1D2027",
+        clusterFill: "#94428D",
         mapLabel: "#A3A7B3",
     },
     gradients: {

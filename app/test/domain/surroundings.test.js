@@ -4,7 +4,7 @@ import { select } from "../../src/domain/filters/filters.js";
 import { EMPTY_CATALOGUE } from "../../src/domain/catalogue/mergeCatalogue.js";
 import { yOf } from "../../src/domain/geometry/projection.js";
 import { restaurantSource } from "../../src/domain/catalogue/sources.js";
-import { aroundDiner, clearOfSheet } from "../../src/map/domain/surroundings.js";
+import { aroundDiner, chooseStart, clearOfSheet } from "../../src/map/domain/surroundings.js";
 import { restaurant, TAINAN } from "./support/catalogues.js";
 
 const METRES_PER_DEGREE = 111_195;
@@ -29,6 +29,16 @@ test("the map starts far enough out to take in the few that are near", () => {
 test("with nothing near, or only a rough position, the map shows the town", () => {
     assert.equal(cameraAmong([50_000]).zoom, 13);
     assert.equal(cameraAmong([100], true).zoom, 12);
+});
+
+test("the map starts on the saved counties when none of their results is in sight of the diner", () => {
+    const far = restaurant("far", { county: "taipei", lat: 25.04, lng: 121.51 });
+    const source = restaurantSource({ ...EMPTY_CATALOGUE, restaurants: [restaurant("near"), far] });
+    const start = (filters, position) => chooseStart(select(source, filters), filters, { position });
+    assert.equal(start({ county: ["taipei"] }, TAINAN).bounds.north, far.lat);
+    assert.equal(start({ county: ["taipei"] }, null).bounds.north, far.lat);
+    assert.equal(start({ county: ["taipei", "tainan"] }, TAINAN).lat, TAINAN.lat);
+    assert.equal(start({ price: [4] }, TAINAN).lat, TAINAN.lat);
 });
 
 test("a chosen pin ends up 80 points above the middle of the map", () => {

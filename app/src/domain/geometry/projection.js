@@ -21,3 +21,20 @@ export const yOf = (lat) => {
     const inside = lat < SOUTH ? SOUTH : lat > NORTH ? NORTH : lat;
     return ((TOP - log(tan(EIGHTH_TURN + inside * HALF_RADIANS))) * PIXELS_PER_RADIAN) | 0;
 };
+
+/**
+ * How many of these positions one point on screen covers.
+ * @param {number} zoom
+ */
+export const scaleAt = (zoom) => 2 ** (MAX_ZOOM - zoom);
+
+/**
+ * A place moved a short way.
+ * @param {{ lat: number, lng: number }} place
+ * @param {number} across Positions to the east
+ * @param {number} down Positions to the south
+ */
+export const movePlace = ({ lat, lng }, across, down) => ({
+    lat: lat - (down * Math.cos(2 * lat * HALF_RADIANS)) / PIXELS_PER_DEGREE,
+    lng: lng + across / PIXELS_PER_DEGREE,
+});

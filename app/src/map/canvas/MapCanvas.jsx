@@ -1,72 +1,77 @@
 import { useCallback, useImperativeHandle, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import MapView from "react-native-maps";
-import halo from "../../../assets/pins/halo.png";
+import IMAGES from "../../../assets/pins";
+import { useTheme } from "../../theme/useTheme";
 import { cameraFor, regionOf, viewOfRegion } from "./camera";
+import { getGoogleStyle } from "./googleStyle";
 import ImageMarker from "./ImageMarker";
-import { labelOf, pinLookOf, testIdOf } from "./markerLooks";
 import PhoneMarker from "./PhoneMarker";
+import PhoneStation from "./PhoneStation";
+import SpokenMarkers from "./SpokenMarkers";
 import { useStyles } from "./styles";
 import { useLatest } from "./useLatest";
 
 const MOVE_MS = 300;
 
-// Google's own shops would be mistaken for our pins.
-const WITHOUT_SHOPS = [{ featureType: "poi.business", stylers: [{ visibility: "off" }] }];
-
 /**
- * The map itself: it draws markers and reports what is in view. Its ref has `moveTo(camera)` and `fitBounds(bounds)`.
+ * The map itself: it draws markers and reports what is in view. Its ref has `moveTo(target)`, which takes what
+ * `initialView` does.
  * @param {object} props
- * @param {{ key: string, lat: number, lng: number, count: number, label?: string, state?: string,
- *     closingSoon?: boolean }[]} props.markers One with a `count` over 1 is a cluster
- * @param {"restaurant" | "award"} [props.glyph]
+ * @param {import("./markerLooks").CanvasMarker[]} props.markers
+ * @param {(import("../domain/layout").Station & { nameWidth: number, isNameFirst: boolean })[]} [props.stations]
  * @param {string} [props.selectedKey]
  * @param {{ lat: number, lng: number }} [props.userLocation]
  * @param {{ lat: number, lng: number, zoom: number } | { bounds: object }} props.initialView
+ * @param {number} [props.coveredHeight] Of a sheet over the map's bottom, which the web's credit keeps clear of
+ * @param {boolean} [props.isStill] In a page that scrolls: dragging is left to the page
  * @param {(view: { lat: number, lng: number, zoom: number, bounds: object }) => void} [props.onViewChange]
  * @param {(marker: object) => void} [props.onMarkerPress]
  * @param {(point: { lat: number, lng: number }) => void} [props.onMapPress]
  */
 const MapCanvas = ({ ref, style, ...props }) => {
     const styles = useStyles();
-    const { markers, glyph = "restaurant", selectedKey, userLocation, initialView, onMapPress } = props;
-    const { t } = useTranslation();
-    const latest = useLatest(props);
+    const theme = useTheme();
+    const { markers, stations = [], selectedKey, userLocation, initialView, isStill = false, onMapPress } = props;
+    const propsRef = useLatest(props);
     const map = useRef(null);
     const [size, setSize] = useState(null);
+    const [view, setView] = useState(null);
     const isReady = useRef(false);
-    // A map that is not ready drops a move, so the target is kept until the map has come to rest.
-    const unfinished = useRef(null);
+    // A map that is not ready drops a move, so the target is kept until it is.
+    const waiting = useRef(null);
 
     const regionFor = (target) => regionOf(cameraFor(target, size), size);
-    const moveTo = (target) => {
-        unfinished.current = target;
-        if (isReady.current) map.current.animateToRegion(regionFor(target), MOVE_MS);
+    const report = (region) => {
+        const next = viewOfRegion(region, size);
+        setView(next);
+        props.onViewChange?.(next);
     };
-    useImperativeHandle(ref, () => ({ moveTo, fitBounds: (bounds) => moveTo({ bounds }) }));
+    const moveTo = (target) => {
+        waiting.current = target;
+        if (!isReady.current) return;
+        // MapKit makes a far jump without animating, and the library then sends no event for it.
+        report(regionFor(target));
+        map.current.animateToRegion(regionFor(target), MOVE_MS);
+    };
+    useImperativeHandle(ref, () => ({ moveTo }));
 
     const pressMarker = useCallback(
         (key) => {
-            const marker = latest.current.markers.find((candidate) => candidate.key === key);
-            if (marker) latest.current.onMarkerPress?.(marker);
+            const marker = propsRef.current.markers.find((candidate) => candidate.key === key);
+            if (marker) propsRef.current.onMarkerPress?.(marker);
         },
-        [latest],
+        [propsRef],
     );
 
     const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setSize(layout);
-    const report = (region) => props.onViewChange?.(viewOfRegion(region, size));
     const initialRegion = size && regionFor(initialView);
 
-    // Android's map is ready anew, where it was left, each time that its screen returns to the front.
     const start = () => {
-        if (!isReady.current) report(initialRegion);
+        if (isReady.current) return;
         isReady.current = true;
-        if (unfinished.current) moveTo(unfinished.current);
-    };
-    const settle = (region) => {
-        if (isReady.current) unfinished.current = null;
-        report(region);
+        if (waiting.current) moveTo(waiting.current);
+        else report(initialRegion);
     };
 
     const selected = markers.find(({ key }) => key === selectedKey);
@@ -78,39 +83,43 @@ const MapCanvas = ({ ref, style, ...props }) => {
                     ref={map}
                     style={StyleSheet.absoluteFill}
                     initialRegion={initialRegion}
-                    userInterfaceStyle="light"
-                    customMapStyle={WITHOUT_SHOPS}
+                    userInterfaceStyle={Platform.OS === "ios" ? theme.name : "light"}
+                    customMapStyle={getGoogleStyle(theme)}
                     showsPointsOfInterests={false}
                     showsUserLocation={Boolean(userLocation)}
                     showsMyLocationButton={false}
                     toolbarEnabled={false}
                     moveOnMarkerPress={false}
+                    scrollEnabled={!isStill}
                     rotateEnabled={false}
                     pitchEnabled={false}
                     onMapReady={start}
-                    onRegionChangeComplete={settle}
+                    onRegionChangeComplete={report}
                     onPress={({ nativeEvent: { coordinate } }) =>
                         onMapPress?.({ lat: coordinate.latitude, lng: coordinate.longitude })
                     }
                 >
+                    {stations.map(({ key, ...station }) => (
+                        <PhoneStation key={key} {...station} />
+                    ))}
                     {selected && (
-                        <ImageMarker coordinate={{ latitude: selected.lat, longitude: selected.lng }} image={halo} />
+                        <ImageMarker
+                            coordinate={{ latitude: selected.lat, longitude: selected.lng }}
+                            image={IMAGES.halo}
+                        />
                     )}
-                    {markers.map((marker) => (
+                    {markers.map(({ key, ...marker }) => (
                         <PhoneMarker
-                            key={marker.key}
-                            markerKey={marker.key}
-                            lat={marker.lat}
-                            lng={marker.lng}
-                            count={marker.count}
-                            look={pinLookOf(marker, glyph)}
-                            label={labelOf(marker, t)}
-                            testID={testIdOf(marker)}
+                            key={key}
+                            markerKey={key}
+                            isSelected={key === selectedKey}
                             onPress={pressMarker}
+                            {...marker}
                         />
                     ))}
                 </MapView>
             )}
+            {view && <SpokenMarkers markers={markers} view={view} size={size} onPress={pressMarker} />}
         </View>
     );
 };

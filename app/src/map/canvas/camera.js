@@ -69,3 +69,17 @@ export const viewOfRegion = ({ latitude, longitude, latitudeDelta, longitudeDelt
         },
     };
 };
+
+/**
+ * Where a place is on the map, in points from its top left corner.
+ * @param {{ lat: number, lng: number }} place
+ * @param {{ lat: number, lng: number, zoom: number }} camera
+ * @param {{ width: number, height: number }} size Of the map
+ */
+export const toScreen = (place, { lat, lng, zoom }, { width, height }) => {
+    const pixelsPerDegree = (TILE_SIZE * 2 ** zoom) / 360;
+    return {
+        x: width / 2 + (place.lng - lng) * pixelsPerDegree,
+        y: height / 2 - (northingOf(place.lat) - northingOf(lat)) * pixelsPerDegree,
+    };
+};

@@ -1,34 +1,92 @@
 import { isWithin, metresBetween } from "@foodmap/core/geo";
 import { CELL_PIXELS, codeOf, firstFrom } from "../../domain/geometry/curve.js";
 import { itemsOf } from "../../domain/filters/filters.js";
-import { xOf, yOf } from "../../domain/geometry/projection.js";
+import { pick } from "../../domain/collections/order.js";
+import { scaleAt, xOf, yOf } from "../../domain/geometry/projection.js";
 
 /**
  * @typedef {import("../../domain/filters/filters.js").Selection} Selection
  * @typedef {{ west: number, south: number, east: number, north: number }} Bounds
+ * @typedef {{ left: number, top: number, right: number, bottom: number }} Box In the positions of `projection.js`
  */
 
+const THUMB_RADIUS = 22;
+
 /**
- * The restaurants within some bounds. It looks only at the few stretches of the curve that cover them.
- * @param {Selection} selection
  * @param {Bounds} bounds
+ * @returns {Box}
  */
-export const itemsIn = ({ source: { items, codes }, rows }, bounds) => {
-    const edges = [xOf(bounds.west), yOf(bounds.north), xOf(bounds.east), yOf(bounds.south)];
-    const [left, top, right, bottom] = edges.map((pixels) => (pixels / CELL_PIXELS) | 0);
+export const toBox = ({ west, north, east, south }) => ({
+    left: xOf(west),
+    top: yOf(north),
+    right: xOf(east),
+    bottom: yOf(south),
+});
+
+/**
+ * @param {Box} box
+ * @param {number} across
+ * @param {number} down
+ * @returns {Box}
+ */
+export const growBox = ({ left, top, right, bottom }, across, down) => ({
+    left: left - across,
+    top: top - down,
+    right: right + across,
+    bottom: bottom + down,
+});
+
+/**
+ * The rows of the restaurants in a box. It looks only at the few stretches of the curve that cover it.
+ * @param {Selection} selection
+ * @param {Box} box
+ * @param {number} [limit] Stops at this many
+ */
+export const rowsIn = ({ source: { codes, xs, ys }, rows }, { left, top, right, bottom }, limit = Infinity) => {
+    const firstColumn = left > 0 ? (left / CELL_PIXELS) | 0 : 0;
+    const firstLine = top > 0 ? (top / CELL_PIXELS) | 0 : 0;
+    const lastColumn = (right / CELL_PIXELS) | 0;
+    const lastLine = (bottom / CELL_PIXELS) | 0;
     // Squares of 2^bits cells, so that at most five cover the longer side.
-    const bits = 32 - Math.clz32(Math.max(right - left, bottom - top, 0) >> 2);
+    const bits = 32 - Math.clz32(Math.max(lastColumn - firstColumn, lastLine - firstLine, 0) >> 2);
     const codesPerSquare = 4 ** bits;
+    const { length } = rows;
     const found = [];
-    for (let line = top >> bits; line <= bottom >> bits; line++) {
-        for (let column = left >> bits; column <= right >> bits; column++) {
+    for (let line = firstLine >> bits; line <= lastLine >> bits; line++) {
+        for (let column = firstColumn >> bits; column <= lastColumn >> bits; column++) {
             const firstCode = codeOf(column, line) * codesPerSquare;
-            const start = firstFrom(codes, rows, firstCode, 0, rows.length);
-            const end = firstFrom(codes, rows, firstCode + codesPerSquare, start, rows.length);
-            for (let at = start; at < end; at++) if (isWithin(items[rows[at]], bounds)) found.push(items[rows[at]]);
+            const endCode = firstCode + codesPerSquare;
+            for (let at = firstFrom(codes, rows, firstCode, 0, length); at < length; at++) {
+                const row = rows[at];
+                if (codes[row] >= endCode) break;
+                const x = xs[row];
+                const y = ys[row];
+                if (x >= left && x <= right && y >= top && y <= bottom && found.push(row) >= limit) return found;
+            }
         }
     }
     return found;
+};
+
+/**
+ * The restaurants within some bounds.
+ * @param {Selection} selection
+ * @param {Bounds} bounds
+ */
+export const itemsIn = (selection, bounds) =>
+    pick(selection.source.items, rowsIn(selection, toBox(bounds))).filter((item) => isWithin(item, bounds));
+
+/**
+ * The marker nearest to a tap, if a thumb there would cover it.
+ * @template {{ x: number, y: number }} Marker
+ * @param {Marker[]} markers
+ * @param {{ lat: number, lng: number }} point
+ * @param {number} zoom
+ * @returns {Marker | undefined}
+ */
+export const findMarkerNear = (markers, { lat, lng }, zoom) => {
+    const measure = ({ x, y }) => Math.hypot(x - xOf(lng), y - yOf(lat)) / scaleAt(zoom);
+    return markers.filter((marker) => measure(marker) <= THUMB_RADIUS).sort((a, b) => measure(a) - measure(b))[0];
 };
 
 /**

@@ -12,9 +12,12 @@ import { MAX_ZOOM, MIN_ZOOM, xOf, yOf } from "../../domain/geometry/projection.j
  * @property {string} key A pin's is its restaurant's id
  * @property {number} lat
  * @property {number} lng
+ * @property {number} x As `projection.js` gives it
+ * @property {number} y
  * @property {number} count
  * @property {object} [item] A pin's restaurant
  * @property {number} [zoom] The zoom that a cluster was made for
+ * @property {object[]} [members] The restaurants of a cluster among dots
  */
 
 const STREET_ZOOM = 16;
@@ -23,25 +26,29 @@ const LAYERS_PER_ZOOM = 4;
 // A phone's map reports a zoom a hair under the one that it was sent to. The gap between markers covers this.
 const ZOOM_SLACK = 0.05;
 
+/**
+ * The zoom that markers are worked out for: one of a few, and no closer than the map's own.
+ * @param {number} zoom
+ */
+export const snapZoom = (zoom) =>
+    (((zoom < MIN_ZOOM ? MIN_ZOOM : zoom > MAX_ZOOM ? MAX_ZOOM : zoom + ZOOM_SLACK) * LAYERS_PER_ZOOM) | 0) /
+    LAYERS_PER_ZOOM;
+
 const layersOf = oncePer(() => []);
 
-const layerAt = (selection, zoom) => {
-    const step = ((zoom < MIN_ZOOM ? MIN_ZOOM : zoom > MAX_ZOOM ? MAX_ZOOM : zoom + ZOOM_SLACK) * LAYERS_PER_ZOOM) | 0;
-    return (layersOf(selection)[step] ??= createLayer(selection, step / LAYERS_PER_ZOOM));
+/**
+ * A selection's clusters at a zoom.
+ * @param {Selection} selection
+ * @param {number} zoom
+ */
+export const layerAt = (selection, zoom) => {
+    const snapped = snapZoom(zoom);
+    return (layersOf(selection)[snapped * LAYERS_PER_ZOOM] ??= createLayer(selection, snapped));
 };
 
 const markerAt = (selection, { lat, lng }, zoom) => layerAt(selection, zoom).markerAt(xOf(lng), yOf(lat));
 
 const itemsAt = (selection, point) => itemsIn(selection, boundsAround([point]));
-
-/**
- * The pins and clusters in a view, and those just past its edge.
- * @param {Selection} selection
- * @param {{ bounds: import("./area.js").Bounds, zoom: number }} view
- * @returns {Marker[]}
- */
-export const markersIn = (selection, { bounds, zoom }) =>
-    layerAt(selection, zoom).markersIn(xOf(bounds.west), yOf(bounds.north), xOf(bounds.east), yOf(bounds.south));
 
 /**
  * The pin or cluster that holds a restaurant, or undefined when the selection lacks it.
@@ -61,9 +68,22 @@ export const markerOf = (selection, item, zoom) =>
 export const membersOf = (selection, marker) => {
     const { item, lat, lng, zoom } = marker;
     if (item) return [item];
+    if (marker.members) return marker.members;
     // A tap can land just after a sync or a status has taken the cluster away.
     if (itemsAt(selection, marker).length === 0) return [];
     return pick(selection.source.items, layerAt(selection, zoom).rowsAt(xOf(lng), yOf(lat)));
+};
+
+/**
+ * The one of a view's markers that stands for a restaurant.
+ * @param {Selection} selection
+ * @param {Marker[]} markers
+ * @param {object} item
+ */
+export const findHolder = (selection, markers, item) => {
+    const cluster = markers.find(({ count, members }) => count > 1 && !members);
+    const key = (cluster && markerOf(selection, item, cluster.zoom)?.key) ?? item.id;
+    return markers.find((marker) => marker.key === key || marker.members?.includes(item));
 };
 
 /**

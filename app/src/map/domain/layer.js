@@ -56,18 +56,16 @@ export const createLayer = (selection, zoom) => {
         });
         const item = source.items[leader.row];
         const { id, lat, lng } = item;
+        const { x, y } = leader;
         return (leader.marker =
-            count === 1 ? { key: id, lat, lng, count, item } : { key: "cluster:" + id, lat, lng, count, zoom });
+            count === 1
+                ? { key: id, lat, lng, x, y, count, item }
+                : { key: "cluster:" + id, lat, lng, x, y, count, zoom });
     };
 
     return {
-        /** The markers that show, if only in part, in a box. A follower leaves its tile's list once it is known. */
-        markersIn: (boxLeft, boxTop, boxRight, boxBottom) => {
-            const margin = reach >> 1;
-            const left = boxLeft - margin;
-            const top = boxTop - margin;
-            const right = boxRight + margin;
-            const bottom = boxBottom + margin;
+        /** The markers in a box. A follower leaves its tile's list once it is known. */
+        markersIn: ({ left, top, right, bottom }) => {
             const tiles = tilesOver(left, top, right, bottom);
             const markers = [];
             for (let next = 0; next < tiles.length; next++) {

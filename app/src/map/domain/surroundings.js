@@ -12,6 +12,9 @@ const ENOUGH_CHOICES = 12;
 const REACH_PIXELS = { across: 145, along: 220 };
 const [FURTHEST_ZOOM, CLOSEST_ZOOM, ROUGH_ZOOM] = [13, 16, 12];
 const ABOVE_SHEET_PIXELS = 80;
+// The share of the map, from its top, that the pin's sheet and the buttons over it leave clear.
+const CLEAR_SHARE = 0.45;
+const EDGE_SHARE = 0.1;
 
 // At zoom 0. Each zoom halves them.
 const LNG_PER_PIXEL = 360 / 256;
@@ -76,3 +79,16 @@ export const clearOfSheet = ({ lat, lng, zoom }) => ({
     lng,
     zoom,
 });
+
+/**
+ * The move that brings a chosen pin out from under its sheet or from past the edge, if it needs one.
+ * @param {{ lat: number, lng: number }} place
+ * @param {Camera & { bounds: import("./area.js").Bounds }} view
+ * @returns {Camera | undefined}
+ */
+export const keepInSight = ({ lat, lng }, { bounds: { north, south, west, east }, ...camera }) => {
+    const [down, across] = [(north - lat) / (north - south), (lng - west) / (east - west)];
+    const isBetweenSides = across > EDGE_SHARE && across < 1 - EDGE_SHARE;
+    if (isBetweenSides && down > EDGE_SHARE / 2 && down < CLEAR_SHARE) return undefined;
+    return clearOfSheet({ lat, lng: isBetweenSides ? camera.lng : lng, zoom: camera.zoom });
+};

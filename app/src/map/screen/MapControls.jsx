@@ -1,9 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import AppText from "../../components/atoms/AppText/AppText";
 import Button from "../../components/atoms/Button/Button";
 import IconButton from "../../components/atoms/IconButton/IconButton";
-import { isMapAvailable } from "../canvas/availability";
 import { aroundDiner } from "../domain/surroundings";
 import { updateMap } from "./mapState";
 import { useStyles } from "./styles";
@@ -15,46 +13,32 @@ import { useLocate } from "./useLocate";
  * @param {import("./mapState").Mode} props.mode
  * @param {import("../../domain/filters/filters").Selection} props.selection
  * @param {boolean} props.isListShown
- * @param {boolean} props.hasCount False while the catalogue loads, and while the filter sheet shows the count
+ * @param {number | null} props.count The results in view
+ * @param {boolean} props.isUpperBound The Open filter may yet hide some of them
  * @param {number} props.lift The height of the sheet under them
  */
-const MapControls = ({ mode, selection, isListShown, hasCount, lift }) => {
+const MapControls = ({ mode, selection, isListShown, count, isUpperBound, lift }) => {
     const styles = useStyles();
     const { t } = useTranslation("map");
     const locate = useLocate();
-    const { count } = selection;
 
     const goToDiner = async () => {
         const location = await locate();
-        if (location.position)
-            updateMap(mode, { target: aroundDiner(selection, location), selectedId: null, origin: null });
+        if (!location.position) return;
+        updateMap(mode, { target: aroundDiner(selection, location), selectedId: null, origin: null });
     };
 
-    const total = hasCount && (
-        <AppText testID="result-count" weight="bold" color="onAction">
-            {count}
-        </AppText>
-    );
+    const listTitle = count === null ? t("list") : t(isUpperBound ? "listUpTo" : "listHere", { total: count });
 
     return (
         <View style={[styles.controls, { bottom: lift }]}>
-            {isMapAvailable ? (
-                <Button
-                    testID="list-toggle"
-                    variant="floating"
-                    icon={isListShown ? "map" : "list"}
-                    title={t(isListShown ? "map" : "list")}
-                    onPress={() => updateMap(mode, { isListShown: !isListShown, selectedId: null })}
-                >
-                    {total && <View style={styles.badge}>{total}</View>}
-                </Button>
-            ) : (
-                total && (
-                    <AppText weight="bold" color="onAction" style={styles.total}>
-                        {total} {t("filters:results", { count })}
-                    </AppText>
-                )
-            )}
+            <Button
+                testID="list-toggle"
+                variant="floating"
+                icon={isListShown ? "map" : "list"}
+                title={isListShown ? t("map") : listTitle}
+                onPress={() => updateMap(mode, { isListShown: !isListShown, selectedId: null })}
+            />
             {!isListShown && (
                 <IconButton
                     variant="floating"

@@ -33,7 +33,7 @@ const SearchField = ({ text, onPress }) => {
 const EditionTitle = ({ edition: { guide, title, year }, onPress }) => {
     const { t } = useTranslation("map");
     const styles = useStyles();
-    const name = guide ?? title;
+    const name = guide ?? (title === String(year) ? t("common:tabs.awards") : title);
     return (
         <Touchable label={t("edition.pick", { year })} style={styles.editionTitle} onPress={onPress}>
             <AppText variant="header" color="onAction" numberOfLines={1} style={styles.shrink}>

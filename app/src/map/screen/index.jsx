@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useCallback, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
+import AppText from "../../components/atoms/AppText/AppText";
 import Banner from "../../components/molecules/Banner/Banner";
 import FilterSheet from "../../components/organisms/FilterSheet/FilterSheet";
 import { isMapAvailable } from "../canvas/availability";
@@ -12,17 +13,14 @@ import { itemsOf } from "../../domain/filters/filters";
 import { withOpen } from "../domain/openFilter";
 import { useLayout } from "../../theme/useLayout";
 import EditionSheet from "./EditionSheet";
-import MapControls from "./MapControls";
 import MapHeader from "./MapHeader";
-import MapPane from "./MapPane";
+import MapStage from "./MapStage";
 import { updateMap, useMapStore } from "./mapState";
 import NoResults from "./NoResults";
 import OpenAtSheet from "./OpenAtSheet";
-import PinSheet from "./PinSheet";
 import ResultList from "../list/ResultList";
 import { useStyles } from "./styles";
 import { useDismissKey } from "./useDismissKey";
-import { useListOrigin } from "./useListOrigin";
 import { useResults } from "./useResults";
 
 /**
@@ -38,13 +36,11 @@ const MapScreen = ({ mode }) => {
     const { phase } = useCatalogue();
     const selectedId = useMapStore((all) => all[mode].selectedId);
     const isListChosen = useMapStore((all) => all[mode].isListShown);
-    const origin = useListOrigin(mode);
     const results = useResults(mode);
     const { edition, source, filters, changeFilters, selection, open } = results;
     const [sheet, setSheet] = useState(null);
-    const [pinSheetHeight, setPinSheetHeight] = useState(0);
     // The pins are redrawn first, and a list beside them follows.
-    const listed = useDeferredValue(useMemo(() => ({ selection, filters, origin }), [selection, filters, origin]));
+    const listed = useDeferredValue(useMemo(() => ({ selection, filters }), [selection, filters]));
 
     const isListShown = isListChosen || !isMapAvailable;
     const isBesideMap = isWide && !isListShown;
@@ -63,7 +59,20 @@ const MapScreen = ({ mode }) => {
             <NoResults mode={mode} results={results} />
         </ScrollView>
     );
-    const list = notice || (
+    const emptyList = notice && (
+        <>
+            {phase !== "loading" && sheet !== "filters" && (
+                <AppText variant="caption" color="muted" style={styles.noCount}>
+                    <AppText testID="result-count" variant="caption" color="muted">
+                        0
+                    </AppText>
+                    {` ${t("filters:results", { count: 0 })}`}
+                </AppText>
+            )}
+            {notice}
+        </>
+    );
+    const list = emptyList || (
         <ResultList
             key={edition?.id}
             mode={mode}
@@ -74,6 +83,12 @@ const MapScreen = ({ mode }) => {
             hasCount={sheet !== "filters"}
             onOpenDetail={openDetail}
         />
+    );
+
+    const cover = isListShown && (
+        <View style={styles.cover}>
+            <View style={styles.column}>{list}</View>
+        </View>
     );
 
     const header = (
@@ -89,41 +104,17 @@ const MapScreen = ({ mode }) => {
             <View style={styles.panes}>
                 {isBesideMap && <View style={styles.side}>{list}</View>}
                 <View style={styles.stage}>
-                    {isMapAvailable && (
-                        <MapPane
+                    {isMapAvailable ? (
+                        <MapStage
                             mode={mode}
                             results={results}
                             selected={selected}
-                            isCovered={isListShown}
+                            cover={cover}
                             notice={!isListShown && !isBesideMap && !sheet && notice}
                             onOpenDetail={openDetail}
                         />
-                    )}
-                    {isListShown && (
-                        <View style={styles.cover}>
-                            <View style={styles.column}>{list}</View>
-                        </View>
-                    )}
-                    <MapControls
-                        mode={mode}
-                        isListShown={isListShown}
-                        selection={selection}
-                        hasCount={
-                            phase !== "loading" &&
-                            sheet !== "filters" &&
-                            (Boolean(notice) || !(isListShown || isBesideMap))
-                        }
-                        lift={selected ? pinSheetHeight : 0}
-                    />
-                    {selected && (
-                        <PinSheet
-                            mode={mode}
-                            restaurant={selected}
-                            at={open.at}
-                            onPress={openDetail}
-                            onClose={backToMap}
-                            onHeight={setPinSheetHeight}
-                        />
+                    ) : (
+                        cover
                     )}
                 </View>
             </View>

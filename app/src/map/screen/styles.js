@@ -1,7 +1,7 @@
 import { makeStyles } from "../../theme/makeStyles";
 import { radii, sizes, spacing } from "../../theme/theme";
 
-const CONTROLS_HEIGHT = sizes.target + spacing.xxxl;
+const CONTROLS_HEIGHT = sizes.target + spacing.xxxl + spacing.xxs;
 
 const layer = { position: "absolute", top: 0, bottom: 0, left: 0, right: 0 };
 // Taps between the children of a floating row reach the map.
@@ -16,6 +16,8 @@ export const useStyles = makeStyles(({ colors, shadows }) => ({
     cover: { ...layer, backgroundColor: colors.page },
     column: { flex: 1, width: "100%", maxWidth: sizes.content, alignSelf: "center" },
     listEnd: { paddingBottom: CONTROLS_HEIGHT },
+
+    noCount: { padding: spacing.lg },
 
     searchField: {
         flexDirection: "row",
@@ -48,34 +50,24 @@ export const useStyles = makeStyles(({ colors, shadows }) => ({
     shrink: { flexShrink: 1 },
     hint: { borderRadius: radii.round, backgroundColor: colors.surface, ...shadows.floating },
 
-    controls: { ...floating, paddingBottom: spacing.lg, paddingHorizontal: sizes.target + spacing.xxl },
-    locate: { position: "absolute", right: spacing.lg, bottom: spacing.lg },
-    badge: { paddingHorizontal: spacing.sm, borderRadius: radii.round, backgroundColor: colors.headerControl },
-    total: {
-        paddingHorizontal: spacing.xxl,
-        paddingVertical: spacing.sm,
-        borderRadius: radii.round,
-        backgroundColor: colors.floatingFill,
-    },
+    controls: { ...floating, paddingBottom: spacing.xxxl, paddingHorizontal: sizes.target + spacing.xxl },
+    locate: { position: "absolute", right: spacing.lg, bottom: spacing.xxxl },
 
     sheetLayer: { ...layer, alignItems: "center", pointerEvents: "box-none" },
     sheetColumn: { flex: 1, width: "100%", maxWidth: sizes.sheet, pointerEvents: "box-none" },
     sheetNote: { marginHorizontal: spacing.xxl },
     summary: {
-        gap: spacing.xs,
-        paddingHorizontal: spacing.xxl,
+        gap: spacing.sm,
+        paddingHorizontal: spacing.lg,
         paddingBottom: spacing.md,
         outlineOffset: -spacing.xxs,
     },
-    nameRow: {
-        flexDirection: "row",
-        alignItems: "center",
-        marginTop: spacing.sm,
-        marginRight: 2 * sizes.target - spacing.md,
-    },
-    name: { flexShrink: 1 },
-    corner: { position: "absolute", top: 0, right: spacing.xxs, flexDirection: "row" },
-    sheetActions: { paddingHorizontal: spacing.xxl, paddingBottom: spacing.lg },
+    summaryTop: { flexDirection: "row", gap: spacing.lg },
+    summaryFacts: { flex: 1, justifyContent: "center", gap: 2 },
+    name: { marginRight: 2 * sizes.target - spacing.xxxl },
+    recommendation: { flexDirection: "row", gap: spacing.xs },
+    corner: { position: "absolute", top: -spacing.sm, right: 0, flexDirection: "row" },
+    sheetActions: { flexDirection: "row", gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 
     edition: { flexDirection: "row", alignItems: "center", gap: spacing.lg, paddingVertical: spacing.sm },
     chips: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xs },

@@ -1,60 +1,87 @@
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useNow } from "../../data/clock";
+import { savedItems } from "../../data/savedItems";
+import { useCatalogue } from "../../data/useCatalogue";
+import { useLandmarks } from "../../data/useLandmarks";
+import { useLocationStore } from "../../data/useLocation";
 import { useStatuses } from "../../data/useStatuses";
-import { itemsIn } from "../domain/area";
-import { markersIn } from "../domain/clusters";
-import { without } from "../../domain/filters/filters";
-import { isShut, tallyOf } from "../domain/openFilter";
+import { oncePer } from "../../domain/collections/memo";
 import { shownState, statusPhrase } from "../../domain/status/statusPhrase";
+import { DRAWS_STATIONS, MOST_NAMES } from "../canvas/limits";
+import { createLayout, shortenName } from "../domain/layout";
+import { isWinner, rankRestaurant } from "../domain/merit";
+import { isShut } from "../domain/openFilter";
+import { findScene } from "../domain/scene";
+import { findStations } from "../domain/stations";
 
-const MOST_CHECKED_AT_ONCE = 300;
 const NONE = [];
+const NOTHING = { markers: NONE, stations: NONE };
+
+const collectIds = oncePer((items) => new Set(items.map(({ refId }) => refId)));
 
 /**
- * The markers in view, with their statuses. Under the Open filter, shut places are left out before clustering.
- * `tally` is then how many in view are in each state, "checking" until all are answered, or "tooMany".
+ * A restaurant's status, as a marker shows and says it.
+ * @param {Function} t Of the `status` texts
+ * @param {{ name: string }} restaurant
+ * @param {ReturnType<typeof statusPhrase>} phrase
+ */
+export const describeStatus = (t, { name }, { state, headline, closingSoon }) => ({
+    state,
+    closingSoon,
+    label: [name, t(headline), ...(closingSoon ? [t("closingSoon")] : NONE)].join(", "),
+});
+
+/**
+ * What `MapCanvas` draws for a selection: its pins, dots and clusters with their statuses, and the stations among them.
  * @param {object} options
  * @param {import("../../domain/filters/filters").Selection} options.selection
  * @param {{ bounds: object, zoom: number } | null} options.view Null while the map is not on show
  * @param {{ isOn: boolean, at: number | null }} options.open
- * @param {string | null} options.selectedId Keeps its pin even when it is shut
+ * @param {string | null} [options.selectedId] Has a full pin, and keeps it even when it is shut
  */
 export const useMarkers = ({ selection, view, open: { isOn, at }, selectedId }) => {
-    const { t } = useTranslation("status");
+    const { t, i18n } = useTranslation("status");
+    const { language } = i18n;
     const now = useNow();
-    const unfiltered = useMemo(() => (view ? markersIn(selection, view) : NONE), [selection, view]);
-    const inView = useMemo(() => (isOn && view ? itemsIn(selection, view.bounds) : NONE), [isOn, selection, view]);
-    const isTooMany = inView.length > MOST_CHECKED_AT_ONCE;
-    const isSifting = isOn && !isTooMany;
+    const { catalogue } = useCatalogue();
+    const position = useLocationStore((location) => location.position);
+    const landmarks = useLandmarks();
+    const savedIds = collectIds(savedItems.useValue(({ items }) => items));
+    const [layOut] = useState(() => createLayout(MOST_NAMES));
 
-    const visible = [...unfiltered.flatMap(({ item }) => item ?? NONE), ...(isSifting ? inView : NONE)];
-    const statusOf = useStatuses(visible.map(({ placeId }) => placeId));
+    const scene = useMemo(() => view && findScene(selection, view), [selection, view]);
+    const statusOf = useStatuses(scene?.markers.flatMap(({ item }) => item?.placeId ?? NONE) ?? NONE);
 
-    const shown = useMemo(() => {
-        if (!isSifting) return selection;
-        return without(
-            selection,
-            ({ id, placeId }) => id !== selectedId && isShut(shownState(statusOf(placeId), now, at)),
+    return useMemo(() => {
+        if (!scene) return NOTHING;
+        const getState = ({ placeId }) => shownState(statusOf(placeId), now, at);
+        const isHidden = ({ item }) => item && item.id !== selectedId && isShut(getState(item));
+        const { placements, stations } = layOut(
+            isOn ? { ...scene, markers: scene.markers.filter((marker) => !isHidden(marker)) } : scene,
+            {
+                rank: (item) =>
+                    rankRestaurant(catalogue, item.id, { state: getState(item), isSaved: savedIds.has(item.id) }),
+                isPending: ({ placeId }) => statusOf.isPending(placeId),
+                selectedId,
+                position,
+                stations: DRAWS_STATIONS ? findStations(landmarks, scene, language) : NONE,
+            },
         );
-    }, [isSifting, selection, selectedId, statusOf, now, at]);
-
-    const markers = useMemo(() => {
-        const withStatus = (marker) => {
-            if (!marker.item) return marker;
-            const { state, headline, closingSoon } = statusPhrase(statusOf(marker.item.placeId), now, at);
-            const words = [marker.item.name, t(headline), ...(closingSoon ? [t("closingSoon")] : NONE)];
-            return { ...marker, state, closingSoon, label: words.join(", ") };
+        const toCanvasMarker = ({ marker, size, nameWidth }) => {
+            const { item } = marker;
+            if (!item) return { ...marker, size };
+            return {
+                ...marker,
+                ...describeStatus(t, item, statusPhrase(statusOf(item.placeId), now, at)),
+                size,
+                cuisine: item.cuisine,
+                isWinner: isWinner(catalogue, item.id),
+                isSaved: savedIds.has(item.id),
+                name: nameWidth > 0 ? shortenName(item.name) : undefined,
+                nameWidth,
+            };
         };
-        const all = view ? markersIn(shown, view).map(withStatus) : NONE;
-        return isOn ? all.filter(({ key, state }) => key === selectedId || !isShut(state)) : all;
-    }, [shown, view, statusOf, now, at, isOn, selectedId, t]);
-
-    const tallyInView = () => {
-        if (isTooMany) return "tooMany";
-        if (inView.some(({ placeId }) => statusOf.isPending(placeId))) return "checking";
-        return tallyOf(inView.map(({ placeId }) => shownState(statusOf(placeId), now, at)));
-    };
-
-    return { markers, shown, tally: isOn && view ? tallyInView() : null };
+        return { markers: placements.map(toCanvasMarker), stations: stations.length > 0 ? stations : NONE };
+    }, [scene, layOut, statusOf, now, at, isOn, selectedId, position, catalogue, savedIds, landmarks, language, t]);
 };

@@ -3,6 +3,7 @@ import { BottomSheet, BottomSheetView } from "../../../platform/gestures";
 import { HANDLE_HEIGHT, useStyles } from "./styles";
 
 const QUICKLY = { duration: 200 };
+const DRAG_START = [-10, 10];
 
 // The library's own handle and background announce themselves as sliders, in English.
 const Handle = () => {
@@ -36,6 +37,9 @@ const SlidingPanel = ({ onClose, isDraggedByContent = true, onHeight, children, 
             enableOverDrag={false}
             overDragResistanceFactor={0}
             enableContentPanningGesture={isDraggedByContent}
+            // A sideways drag is left to the content.
+            activeOffsetY={DRAG_START}
+            failOffsetX={DRAG_START}
             onClose={onClose}
             style={styles.panel}
         >

@@ -3,27 +3,22 @@ import * as L from "leaflet";
 import "leaflet/dist/leaflet.css";
 import { MAX_ZOOM, MIN_ZOOM } from "../../../domain/geometry/projection";
 import { fontFamily } from "../../../theme/fonts";
-import { light } from "../../../theme/light";
-import { fontSizes, sizes } from "../../../theme/theme";
+import { sizes } from "../../../theme/theme";
+import { MARKER_SIZES } from "../../domain/markerSizes";
 import { cameraFor, ZOOM_STEP } from "../camera";
-import { elementOf } from "./elementOf";
+import { MARKER_COLORS } from "../markerLooks";
+import { addBackground } from "./background";
+import { createStationLayer } from "./labels";
 import "./map.css";
 import { createMarkerLayer } from "./markerLayer";
-import { addOutlines } from "./outlines";
-
-const { colors, shadows } = light;
 
 const { south, west, north, east } = TAIWAN_BOUNDS;
 const ROAMING_BOUNDS = L.latLngBounds([south, west], [north, east]).pad(1.5);
 
-const THEME_VARIABLES = {
-    font: fontFamily,
-    "pin-shadow": shadows.pin.boxShadow,
-    ...colors,
-    ...Object.fromEntries(
-        Object.entries({ ...sizes, ...fontSizes }).map(([name, size]) => [`${name}-size`, `${size}px`]),
-    ),
-};
+const listVariables = ({ colors, shadows }) => [
+    ...Object.entries({ font: fontFamily, "pin-shadow": shadows.pin.boxShadow, ...colors, ...MARKER_COLORS }),
+    ...Object.entries({ target: sizes.target, ...MARKER_SIZES }).map(([name, size]) => [`${name}-size`, `${size}px`]),
+];
 
 const viewOf = (map) => {
     const bounds = map.getBounds();
@@ -41,8 +36,7 @@ const viewOf = (map) => {
  */
 export const createMap = (element, props) => {
     element.classList.add("food-map");
-    for (const [name, value] of Object.entries(THEME_VARIABLES)) element.style.setProperty(`--${name}`, value);
-
+    const { isStill = false } = props.current;
     const map = L.map(element, {
         minZoom: MIN_ZOOM,
         maxZoom: MAX_ZOOM,
@@ -51,16 +45,18 @@ export const createMap = (element, props) => {
         zoomControl: false,
         attributionControl: false,
         trackResize: false,
+        scrollWheelZoom: !isStill,
+        dragging: !(isStill && matchMedia("(pointer: coarse)").matches),
         zoomAnimation: !matchMedia("(prefers-reduced-motion)").matches,
     });
-    const outlines = addOutlines(map);
+    map.createPane("land");
     const user = L.marker([0, 0], {
         icon: L.divIcon({ className: "user-dot", iconSize: [sizes.userDot, sizes.userDot] }),
         interactive: false,
         keyboard: false,
         pane: "shadowPane",
     });
-    L.control.scale({ imperial: false, position: "bottomleft" }).addTo(map);
+    if (!isStill) L.control.scale({ imperial: false, position: "bottomleft" }).addTo(map);
 
     // Leaflet stays blank if it is placed while hidden, and drops a move during a zoom, so a move waits its turn.
     let waiting = props.current.initialView;
@@ -95,22 +91,18 @@ export const createMap = (element, props) => {
         },
         showMarkers: createMarkerLayer(map, (marker) => props.current.onMarkerPress?.(marker)),
         showUser: (point) => void (point ? user.setLatLng(point).addTo(map) : user.remove()),
-        showLanguage: (language, t) => {
-            outlines.setLanguage(language);
+        showStations: createStationLayer(map),
+        showTheme: (theme) =>
+            listVariables(theme).forEach(([name, value]) => element.style.setProperty(`--${name}`, value)),
+        showBackground: (options) => addBackground(map, options),
+        showZoomButtons: (t) => {
             const buttons = L.control
                 .zoom({ position: "topright", zoomInTitle: t("canvas.zoomIn"), zoomOutTitle: t("canvas.zoomOut") })
                 .addTo(map);
             return () => void buttons.remove();
         },
-        showTiles: ({ url, attribution }) => {
-            outlines.remove();
-            const tiles = L.tileLayer(url, { maxZoom: MAX_ZOOM }).addTo(map);
-            const credit = L.control.attribution({ prefix: elementOf("credit", attribution).outerHTML }).addTo(map);
-            return () => [tiles, credit].forEach((part) => part.remove());
-        },
         remove: () => {
             resizes.disconnect();
-            outlines.remove();
             // A zoom that is still animating would otherwise finish on a map that is gone.
             if (isZooming) map.off("moveend").once("moveend", () => map.remove());
             else map.remove();

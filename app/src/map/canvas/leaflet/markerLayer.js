@@ -1,30 +1,39 @@
 import * as L from "leaflet";
 import { sizes } from "../../../theme/theme";
-import { glyphOf } from "../../../components/atoms/Icon/Icon";
-import { clusterLookOf, labelOf, PIN_LOOKS, pinLookOf, testIdOf } from "../markerLooks";
-import { elementOf } from "./elementOf";
+import { MARKER_SIZES } from "../../domain/markerSizes";
+import { getLabel, getTestId } from "../markerLooks";
+import { createFace } from "./markerFace";
 
-const TARGET = L.divIcon({ className: "marker", iconSize: [sizes.target, sizes.target] });
+// The style sheet gives a marker its size, and centres it.
+const ICON = L.divIcon({ className: "marker", iconSize: null });
+const DRAWN_FIELDS = [
+    "count",
+    "size",
+    "label",
+    "state",
+    "closingSoon",
+    "isWinner",
+    "isSaved",
+    "cuisine",
+    "number",
+    "name",
+    "nameWidth",
+];
+// Small markers lie over the corners of a pin's target.
+const RAISED = { small: 2000, selected: 4000 };
 
-const clusterFace = (count) => {
-    const { diameter, fontSize } = clusterLookOf(count);
-    const face = elementOf("face cluster", count);
-    Object.assign(face.style, { width: `${diameter}px`, height: `${diameter}px`, fontSize: `${fontSize}px` });
-    return face;
-};
-
-const pinFace = ({ fill, border, ink, icon, dot }) => {
-    const face = elementOf(dot ? "face pin closing" : "face pin");
-    face.dataset.glyph = glyphOf(icon);
-    Object.assign(face.style, { background: fill, borderColor: border, color: ink });
-    return face;
-};
-
-const paint = (element, marker, { look, label, isSelected }) => {
-    element.dataset.testid = testIdOf(marker);
-    element.setAttribute("aria-label", label);
+const paint = ({ layer, marker, isSelected, t }) => {
+    const element = layer.getElement();
+    const isSmall = marker.size <= MARKER_SIZES.smallCluster;
+    element.dataset.testid = getTestId(marker);
+    element.setAttribute("role", "button");
+    element.setAttribute("aria-label", getLabel(marker, t));
+    // A hundred dots would bury the controls that follow. The list and the sheet lead to them all.
+    element.tabIndex = isSmall ? -1 : 0;
     element.classList.toggle("selected", isSelected);
-    element.replaceChildren(marker.count > 1 ? clusterFace(marker.count) : pinFace(PIN_LOOKS[look]));
+    element.style.setProperty("--target", `${isSmall ? marker.size : sizes.target}px`);
+    element.replaceChildren(...createFace(marker));
+    layer.setZIndexOffset(isSelected ? RAISED.selected : isSmall ? RAISED.small : 0);
 };
 
 /**
@@ -35,9 +44,10 @@ const paint = (element, marker, { look, label, isSelected }) => {
 export const createMarkerLayer = (map, onPress) => {
     const shown = new Map();
 
-    const add = (marker) => {
-        const layer = L.marker([marker.lat, marker.lng], { icon: TARGET, autoPanOnFocus: false });
-        const entry = { layer };
+    const add = (drawing) => {
+        const { key, lat, lng } = drawing.marker;
+        const layer = L.marker([lat, lng], { icon: ICON, autoPanOnFocus: false });
+        const entry = { layer, ...drawing };
         layer.on("click", () => onPress(entry.marker));
         layer.on("keydown", ({ originalEvent: event }) => {
             if (event.key !== "Enter" && event.key !== " ") return;
@@ -45,12 +55,23 @@ export const createMarkerLayer = (map, onPress) => {
             onPress(entry.marker);
         });
         // Leaflet makes the element only once the map has been placed.
-        layer.on("add", () => paint(layer.getElement(), entry.marker, entry.face));
-        shown.set(marker.key, entry);
-        return entry;
+        layer.on("add", () => paint(entry));
+        shown.set(key, entry);
+        layer.addTo(map);
     };
 
-    return (markers, { glyph, selectedKey, t }) => {
+    const update = (entry, drawing) => {
+        const [before, { marker }] = [entry.marker, drawing];
+        const isSame =
+            entry.isSelected === drawing.isSelected &&
+            entry.t === drawing.t &&
+            DRAWN_FIELDS.every((field) => before[field] === marker[field]);
+        Object.assign(entry, drawing);
+        if (before.lat !== marker.lat || before.lng !== marker.lng) entry.layer.setLatLng([marker.lat, marker.lng]);
+        if (!isSame && entry.layer.getElement()) paint(entry);
+    };
+
+    return (markers, { selectedKey, t }) => {
         const keys = new Set(markers.map(({ key }) => key));
         for (const [key, { layer }] of shown) {
             if (keys.has(key)) continue;
@@ -58,19 +79,10 @@ export const createMarkerLayer = (map, onPress) => {
             shown.delete(key);
         }
         for (const marker of markers) {
-            const entry = shown.get(marker.key) ?? add(marker);
-            const { layer, marker: before } = entry;
-            const face = {
-                look: pinLookOf(marker, glyph),
-                label: labelOf(marker, t),
-                isSelected: marker.key === selectedKey,
-                count: marker.count,
-            };
-            const isSameFace = before && Object.keys(face).every((name) => face[name] === entry.face[name]);
-            Object.assign(entry, { marker, face });
-            if (!before) layer.addTo(map);
-            else if (before.lat !== marker.lat || before.lng !== marker.lng) layer.setLatLng([marker.lat, marker.lng]);
-            if (before && !isSameFace && layer.getElement()) paint(layer.getElement(), marker, face);
+            const drawing = { marker, isSelected: marker.key === selectedKey, t };
+            if (shown.has(marker.key)) update(shown.get(marker.key), drawing);
+            else add(drawing);
         }
+        map.fire("markerschange", { markers });
     };
 };

@@ -1,0 +1,17 @@
+import OpenLine from "./OpenLine";
+import { useStyles } from "./styles";
+
+/**
+ * The cards at the top of the map.
+ * @param {object} props
+ * @param {import("./mapState").Mode} props.mode
+ * @param {ReturnType<import("./useResults").useResults>} props.results
+ * @param {ReturnType<import("./useInView").useInView>} props.inView
+ * @param {() => void} props.onZoomIn
+ */
+const MapCards = ({ results: { open }, inView, onZoomIn }) => {
+    const styles = useStyles();
+    return open.isOn && <OpenLine isInset tally={inView.states} at={open.at} style={styles.card} onZoomIn={onZoomIn} />;
+};
+
+export default MapCards;
