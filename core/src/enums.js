@@ -49,6 +49,9 @@ export const AWARD_CATEGORIES = ["snack", "fine_dining", "dessert", "bowl", "oth
 
 export const CHAINS = ["seven", "family", "pxmart", "costco", "carrefour", "hilife", "okmart"];
 
+/** The closures that are not for good. */
+export const PAUSES = ["temporary", "moved"];
+
 export const OPEN_STATES = ["open", "closed", "unknown", "permanently_closed"];
 
 /** The lists in a catalogue, each after those that it refers to. */

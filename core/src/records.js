@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { AWARD_CATEGORIES, CHAINS, COUNTIES, CUISINES, PRICE_LEVELS } from "./enums.js";
+import { AWARD_CATEGORIES, CHAINS, COUNTIES, CUISINES, PAUSES, PRICE_LEVELS } from "./enums.js";
 import * as field from "./fields.js";
 import { TAIWAN_BOUNDS } from "./geo.js";
 import { MAX_HOURS_LENGTH } from "./limits.js";
@@ -104,7 +104,7 @@ export const RECORD_SCHEMAS = {
         phone,
         hours,
         permanentlyClosed: flag.default(false),
-        closure: orKept(choice(["temporary", "moved"])),
+        closure: orKept(choice(PAUSES)),
         closedUntil: orKept(field.date),
         updatedAt,
     }),

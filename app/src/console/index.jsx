@@ -7,6 +7,7 @@ import ConsoleBin from "./screens/Bin";
 import ConsoleForm from "./screens/Form";
 import ConsoleHome from "./screens/Home";
 import ConsoleImport from "./screens/Import";
+import ConsoleImports from "./screens/Imports";
 import ConsoleList from "./screens/List";
 import ConsoleNeedsHours from "./screens/NeedsHours";
 import ConsoleMerge from "./screens/Merge";
@@ -42,6 +43,7 @@ const Console = () => {
             <Stack.Screen name="ConsoleNeedsHours" component={ConsoleNeedsHours} />
             <Stack.Screen name="ConsoleProviderLinks" component={ConsoleProviderLinks} />
             <Stack.Screen name="ConsoleImport" component={ConsoleImport} />
+            <Stack.Screen name="ConsoleImports" component={ConsoleImports} />
             <Stack.Screen name="ConsoleMerge" component={ConsoleMerge} />
             <Stack.Screen name="ConsoleBin" component={ConsoleBin} />
             <Stack.Screen name="ConsolePlaceWinner" component={ConsolePlaceWinner} />

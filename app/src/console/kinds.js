@@ -1,4 +1,4 @@
-import { AWARD_CATEGORIES, CHAINS, COUNTIES, CUISINES, PRICE_LEVELS } from "@foodmap/core/enums";
+import { AWARD_CATEGORIES, CHAINS, COUNTIES, CUISINES, PAUSES, PRICE_LEVELS } from "@foodmap/core/enums";
 import { dayOf, isoDateOf } from "@foodmap/core/taipeiTime";
 import { priceSigns } from "../i18n/filterText";
 import { fromPlace } from "./fromPlace";
@@ -180,11 +180,13 @@ export const KINDS = {
             coordinates,
             phone,
             { name: "hours", type: "hours", optional: true },
+            { name: "closure", type: "choice", options: PAUSES, optional: true },
+            { name: "closedUntil", type: "date", optional: true, when: ({ closure }) => Boolean(closure) },
             { name: "permanentlyClosed", type: "toggle" },
         ],
         title: nameOf,
         details: (place) => [place.address, place.hours],
-        tags: (place) => [place.permanentlyClosed && "closedForGood"],
+        tags: (place) => [place.permanentlyClosed && "closedForGood", place.closure],
     },
 };
 

@@ -7,6 +7,7 @@ export const CONSOLE_LINKING = {
         ConsoleNeedsHours: "needs-hours",
         ConsoleProviderLinks: "places-service",
         ConsoleImport: "import",
+        ConsoleImports: "imports",
         ConsoleMerge: "merge",
         ConsoleBin: "bin",
         ConsolePlaceWinner: "place-winner/:id",

@@ -2,12 +2,14 @@ import { PROBLEM_MESSAGES } from "@foodmap/core/problems";
 import en from "../i18n/en/console";
 import enGeography from "../i18n/en/geography";
 import enHoursQueue from "../i18n/en/hoursQueue";
+import enSources from "../i18n/en/sources";
 import i18n from "../i18n/i18n";
 import { priceBand, priceSigns } from "../i18n/filterText";
 import zh from "../i18n/zh/console";
 import zhGeography from "../i18n/zh/geography";
 import zhHoursQueue from "../i18n/zh/hoursQueue";
 import zhProblems from "../i18n/zh/problems";
+import zhSources from "../i18n/zh/sources";
 
 /** Adds the console's texts, which diners never download. */
 export const addConsoleTexts = () => {
@@ -16,6 +18,8 @@ export const addConsoleTexts = () => {
     i18n.addResourceBundle("zh", "geography", zhGeography);
     i18n.addResourceBundle("en", "hoursQueue", enHoursQueue);
     i18n.addResourceBundle("zh", "hoursQueue", zhHoursQueue);
+    i18n.addResourceBundle("en", "sources", enSources);
+    i18n.addResourceBundle("zh", "sources", zhSources);
     i18n.addResourceBundle("en", "problems", PROBLEM_MESSAGES);
     i18n.addResourceBundle("zh", "problems", zhProblems);
 };
@@ -71,5 +75,7 @@ export const errorText = (t, error) => {
  * @param {string} name The field's
  * @param {string | number} value
  */
-export const optionText = (t, name, value) =>
-    name === "priceLevel" ? `${priceSigns(value)} · ${priceBand(t, value)}` : t(`common:${name}.${value}`);
+export const optionText = (t, name, value) => {
+    if (name === "priceLevel") return `${priceSigns(value)} · ${priceBand(t, value)}`;
+    return t(`${name === "closure" ? "sources" : "common"}:${name}.${value}`);
+};

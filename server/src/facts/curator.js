@@ -4,7 +4,7 @@ import { findRecord, findRecords } from "../records/read.js";
 import { storeRecords } from "../records/store.js";
 import { clearReports } from "../reports/store.js";
 import { BLANK, pickDiffering, toSaid } from "./fields.js";
-import { listFacts } from "./history.js";
+import { isSameValue, latestBySource, listFacts } from "./history.js";
 import { FACT_FIELDS } from "./resolve.js";
 import { addStatements } from "./savePlaces.js";
 import { CURATOR, inStoredOrder, readStatements } from "./statements.js";
@@ -89,18 +89,27 @@ const toInstant = (ms) => (ms === null ? null : new Date(ms).toISOString());
 /**
  * Who said what about a place, the last stored first.
  * @param {import("kysely").Kysely} db
- * @param {string} placeId
+ * @param {object} place
  */
-export const listPlaceFacts = async (db, placeId) => {
+export const listPlaceFacts = async (db, place) => {
+    const { placeId } = place;
     const statements = (await readStatements(db, [placeId])).of(placeId).sort(inStoredOrder);
-    return FACT_FIELDS.flatMap((field) => listFacts(statements, field).map((fact) => ({ ...fact, field })))
+    const resolved = toSaid(place);
+    const listField = (field) => {
+        const facts = listFacts(statements, field);
+        const current = new Set(latestBySource(facts));
+        const isInUse = (fact) => current.has(fact) && isSameValue(fact.value, resolved[field]);
+        return facts.map((fact) => ({ ...fact, field, isInUse: isInUse(fact) }));
+    };
+    return FACT_FIELDS.flatMap(listField)
         .sort((a, b) => b.storedAt - a.storedAt)
-        .map(({ source, sourceKind, field, value, observedAt, storedAt }) => ({
+        .map(({ source, sourceKind, field, value, observedAt, storedAt, isInUse }) => ({
             source,
             sourceKind,
             field,
             value,
             observedAt: toInstant(observedAt),
             storedAt: toInstant(storedAt),
+            isInUse,
         }));
 };

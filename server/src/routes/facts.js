@@ -16,6 +16,7 @@ const FACT = z.object({
     value: z.unknown(),
     observedAt: instant.nullable(),
     storedAt: instant,
+    isInUse: z.boolean(),
 });
 
 const FACTS = {
@@ -40,7 +41,7 @@ const HOURS = {
 const factRoutes = async (app, context) => {
     app.get("/curator/places/:id/facts", { schema: FACTS }, async (request) => {
         const place = await existingRecord(context.db, "places", readPathId(request, placeId));
-        return { items: await listPlaceFacts(context.db, place.placeId), reviews: place.reviews };
+        return { items: await listPlaceFacts(context.db, place), reviews: place.reviews };
     });
 
     app.post("/curator/places/:id/confirm-hours", { schema: CONFIRM }, async (request) => {

@@ -53,6 +53,8 @@ export default {
         noRecommendation: "No recommendation",
         restaurantUnpublished: "Hidden until its restaurant is published",
         closedForGood: "Permanently closed",
+        temporary: "Temporarily closed",
+        moved: "Moved",
     },
     list: {
         new: "New",
@@ -166,6 +168,8 @@ export default {
         startSeconds: "Start time",
         guide: "Guide",
         hours: "Opening hours",
+        closure: "Business status",
+        closedUntil: "Last day closed",
         permanentlyClosed: "Permanently closed",
     },
     hints: {
@@ -181,6 +185,8 @@ export default {
         categoryLabel: "Each name becomes a filter of its own.",
         quote: "In the host's own words. It is kept exactly as typed.",
         hours: "As the shop writes them: 11:00-14:00, 17:00-21:00 週一公休",
+        closure: "Choose neither while the shop is in business. Its hours are kept for when it reopens.",
+        closedUntil: "As YYYY-MM-DD. Its hours apply again from the next day.",
         permanentlyClosed: "The pin stays, and tells diners that the place has closed for good.",
     },
     form: {

@@ -47,6 +47,8 @@ export default {
         noRecommendation: "沒有推薦",
         restaurantUnpublished: "餐廳發布後才會顯示",
         closedForGood: "永久歇業",
+        temporary: "暫停營業",
+        moved: "已搬遷",
     },
     list: {
         new: "新增",
@@ -156,6 +158,8 @@ export default {
         startSeconds: "開始時間",
         guide: "指南",
         hours: "營業時間",
+        closure: "營業狀態",
+        closedUntil: "休息到哪一天",
         permanentlyClosed: "永久歇業",
     },
     hints: {
@@ -171,6 +175,8 @@ export default {
         categoryLabel: "每個名稱都會成為一個篩選條件。",
         quote: "主持人的原話，會一字不改地保留。",
         hours: "照店家的寫法輸入，例如 11:00-14:00, 17:00-21:00 週一公休",
+        closure: "正常營業時不用選。營業時間會保留，恢復營業後繼續使用。",
+        closedUntil: "格式為 YYYY-MM-DD，隔天起恢復原本的營業時間。",
         permanentlyClosed: "店家會留在地圖上，並標示為永久歇業。",
     },
     form: {

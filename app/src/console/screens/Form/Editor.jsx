@@ -14,14 +14,18 @@ import Duplicates from "./Duplicates";
 import { FollowYear, PublishNote } from "./EditionExtras";
 import Field from "./Field";
 import LeaveGuard from "./LeaveGuard";
+import PinWarning from "./PinWarning";
+import PlaceFacts from "./PlaceFacts";
 import Recommendations from "./Recommendations";
+import SetApart from "./SetApart";
 import { useStyles } from "./styles";
 import { useEditor } from "./useEditor";
 
 /** What a kind's form shows besides its fields, by the field that it follows. */
 const EXTRAS = {
     editions: { year: FollowYear, published: PublishNote },
-    restaurants: { name: Duplicates, published: Recommendations },
+    places: { coordinates: PinWarning, permanentlyClosed: PlaceFacts },
+    restaurants: { name: Duplicates, coordinates: PinWarning, phone: SetApart, published: Recommendations },
 };
 
 /**

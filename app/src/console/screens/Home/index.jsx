@@ -43,6 +43,12 @@ const ConsoleHome = ({ navigation }) => {
                     onPress={() => navigation.navigate("ConsoleImport")}
                 />
                 <SettingsRow
+                    icon="arrow-undo-outline"
+                    title={t("sources:imports.title")}
+                    help={t("sources:imports.help")}
+                    onPress={() => navigation.navigate("ConsoleImports")}
+                />
+                <SettingsRow
                     icon="git-merge-outline"
                     title={t("merge.title")}
                     help={t("merge.help")}
