@@ -1,3 +1,4 @@
+import { inheritLink } from "../places/links.js";
 import { findRecord, findRecords } from "../records/read.js";
 import { removeRecord } from "../records/remove.js";
 import { storeRecords } from "../records/store.js";
@@ -27,6 +28,7 @@ export const movePlaceFacts = async (writing, fromPlaceId, toPlaceId) => {
     const { db, stamp } = writing;
     const [restaurant] = await findRecords(db, "restaurants", [toPlaceId], "placeId");
     const survivor = (await findRecord(db, "places", toPlaceId)) ?? restaurant;
+    await inheritLink(writing, fromPlaceId, toPlaceId);
     await moveRestaurants(writing, fromPlaceId, toPlaceId);
     const statements = await readStatements(db, [fromPlaceId, toPlaceId]);
     if (!statements.has(fromPlaceId)) return;

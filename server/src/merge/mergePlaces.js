@@ -5,6 +5,7 @@ import { movePlaceFacts } from "../facts/move.js";
 import { resolvePlace } from "../facts/resolve.js";
 import { resolvePlaces } from "../facts/savePlaces.js";
 import { readStatements, toStatementRow } from "../facts/statements.js";
+import { dropInheritedLink } from "../places/links.js";
 import { findRecords } from "../records/read.js";
 
 /**
@@ -68,6 +69,7 @@ const takeBackStatements = async (writing, { statements, mergedAt }, placeId) =>
 export const splitPlaces = async (writing, placeMerge, holderPlaceId) => {
     const { placeId, statements, reportIds } = placeMerge;
     await moveReports(writing.db, reportIds, placeId);
+    if (holderPlaceId) await dropInheritedLink(writing, holderPlaceId, placeMerge.mergedAt);
     if (statements.length === 0) return;
     if (holderPlaceId) await takeBackStatements(writing, placeMerge, holderPlaceId);
     await restorePlace(writing, statements);

@@ -46,8 +46,7 @@ const chooseAnswer = (own, provided, now) => {
  * @returns {import("./provider.js").Places}
  */
 export const combinedPlaces = ({ db, clock }, directory, outside) => {
-    const findProviderIds = async (placeIds, places) => {
-        const links = await findLinks(db, placeIds);
+    const findProviderIds = (placeIds, places, links) => {
         const ids = placeIds
             .filter((placeId) => !isDecidedByCurator(places.get(placeId), clock()))
             .map((placeId) => [placeId, idAtProvider(placeId, places.get(placeId), links.get(placeId))]);
@@ -58,7 +57,7 @@ export const combinedPlaces = ({ db, clock }, directory, outside) => {
     return {
         hours: async (placeIds) => {
             const own = byPlaceId(await directory.hours(placeIds));
-            const providerIds = await findProviderIds(placeIds, own);
+            const providerIds = findProviderIds(placeIds, own, await findLinks(db, placeIds));
             const provided = byPlaceId(await outside.hours([...new Set(providerIds.values())]));
             return placeIds.flatMap((placeId) => {
                 const answer = chooseAnswer(own.get(placeId), provided.get(providerIds.get(placeId)), clock());
@@ -79,7 +78,10 @@ export const combinedPlaces = ({ db, clock }, directory, outside) => {
 
         findProvided: async (placeIds) => {
             const own = byPlaceId(await findRecords(db, "places", placeIds));
-            return new Set((await findProviderIds(placeIds, own)).keys());
+            const links = await findLinks(db, placeIds);
+            // A search is only made for a place whose own id the provider did not know.
+            const isKnown = (placeId) => (links.get(placeId)?.state ?? "linked") === "linked";
+            return new Set([...findProviderIds(placeIds, own, links).keys()].filter(isKnown));
         },
     };
 };

@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { inBatches } from "../db/batches.js";
 import { markStatusChanged } from "../facts/followPlaces.js";
+import { findRecord } from "../records/read.js";
 
 /**
  * @typedef {object} Link What is known of one of our places at the operator's provider.
@@ -76,10 +77,37 @@ export const findLinkedPlaceIds = async (db, results) => {
     for await (const batch of inBatches(results.map(({ placeId }) => placeId))) {
         const rows = await db
             .selectFrom("providerLinks")
-            .select(["placeId", "providerPlaceId"])
+            .innerJoin("restaurants", "restaurants.placeId", "providerLinks.placeId")
+            .select(["restaurants.placeId", "providerPlaceId"])
             .where("providerPlaceId", "in", batch)
             .execute();
         for (const { placeId, providerPlaceId } of rows) ourIds.set(providerPlaceId, placeId);
     }
     return ourIds;
+};
+
+/**
+ * Gives the survivor of a merge the other place's tie to the provider, unless it has one of its own.
+ * @param {import("../records/write.js").Writing} writing
+ * @param {string} fromPlaceId
+ * @param {string} toPlaceId
+ */
+export const inheritLink = async (writing, fromPlaceId, toPlaceId) => {
+    const links = await findLinks(writing.db, [fromPlaceId, toPlaceId]);
+    const findId = async (placeId) =>
+        idAtProvider(placeId, await findRecord(writing.db, "places", placeId), links.get(placeId));
+    const providerPlaceId = await findId(fromPlaceId);
+    if (!providerPlaceId || links.get(toPlaceId)?.state === "declined" || (await findId(toPlaceId))) return;
+    await saveLink(writing, toPlaceId, { ...links.get(fromPlaceId), state: "linked", providerPlaceId });
+};
+
+/**
+ * Reverses `inheritLink`, unless the link has been set again since.
+ * @param {import("../records/write.js").Writing} writing
+ * @param {string} placeId The survivor's
+ * @param {number} mergedAt The merge's stamp
+ */
+export const dropInheritedLink = async (writing, placeId, mergedAt) => {
+    const link = (await findLinks(writing.db, [placeId])).get(placeId);
+    if (link?.state === "linked" && link.checkedAt === mergedAt) await saveLink(writing, placeId, null);
 };

@@ -169,6 +169,23 @@ test("a curator's correction beats the provider, which beats a linked place's ow
     assert.equal((await states())[0], "open");
 });
 
+test("a merge keeps the status of the restaurant that was at the provider, and undoing it gives that back", async (t) => {
+    const provider = createStandIn({ records: [listing("a", "春水", 0), listing("b", "夏荷食堂", 1)] });
+    const shops = ["春水食堂", "夏荷食堂", "Summer Lotus"].map((name) => ({ name }));
+    const { curator, create, sync, states, placeIds } = await withShops(t, shops, { provider });
+    await create("restaurants", { placeId: "a" });
+    await curator.put(`/curator/provider-links/${placeIds[1]}`, { providerPlaceId: "b" });
+    const { restaurants } = await sync();
+    const idAt = (placeId) => restaurants.find((restaurant) => restaurant.placeId === placeId).id;
+    await curator.post(`/curator/restaurants/${idAt("a")}/merge`, { into: idAt(placeIds[0]) });
+    await curator.post(`/curator/restaurants/${idAt(placeIds[1])}/merge`, { into: idAt(placeIds[2]) });
+    assert.deepEqual(await states([placeIds[0], placeIds[2]]), ["open", "open"]);
+
+    const { items } = (await curator.get("/curator/bin")).body;
+    for (const { id } of items) await curator.post(`/curator/bin/${id}/restore`);
+    assert.deepEqual(await states([...placeIds, "a"]), ["unknown", "open", "unknown", "open"]);
+});
+
 test("without a provider, linking says what is missing", async (t) => {
     const server = await testServer(t);
     assert.equal((await server.curator.get("/curator/link-run")).body.hasProvider, false);

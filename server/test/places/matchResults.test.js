@@ -30,6 +30,7 @@ test("a result is linked when its name and spot agree", () => {
 test("a doubtful result waits for a curator", () => {
     assert.equal(outcomeOf(["金穗牛肉麵", 400]), "unsure");
     assert.equal(outcomeOf(["金穗牛肉麵", 120, "台北市大安區別的街1號"]), "unsure");
+    assert.equal(outcomeOf(["Golden Ear Bar", 10, SHOP.address]), "unsure");
     assert.equal(outcomeOf(["銀穗牛肉麵", 10]), "unsure");
     assert.equal(outcomeOf(["新開的咖啡", 5, SHOP.address]), "unsure");
     assert.equal(outcomeOf(["", 5]), "unsure");

@@ -174,7 +174,7 @@ export default {
     },
     hints: {
         placeId: "The place gives the address, the pin and the opening hours.",
-        coordinates: "Type a latitude and longitude, or paste a map link.",
+        coordinates: "The address fills this in. Or type a latitude and longitude, or paste a map link.",
         published: "Diners see only what is published.",
         awardOnly: "Kept off the Restaurants map until it has a recommendation.",
         startSeconds: "Where the video reaches this restaurant, such as 4:12",

@@ -164,7 +164,7 @@ export default {
     },
     hints: {
         placeId: "地址、地圖位置與營業時間都來自地點。",
-        coordinates: "輸入緯度與經度，或貼上地圖連結。",
+        coordinates: "會依地址自動填入，也可以輸入緯度與經度，或貼上地圖連結。",
         published: "使用者只看得到已發布的內容。",
         awardOnly: "有推薦之前，不會出現在餐廳地圖上。",
         startSeconds: "影片介紹到這家店的時間，例如 4:12",

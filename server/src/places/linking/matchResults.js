@@ -1,4 +1,5 @@
 import { metresBetween } from "../../../../core/src/geo.js";
+import { foldText } from "../../../../core/src/text.js";
 import { doorKey } from "../../addresses/doorKey.js";
 import { nameLikeness } from "../names.js";
 
@@ -22,19 +23,27 @@ const METRES = { sameDoor: 500, sameName: 150, otherDoor: 100, respeltName: 80, 
 const MAX_DOUBT_METRES = 1000;
 const MAX_CANDIDATES = 5;
 
+// A restaurant may have a café or bar of its name next door, with other hours.
+const SIDE_BUSINESSES = [/咖啡|\b(caff?e|coffee)\b/, /酒吧|\b(bar|lounge)\b/, /烘焙|麵包|\bbakery\b/];
+
+const nameSameBusiness = (...names) =>
+    SIDE_BUSINESSES.every((words) => words.test(foldText(names[0])) === words.test(foldText(names[1])));
+
 const compare = (shop, result) => {
     const doors = [shop.address, result.address].map(doorKey);
+    const likeness = result.name ? Math.max(...shop.names.map((name) => nameLikeness(name, result.name))) : 0;
     return {
         result,
         metres: metresBetween(shop, result),
-        likeness: result.name ? Math.max(...shop.names.map((name) => nameLikeness(name, result.name))) : 0,
+        likeness,
+        isSameBusiness: likeness === 1 || nameSameBusiness(shop.names.join(" "), result.name),
         isSameDoor: doors.every(Boolean) && doors[0] === doors[1],
         isOtherDoor: doors.every(Boolean) && doors[0] !== doors[1],
     };
 };
 
-const agrees = ({ metres, likeness, isSameDoor, isOtherDoor }) => {
-    if (likeness < RESPELT_NAME) return false;
+const agrees = ({ metres, likeness, isSameBusiness, isSameDoor, isOtherDoor }) => {
+    if (likeness < RESPELT_NAME || !isSameBusiness) return false;
     if (isSameDoor) return metres <= METRES.sameDoor;
     if (likeness < SAME_NAME) return !isOtherDoor && metres <= METRES.respeltName;
     return metres <= (isOtherDoor ? METRES.otherDoor : METRES.sameName);
