@@ -19,8 +19,6 @@ const closeness = (word) => sql`case
  * @returns {import("./provider.js").Places}
  */
 export const directoryPlaces = ({ db, clock }) => ({
-    isDirectory: true,
-
     hours: async (placeIds) => {
         const places = await findRecords(db, "places", placeIds);
         const fetchedAt = clock();
