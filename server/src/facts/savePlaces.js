@@ -4,6 +4,7 @@ import { findRecords } from "../records/read.js";
 import { storeRecords } from "../records/store.js";
 import { followPlace, markStatusChanged } from "./followPlaces.js";
 import { isSameValue } from "./history.js";
+import { pruneRefreshes } from "./pruneRefreshes.js";
 import { resolvePlace } from "./resolve.js";
 import { readStatements, toStatementRow } from "./statements.js";
 
@@ -69,6 +70,7 @@ export const addStatements = async (writing, statements, onSaved = () => {}) => 
         for await (const batch of inBatches(placeIds.flatMap((placeId) => added.of(placeId)))) {
             await writing.db.insertInto("placeFacts").values(batch.map(toStatementRow)).execute();
         }
+        await pruneRefreshes(writing, earlier.values());
         writing.hasChanges = true;
         onSaved(placeIds.length);
     }

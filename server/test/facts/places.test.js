@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { DAY_MS } from "../../../core/src/taipeiTime.js";
 import { countsOf, like, spot, testImporter } from "../import/support/importer.js";
 
 const SHOP = { id: "s-1", name: "阿明麵", address: "臺北市大安區範例路1號", ...spot(), phone: "02-2345-6789" };
@@ -114,4 +115,12 @@ test("a restaurant that has no place gets one when a row gives its hours, and ke
     assert.ok(importId);
     assert.equal((await statusAt("outside-1")).state, "open");
     assert.deepEqual({ ...(await sync()).restaurants[0], statusChangedAt: null }, restaurant);
+});
+
+test("a daily source with dates refreshes its hours without growing for ever", async (t) => {
+    const { run, all, db, clock } = await testImporter(t);
+    for (let day = 0; day < 10; day++)
+        await run("places", [{ ...SHOP, hours: HOURS }], { asOf: clock.advance(DAY_MS) });
+    assert.equal((await all("places"))[0].hoursUpdatedAt, new Date(clock()).toISOString());
+    assert.equal((await db.selectFrom("placeFacts").selectAll().execute()).length, 5);
 });
