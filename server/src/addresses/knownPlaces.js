@@ -1,25 +1,29 @@
-import { inPages } from "../db/batches.js";
+import { inBatches, inPages } from "../db/batches.js";
 import { countyOf } from "../places/county.js";
 import { liesAround } from "./districts.js";
 import { keyOfDoor } from "./doorKey.js";
 import { agreedSpot } from "./findDoor.js";
 import { readAddress } from "./readAddress.js";
+import { unvaryingPart } from "./spelling.js";
 
-const MAX_NUMBERS_IN_QUERY = 20;
+const MAX_STREETS_IN_QUERY = 10;
 
-const mainNumber = ({ numbers }) => numbers[0].match(/\d+/)[0];
+async function* readPlaces(db, parts) {
+    const query = db.selectFrom("places").select(["placeId", "address", "lat", "lng"]).where("address", "<>", "");
+    if (parts.length > MAX_STREETS_IN_QUERY) return yield* inPages(query, "placeId");
+    // One pass over the table is many times quicker than pages in the order of their ids.
+    yield* inBatches(
+        await query.where((eb) => eb.or(parts.map((part) => eb("address", "like", `%${part}%`)))).execute(),
+    );
+}
 
+// Reading an address is slow beside looking for its street's name, which rules out nearly every place.
 const placesByDoor = async (db, addresses) => {
     const byDoor = new Map(addresses.map((address) => [keyOfDoor(address), []]));
-    const numbers = [...new Set(addresses.map(mainNumber))];
-    let query = db.selectFrom("places").select(["placeId", "address", "lat", "lng"]).where("address", "<>", "");
-    // For a form's one address, the database can leave out nearly every place unread.
-    if (numbers.length <= MAX_NUMBERS_IN_QUERY) {
-        const patterns = numbers.map((number) => `%\n%${number}%`);
-        query = query.where((eb) => eb.or(patterns.map((pattern) => eb("searchText", "like", pattern))));
-    }
-    for await (const places of inPages(query, "placeId")) {
-        for (const place of places) {
+    const parts = [...new Set([...byDoor.keys()].map(unvaryingPart))];
+    const holdsPart = new RegExp(parts.join("|"));
+    for await (const places of readPlaces(db, parts)) {
+        for (const place of places.filter(({ address }) => holdsPart.test(address))) {
             const read = readAddress(place.address);
             byDoor.get(keyOfDoor(read))?.push({ ...place, read });
         }

@@ -53,3 +53,11 @@ export const inDigits = (folded) =>
  */
 export const withRareFormsLost = (street) =>
     Array.from(street.matchAll(HAS_RARE_FORM), ({ index }) => `${street.slice(0, index)}?${street.slice(index + 1)}`);
+
+const RESPELLABLE = new RegExp(`[\\P{Script=Han}台${COMMON_FORMS}${TRADITIONAL_FORMS}]`, "u");
+
+/**
+ * The first characters of a street's name that every spelling of it holds. It may be empty.
+ * @param {string} street As `readAddress` gives it
+ */
+export const unvaryingPart = (street) => street.split(RESPELLABLE).find(Boolean) ?? "";

@@ -94,9 +94,11 @@ test("with no house numbers, an address is found among our places, else as its v
     await addPlace("106臺北市大安區範例路二段8之1號2樓", 25.03, 121.54);
     await addPlace("台北市大安區分歧街1號", 25.03, 121.54);
     await addPlace("台北市大安區分歧街1號", 25.02, 121.54);
+    await addPlace("臺北市大安區臺舘五街二號", 25.031, 121.541);
     await addPlace("台北市大安區錯置街1號", 22.6, 120.3);
 
     assert.equal(await lookUp(server, "台北市範例路2段8-1號"), "door 25.03 121.54");
+    assert.equal(await lookUp(server, "台北市大安區台館5街2號"), "door 25.031 121.541");
     for (const address of ["新北市板橋區範例路2段8-1號", "台北市大安區分歧街1號", "台北市大安區錯置街1號"]) {
         assert.match(await lookUp(server, address), /^area/, address);
     }
