@@ -1,7 +1,7 @@
 import { QueryClient } from "@tanstack/react-query";
 
-/** How long to wait before trying a failed request again: soon at first, and then twice a minute. */
-export const retryDelay = (failures) => Math.min(3000 * 2 ** (failures - 1), 30_000);
+/** How long to wait before a retry, counted from 0: soon at first, and then twice a minute. */
+export const retryDelay = (retries) => Math.min(3000 * 2 ** retries, 30_000);
 
 // By default, work asked for offline is paused and replayed later. Here it fails at once, and the screen says so.
 export const queryClient = new QueryClient({

@@ -3,13 +3,13 @@ import { useQuery } from "@tanstack/react-query";
 import { useCallback, useEffect, useState } from "react";
 import { restoreProducts, syncCatalogue, useCatalogueStore } from "./catalogue/catalogueStore";
 import { queryClient, retryDelay } from "./queryClient";
-import { countingFailures, failuresOf, useHasSyncFailed } from "./useIsDegraded";
+import { CATALOGUE_KEY, useHasSyncFailed } from "./useIsDegraded";
 
 const inTurn = oneAtATime();
 
 const SYNC_QUERY = {
-    queryKey: ["catalogue"],
-    queryFn: () => inTurn(() => countingFailures("catalogue", syncCatalogue)),
+    queryKey: CATALOGUE_KEY,
+    queryFn: () => inTurn(syncCatalogue).then(() => true),
 };
 
 /** Syncs now, and resolves when that has ended, well or not. */
@@ -19,7 +19,7 @@ export const refreshCatalogue = () => queryClient.refetchQueries({ queryKey: SYN
 export const useCatalogueSync = () => {
     useQuery({
         ...SYNC_QUERY,
-        refetchInterval: () => failuresOf("catalogue") > 0 && retryDelay(failuresOf("catalogue")),
+        refetchInterval: ({ state }) => state.status === "error" && retryDelay(state.errorUpdateCount - 1),
         notifyOnChangeProps: [],
     });
 };

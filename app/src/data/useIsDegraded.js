@@ -1,36 +1,29 @@
-import { create } from "zustand";
+import { useSyncExternalStore } from "react";
+import { queryClient } from "./queryClient";
 import { useConnection } from "./useConnection";
 
-const useFailures = create(() => ({ catalogue: 0, status: 0 }));
+export const CATALOGUE_KEY = ["catalogue"];
+export const STATUSES_KEY = ["statuses"];
 
-/**
- * How many times in a row a job has failed or been too slow.
- * @param {"catalogue" | "status"} job
- */
-export const failuresOf = (job) => useFailures.getState()[job];
+const subscribe = (listener) => queryClient.getQueryCache().subscribe(listener);
 
-/**
- * Runs a job that diners depend on, and keeps count of its failures.
- * @param {"catalogue" | "status"} job
- * @param {() => Promise<unknown>} work
- */
-export const countingFailures = async (job, work) => {
-    try {
-        await work();
-    } catch (error) {
-        useFailures.setState({ [job]: failuresOf(job) + 1 });
-        throw error;
-    }
-    useFailures.setState({ [job]: 0 });
-    return true;
+/** Whether a query's last attempt failed or was too slow. That holds through its next attempt, until one succeeds. */
+const hasFailed = (queryKey) => {
+    const { status, fetchFailureCount, errorUpdateCount, data } = queryClient.getQueryState(queryKey) ?? {};
+    return status === "error" || fetchFailureCount > 0 || (errorUpdateCount > 0 && data === undefined);
 };
 
 /** Whether the last sync failed. */
-export const useHasSyncFailed = () => useFailures(({ catalogue }) => catalogue > 0);
+export const hasSyncFailed = () => hasFailed(CATALOGUE_KEY);
+
+/** `hasSyncFailed`, as a hook. */
+export const useHasSyncFailed = () => useSyncExternalStore(subscribe, hasSyncFailed);
+
+const hasAnyFailed = () => hasSyncFailed() || hasFailed(STATUSES_KEY);
 
 /** True while the server is unreachable, slow or failing: the offline banner shows, and every status is unknown. */
 export const useIsDegraded = () => {
     const { isOnline } = useConnection();
-    const hasFailed = useFailures(({ catalogue, status }) => catalogue + status > 0);
-    return !isOnline || hasFailed;
+    const isFailing = useSyncExternalStore(subscribe, hasAnyFailed);
+    return !isOnline || isFailing;
 };

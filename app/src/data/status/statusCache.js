@@ -3,6 +3,8 @@ import { isFresh } from "@foodmap/core/status";
 import { MINUTE_MS } from "@foodmap/core/taipeiTime";
 import debounce from "lodash.debounce";
 import { create } from "zustand";
+import { findStatusVersions } from "../../domain/status/statusVersions";
+import { useCatalogueStore } from "../catalogue/catalogueStore";
 import { serverNow } from "../clock";
 import { storage } from "../storage";
 
@@ -10,7 +12,10 @@ const STORAGE_KEY = "statuses";
 const MAX_STORED_CHARACTERS = 500_000;
 const SAVE_EVERY_MS = 1000;
 
-/** `answers` maps a place id to `{ status, answeredAt }`, oldest answer first. Times are by the server's clock. */
+/**
+ * `answers` maps a place id to `{ status, answeredAt, version }`, oldest answer first. Times are by the server's clock,
+ * and `version` is what the catalogue said of the place when it was asked about.
+ */
 export const useStatusCache = create(() => ({ answers: new Map() }));
 
 // An answer from the future means that the phone's clock has been put back, and its true age is not known.
@@ -19,7 +24,8 @@ const isFromFuture = ({ answeredAt }, now) => answeredAt > now + MINUTE_MS;
 /** Whether an answer's status may be shown. */
 export const isUsable = (answer, now) => isFresh(answer.status, now) && !isFromFuture(answer, now);
 
-const staleAt = ({ status }) => Date.parse(status.fetchedAt) + STATUS_TTL_MS;
+const staleAt = ({ status, answeredAt }) =>
+    isFresh(status, answeredAt) ? Date.parse(status.fetchedAt) + STATUS_TTL_MS : answeredAt;
 
 /** When a place is to be asked about again: once its status is stale, but never within a minute of an answer. */
 const dueAt = (answer) => Math.max(staleAt(answer), answer.answeredAt + MINUTE_MS);
@@ -39,6 +45,19 @@ const save = async () => {
 
 const saveSoon = debounce(save, SAVE_EVERY_MS, { leading: true, maxWait: SAVE_EVERY_MS });
 
+/** @param {Iterable<string>} placeIds */
+export const readStatusVersions = (placeIds) =>
+    findStatusVersions(useCatalogueStore.getState().catalogue.restaurants, placeIds);
+
+/** The places whose hours, closure or restaurant have changed since they were asked about. */
+const listOutdated = (answers) => {
+    if (!useCatalogueStore.getState().kinds.includes("restaurants")) return [];
+    const versions = readStatusVersions(answers.map(({ status }) => status.placeId));
+    return answers
+        .filter(({ status, version = "" }) => version !== versions.get(status.placeId))
+        .map(({ status }) => status.placeId);
+};
+
 const addAnswers = (added) => {
     const now = serverNow();
     const answers = new Map(useStatusCache.getState().answers);
@@ -46,8 +65,9 @@ const addAnswers = (added) => {
         answers.delete(answer.status.placeId);
         answers.set(answer.status.placeId, answer);
     }
+    for (const placeId of listOutdated(added)) answers.delete(placeId);
     for (const [placeId, answer] of answers) {
-        if (!(now < dueAt(answer)) || isFromFuture(answer, now)) answers.delete(placeId);
+        if (now >= dueAt(answer) || isFromFuture(answer, now)) answers.delete(placeId);
     }
     useStatusCache.setState({ answers });
 };
@@ -62,10 +82,21 @@ export const restoreStatuses = () =>
 /**
  * Keeps a reply of `POST /status`.
  * @param {import("@foodmap/core/status").OpenStatus[]} statuses
+ * @param {Map<string, string | null>} versions From `readStatusVersions`, just before the request
  */
-export const rememberStatuses = (statuses) => {
+export const rememberStatuses = (statuses, versions) => {
     const answeredAt = serverNow();
-    addAnswers(statuses.map((status) => ({ status, answeredAt })));
+    addAnswers(statuses.map((status) => ({ status, answeredAt, version: versions.get(status.placeId) })));
+    saveSoon();
+};
+
+/** Drops the statuses that the catalogue now outdates, and no others. */
+export const dropOutdatedStatuses = () => {
+    const answers = new Map(useStatusCache.getState().answers);
+    const outdated = listOutdated(Array.from(answers.values()));
+    if (outdated.length === 0) return;
+    for (const placeId of outdated) answers.delete(placeId);
+    useStatusCache.setState({ answers });
     saveSoon();
 };
 
@@ -83,15 +114,14 @@ export const expireStatuses = () => {
 };
 
 /**
- * The next instant at which one of these places goes stale or falls due; Infinity if none has an answer.
+ * The next instant at which one of these places goes stale or falls due. One with no answer is due now.
  * @param {string[]} placeIds
  */
 export const nextExpiry = (placeIds) => {
     const [{ answers }, now] = [useStatusCache.getState(), serverNow()];
     return placeIds.reduce((soonest, placeId) => {
         const answer = answers.get(placeId);
-        if (!answer) return soonest;
-        if (isFromFuture(answer, now)) return Math.min(soonest, now);
+        if (!answer || isFromFuture(answer, now)) return Math.min(soonest, now);
         return Math.min(soonest, isUsable(answer, now) ? staleAt(answer) : dueAt(answer));
     }, Infinity);
 };

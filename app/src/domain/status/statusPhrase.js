@@ -1,6 +1,7 @@
 import { STATUS_HORIZON_DAYS } from "@foodmap/core/limits";
 import { nextChange, stateAt } from "@foodmap/core/status";
 import { clockText, DAY_MINUTES, DAY_MS, dayOf, MINUTE_MS, minuteOf, weekdayOf } from "@foodmap/core/taipeiTime";
+import { closureAt, hoursOnDay } from "./hoursFacts.js";
 
 const CLOSING_SOON_MINUTES = 30;
 const COUNTDOWN_MINUTES = 60;
@@ -10,7 +11,7 @@ const WEEK_DAYS = 7;
  * @typedef {object} StatusPhrase What to say about a place, as keys of the `status` texts.
  * @property {"open" | "closed" | "unknown" | "permanently_closed"} state
  * @property {string} headline
- * @property {{ key: string, time?: string, weekday?: number, minutes?: number } | null} detail
+ * @property {{ key: string, time?: string, weekday?: number, minutes?: number, date?: string } | null} detail
  * @property {boolean} closingSoon
  */
 
@@ -69,6 +70,12 @@ const reopening = (status, ms) => {
     return { key: daysAhead < WEEK_DAYS ? "opensOn" : "opensNext", time, weekday: weekdayOf(dayOf(change.at)) };
 };
 
+/** A shift that has a start and no end is worth telling, although the state is unknown. */
+const openEndedShift = (status, ms) => {
+    const shift = status?.doubtfulShifts && hoursOnDay(status, dayOf(ms)).doubtfulShifts.find(({ to }) => to === null);
+    return shift ? { key: shift.untilSoldOut ? "untilSoldOut" : "fromTime", time: shift.from } : null;
+};
+
 /**
  * A status as a person would say it, in Taipei time.
  * @param {import("@foodmap/core/status").OpenStatus | undefined} status
@@ -81,9 +88,15 @@ export const statusPhrase = (status, now, at = null) => {
     const [ms, isLive] = [at ?? now, at === null];
 
     if (state === "open") return { state, ...openWords(status, ms, isLive), closingSoon: isClosingSoon(status, ms) };
+    if (state === "closed" && closureAt(status, ms)) {
+        const detail = status.closedUntil && { key: "closedUntil", date: status.closedUntil };
+        return { state, headline: status.closure, detail, closingSoon: false };
+    }
     if (state === "closed") {
         const headline = isLive ? "closedNow" : "closedThen";
         return { state, headline, detail: reopening(status, ms), closingSoon: false };
     }
-    return { state, headline: state === "unknown" ? "unknown" : "gone", detail: null, closingSoon: false };
+    if (state === "unknown")
+        return { state, headline: "unknown", detail: openEndedShift(status, ms), closingSoon: false };
+    return { state, headline: "gone", detail: null, closingSoon: false };
 };

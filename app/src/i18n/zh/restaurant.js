@@ -19,6 +19,7 @@ export default {
     shopNote: "店家說明：{{note}}",
     caveat: "這家店不定期公休或售完為止，出發前請先確認。",
     holiday: "今天是國定假日，營業時間可能不同。",
+    holidayThen: "當天是國定假日，營業時間可能不同。",
     noHours: "目前沒有這家店的固定營業時間。",
     phoneFirst: "目前沒有這家店的固定營業時間，出發前請先電洽。",
     hoursOffline: "恢復連線後就會顯示營業時間。",

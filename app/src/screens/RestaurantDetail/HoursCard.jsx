@@ -20,7 +20,7 @@ const HoursCard = ({ restaurant: { placeId, phone }, children }) => {
     if (status?.state === "permanently_closed") return children;
 
     const hasHours = hasAnyHours(status);
-    const age = (hasHours || status?.note) && status.hoursUpdatedAt ? ageOfHours(status.hoursUpdatedAt, now) : null;
+    const age = hasHours || status?.note ? ageOfHours(status.hoursUpdatedAt, now) : null;
     const whyNoHours = () => {
         if (statusOf.isPending(placeId)) return t("status:checking");
         if (!status) return t("hoursOffline");

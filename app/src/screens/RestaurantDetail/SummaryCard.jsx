@@ -13,7 +13,7 @@ import { closesBeforeArrival } from "../../domain/catalogue/walking";
 import { hoursToday } from "../../domain/status/hoursFacts";
 import { useDistance } from "../../hooks/useDistance";
 import { priceBand, priceSigns } from "../../i18n/filterText";
-import { dayHoursText } from "../../i18n/statusText";
+import { todayText } from "../../i18n/statusText";
 import ChosenTimeBanner from "../../map/chosenTime/ChosenTimeBanner";
 import { useChosenAt } from "../../map/chosenTime/useChosenAt";
 import HoursWarnings from "./HoursWarnings";
@@ -53,10 +53,10 @@ const SummaryCard = ({ restaurant }) => {
                 </AppText>
             </View>
             <ChosenTimeBanner isInset />
-            <StatusLine showsAge status={status} isPending={statusOf.isPending(placeId)} now={now} at={at} />
+            <StatusLine status={status} isPending={statusOf.isPending(placeId)} now={now} at={at} />
             {todayHours && (
                 <IconRow icon="time-outline" variant="small" color="text">
-                    {t("todayHours", { hours: dayHoursText(t, todayHours) })}
+                    {t("todayHours", { hours: todayText(t, todayHours) })}
                 </IconRow>
             )}
             <AwardBadges restaurantId={id} />

@@ -26,6 +26,61 @@ test("a status is reused across a relaunch, and asked for again once it is 15 mi
     expect(screen.getByText("Open now")).toBeTruthy();
 });
 
+test("a sync drops the statuses that it outdates and no others, on return and on relaunch", async () => {
+    const rice = { ...NOODLES, id: "r2", name: "Pork Rice", placeId: "p2" };
+    const catalogue = { restaurants: [NOODLES, rice] };
+    const statuses = { p1: { state: "open" }, p2: { state: "open" }, p3: { state: "closed" } };
+    const asked = (app) => app.requestsTo(STATUS).map(({ body }) => body.placeIds.toSorted().join());
+    const first = await renderSaved({ catalogue, statuses, disk: diskWithSaved(NOODLES, rice) });
+    await first.pass(2000);
+
+    catalogue.restaurants = [
+        { ...NOODLES, statusChangedAt: "2027-01-11T04:00:01.000Z" },
+        { ...rice, name: "Rice" },
+    ];
+    statuses.p1 = { state: "permanently_closed" };
+    await first.setAppState("background");
+    await first.setAppState("active");
+    await first.screen.findByText("Permanently closed");
+    await first.pass(2000);
+    expect(asked(first)).toEqual(["p1,p2", "p1"]);
+
+    catalogue.restaurants = [{ ...NOODLES, statusChangedAt: "2027-01-11T04:00:05.000Z" }, rice];
+    statuses.p1 = { state: "closed", closure: "temporary", closedUntil: null };
+    const second = await renderSaved({ catalogue, statuses, disk: first.disk });
+    await second.screen.findByText("Temporarily closed");
+    await second.pass(2000);
+    expect(asked(second)).toEqual(["p1"]);
+
+    catalogue.restaurants = [catalogue.restaurants[0], { ...rice, placeId: "p3" }];
+    await second.setAppState("background");
+    await second.setAppState("active");
+    await second.screen.findByText("Closed now");
+    expect(asked(second)).toEqual(["p1", "p3"]);
+});
+
+test("a status that was on its way when a sync outdated it is not kept", async () => {
+    const catalogue = { restaurants: [NOODLES] };
+    const statuses = { p1: { state: "open" } };
+    const server = fakeServer({ catalogue, statuses });
+    const answer = server.routes[STATUS];
+    server.routes[STATUS] = (request) => {
+        const data = answer(request);
+        return new Promise((resolve) => setTimeout(resolve, 3000, data));
+    };
+    const { screen, pass, setAppState } = await renderSaved({ server });
+    await pass(1000);
+
+    catalogue.restaurants = [{ ...NOODLES, statusChangedAt: "2027-01-11T04:00:01.000Z" }];
+    statuses.p1 = { state: "closed" };
+    await setAppState("background");
+    await setAppState("active");
+    await pass(3000);
+    expect(screen.queryByText("Open now")).toBeNull();
+    await pass(3000);
+    expect(screen.getByText("Closed now")).toBeTruthy();
+});
+
 test("a status that arrives nearly stale stops showing on time, and is not asked for again within a minute", async () => {
     const { screen, pass, requestsTo } = await renderSaved({ statuses: openSince(NOON - 15 * MINUTE + 10_000) });
     await screen.findByText("Open now");

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { ageOfHours } from "../../../domain/status/hoursFacts";
 import { statusPhrase } from "../../../domain/status/statusPhrase";
 import { statusText } from "../../../i18n/statusText";
 import AppText from "../../atoms/AppText/AppText";
@@ -7,9 +8,10 @@ import Tag from "../../atoms/Tag/Tag";
 import { styles } from "./styles";
 
 const TONES = { open: "open", closed: "closed", unknown: "unknown", permanently_closed: "danger" };
+const CLOSURES = ["temporary", "moved"];
 
 /**
- * A place's status in words, such as "Open now · until 21:00".
+ * A place's status in words, such as "Open now · until 21:00", and the age of its hours once that is over a year.
  * @param {object} props
  * @param {import("@foodmap/core/status").OpenStatus} [props.status]
  * @param {number} props.now Unix milliseconds
@@ -20,15 +22,23 @@ const StatusLine = ({ status, now, at = null, isPending = false }) => {
     const { t } = useTranslation("status");
     const phrase = statusPhrase(status, now, at);
     const { headline, detail } = statusText(t, phrase);
+    const isByHours = (phrase.state === "open" || phrase.state === "closed") && !CLOSURES.includes(phrase.headline);
+    const age = isByHours ? ageOfHours(status.hoursUpdatedAt, now) : null;
+    const tone = CLOSURES.includes(phrase.headline) ? "warning" : TONES[phrase.state];
     return (
         <View style={styles.line}>
-            <Tag tone={TONES[phrase.state]} title={isPending ? t("checking") : headline} />
+            <Tag tone={tone} title={isPending ? t("checking") : headline} />
             {detail !== null && (
                 <AppText variant="caption" color="muted" style={styles.detail}>
                     {phrase.closingSoon ? " " : ` · ${detail}`}
                 </AppText>
             )}
             {phrase.closingSoon && <Tag tone="warning" title={detail} />}
+            {age?.unit === "years" && (
+                <AppText variant="caption" color="warning" style={styles.detail}>
+                    {` · ${t("age", { count: age.count })}`}
+                </AppText>
+            )}
         </View>
     );
 };

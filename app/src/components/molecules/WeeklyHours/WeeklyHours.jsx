@@ -1,35 +1,65 @@
-import { dayOf, weekdayOf } from "@foodmap/core/taipeiTime";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { dayHoursText } from "../../../i18n/statusText";
+import { buildHoursTable } from "../../../domain/status/hoursTable";
+import { datesText, shiftTexts, weekdaysText } from "../../../i18n/statusText";
 import AppText from "../../atoms/AppText/AppText";
 import { useStyles } from "./styles";
 
+const Line = ({ days, shifts, color, isToday }) => {
+    const styles = useStyles();
+    const { t } = useTranslation("status");
+    const weight = isToday ? "bold" : undefined;
+    return (
+        <View
+            accessible
+            role="listitem"
+            aria-current={isToday ? "date" : undefined}
+            style={[styles.line, isToday && styles[color]]}
+        >
+            <AppText color={color} weight={weight} style={styles.days}>
+                {days}
+            </AppText>
+            <View style={styles.shifts}>
+                {shifts.map((shift, index) => (
+                    <AppText key={index} color={color} weight={weight} style={styles.shift}>
+                        {index < shifts.length - 1 ? `${shift}${t("comma")}` : shift}
+                    </AppText>
+                ))}
+            </View>
+        </View>
+    );
+};
+
 /**
- * The week's hours from Monday, with today in Taipei marked.
+ * The ordinary week, a line for the days that have equal hours, and beneath it the dates that differ.
+ * The line of today in Taipei is marked.
  * @param {object} props
  * @param {import("@foodmap/core/status").OpenStatus} props.status
  * @param {number} props.now Unix milliseconds
  */
 const WeeklyHours = ({ status, now }) => {
-    const styles = useStyles();
-    const { t } = useTranslation("status");
-    const today = weekdayOf(dayOf(now));
+    const { t, i18n } = useTranslation("status");
+    const { week, dated } = buildHoursTable(status, now);
     return (
         <View role="list">
-            {status.weeklyHours.map((hours, weekday) => {
-                const isToday = weekday === today;
-                const ink = isToday ? { color: "action", weight: "bold" } : null;
-                const day = t(`weekdayShort.${weekday}`);
-                return (
-                    <View key={weekday} accessible role="listitem" style={[styles.day, isToday && styles.today]}>
-                        <AppText {...ink}>{isToday ? `${day} · ${t("today")}` : day}</AppText>
-                        <AppText {...ink} style={styles.hours}>
-                            {dayHoursText(t, hours)}
-                        </AppText>
-                    </View>
-                );
-            })}
+            {week.map((line) => (
+                <Line
+                    key={line.weekdays[0][0]}
+                    days={weekdaysText(t, line.weekdays)}
+                    shifts={shiftTexts(t, line)}
+                    color={line.isToday && week.length > 1 ? "action" : undefined}
+                    isToday={line.isToday && week.length > 1}
+                />
+            ))}
+            {dated.map((line) => (
+                <Line
+                    key={line.from}
+                    days={datesText(t, line, i18n.language)}
+                    shifts={shiftTexts(t, line)}
+                    color="warning"
+                    isToday={line.isToday}
+                />
+            ))}
         </View>
     );
 };
