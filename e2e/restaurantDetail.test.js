@@ -24,7 +24,7 @@ browserTest("the detail has today's hours, the week, the shop's note and their a
     const detail = shown(page, "restaurant-detail");
     await expectText(detail, /Open now · until 14:00.*Today: 11:00–14:00, 17:00–21:00/);
     const week = await page.getByRole("listitem").allTextContents();
-    assert.deepEqual([week.length, week[0], week[4]], [7, "MonClosed", "Fri · Today11:00–14:00, 17:00–21:00"]);
+    assert.deepEqual(week, ["Tue–Sun11:00–14:00, 17:00–21:00", "MonClosed"]);
     for (const words of [
         /irregular days off/,
         /public holiday/,

@@ -1,3 +1,4 @@
+import { notifyManager } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
 import { queryClient } from "./queryClient";
 import { useConnection } from "./useConnection";
@@ -5,7 +6,7 @@ import { useConnection } from "./useConnection";
 export const CATALOGUE_KEY = ["catalogue"];
 export const STATUSES_KEY = ["statuses"];
 
-const subscribe = (listener) => queryClient.getQueryCache().subscribe(listener);
+const subscribe = (listener) => queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener));
 
 /** Whether a query's last attempt failed or was too slow. That holds through its next attempt, until one succeeds. */
 const hasFailed = (queryKey) => {

@@ -110,8 +110,15 @@ testWeek("a range that is about something else is not the hours", "17:00–23:00
     "17:00-23:00 外帶週二至週五17:00-20:00",
     "17:00-23:00（大約8-9點賣完）",
     "17:00-23:00 No. 5-7, Lane 2",
+    "下午五點到晚上十一點，人最多的時段落在七點到九點",
     "外帶 17:00-23:00",
 ]);
+
+test("a spoken range inside a sentence is at most possible", () => {
+    for (const text of ["17:00-23:00，老闆親自去漁港挑貨從六點到九點", "17:00-23:00，六點到九點老闆親自去漁港挑貨"]) {
+        assertStates(text, { "2027-01-11 07:00": "unknown", "2027-01-11 18:00": "open" });
+    }
+});
 
 testWeeks("days before hours that are each followed by days say when it opens at all", {
     "週二至週日 08:00-13:00(平日) 09:00-16:00(假日)": "Mo closed; Tu-Fr 08:00–13:00; Sa-Su 09:00–16:00",

@@ -12,7 +12,7 @@ import SettingsRow from "../../components/molecules/SettingsRow/SettingsRow";
 import { showToast } from "../../components/molecules/Toast/Toast";
 import { useAuth } from "../../data/useAuth";
 import { useCatalogue } from "../../data/useCatalogue";
-import { failuresOf } from "../../data/useIsDegraded";
+import { hasSyncFailed } from "../../data/useIsDegraded";
 import { usePreferences } from "../../data/usePreferences";
 import { useGoBack } from "../../hooks/useGoBack";
 import Credits from "./Credits";
@@ -32,7 +32,7 @@ const Settings = ({ navigation }) => {
     const warnUnlessStored = (isStored) => isStored || showToast({ message: t("saved:notStored") });
     const update = async () => {
         await refresh();
-        showToast({ message: t(failuresOf("catalogue") > 0 ? "common:errors.offline" : "catalogue.upToDate") });
+        showToast({ message: t(hasSyncFailed() ? "common:errors.offline" : "catalogue.upToDate") });
     };
 
     return (

@@ -45,7 +45,8 @@ const combine = (read) => {
         opener ??= shift;
         const isSideline =
             ((shift.isAside || shift.isLabelled) && !opener.isLabelled) || (shift.isExplained && !opener.isExplained);
-        if (followsOn(day, hours) || shift.meal || (opener.meal && !isSideline)) day = both(day, hours);
+        if (shift.isInSentence && !opener.isInSentence && !shift.meal) day = both(day, possibly(hours.possible));
+        else if (followsOn(day, hours) || shift.meal || (opener.meal && !isSideline)) day = both(day, hours);
         else if (isSideline) day = both(day, possibly(hours.possible));
         else {
             accounts.push(day);

@@ -10,7 +10,7 @@ const BEFORE_TIME = /:?\s*\d\d?:/y;
 
 /** The words that say something about days or times. */
 const REMARK_WORDS = [
-    ...words("closed", "{公|店|館|定|排|輪|連|特|臨}休, 休睏, 公 休, 休{館|園|市|店}, 放假, 閉{館|園}", {
+    ...words("closed", "{公|店|館|定|排|輪|連|特|臨}休, 休睏, 公 休, 休{館|園|市|店|攤}, 放假, 閉{館|園}", {
         isWholeDay: true,
     }),
     ...words("closed", "午休, {中間|中場}休息, 休息時{間|段}, 空班, 備料, 準備中, {清潔|清潔消毒|消毒}{時間|}, break", {
@@ -88,7 +88,7 @@ const REMARK_WORDS = [
     ...words("notServing", "不{供|出}餐, 廚房{休息|不供餐}"),
     ...words("otherService", "{訂|定|住|進|退|入}房, 入住, check{ |-|}{in|out}, 售票, 客服, 線上商店, 網購, 取貨"),
     ...words("otherService", `${BOOK}{專線|時間|電話}, 電話${BOOK}時間, 優惠{時段|日期}, happy hour{s|}, 發放號碼牌`),
-    ...words("otherService", "停車場{開放|}, {尖|離}峰{時段|時間|}, 人潮{最多|較多}"),
+    ...words("otherService", "停車場{開放|}, {尖|離}峰{時段|時間|}, {人潮|客人|人}{最多|較多|最少}, 出爐"),
     ...words("takeaway", "外{帶|送}{服務|}, 自取, take{ |-|}{out|away}, delivery"),
     ...words(
         "advice",
@@ -117,7 +117,7 @@ const REMARK_WORDS = [
     ...words("caveat", "天{氣|候}, 颱風{天|}, {下|遇|大}雨{天|}, 雨天, 天災, 天然災害"),
     ...words(
         "caveat",
-        "視{情況|狀況|現場}, 公{告|布|佈}, 異動, 調整, 另行通知, 粉{專|絲專頁|絲團|絲頁}, 臉書, fb, ig, facebook, instagram, 限動",
+        "視{情況|狀況|現場}, 公{告|布|佈}, 異動, 調整, 另行通知, 粉{專|絲專頁|絲團|絲頁}, 臉書, fb, ig, facebook, instagram, 限動, 動態",
     ),
 
     ...words(
