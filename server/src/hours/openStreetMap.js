@@ -145,7 +145,10 @@ const normalize = (value) => {
             .replace(/[~–—]/g, "-")
             .replace(/\s*\n\s*/g, ";")
             .replace(/\s+/g, " ")
-            .replace(/ ?([-,;]) ?/g, "$1");
+            .replace(/ ?([-,;]) ?/g, "$1")
+            // Mappers leave out the mark between two shifts, and between two rules.
+            .replace(/(?<=:\d\d) (?=\d\d?:)/g, ",")
+            .replace(new RegExp(`(?<=:\\d\\d) (?=${WEEKDAY}\\b)`, "g"), ";");
     const text = value.replace(/("[^"]*")|[^"]+/g, (part, comment) => comment ?? tidy(part));
     return { text, hasOtherWords };
 };

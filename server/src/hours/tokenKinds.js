@@ -20,6 +20,7 @@ export const TOKEN_KINDS = {
     date: "a month and a date in digits: 1/20, 2027-01-20",
     digit: "一 to 六, which alone may be days of the week",
     number: "any other digits",
+    year: "a year that is written apart from its month: 2027年, 2027 Jan",
     numeral: "any other Chinese number: 十五",
 
     // Parts of a time

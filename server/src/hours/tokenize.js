@@ -23,9 +23,11 @@ const numeral = (value) => ({ kind: value <= 6 ? "digit" : "numeral", value });
 
 const clock = ([, hour, minute]) => ({ kind: "clock", hour: +hour, minute: +minute, isPadded: hour.length === 2 });
 
+const fullYear = (year) => +year + (year.length === 3 ? REPUBLIC_YEAR_OFFSET : 0);
+
 const date = ([, year, month, day]) => ({
     kind: "date",
-    year: year && +year + (year.length === 3 ? REPUBLIC_YEAR_OFFSET : 0),
+    year: year && fullYear(year),
     month: +month,
     date: +day,
 });
@@ -35,6 +37,10 @@ const DIGIT_SHAPES = [
     [/([0-2]?\d):([0-5]\d)(?::00)?(?!\d)/y, clock],
     [/24 ?(?:個?小時|h(?:ou)?rs?|h(?![a-z]))(?! ?[前內網客])|24[/x]7(?!\d)/y, () => ({ kind: "allDay" })],
     [/(20\d\d|1[01]\d) ?[-/.年] ?(1[0-2]|0?[1-9]) ?[-/.月] ?([0-3]?\d)(?![\d:]) ?[日號]?/y, date],
+    [
+        /(20\d\d|1[01]\d) ?年|(20\d\d) (?=jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)/y,
+        ([, han, latin]) => ({ kind: "year", value: fullYear(han ?? latin) }),
+    ],
     // Telephone numbers: nine digits or more, so that 0900-2100 is not one.
     [/(?:0|886[- ]?0?)(?:[-) ]{0,2}\d){5,6}[- ]?\d{3}(?![\d:]|-\d)/y, () => CONTACT],
     [/(?<=(?:電話|專線|傳真|tel|phone|fax)[.: ]{0,3})[2-9]\d{2,3}[- ]?\d{4}(?![\d:])/y, () => CONTACT],

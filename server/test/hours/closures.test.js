@@ -57,6 +57,8 @@ test("a pause until a date, or an opening date, closes the days before it", () =
         "整修中，預計1月19日重新開幕",
         "1/19(二)恢復正常營業",
         "1/19起試營運",
+        "1/19開始正常營業",
+        "1/5起暫停營業兩週",
         "2027/1/19開始營業",
         "closed until Jan 18",
     ]) {
@@ -72,7 +74,13 @@ test("a pause until a date, or an opening date, closes the days before it", () =
 
 test("a pause that lies ahead leaves the days before it open", () => {
     assertAtNoon(
-        ["1/14-1/16暫停營業", "1/14-1/16公休，1/17恢復營業", "1/14~1/16員工旅遊，暫停營業", "營業至1/13，1/17開工"],
+        [
+            "1/14-1/16暫停營業",
+            "1/14起休三天",
+            "1/14-1/16公休，1/17恢復營業",
+            "1/14~1/16員工旅遊，暫停營業",
+            "營業至1/13，1/17開工",
+        ],
         {
             "2027-01-13": "open",
             "2027-01-14": "closed",
@@ -109,6 +117,7 @@ test("a day off that is named by its date happens once", () => {
     assertAtNoon(clauses, { "2027-01-12": "open", "2027-01-13": "closed", "2027-02-13": "open", "2028-01-13": "open" });
     assertAtNoon(["明天休息"], { "2027-01-11": "open", "2027-01-12": "closed", "2027-01-13": "open" });
     assertAtNoon(["本週三休"], { "2027-01-13": "unknown", "2027-01-20": "open" });
+    assertAtNoon(["2026年1月公休", "closed 2026 Jan 13"], { "2026-01-13": "closed", "2027-01-13": "open" });
     assertAtNoon(["每年1/13公休"], { "2027-01-13": "closed", "2028-01-13": "closed" });
 });
 

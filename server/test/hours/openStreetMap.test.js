@@ -26,6 +26,7 @@ testWeeks("what mappers write loosely is still read", {
     "Mo-Fr 11:00-14:00; 16:30-19:30": "Mo-Fr 11:00–14:00, 16:30–19:30; Sa-Su closed",
     "We-Su 9:30-22:00,Mo-Tu off": "Mo-Tu closed; We-Su 09:30–22:00",
     "Mo-Fr 07:30-19:00,PH,Sa-Su  08:00-19:00": "Mo-Fr 07:30–19:00; Sa-Su 08:00–19:00",
+    "Mo-Fr 11:00-14:00 16:30-19:30 Sa 11:00-14:00": "Mo-Fr 11:00–14:00, 16:30–19:30; Sa 11:00–14:00; Su closed",
     "mo-fr 9:00-18:00": "Mo-Fr 09:00–18:00; Sa-Su closed",
     "Mo-Su 10:00-18:00; Jan 11-12 off": "Mo-Tu closed; We-Su 10:00–18:00",
 });
@@ -55,7 +56,7 @@ testWeeks("a rule that cannot be read is unknown, and is never read as free text
     "Mo-Su 10:00-18:00; Dec 25 +2 days off": "unknown",
     "Mo-Su 10:00-18:00; easter off": "unknown",
     "Mo-Su 10:00-18:00; Su by appointment": "unknown",
-    "Mo-Fr 10:00-18:00 Sa 10:00": "unknown",
+    "Mo-Su 10:00-18:00 (Tu off)": "unknown",
 });
 
 test("PH before weekdays is the holidays that fall on them", () => {

@@ -108,16 +108,28 @@ testWeek("a range that is about something else is not the hours", "17:00–23:00
     "17:00-23:00，早上6點到9點是隔壁早市最擠的時段",
     "17:00-23:00 對面停車場08:00-22:00",
     "17:00-23:00 外帶週二至週五17:00-20:00",
+    "17:00-23:00，週二至週五 外送 17:00-20:00",
     "17:00-23:00（大約8-9點賣完）",
     "17:00-23:00 No. 5-7, Lane 2",
     "下午五點到晚上十一點，人最多的時段落在七點到九點",
     "外帶 17:00-23:00",
 ]);
 
-test("a spoken range inside a sentence is at most possible", () => {
-    for (const text of ["17:00-23:00，老闆親自去漁港挑貨從六點到九點", "17:00-23:00，六點到九點老闆親自去漁港挑貨"]) {
+test("a range that unknown words set apart from the hours is at most possible", () => {
+    for (const text of [
+        "17:00-23:00 隔壁市場06:00-12:00",
+        "17:00-23:00，老闆親自去漁港挑貨從六點到九點",
+        "17:00-23:00，六點到九點老闆親自去漁港挑貨",
+    ]) {
         assertStates(text, { "2027-01-11 07:00": "unknown", "2027-01-11 18:00": "open" });
     }
+});
+
+test("an event within the hours does not close the rest of its day", () => {
+    assertStates("11:00-22:00 週五20:00-22:00有現場演唱", {
+        "2027-01-15 12:00": "unknown",
+        "2027-01-15 21:00": "open",
+    });
 });
 
 testWeeks("days before hours that are each followed by days say when it opens at all", {

@@ -27,9 +27,23 @@ const fromDate = (tokens) => {
     return [widened(dates, { to: Infinity, earliestTo: Infinity }), ...allIn(tokens, "closed", "ceased", "gone")];
 };
 
+const forSomeDays = (tokens) => {
+    const { from, to, isExact } = firstIn(tokens, "dates");
+    const last = from + firstIn(tokens, "dayCount").count - 1;
+    if (!isExact || from !== to || !(last >= from)) return null;
+    const dates = { ...tokens[0].meaning, to: last, earliestTo: last, selectors: [once(from, last)] };
+    return [dates, ...allIn(tokens, "closed", "ceased", "gone")];
+};
+
 const reopening = (tokens) => {
     const { from, to, isExact, isOpenEnded } = firstIn(tokens, "dates");
     return { kind: "reopening", day: from, latestDay: isExact || isOpenEnded ? from : to };
+};
+
+/** 1/20後 may or may not take in the day itself. */
+const opensAfter = (tokens) => {
+    const { from, to } = tokens[0].meaning;
+    return { kind: "reopening", day: from, latestDay: firstIn(tokens, "later") ? to + 1 : to };
 };
 
 const lastDay = (tokens) => {
@@ -59,8 +73,12 @@ const openEnds = rewriter(NAMES, [
     ["forNow opens? dash dates closes? | shut reason dash dates closes? | dates before (?! dayCount)", upToDate],
     // 營業至1/31, 最後營業日1/31
     ["(open | opens) dash dates closes? | lastTradingDay reason dates | dates reason lastTradingDay", lastDay],
+    // 1/10起休三天
+    ["dates opens? reason shut dayCount", forSomeDays],
+    // 1/21開始正常營業
+    ["dates filler? (opens | later) filler? (open | asUsual) (?! reason (days | range | time | until))", opensAfter],
     // 3/1起
-    ["dates filler? (opens | later) (postponed | shut (?! reason (days | qualifier | every)))?", fromDate],
+    ["dates filler? (opens | later) (filler? postponed | shut (?! reason (days | qualifier | every)))?", fromDate],
 ]);
 
 const closures = rewriter(NAMES, [

@@ -78,8 +78,13 @@ const endOf = (tokens, monthBefore) => {
     const numbers = allIn(tokens, "monthName", ...NUMBERS).map(({ value }) => value);
     const isDateOnly = monthBefore && !firstIn(tokens, "month", "monthName");
     const [month, date] = isDateOnly ? [monthBefore, ...numbers] : numbers;
-    if (date) return { month, dates: [date, date], isDate: true };
-    return { month, dates: firstIn(tokens, "monthPart", "first")?.value ?? (firstIn(tokens, "period") && MID_MONTH) };
+    const year = firstIn(tokens, "year")?.value;
+    if (date) return { year, month, dates: [date, date], isDate: true };
+    return {
+        year,
+        month,
+        dates: firstIn(tokens, "monthPart", "first")?.value ?? (firstIn(tokens, "period") && MID_MONTH),
+    };
 };
 
 /** The days of a run of dates in the year that it names, or else in the year nearest to the day of writing. */
@@ -115,7 +120,7 @@ const runOfDates = (tokens, _previous, _next, { writtenDay, isYearly }) => {
     if (isYearly && !from.year) return withVerb(tokens, plainKind, [yearlyRun(from, to, yearly)]);
 
     const days = daysOfRun(from, to, writtenDay);
-    const isOneOff = isExact && (from.year || days.to - days.from < LONGEST_ONE_OFF);
+    const isOneOff = from.year || (isExact && days.to - days.from < LONGEST_ONE_OFF);
     const selector = isOneOff ? once(days.from, days.to) : yearlyRun(from, to, yearly);
     return withVerb(tokens, "dates", [selector], { ...days, isExact, plainKind });
 };
@@ -178,7 +183,7 @@ const rewriteDates = rewriter(
         dateList: "n (dateUnit? (listed | dash) n notTime){0,15}",
         markedDates: "dateList dateMark | number (and number){1,15} dayMark",
         inMonth: "monthPart | first n? | period (?! n | clock) | n dateUnit",
-        dated: "date (weekday | left weekday right)? | n month inMonth? | monthName (number notTime (?! dash number))?",
+        dated: "date (weekday | left weekday right)? | year? n month inMonth? | year? monthName (number notTime (?! dash number))?",
         position: "(ordinal n (listed? n){0,4} | last n? | nth) (counter | week){0,2}",
     },
     // 初一、十五 and 除夕至初五

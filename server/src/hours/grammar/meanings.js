@@ -3,7 +3,6 @@ import { allOf, breadthOf, EVERY_DAY, involves, isWeekly, maskOf, someOf, WEEKEN
 import { allIn, areJoined, firstIn } from "./productions.js";
 
 const DAYS = ["fewDays", "manyDays", "bracketedDays"];
-const LONGEST_LABEL = 6;
 const CAVEATS = ["hedge", "irregular", "caveat"];
 export const DOUBTS = [...CAVEATS, "other", "takeaway", "booking", "mustBook", "dayCount", "or"];
 
@@ -72,9 +71,6 @@ export const mealOff = (tokens) => {
     return { ...about("mealOff")(tokens), period: value === "afternoon" && isSweeping(tokens) ? "siesta" : value };
 };
 
-const isSentence = (token) =>
-    token?.kind === "other" && !token.meaning.isHarmless && token.end - token.start > LONGEST_LABEL;
-
 export const hours = (tokens, previous, next) => {
     const closed = firstIn(tokens, "closed", "dayOff");
     const range = firstIn(tokens, "range");
@@ -85,8 +81,8 @@ export const hours = (tokens, previous, next) => {
         isSecondary: range.isDescribed || (range.isBare && isLabelled),
         meal: firstIn(tokens, "meal"),
         isLabelled,
-        // 客人最多的時間在七點至十一點, or the same said after the range.
-        isInSentence: range.from.isSpoken && (isSentence(previous) || isSentence(next)),
+        hasUnknownLabel: previous?.kind === "other" && areJoined(previous, tokens[0]),
+        hasUnknownSequel: next?.kind === "other" && !next.meaning.isHarmless && areJoined(tokens.at(-1), next),
         isExplained: ["other", "takeaway", "open", "lastOrder"].includes(next?.kind),
         isBesideClosed: closed !== undefined,
         mayBeHours: closed?.isWholeDay,

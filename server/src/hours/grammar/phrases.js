@@ -24,7 +24,7 @@ const AROUND_NEW_YEAR = someOf(newYearDays(-14, 15));
 
 /** Pieces of a date or a time that turned out to be part of none. */
 const LEFTOVERS = new Set(
-    `number digit numeral compact dayMark oclock half minutes meridiem month monthName monthPart first firstMonth
+    `number digit numeral year compact dayMark oclock half minutes meridiem month monthName monthPart first firstMonth
     dateMark ordinal last fromEnd nth counter lunar already lastTradingDay thisMonth`.split(/\s+/),
 );
 const SILENT = new Set([

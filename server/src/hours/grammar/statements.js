@@ -53,7 +53,7 @@ const OTHER_TIMES = [
         remark,
     ],
     // 外帶週一~週四11:00-19:00
-    ["(?<= range .{0,30}) takeaway open? list? range (gap? range){0,3}", takeawayHours],
+    ["(?<= range .{0,30}) list? takeaway open? list? range (gap? range){0,3}", takeawayHours],
     // 14:00-17:00不供餐
     ["list? meal? (range notServing | notServing range)", remark],
     // 20:30最後點餐

@@ -14,7 +14,7 @@ import {
     WHOLE_WEEK,
     WORKING_WEEK,
 } from "../selectors.js";
-import { overlaps, possibly, UNKNOWN_DAY } from "../spans.js";
+import { covers, overlaps, possibly, UNKNOWN_DAY } from "../spans.js";
 import { orElse, RANK } from "./rule.js";
 
 const isWorkdays = ({ kind }) => kind === "workdays";
@@ -25,10 +25,12 @@ const rankOfHours = (selector, season) => {
 };
 
 /** What becomes of the usual shifts that a block's own do not overlap. */
-const otherShiftsOf = ({ shifts, parent, position }) => {
+const otherShiftsOf = ({ shifts, parent, position, hours }, usual) => {
     if (parent && (position < parent.shifts.length || parent.shifts[position - 1].meal)) return "kept";
-    const [{ meal, isLabelled, isExplained }] = shifts;
-    return shifts.length === 1 && (meal || isLabelled || (parent && isExplained)) ? "possible" : "dropped";
+    const [{ meal, isLabelled, isExplained, hasUnknownSequel }] = shifts;
+    // 週五20:00-22:00有現場演唱 tells of something within the usual hours.
+    const isEvent = hasUnknownSequel && covers(usual, hours.possible);
+    return shifts.length === 1 && (meal || isLabelled || isEvent || (parent && isExplained)) ? "possible" : "dropped";
 };
 
 /** 週六另有午餐 adds to Saturday's hours. Where it has none, the usual shifts may be meant. */
@@ -53,7 +55,7 @@ export const rulesOfBlock = (block, breaks, usual) =>
         const isMeal = shifts.every(({ meal }) => meal);
         if (block.isAddition) return rulesOfAddition(when, hours, usual);
         if (shifts.every(({ meal }) => meal?.isExtra)) return rulesOfAddition(when, hours, []);
-        return [{ when, effect: "hours", hours, otherShifts: otherShiftsOf(block), isMeal, rank }, ...pauses];
+        return [{ when, effect: "hours", hours, otherShifts: otherShiftsOf(block, usual), isMeal, rank }, ...pauses];
     });
 
 /** Days that no heading names are closed, unless the text gives a reason to doubt it. */

@@ -37,6 +37,14 @@ const followsOn = (day, hours) => {
 /** A day of 10:00-10:30 has lost its PM. */
 const isHalfAnHour = (spans) => spans.at(-1)[1] - spans[0][0] <= HOUR / 2;
 
+/** In `17:00-23:00 隔壁市場06:00-12:00` unknown words set the second range apart, so it may be about anything. */
+const isStray = (shift, opener, hours, day) => {
+    if (shift === opener || shift.meal) return false;
+    const isEarlier = hours.possible[0][0] < day.possible[0][0];
+    const hasWords = shift.isLabelled || shift.hasUnknownSequel;
+    return !opener.isLabelled && !opener.hasUnknownSequel && (shift.hasUnknownLabel || (isEarlier && hasWords));
+};
+
 const combine = (read) => {
     const accounts = [];
     let day = CLOSED_DAY;
@@ -45,7 +53,7 @@ const combine = (read) => {
         opener ??= shift;
         const isSideline =
             ((shift.isAside || shift.isLabelled) && !opener.isLabelled) || (shift.isExplained && !opener.isExplained);
-        if (shift.isInSentence && !opener.isInSentence && !shift.meal) day = both(day, possibly(hours.possible));
+        if (isStray(shift, opener, hours, day)) day = both(day, possibly(hours.possible));
         else if (followsOn(day, hours) || shift.meal || (opener.meal && !isSideline)) day = both(day, hours);
         else if (isSideline) day = both(day, possibly(hours.possible));
         else {

@@ -35,7 +35,11 @@ const REMARK_WORDS = [
     ...words("gone", "{已|已經|永久}{歇業|結束營業|停止營業|停業|關閉|倒閉|收攤了}, 熄燈, permanently closed", {
         closure: "permanent",
     }),
-    ...words("gone", "closed {permanently|for good|down}, out of business", { closure: "permanent" }),
+    ...words(
+        "gone",
+        "closed {permanently|for good|down}, out of business, no longer open, 不再營業, 沒開了, 已{頂讓|收掉|倒}",
+        { closure: "permanent" },
+    ),
     ...words(
         "gone",
         "已{經|}{搬家|搬遷|遷移|遷址|搬離|搬走}, {已|已經|}{搬|遷|搬遷|遷移}{至|到}, 搬遷中, has moved, relocated",
@@ -43,11 +47,13 @@ const REMARK_WORDS = [
             closure: "moved",
         },
     ),
-    ...words("gone", "{整修|裝修|裝潢|改裝|籌備}中, 內部{整修|裝修}, 尚未開幕", { closure: "temporary" }),
+    ...words("gone", "{整修|裝修|裝潢|改裝|籌備}中, 內部{整修|裝修}, {尚未|即將}開幕, 產假中", {
+        closure: "temporary",
+    }),
     ...words("gone", "temporarily closed, closed {temporarily|for renovation}", { closure: "temporary" }),
     ...words(
         "reopens",
-        `{恢復|回復|重新|正式}{正常|}${TRADE}, {重新|正式|盛大|}{開幕|開張}, 試{營運|營業|賣}, 開工, 復業`,
+        `{恢復|回復|重新|正式}{正常|}${TRADE}, {重新|正式|盛大|}{開幕|開張}, 試{營運|營業|賣}, 開工, 復業, 恢復, 開幕{日|日期}`,
     ),
     ...words("reopens", "re{-|}open{s|ing|}, grand opening, back on"),
     ...words("lastTradingDay", "最後{一天|}營業{日|日期|}, last day{ of business|}"),
@@ -141,7 +147,7 @@ const REMARK_WORDS = [
 
     ...words("place", "路, 街, 大道, 巷, 弄, 段, 區, 鄉, 鎮, 村, 里, 潭, 夜市, 公園, 廣場, 大樓, 國{小|中}, 商圈"),
     ...words("place", "{分|總|}店, 門市", { isBranch: true }),
-    ...words("other", "假日{飯店|酒店}, holiday inn, sun moon lake", { isHarmless: true }),
+    ...words("other", "搬{到|至}{這|此|現址}, 假日{飯店|酒店}, holiday inn, sun moon lake", { isHarmless: true }),
     ...words(
         "other",
         "歡迎{光臨|蒞臨|品嚐|}, 謝謝, 感謝, welcome, 地址, 電話, 電洽, 來電, 洽詢, 詢問, 官網, 網站, 通知, tel",
