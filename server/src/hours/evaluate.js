@@ -45,14 +45,19 @@ const evaluateWeek = ({ readings, closures, sellsOut }, ms, calendar) => {
     const today = dayOf(ms);
     // Yesterday's last shift may still be running, and the seven days end part of the way through an eighth.
     const days = Array.from({ length: STATUS_HORIZON_DAYS + 2 }, (_, index) => today - 1 + index);
-    const hours = days.map((day) => (closureOn(closures, day) ? CLOSED_DAY : hoursOn(readings, day, calendar)));
+    const ordinary = WEEKDAYS.map((weekday) => ordinaryHoursOn(readings, today - weekdayOf(today) + weekday, today));
+    const isEveryWeekAlike = readings.every((rules) => rules.every(({ when }) => when.kind === "weekdays"));
+    const hours = days.map((day) => {
+        if (closureOn(closures, day)) return CLOSED_DAY;
+        return isEveryWeekAlike ? ordinary[weekdayOf(day)] : hoursOn(readings, day, calendar);
+    });
     const changes = listChanges(hours, today - 1);
     const state = changes.findLast(([at]) => at * 1000 <= ms)?.[1] ?? "closed";
 
-    const ordinary = WEEKDAYS.map((weekday) => ordinaryHoursOn(readings, today - weekdayOf(today) + weekday, today));
     const weeklyHours = ordinary.map(formatHours);
     const doubtfulShifts = ordinary.map((day) => listDoubtfulShifts(day, sellsOut));
     const exceptions = days.slice(1, -1).flatMap((day, index) => {
+        if (hours[index + 1] === ordinary[weekdayOf(day)]) return [];
         const text = formatHours(hours[index + 1]);
         if (text === weeklyHours[weekdayOf(day)]) return [];
         return { date: isoDateOf(day), hours: text, reason: explainException(day, closures, calendar) };

@@ -35,7 +35,6 @@ import { tokenize } from "./tokenize.js";
 const NO_HOURS = {
     readings: [UNREAD_RULES],
     closures: [],
-    closure: null,
     understood: false,
     sellsOut: false,
     note: null,
@@ -87,7 +86,6 @@ const parseFreeText = (text, writtenDay) => {
     return {
         readings,
         closures,
-        closure: closureOn(closures, writtenDay)?.closure ?? null,
         understood: isWhole || closures.some(({ from, to }) => from <= writtenDay && writtenDay <= to),
         sellsOut: words.some(({ meaning }) => meaning.isSoldOut),
         note: needsWholeText ? text : noteOf(text, tokens, sourceIndex),

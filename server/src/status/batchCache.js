@@ -9,24 +9,31 @@ import { LRUCache } from "lru-cache";
  * @param {() => number} options.clock
  * @param {number} options.maxSize The sum of sizes past which the entries least recently used are dropped
  * @param {(entry: Entry) => number} [options.sizeOf]
- * @returns {(keys: string[]) => Promise<Entry[]>}
+ * @returns {((keys: string[]) => Promise<Entry[]>) & { forget: (keys: Iterable<string>) => void }} `forget` also gives
+ *     up every load that is under way, since it may have read what has now changed
  */
 export const batchCache = ({ load, clock, maxSize, sizeOf = () => 1 }) => {
     const entries = new LRUCache({ maxSize, sizeCalculation: sizeOf });
-    const loading = new Map();
+    let loading = new Map();
 
     const startLoading = (keys) => {
-        const batch = load(keys).finally(() => keys.forEach((key) => loading.delete(key)));
+        const pending = loading;
+        const batch = load(keys).finally(() => keys.forEach((key) => pending.delete(key)));
         keys.forEach((key, index) => {
             const entry = batch.then((loaded) => {
-                entries.set(key, loaded[index]);
+                if (pending === loading) entries.set(key, loaded[index]);
                 return loaded[index];
             });
             loading.set(key, entry);
         });
     };
 
-    return async (keys) => {
+    const forget = (keys) => {
+        loading = new Map();
+        for (const key of keys) entries.delete(key);
+    };
+
+    const get = async (keys) => {
         const now = clock();
         const found = keys.map((key) => {
             const entry = entries.get(key);
@@ -38,4 +45,5 @@ export const batchCache = ({ load, clock, maxSize, sizeOf = () => 1 }) => {
         if (missing.size > 0) startLoading([...missing]);
         return Promise.all(keys.map((key, index) => found[index] ?? loading.get(key)));
     };
+    return Object.assign(get, { forget });
 };

@@ -1,7 +1,10 @@
 import { STATUS_TTL_MS } from "../../../core/src/limits.js";
+import { oneAtATime } from "../../../core/src/oneAtATime.js";
 import { placeId as placeIdSchema } from "../../../core/src/records.js";
 import { nextChange } from "../../../core/src/status.js";
 import { dayOf, startOfDay } from "../../../core/src/taipeiTime.js";
+import { promptly } from "../db/outage.js";
+import { EVERYTHING } from "../records/visibility.js";
 import { batchCache } from "./batchCache.js";
 import { statusFromAnswer } from "./fromAnswer.js";
 
@@ -9,22 +12,37 @@ const CACHE_BYTES = 64 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 300;
 const OPEN = Buffer.from("[");
 
-const publishedAmong = async (db, placeIds) => {
+/** Past this many changed restaurants, starting afresh is quicker than listing them. */
+const MOST_CHANGES = 5000;
+
+const findShownRestaurants = (db, placeIds) => {
     // What could never have been stored, such as a NUL, would make PostgreSQL refuse the whole query.
     const storable = placeIds.filter((placeId) => placeIdSchema.safeParse(placeId).data === placeId);
     if (storable.length === 0) return [];
-    const rows = await db
+    return db
         .selectFrom("restaurants")
-        .select("placeId")
-        .distinct()
+        .select(["id", "placeId"])
         .where("placeId", "in", storable)
-        .where("published", "=", 1)
+        .where("syncedAt", "is not", null)
         .execute();
-    return rows.map(({ placeId }) => placeId);
+};
+
+/**
+ * The restaurants that diners have had to fetch again or to drop since a stamp; a dropped one has no `placeId`.
+ * Null when they should start afresh.
+ */
+const findChangedRestaurants = async (db, stamp) => {
+    const since = (query, column) => query.where(column, ">", stamp).limit(MOST_CHANGES).execute();
+    const removals = db.selectFrom("removals").select(["kind", "id"]).where("kind", "in", ["restaurants", EVERYTHING]);
+    const changed = [
+        ...(await since(db.selectFrom("restaurants").select(["id", "placeId"]), "syncedAt")),
+        ...(await since(removals, "removedAt")),
+    ];
+    return changed.length < MOST_CHANGES && changed.every(({ kind }) => kind !== EVERYTHING) ? changed : null;
 };
 
 /** A status as it is sent, with a comma after it, and the time for which those bytes stay true. */
-const entryOf = (answer, now, calendar) => {
+const toEntry = (answer, now, calendar) => {
     const status = statusFromAnswer(answer, now, calendar);
     const midnight = startOfDay(dayOf(now) + 1);
     return {
@@ -34,29 +52,53 @@ const entryOf = (answer, now, calendar) => {
     };
 };
 
+const createCache = ({ db, clock, places, calendar }) => {
+    // A restaurant that moves or goes changes the status of the place that it had.
+    const placeIdsByRestaurant = new Map();
+    const load = async (placeIds) => {
+        const restaurants = await findShownRestaurants(db, placeIds);
+        for (const { id, placeId } of restaurants) {
+            placeIdsByRestaurant.set(id, new Set(placeIdsByRestaurant.get(id)).add(placeId));
+        }
+        const shown = [...new Set(restaurants.map(({ placeId }) => placeId))];
+        const answers = new Map((await places.hours(shown)).map((answer) => [answer.placeId, answer]));
+        const now = clock();
+        return placeIds.map((placeId) => toEntry(answers.get(placeId) ?? { placeId, fetchedAt: now }, now, calendar));
+    };
+    const sizeOf = ({ bytes }) => bytes.length + ENTRY_OVERHEAD_BYTES;
+    const getEntries = batchCache({ load, clock, maxSize: CACHE_BYTES, sizeOf });
+    const forgetRestaurants = (restaurants) =>
+        getEntries.forget(restaurants.flatMap(({ id, placeId }) => [placeId, ...(placeIdsByRestaurant.get(id) ?? [])]));
+    return { getEntries, forgetRestaurants };
+};
+
 /**
- * Makes `replyFor(placeIds)`, which gives the body of a `POST /status` reply. Each status is serialised once, and all
- * are dropped after any write, so a correction or an unpublishing counts at once, whichever process made it.
+ * Makes `replyFor(placeIds)`, which gives the body of a `POST /status` reply. Each status is serialised once, and is
+ * dropped when one of its place's restaurants is synced again. So a correction or an unpublishing counts at once,
+ * whichever process made it, and other edits leave the cache alone.
  * @param {import("../app.js").Context & { places: import("../places/provider.js").Places, calendar: object }} context
  * @returns {(placeIds: string[]) => Promise<Buffer | string>}
  */
-export const statusReplies = ({ db, clock, currentVersion, places, calendar }) => {
-    const load = async (placeIds) => {
-        const published = await publishedAmong(db, placeIds);
-        const answers = new Map((await places.hours(published)).map((answer) => [answer.placeId, answer]));
-        const now = clock();
-        return placeIds.map((placeId) => entryOf(answers.get(placeId) ?? { placeId, fetchedAt: now }, now, calendar));
-    };
-    const sizeOf = ({ bytes }) => bytes.length + ENTRY_OVERHEAD_BYTES;
+export const statusReplies = (context) => {
+    const inTurn = oneAtATime();
     let cache;
+    let version;
+
+    const isAt = ({ stamp, epoch }) => version?.stamp === stamp && version.epoch === epoch;
+    const catchUp = async (latest) => {
+        if (isAt(latest)) return;
+        const follows = version?.epoch === latest.epoch && version.stamp < latest.stamp;
+        const changed = follows ? await promptly(findChangedRestaurants(context.db, version.stamp)) : null;
+        if (changed) cache.forgetRestaurants(changed);
+        else cache = createCache(context);
+        version = latest;
+    };
 
     return async (placeIds) => {
-        const { stamp, epoch } = await currentVersion();
+        const latest = await context.currentVersion();
         if (placeIds.length === 0) return "[]";
-        if (cache?.stamp !== stamp || cache.epoch !== epoch) {
-            cache = { stamp, epoch, entriesOf: batchCache({ load, clock, maxSize: CACHE_BYTES, sizeOf }) };
-        }
-        const body = Buffer.concat([OPEN, ...(await cache.entriesOf(placeIds)).map(({ bytes }) => bytes)]);
+        if (!isAt(latest)) await inTurn(() => catchUp(latest));
+        const body = Buffer.concat([OPEN, ...(await cache.getEntries(placeIds)).map(({ bytes }) => bytes)]);
         body.write("]", body.length - 1);
         return body;
     };

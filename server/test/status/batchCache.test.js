@@ -27,6 +27,16 @@ test("past its size, the cache drops what was least recently used", async () => 
     assert.deepEqual(loads.flat(), ["a", "b", "c", "b"]);
 });
 
+test("forgetting drops those keys, and whatever was still loading", async () => {
+    const { loads, get } = cacheOf(10);
+    await get(["a", "b"]);
+    const underWay = get(["c"]);
+    get.forget(["a"]);
+    assert.equal((await underWay)[0].key, "c");
+    await get(["a", "b", "c"]);
+    assert.deepEqual(loads.at(-1), ["a", "c"]);
+});
+
 test("an entry is loaded again once it expires, or when the clock is set back", async () => {
     let now;
     const { loads, get } = cacheOf(10, () => now);

@@ -68,6 +68,36 @@ test("a correction takes effect at once", async (t) => {
     assert.equal((await status()).state, "unknown");
 });
 
+test("an edit drops the statuses that it changes, and no others", async (t) => {
+    const { status, create, update, curator, diner, clock, place, restaurant } = await withPlace(t, {
+        hours: "11:00-21:00",
+    });
+    const other = await create("places", { hours: "17:00-21:00" });
+    const states = async () =>
+        (await diner.post("/status", { placeIds: [place.placeId, other.placeId] })).body.map(({ state }) => state);
+    assert.deepEqual(await states(), ["open", "unknown"]);
+
+    const { fetchedAt } = await status();
+    clock.advance(MINUTE_MS);
+    await create("restaurants", { placeId: (await create("places", { hours: "24小時" })).placeId });
+    assert.equal((await status()).fetchedAt, fetchedAt);
+
+    await update("restaurants", restaurant, { placeId: other.placeId });
+    assert.deepEqual(await states(), ["unknown", "closed"]);
+    await curator.delete(`/curator/restaurants/${restaurant.id}`);
+    assert.deepEqual(await states(), ["unknown", "unknown"]);
+});
+
+test("a place's own closure reaches its status, and ends after its last day", async (t) => {
+    const { status, update, place, clock } = await withPlace(t, { hours: "11:00-21:00" });
+    assert.equal((await status()).state, "open");
+    await update("places", place, { closure: "temporary", closedUntil: "2026-03-04" });
+    const { state, closure, closedUntil } = await status();
+    assert.deepEqual([state, closure, closedUntil], ["closed", "temporary", "2026-03-04"]);
+    clock.set("2026-03-05T12:00:00+08:00");
+    assert.equal((await status()).state, "open");
+});
+
 test("an unpublished restaurant's place looks like one that does not exist", async (t) => {
     const { status, update, restaurant, diner, place } = await withPlace(t, { hours: "11:00-21:00" });
     assert.equal((await status()).state, "open");
