@@ -5,7 +5,7 @@ import { fileURLToPath } from "node:url";
 import { parse } from "csv-parse/sync";
 import iconv from "iconv-lite";
 import { dayOfIsoDate, isoDateOf, weekdayOf } from "../../../core/src/taipeiTime.js";
-import { dateOf, dayOfDate, dayOfLunarDate } from "./evaluation/dates.js";
+import { toDate, dayOfDate, dayOfLunarDate } from "./evaluation/dates.js";
 
 const SHIPPED_TABLE = fileURLToPath(new URL("../../data/holidays.csv", import.meta.url));
 const WRITTEN_DATE = /^(\d{4})(?:[-/](\d\d?)[-/](\d\d?)|(\d\d)(\d\d))$/;
@@ -105,7 +105,7 @@ export const ownHolidaysFile = (dataDir) => join(dataDir, "holidays.csv");
 export const loadCalendar = (dataDir) => {
     const ownTables = dataDir ? [ownHolidaysFile(dataDir)].filter(existsSync) : [];
     const names = new Map([SHIPPED_TABLE, ...ownTables].flatMap(readTable));
-    const wholeYears = [...new Set([...names.keys()].map((day) => dateOf(day).year))]
+    const wholeYears = [...new Set([...names.keys()].map((day) => toDate(day).year))]
         .filter((year) => isWhole(year, names))
         .map((year) => ({ first: dayOfDate(year, 1, 1), last: dayOfDate(year, 12, 31) }));
 
@@ -131,7 +131,7 @@ export const describeTableEnd = ({ isHoliday }, today) => {
     );
     if (unknownDay === undefined) return null;
     return (
-        `The holiday table does not have all of ${dateOf(unknownDay).year}, so hours that depend on holidays are unknown in ` +
+        `The holiday table does not have all of ${toDate(unknownDay).year}, so hours that depend on holidays are unknown in ` +
         "that year. Save the government's office calendar (open data set 14718) as holidays.csv in DATA_DIR."
     );
 };

@@ -22,7 +22,7 @@ const tidyClause = (clause) => {
  * @param {import("./tokenize.js").Token[]} statements
  * @param {(index: number) => number} sourceIndex From a place in the folded text to the same place in `text`
  */
-export const noteOf = (text, statements, sourceIndex) => {
+export const extractNote = (text, statements, sourceIndex) => {
     const clauses = [];
     let clause;
     let tableEnd = 0;

@@ -12,12 +12,12 @@ import { readStatements } from "./grammar/statements.js";
 import { readTimes } from "./grammar/times.js";
 import { readWeekdays } from "./grammar/weekdays.js";
 import { withoutLetterSpacing, withoutMarkup } from "./markup.js";
-import { noteOf } from "./note.js";
-import { readOpenStreetMap } from "./openStreetMap.js";
+import { extractNote } from "./note.js";
+import { readOpenStreetMap } from "./openStreetMap/rules.js";
 import { closureOn, listClosures } from "./rules/closures.js";
 import { UNREAD_RULES } from "./rules/rule.js";
-import { rulesOf } from "./rules/rulesOf.js";
-import { HOLIDAY, involves, maskOf } from "./selectors.js";
+import { buildRules } from "./rules/buildRules.js";
+import { HOLIDAY, involves, namedWeekdays } from "./selectors.js";
 import { isSettled } from "./spans.js";
 import { tokenize } from "./tokenize.js";
 
@@ -41,19 +41,19 @@ const NO_HOURS = {
     hoursKind: "exact",
 };
 
-const FEAST_KINDS = new Set(["holiday", "longWeekend", "newYearDays", "after"]);
+const FESTIVAL_KINDS = new Set(["holiday", "longWeekend", "newYearDays", "after"]);
 
-const isFeast = (selector) => involves(selector, ({ kind, from, to }) => FEAST_KINDS.has(kind) || to - from <= 1);
+const isFestival = (selector) => involves(selector, ({ kind, from, to }) => FESTIVAL_KINDS.has(kind) || to - from <= 1);
 
 /** Whether a rule leaves part of an ordinary week unknown. An `orElse` may never be needed, so it is judged apart. */
 const isDoubtful = ({ when, effect, hours }) => {
     const isUnknown = effect === "unknown" || (hours !== undefined && !isSettled(hours));
-    return (isUnknown || involves(when, ({ kind }) => kind === "someOf")) && !isFeast(when);
+    return (isUnknown || involves(when, ({ kind }) => kind === "someOf")) && !isFestival(when);
 };
 
 const hasNoDoubt = (rules) => {
     if (!rules.some(isDoubtful)) return true;
-    const settled = maskOf(
+    const settled = namedWeekdays(
         rules.flatMap(({ effect, when }) => (effect === "hours" || effect === "closed" ? when : [])),
     );
     const isNeeded = ({ effect, when }) => effect !== "orElse" || (when.mask & ~settled) !== 0;
@@ -79,7 +79,7 @@ const parseFreeText = (text, writtenDay) => {
     const statements = tokens.map(({ meaning }) => meaning);
     const { closures, rules: closureRules } = listClosures(statements);
     const layouts = listReadings(tokens).map(readBlocks);
-    const readings = layouts.map((layout) => rulesOf(layout, closureRules));
+    const readings = layouts.map((layout) => buildRules(layout, closureRules));
 
     const isWhole = readings.length === 1 && hasNoDoubt(readings[0]);
     const needsWholeText = !isWhole || closures.length > 0 || layouts[0].blocks.some(isDated);
@@ -88,7 +88,7 @@ const parseFreeText = (text, writtenDay) => {
         closures,
         understood: isWhole || closures.some(({ from, to }) => from <= writtenDay && writtenDay <= to),
         sellsOut: words.some(({ meaning }) => meaning.isSoldOut),
-        note: needsWholeText ? text : noteOf(text, tokens, sourceIndex),
+        note: needsWholeText ? text : extractNote(text, tokens, sourceIndex),
         hoursKind: statements.some(({ isCaveat }) => isCaveat) ? "caveat" : "exact",
     };
 };

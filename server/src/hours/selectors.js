@@ -15,17 +15,18 @@ export const FEW_DAYS = 3;
 export const weekdays = (mask) => ({ kind: "weekdays", mask });
 
 /** The mask of a run of weekdays, which may wrap past Sunday. */
-export const maskOfRun = (first, last) => (1 << first) | (first === last ? 0 : maskOfRun((first + 1) % 7, last));
+export const runOfWeekdays = (first, last) =>
+    (1 << first) | (first === last ? 0 : runOfWeekdays((first + 1) % 7, last));
 
 /** How many days of the week a selector names outright; 0 for one that needs the calendar. */
-export const breadthOf = ({ mask = 0 }) => {
+export const countWeekdays = ({ mask = 0 }) => {
     let count = 0;
     for (let rest = mask; rest > 0; rest >>= 1) count += rest & 1;
     return count;
 };
 
 /** The weekdays that a list of selectors names outright. */
-export const maskOf = (selectors) => selectors.reduce((mask, selector) => mask | (selector.mask ?? 0), 0);
+export const namedWeekdays = (selectors) => selectors.reduce((mask, selector) => mask | (selector.mask ?? 0), 0);
 
 export const EVERY_DAY = weekdays(WHOLE_WEEK);
 export const HOLIDAY = { kind: "holiday" };
@@ -82,14 +83,18 @@ export const SOME_DAYS = someOf(EVERY_DAY);
 /** 過年 with no dates: surely New Year's Day, and perhaps the days around it. */
 export const NEW_YEAR = anyOf(newYearDays(1), someOf(newYearDays(-1, 6)));
 
-const partsOf = ({ of = [] }) => (Array.isArray(of) ? of : [of]);
+const innerSelectors = ({ of = [] }) => (Array.isArray(of) ? of : [of]);
 
 /** Whether a selector, or one inside it, passes a test. */
-export const involves = (selector, test) => test(selector) || partsOf(selector).some((inner) => involves(inner, test));
+export const involves = (selector, test) =>
+    test(selector) || innerSelectors(selector).some((inner) => involves(inner, test));
 
 /** The weekdays that a selector, or any inside it, names. */
-export const maskWithin = (selector) =>
-    partsOf(selector).reduce((mask, inner) => mask | (isWeekly(inner) ? maskWithin(inner) : 0), selector.mask ?? 0);
+export const weekdaysWithin = (selector) =>
+    innerSelectors(selector).reduce(
+        (mask, inner) => mask | (isWeekly(inner) ? weekdaysWithin(inner) : 0),
+        selector.mask ?? 0,
+    );
 
 /** Whether a selector picks out some days of the week. */
 export const isWeekly = (selector) => involves(selector, ({ mask }) => mask > 0 && mask !== WHOLE_WEEK);

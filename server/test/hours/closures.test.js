@@ -117,7 +117,7 @@ test("a day off that is named by its date happens once", () => {
     assertAtNoon(clauses, { "2027-01-12": "open", "2027-01-13": "closed", "2027-02-13": "open", "2028-01-13": "open" });
     assertAtNoon(["明天休息"], { "2027-01-11": "open", "2027-01-12": "closed", "2027-01-13": "open" });
     assertAtNoon(["本週三休"], { "2027-01-13": "unknown", "2027-01-20": "open" });
-    assertAtNoon(["2026年1月公休", "closed 2026 Jan 13"], { "2026-01-13": "closed", "2027-01-13": "open" });
+    assertAtNoon(["2026年1月公休", "we are closed 2026 Jan 13"], { "2026-01-13": "closed", "2027-01-13": "open" });
     assertAtNoon(["每年1/13公休"], { "2027-01-13": "closed", "2028-01-13": "closed" });
 });
 

@@ -13,7 +13,7 @@ const cachedByDay = (compute) => {
  * The Gregorian date of a Taipei day, and how many days its month has.
  * @type {(day: number) => { year: number, month: number, date: number, monthLength: number }}
  */
-export const dateOf = cachedByDay((day) => {
+export const toDate = cachedByDay((day) => {
     const at = new Date(day * DAY_MS);
     const [year, month] = [at.getUTCFullYear(), at.getUTCMonth() + 1];
     return { year, month, date: at.getUTCDate(), monthLength: new Date(Date.UTC(year, month, 0)).getUTCDate() };
@@ -25,7 +25,7 @@ export const dayOfDate = (year, month, date) =>
 
 /** The year that puts a month and date nearest to a day. */
 export const nearestYear = (month, date, day) => {
-    const { year } = dateOf(day);
+    const { year } = toDate(day);
     const distance = (candidate) => Math.abs(dayOfDate(candidate, month, date) - day);
     return [year - 1, year + 1].reduce((best, other) => (distance(other) < distance(best) ? other : best), year);
 };
@@ -35,8 +35,8 @@ export const nearestYear = (month, date, day) => {
  * New Year: 1 is 初一, and 0 is 除夕.
  * @type {(day: number) => { month: number, date: number, ofNewYear: number }}
  */
-export const lunarDateOf = cachedByDay((day) => {
-    const { year, month, date } = dateOf(day);
+export const toLunarDate = cachedByDay((day) => {
+    const { year, month, date } = toDate(day);
     const solar = Solar.fromYmd(year, month, date);
     const lunar = solar.getLunar();
     const newYear = Lunar.fromYmd(month > 8 ? year + 1 : year, 1, 1).getSolar();

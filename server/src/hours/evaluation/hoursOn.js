@@ -1,16 +1,16 @@
 import { CLOSED_DAY, covers, either, possibly } from "../spans.js";
-import { dateOf } from "./dates.js";
+import { toDate } from "./dates.js";
 import { EFFECTS } from "./effects.js";
 import { matches, MAYBE, NO } from "./matches.js";
 
 const SUMMER_MONTHS = [6, 7, 8];
 const WINTER_MONTHS = [12, 1, 2];
 
-const applyRules = (rules, day, world) => {
+const applyRules = (rules, day, context) => {
     const earlier = { usual: CLOSED_DAY, heading: undefined };
     let hours = CLOSED_DAY;
     for (const rule of rules) {
-        const match = matches(rule.when, day, world);
+        const match = matches(rule.when, day, context);
         if (match === NO) continue;
         const changed = EFFECTS[rule.effect](hours, rule, earlier);
         hours = match === MAYBE ? either(hours, changed) : changed;
@@ -21,22 +21,22 @@ const applyRules = (rules, day, world) => {
 };
 
 /** In spring and autumn nobody knows which of 夏季 and 冬季 applies, so both are tried. */
-const inEitherSeason = (rules, day, world) => {
+const inEitherSeason = (rules, day, context) => {
     let isInDoubt = false;
     const assuming = (guess) => (onDay) => {
-        const { month } = dateOf(onDay);
+        const { month } = toDate(onDay);
         if (SUMMER_MONTHS.includes(month) || WINTER_MONTHS.includes(month)) return SUMMER_MONTHS.includes(month);
         isInDoubt = true;
         return guess;
     };
-    const hours = applyRules(rules, day, { ...world, isWarm: assuming(true) });
-    return isInDoubt ? either(hours, applyRules(rules, day, { ...world, isWarm: assuming(false) })) : hours;
+    const hours = applyRules(rules, day, { ...context, isWarm: assuming(true) });
+    return isInDoubt ? either(hours, applyRules(rules, day, { ...context, isWarm: assuming(false) })) : hours;
 };
 
 const areSame = (first, second) => covers(first, second) && covers(second, first);
 
-const inAnyReading = (readings, day, world) =>
-    readings.map((rules) => inEitherSeason(rules, day, world)).reduce(either);
+const inAnyReading = (readings, day, context) =>
+    readings.map((rules) => inEitherSeason(rules, day, context)).reduce(either);
 
 /**
  * The hours that begin on one day. Past the holiday table, they are unknown if a holiday would change them.

@@ -1,5 +1,5 @@
 import { weekdayOf } from "../../../../core/src/taipeiTime.js";
-import { dateOf, lunarDateOf } from "./dates.js";
+import { toDate, toLunarDate } from "./dates.js";
 
 // With these three values, "and" is the minimum, "or" the maximum, and "not" the distance from 1.
 export const NO = 0;
@@ -18,58 +18,59 @@ const holiday = (day, { isHoliday }) => {
     return known === null ? MAYBE : answer(known);
 };
 
-const dayOff = (day, world) => (weekdayOf(day) >= SATURDAY ? YES : holiday(day, world));
+const dayOff = (day, context) => (weekdayOf(day) >= SATURDAY ? YES : holiday(day, context));
 
 /** Whether a day is at one of the positions in its month, when the month's first week is `shift` days short. */
 const isAtPosition = (positions, day, shift = 0) => {
-    const { date, monthLength } = dateOf(day);
+    const { date, monthLength } = toDate(day);
     const fromEnd = -Math.ceil((monthLength - date + 1) / 7);
     return positions.includes(Math.ceil((date + shift) / 7)) || positions.includes(fromEnd);
 };
 
 const MATCHERS = {
     weekdays: (selector, day) => answer(isOnWeekday(selector, day)),
-    workdays: (selector, day, world) => {
+    workdays: (selector, day, context) => {
         if (!isOnWeekday(selector, day)) return NO;
-        return world.isHoliday(day) && weekdayOf(day) < SATURDAY ? MAYBE : YES;
+        return context.isHoliday(day) && weekdayOf(day) < SATURDAY ? MAYBE : YES;
     },
-    holiday: (_, day, world) => holiday(day, world),
-    longWeekend: (_, day, world) => {
+    holiday: (_, day, context) => holiday(day, context),
+    longWeekend: (_, day, context) => {
         const offsets = Array.from({ length: LONG_WEEKEND_DAYS }, (__, offset) => offset);
-        const isOffFrom = (first) => Math.min(...offsets.map((offset) => dayOff(first + offset, world)));
+        const isOffFrom = (first) => Math.min(...offsets.map((offset) => dayOff(first + offset, context)));
         return Math.max(...offsets.map((offset) => isOffFrom(day - offset)));
     },
-    halfYear: ({ isWarm }, day, world) => answer(world.isWarm(day) === isWarm),
+    halfYear: ({ isWarm }, day, context) => answer(context.isWarm(day) === isWarm),
     nthInMonth: ({ positions }, day) => answer(isAtPosition(positions, day)),
     nthWeek: ({ positions }, day) => {
-        const firstOfMonth = day - dateOf(day).date + 1;
+        const firstOfMonth = day - toDate(day).date + 1;
         const byRows = isAtPosition(positions, day, weekdayOf(firstOfMonth));
         return isAtPosition(positions, day) === byRows ? answer(byRows) : MAYBE;
     },
     monthDays: ({ dates }, day) => {
-        const { date, monthLength } = dateOf(day);
+        const { date, monthLength } = toDate(day);
         return answer(dates.includes(date) || dates.includes(date - monthLength - 1));
     },
-    lunarDays: ({ dates }, day) => answer(dates.includes(lunarDateOf(day).date)),
-    yearly: (selector, day) => answer(isWithin(selector, dateOf(day).month * 100 + dateOf(day).date)),
+    lunarDays: ({ dates }, day) => answer(dates.includes(toLunarDate(day).date)),
+    yearly: (selector, day) => answer(isWithin(selector, toDate(day).month * 100 + toDate(day).date)),
     lunarYearly: (selector, day) => {
-        const { month, date } = lunarDateOf(day);
+        const { month, date } = toLunarDate(day);
         // A feast is not kept again in a leap month, but a season runs through it.
         if (month < 0 && selector.from === selector.to) return NO;
         return answer(isWithin(selector, Math.abs(month) * 100 + date));
     },
     once: ({ from, to }, day) => answer(from <= day && day <= to),
-    newYearDays: ({ from, to }, day) => answer(from <= lunarDateOf(day).ofNewYear && lunarDateOf(day).ofNewYear <= to),
-    after: ({ of, from, to }, day, world) => {
+    newYearDays: ({ from, to }, day) => answer(from <= toLunarDate(day).ofNewYear && toLunarDate(day).ofNewYear <= to),
+    after: ({ of, from, to }, day, context) => {
         let best = NO;
         for (let distance = from; distance <= to; distance += 1)
-            best = Math.max(best, matches(of, day - distance, world));
+            best = Math.max(best, matches(of, day - distance, context));
         return best;
     },
-    allOf: ({ of }, day, world) => of.reduce((least, one) => least && Math.min(least, matches(one, day, world)), YES),
-    anyOf: ({ of }, day, world) => of.reduce((best, one) => Math.max(best, matches(one, day, world)), NO),
-    not: ({ of }, day, world) => YES - matches(of, day, world),
-    someOf: ({ of }, day, world) => Math.min(MAYBE, matches(of, day, world)),
+    allOf: ({ of }, day, context) =>
+        of.reduce((least, one) => least && Math.min(least, matches(one, day, context)), YES),
+    anyOf: ({ of }, day, context) => of.reduce((best, one) => Math.max(best, matches(one, day, context)), NO),
+    not: ({ of }, day, context) => YES - matches(of, day, context),
+    someOf: ({ of }, day, context) => Math.min(MAYBE, matches(of, day, context)),
 };
 
 const SHORTEST_SEASON = 28;
@@ -83,22 +84,22 @@ const isSeason = ({ kind, from, to }) => {
 };
 
 /** In an ordinary week no dated day comes round, and the season is that of the day asked about. */
-const matchesOrdinarily = (selector, day, world) => {
+const matchesOrdinarily = (selector, day, context) => {
     if (DATED_KINDS.has(selector.kind)) return NO;
-    if (!RUN_KINDS.has(selector.kind)) return MATCHERS[selector.kind](selector, day, world);
-    return isSeason(selector) ? MATCHERS[selector.kind](selector, world.ordinaryAsOf, world) : NO;
+    if (!RUN_KINDS.has(selector.kind)) return MATCHERS[selector.kind](selector, day, context);
+    return isSeason(selector) ? MATCHERS[selector.kind](selector, context.ordinaryAsOf, context) : NO;
 };
 
 /**
  * Whether a selector names a day: YES, NO or MAYBE.
  * @param {import("../selectors.js").Selector} selector
  * @param {number} day As `dayOf` counts
- * @param {object} world
- * @param {(day: number) => boolean | null} world.isHoliday
- * @param {(day: number) => boolean} world.isWarm
- * @param {number} [world.ordinaryAsOf] Given to ask about an ordinary week in this day's season
+ * @param {object} context
+ * @param {(day: number) => boolean | null} context.isHoliday
+ * @param {(day: number) => boolean} context.isWarm
+ * @param {number} [context.ordinaryAsOf] Given to ask about an ordinary week in this day's season
  */
-export const matches = (selector, day, world) =>
-    world.ordinaryAsOf === undefined
-        ? MATCHERS[selector.kind](selector, day, world)
-        : matchesOrdinarily(selector, day, world);
+export const matches = (selector, day, context) =>
+    context.ordinaryAsOf === undefined
+        ? MATCHERS[selector.kind](selector, day, context)
+        : matchesOrdinarily(selector, day, context);

@@ -1,4 +1,4 @@
-import { maskOf, SOME_DAYS } from "../selectors.js";
+import { namedWeekdays, SOME_DAYS } from "../selectors.js";
 
 /**
  * @typedef {object} Block The ranges under one heading
@@ -83,11 +83,11 @@ export const readBlocks = (statements) => {
         } else if (kind === "mealHeading") scope = { season: scope.season, meal: statement.meal };
         else if (!SEPARATORS.has(kind)) {
             // Hours right after 週六日限量供應 may be for those days alone.
-            if (kind === "unsettled" && blocks.length === 0 && !scope.heading && maskOf(statement.days) !== 0) {
+            if (kind === "unsettled" && blocks.length === 0 && !scope.heading && namedWeekdays(statement.days) !== 0) {
                 scope.heading = { days: [SOME_DAYS], isImplied: true };
             }
             const block = blocks.at(-1);
-            const followsDates = !scope.block && scope.heading !== undefined && maskOf(scope.heading.days) === 0;
+            const followsDates = !scope.block && scope.heading !== undefined && namedWeekdays(scope.heading.days) === 0;
             others.push({
                 ...statement,
                 block,

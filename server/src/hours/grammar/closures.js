@@ -76,7 +76,10 @@ const openEnds = rewriter(NAMES, [
     // 1/10起休三天
     ["dates opens? reason shut dayCount", forSomeDays],
     // 1/21開始正常營業
-    ["dates filler? (opens | later) filler? (open | asUsual) (?! reason (days | range | time | until))", opensAfter],
+    [
+        "dates filler? (opens | later) filler? (open | asUsual) (?! other | reason (days | range | time | until))",
+        opensAfter,
+    ],
     // 3/1起
     ["dates filler? (opens | later) (filler? postponed | shut (?! reason (days | qualifier | every)))?", fromDate],
 ]);

@@ -1,5 +1,5 @@
 // Whether days belong to the range before them or to the range after them.
-import { breadthOf, EVERY_DAY, FEW_DAYS, maskOf, SOME_DAYS, weekdays, WHOLE_WEEK } from "../selectors.js";
+import { countWeekdays, EVERY_DAY, FEW_DAYS, namedWeekdays, SOME_DAYS, weekdays, WHOLE_WEEK } from "../selectors.js";
 import { areJoined } from "./productions.js";
 
 const DAYS = new Set(["fewDays", "manyDays", "bracketedDays", "season"]);
@@ -8,7 +8,7 @@ const REMARKS = new Set(
     "other irregular hedge caveat advice lastOrder booking mustBook otherService takeaway".split(" "),
 );
 
-const countDays = (selectors) => breadthOf({ mask: maskOf(selectors) });
+const countNamedDays = (selectors) => countWeekdays({ mask: namedWeekdays(selectors) });
 
 const followsRange = (tokens, index) =>
     tokens[index - 1]?.kind === "range" ||
@@ -16,10 +16,10 @@ const followsRange = (tokens, index) =>
 
 /** Whether the words after some days that trail a range start a clause of their own. */
 const endsClause = ({ kind, meaning }, next, { isOneOfSeveral, isJoined }) => {
-    if (!REMARKS.has(next.kind)) return false;
+    if (!REMARKS.has(next.kind)) return isOneOfSeveral && next.kind === "noDaysOff";
     if (next.meaning.isHarmless && !isJoined) return true;
     if (kind !== "bracketedDays") return isOneOfSeveral && !isJoined;
-    return isOneOfSeveral || countDays(meaning.selectors) > (isJoined ? FEW_DAYS : 1);
+    return isOneOfSeveral || countNamedDays(meaning.selectors) > (isJoined ? FEW_DAYS : 1);
 };
 
 /**
@@ -59,7 +59,7 @@ const sideBetween = (tokens, index, lastOneTrails) => {
     const isMarkedBefore = MARKS.has(previous.kind) || previous.kind === "left";
     const isMarkedAfter = MARKS.has(next.kind);
     const isException =
-        token.kind === "heading" && !token.meaning.isBracketed && countDays(token.meaning.days) <= FEW_DAYS;
+        token.kind === "heading" && !token.meaning.isBracketed && countNamedDays(token.meaning.days) <= FEW_DAYS;
     if (isMarkedBefore && !isMarkedAfter) return "after";
     if (isMarkedAfter && !isMarkedBefore) return isException && !lastOneTrails ? "either" : "before";
 
@@ -77,7 +77,7 @@ const findSides = (tokens, kind) => {
     const sequence = tokens.filter((token) => token.kind === kind || token.kind === "hours");
     if (sequence[0]?.kind !== "hours") return new Map();
     // 11:00-20:00(除夕) is not a shop that opens one day a year.
-    const mayTrail = ({ meaning }) => kind !== "heading" || maskOf(meaning.days) !== 0;
+    const mayTrail = ({ meaning }) => kind !== "heading" || namedWeekdays(meaning.days) !== 0;
     const lastOneTrails = sequence.at(-1).kind === kind && mayTrail(sequence.at(-1));
     const sides = new Map();
     sequence.forEach((token, position) => {
@@ -97,7 +97,7 @@ const withOnlyHeading = (heading, run) => {
     // In 11:00-21:00 11:00-22:00(週五) the day begins again, and the heading is for that part.
     const restart = run.indexOf(later.find(({ range }) => startsAgain(first.range, range)));
     if (restart > 0) return run.toSpliced(restart, 0, heading);
-    const breadth = countDays(heading.days);
+    const breadth = countNamedDays(heading.days);
     // 11:00-20:00(週一) is as likely to name the day off.
     if (breadth < 2 && !heading.isOpen) return [{ ...heading, days: [SOME_DAYS] }, ...run];
     // In 11:00-21:00、21:00-24:00(週五六) the days may be for the last range alone.
@@ -133,9 +133,9 @@ const withoutOpeningDays = (tokens) => {
     if (!allTrail || first.kind !== "heading" || first.meaning.isBracketed || rest[0].kind !== "hours") return tokens;
     const { days } = first.meaning;
     const meaning =
-        maskOf(days) === 0
+        namedWeekdays(days) === 0
             ? { kind: "unsettled", days }
-            : { kind: "daysOff", days: [weekdays(WHOLE_WEEK & ~maskOf(days))] };
+            : { kind: "daysOff", days: [weekdays(WHOLE_WEEK & ~namedWeekdays(days))] };
     return tokens.map((token) => (token === first ? { ...token, kind: meaning.kind, meaning } : token));
 };
 

@@ -2,10 +2,10 @@ import {
     after,
     allOf,
     anyOf,
-    breadthOf,
+    countWeekdays,
     EVERY_DAY,
     FEW_DAYS,
-    maskOf,
+    namedWeekdays,
     newYearDays,
     not,
     SATURDAY,
@@ -17,7 +17,7 @@ import {
 } from "../selectors.js";
 import { joinUnknownWords } from "./names.js";
 import { allIn, areJoined, firstIn, rewriter } from "./productions.js";
-import { rangeOfHalves } from "./times.js";
+import { joinHalves } from "./times.js";
 
 const NEARBY_DAYS = 7;
 const AROUND_NEW_YEAR = someOf(newYearDays(-14, 15));
@@ -53,7 +53,7 @@ const qualified = (tokens) => {
 /** 平日(二~五) and 假日:五六日 say what the shop means by the word. */
 const defined = (tokens) => {
     const [word, definition] = allIn(tokens, "days");
-    const mask = maskOf(definition.selectors);
+    const mask = namedWeekdays(definition.selectors);
     if (!word.word || mask === 0 || definition.word) return null;
     if (word.selectors[0].kind === "workdays") return days([workdays(mask)]);
     return word.selectors[0].mask === WEEKEND ? days([weekdays(mask), ...word.selectors.slice(1)]) : null;
@@ -78,7 +78,7 @@ const runOfNamedDays = (tokens) => {
 /** 除夕起休 and 休到初五 give one end of a few days off, so the days near it are in doubt. */
 const closedFromOrUntil = (tokens) => {
     const selectors = selectorsIn(tokens, "days", "season", "newYear", "newYearDays");
-    if (maskOf(selectors) !== 0) return null;
+    if (namedWeekdays(selectors) !== 0) return null;
     const named = anyOf(...selectors);
     const beyond = tokens[0].meaning.selectors ? after(named, 1, NEARBY_DAYS) : after(named, -NEARBY_DAYS, -1);
     return [days([named, someOf(beyond)]), ...allIn(tokens, "closed", "ceased").map(() => ({ kind: "closed" }))];
@@ -115,7 +115,7 @@ const joinPhrases = rewriter(
         [
             `(open | opens) quiet time (and | comma | stop)? (closed | closes) quiet time
                 | time (opens | open){1,2} (and | comma | stop)? open? (until | time quiet (closes | closed) | closes quiet time)`,
-            rangeOfHalves,
+            joinHalves,
         ],
         // 暫停營業 is about the whole shop, unless it follows days, times or a reason such as a typhoon.
         [
@@ -138,11 +138,11 @@ const readStartsAlone = rewriter({}, [
 ]);
 
 /** The kind by which statements know a token. */
-const kindOf = ({ kind, meaning }) => {
+const statementKind = ({ kind, meaning }) => {
     if (kind === "period") return meaning.word.length > 1 ? "meal" : "other";
     if (kind === "qualifier") return meaning.isVague ? "irregular" : "fewDays";
     if (meaning.selectors && kind !== "season") {
-        return breadthOf({ mask: maskOf(meaning.selectors) }) > FEW_DAYS ? "manyDays" : "fewDays";
+        return countWeekdays({ mask: namedWeekdays(meaning.selectors) }) > FEW_DAYS ? "manyDays" : "fewDays";
     }
     return LEFTOVERS.has(kind) ? "other" : kind;
 };
@@ -172,7 +172,7 @@ export const readPhrases = (tokens) => {
             continue;
         }
         const meaning = meaningAlone(token, lastSeason);
-        const kind = kindOf({ kind: meaning.kind, meaning });
+        const kind = statementKind({ kind: meaning.kind, meaning });
         if (kind === "season") lastSeason = meaning.selectors[0];
         const isMark = ["and", "comma", "stop", "left", "right"].includes(kind);
         const start = !isMark && areJoined(silent, token) ? silent.start : token.start;

@@ -5,7 +5,7 @@ const LETTERS = new Map(
     Object.keys(TOKEN_KINDS).map((kind, index) => [kind, String.fromCharCode(FIRST_LETTER + index)]),
 );
 
-const letterOf = (kind) => {
+const toLetter = (kind) => {
     if (!LETTERS.has(kind)) throw new Error(`The token kind ${kind} is not in tokenKinds.js`);
     return LETTERS.get(kind);
 };
@@ -13,7 +13,7 @@ const letterOf = (kind) => {
 const compile = (pattern, names) =>
     pattern
         .replace(/\((?!\?)/g, "(?:")
-        .replace(/[a-z]+/gi, (name) => (name in names ? `(?:${compile(names[name], names)})` : letterOf(name)))
+        .replace(/[a-z]+/gi, (name) => (name in names ? `(?:${compile(names[name], names)})` : toLetter(name)))
         .replace(/\s/g, "");
 
 /**
@@ -30,7 +30,7 @@ export const rewriter = (names, productions) => {
     const search = new RegExp(productions.map(([pattern]) => `(${compile(pattern, names)})`).join("|"), "g");
     return (tokens, context) => {
         let kinds = "";
-        for (const { kind } of tokens) kinds += letterOf(kind);
+        for (const { kind } of tokens) kinds += toLetter(kind);
         const rewritten = [];
         let done = 0;
         search.lastIndex = 0;

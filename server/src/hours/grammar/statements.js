@@ -16,7 +16,7 @@ import {
     postponed,
     remark,
     takeawayHours,
-} from "./meanings.js";
+} from "./statementMeanings.js";
 import { partTrailingDays } from "./headings.js";
 import { firstIn, rewriter } from "./productions.js";
 
@@ -151,7 +151,7 @@ const THE_REST = [
     ["list (word | at | off){1,12}", commented],
     ["hedge? list", about("unsettled")],
     // 老闆休週末: whatever the word is, the days are not a heading for the hours before them.
-    ["doubt{1,3} off (?= spareDays) list", (tokens) => ({ ...about("unsettled")(tokens), isChatter: true })],
+    ["doubt{1,3} off (?= spareDays) list", (tokens) => ({ ...about("unsettled")(tokens), hasOnlyUnknownWords: true })],
     ["(word | at){0,6} off ((word | at){1,8} (?! range))?", closedWithoutDays],
     ["open (?! word) | (lastOrder | noBreak | onlyMeal) (?= range) | cross", () => []],
     ["at", looseTime],

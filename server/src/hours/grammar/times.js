@@ -23,9 +23,9 @@ const ALL_DAY = {
 };
 
 /** @returns {Time} */
-const timeOf = (tokens) => {
+const readTime = (tokens) => {
     const or = tokens.findIndex(({ kind }) => kind === "or");
-    if (or >= 0) return { ...timeOf(tokens.slice(0, or)), or: timeOf(tokens.slice(or + 1)) };
+    if (or >= 0) return { ...readTime(tokens.slice(0, or)), or: readTime(tokens.slice(or + 1)) };
     let time;
     let period;
     let isNextDay = false;
@@ -50,7 +50,7 @@ const timeOf = (tokens) => {
 
 const range = (tokens, previous, next) => {
     const dash = tokens.findIndex(({ kind }) => kind === "dash");
-    const [from, to] = [timeOf(tokens.slice(0, dash)), timeOf(tokens.slice(dash))];
+    const [from, to] = [readTime(tokens.slice(0, dash)), readTime(tokens.slice(dash))];
     // 早上10-00 is one time.
     if (tokens.at(-1).kind === "number" && to.hour === 0 && (from.period || previous?.kind === "period")) return null;
     // 5-6點 and 大約5-7點 are guesses at one time.
@@ -73,12 +73,12 @@ const range = (tokens, previous, next) => {
 /** Two times whose dash was lost in an export, as in 11:0014:30. */
 const dashlessRange = (tokens) => {
     const second = tokens.findIndex(({ kind }) => kind === "clock" || kind === "oclock") + 1;
-    return { kind: "range", from: timeOf(tokens.slice(0, second)), to: timeOf(tokens.slice(second)) };
+    return { kind: "range", from: readTime(tokens.slice(0, second)), to: readTime(tokens.slice(second)) };
 };
 
 const single = (kind) => (tokens, previous, next) => ({
     kind,
-    time: { ...timeOf(tokens), isEarlier: previous?.meaning.isEarlier },
+    time: { ...readTime(tokens), isEarlier: previous?.meaning.isEarlier },
     isThreshold: next?.kind === "later",
 });
 
@@ -104,14 +104,14 @@ export const readTimes = rewriter(
             range,
         ],
         ["(?<! lastOrder colon? dash?) lead? (clock | n oclock) lead? (clock | n oclock) (?! dash)", dashlessRange],
-        ["(clearTime | lead number) dash", (tokens) => ({ kind: "range", from: timeOf(tokens) })],
+        ["(clearTime | lead number) dash", (tokens) => ({ kind: "range", from: readTime(tokens) })],
         ["dash{1,2} (clearTime | (?<! (number | compact) dash) compact (?! other)) (?! dash)", single("until")],
         ["clearTime (or clearTime)?", single("time")],
     ],
 );
 
 /** Joins the two halves of `11:00開始營業，21:00打烊`. */
-export const rangeOfHalves = (tokens) => {
+export const joinHalves = (tokens) => {
     const [from, to] = allIn(tokens, "time", "until").map(({ time }) => time);
     return { kind: "range", from, to };
 };

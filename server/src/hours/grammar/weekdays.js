@@ -1,9 +1,9 @@
-import { maskOfRun, SOME_DAYS, weekdays } from "../selectors.js";
+import { runOfWeekdays, SOME_DAYS, weekdays } from "../selectors.js";
 import { areJoined, firstIn, rewriter } from "./productions.js";
 
 const SUNDAY = 6;
 
-const weekdayOf = ({ kind, meaning }) => {
+const readWeekday = ({ kind, meaning }) => {
     if (kind === "weekday") return meaning.value;
     if (kind === "dayMark") return SUNDAY;
     return kind === "digit" || kind === "number" ? meaning.value - 1 : undefined;
@@ -24,11 +24,11 @@ const listOfWeekdays = (tokens, previous, next) => {
     let last;
     let isRun = false;
     for (const token of tokens) {
-        const weekday = weekdayOf(token);
+        const weekday = readWeekday(token);
         if (weekday > SUNDAY || weekday < 0) return null;
         if (token.kind === "dash") isRun = true;
         if (weekday === undefined) continue;
-        mask |= maskOfRun(isRun ? last : weekday, weekday);
+        mask |= runOfWeekdays(isRun ? last : weekday, weekday);
         [last, isRun] = [weekday, false];
     }
     return { kind: "days", selectors: [weekdays(mask)] };
@@ -41,7 +41,7 @@ const countOrWeekend = (tokens) => (tokens[0].meaning.value === 6 ? listOfWeekda
 
 /** 公休 週一 週二 is two days off, but 公休 週一 週六 may go on with Saturday's hours. */
 const daysRunning = (tokens) =>
-    weekdayOf(tokens.at(-1)) === (weekdayOf(tokens[0]) + 1) % 7
+    readWeekday(tokens.at(-1)) === (readWeekday(tokens[0]) + 1) % 7
         ? listOfWeekdays(tokens)
         : tokens.map((token) => (token.kind === "weekday" ? listOfWeekdays([token]) : token.meaning));
 

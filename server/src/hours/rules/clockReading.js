@@ -26,7 +26,7 @@ const nextAfter = (minutes, from, step = DAY_MINUTES) =>
     minutes > from ? minutes : minutes + (Math.floor((from - minutes) / step) + 1) * step;
 
 /** When a shift starts, or NaN when that cannot be told. */
-const startOf = (start, end, { meal, previous, isPlain }) => {
+const readStart = (start, end, { meal, previous, isPlain }) => {
     const from = written(start);
     const period = start.period ?? meal;
     if (isTwentyFourHour(start)) return from;
@@ -86,7 +86,7 @@ const earlierEnd = (from, start, end, { meal, next }) => {
 };
 
 /** The times at which a shift can end: one, two when the words allow both, or none when they make no sense. */
-const endsOf = (from, start, end, context) => {
+const readEnds = (from, start, end, context) => {
     if (end.hour === 12 && ["morning", "afternoon"].includes(end.period)) {
         return twelveOClock(from, end, context.next !== undefined);
     }
@@ -110,17 +110,17 @@ const endsOf = (from, start, end, context) => {
  * @param {import("../grammar/times.js").Time} [context.next] The start of the shift after it
  * @returns {import("../spans.js").DayHours}
  */
-export const hoursOfRange = ({ from: start, to: end }, context = {}) => {
+export const readRange = ({ from: start, to: end }, context = {}) => {
     if (start.or || end?.or) {
         const choices = (time) => (time?.or ? [time, { ...time.or, period: time.or.period ?? time.period }] : [time]);
         const plain = (time) => time && { ...time, or: undefined };
         return choices(start)
-            .flatMap((from) => choices(end).map((to) => hoursOfRange({ from: plain(from), to: plain(to) }, context)))
+            .flatMap((from) => choices(end).map((to) => readRange({ from: plain(from), to: plain(to) }, context)))
             .reduce(either);
     }
-    const from = isValid(start) ? startOf(start, end, context) : NaN;
+    const from = isValid(start) ? readStart(start, end, context) : NaN;
     if (!(from < END_OF_NIGHT)) return UNKNOWN_DAY;
-    const ends = end && isValid(end) ? endsOf(from, start, end, context).filter((to) => to > from) : [];
+    const ends = end && isValid(end) ? readEnds(from, start, end, context).filter((to) => to > from) : [];
     return ends.length > 0 ? ends.map((to) => surely([[from, to]])).reduce(either) : possibly([[from, END_OF_NIGHT]]);
 };
 

@@ -1,4 +1,4 @@
-import { hoursOfRange } from "./clockReading.js";
+import { readRange } from "./clockReading.js";
 import {
     both,
     CLOSED_DAY,
@@ -22,13 +22,13 @@ const readEach = (shifts) => {
             isPlain: !shift.isLabelled && !shift.isAside,
             next: next?.isAside ? undefined : next?.range.from,
         };
-        const hours = hoursOfRange(shift.range, context);
+        const hours = readRange(shift.range, context);
         previous = hours.open[0];
         return { shift, hours };
     });
 };
 
-/** Shifts that overlap a little are one day's; ranges that overlap more are rival accounts of it. */
+/** Shifts that overlap a little are one day's; ranges that overlap more are rival rivals of it. */
 const followsOn = (day, hours) => {
     const [[from, to]] = hours.possible;
     return !overlaps(day.possible, [[Math.min(from + HOUR, to - 1), to]]);
@@ -38,36 +38,39 @@ const followsOn = (day, hours) => {
 const isHalfAnHour = (spans) => spans.at(-1)[1] - spans[0][0] <= HOUR / 2;
 
 /** In `17:00-23:00 隔壁市場06:00-12:00` unknown words set the second range apart, so it may be about anything. */
-const isStray = (shift, opener, hours, day) => {
-    if (shift === opener || shift.meal) return false;
+const isStray = (shift, firstShift, hours, day) => {
+    if (shift === firstShift || shift.meal) return false;
     const isEarlier = hours.possible[0][0] < day.possible[0][0];
-    const hasWords = shift.isLabelled || shift.hasUnknownSequel;
-    return !opener.isLabelled && !opener.hasUnknownSequel && (shift.hasUnknownLabel || (isEarlier && hasWords));
+    const hasWords = shift.isLabelled || shift.hasUnknownWordsAfter;
+    return (
+        !firstShift.isLabelled && !firstShift.hasUnknownWordsAfter && (shift.hasUnknownLabel || (isEarlier && hasWords))
+    );
 };
 
 const combine = (read) => {
-    const accounts = [];
+    const rivals = [];
     let day = CLOSED_DAY;
-    let opener;
+    let firstShift;
     for (const { shift, hours } of read) {
-        opener ??= shift;
-        const isSideline =
-            ((shift.isAside || shift.isLabelled) && !opener.isLabelled) || (shift.isExplained && !opener.isExplained);
-        if (isStray(shift, opener, hours, day)) day = both(day, possibly(hours.possible));
-        else if (followsOn(day, hours) || shift.meal || (opener.meal && !isSideline)) day = both(day, hours);
-        else if (isSideline) day = both(day, possibly(hours.possible));
+        firstShift ??= shift;
+        const isSideRemark =
+            ((shift.isAside || shift.isLabelled) && !firstShift.isLabelled) ||
+            (shift.isExplained && !firstShift.isExplained);
+        if (isStray(shift, firstShift, hours, day)) day = both(day, possibly(hours.possible));
+        else if (followsOn(day, hours) || shift.meal || (firstShift.meal && !isSideRemark)) day = both(day, hours);
+        else if (isSideRemark) day = both(day, possibly(hours.possible));
         else {
-            accounts.push(day);
-            [day, opener] = [hours, shift];
+            rivals.push(day);
+            [day, firstShift] = [hours, shift];
         }
     }
-    const hours = accounts.reduce(either, day);
+    const hours = rivals.reduce(either, day);
     const isOpenEnded = hours.possible.at(-1)?.[1] === END_OF_NIGHT;
-    const saysNothing = read.length > 0 && (hours.open.length === 0 ? !isOpenEnded : isHalfAnHour(hours.open));
-    return { hours: saysNothing ? UNKNOWN_DAY : hours, breaks: [], hasRivals: accounts.length > 0 };
+    const isUnusable = read.length > 0 && (hours.open.length === 0 ? !isOpenEnded : isHalfAnHour(hours.open));
+    return { hours: isUnusable ? UNKNOWN_DAY : hours, breaks: [], hasRivals: rivals.length > 0 };
 };
 
-const spanOfAll = (read) => withoutGaps(read.reduce((day, { hours }) => both(day, hours), CLOSED_DAY).possible);
+const outerSpan = (read) => withoutGaps(read.reduce((day, { hours }) => both(day, hours), CLOSED_DAY).possible);
 
 /**
  * The hours that one heading's ranges give. A range beside 休息 is a break when it lies within the other hours.
@@ -75,12 +78,12 @@ const spanOfAll = (read) => withoutGaps(read.reduce((day, { hours }) => both(day
  * @param {import("../spans.js").Span[]} usualSpan From opening to closing in the hours before, for a heading with only a break
  * @returns {{ hours: import("../spans.js").DayHours, breaks: import("../spans.js").Span[][], hasRivals: boolean }}
  */
-export const hoursOfShifts = (shifts, usualSpan) => {
+export const readShifts = (shifts, usualSpan) => {
     const read = readEach(shifts);
     if (!shifts.some(({ isBesideClosed }) => isBesideClosed)) return combine(read);
 
     const working = read.filter(({ shift }) => !shift.isBesideClosed || shift.mayBeHours);
-    const [whole] = working.length > 0 ? spanOfAll(working) : usualSpan;
+    const [whole] = working.length > 0 ? outerSpan(working) : usualSpan;
     const isBreak = ({ shift, hours }) => {
         if (!shift.isBesideClosed || !whole || hours.open.length === 0) return false;
         const margin = shift.mayBeHours ? 1 : 0;

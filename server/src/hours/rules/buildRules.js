@@ -1,9 +1,9 @@
-import { maskOf, WHOLE_WEEK } from "../selectors.js";
+import { namedWeekdays, WHOLE_WEEK } from "../selectors.js";
 import { withoutGaps } from "../spans.js";
-import { rulesForUnnamedDays, rulesOfBlock } from "./ofBlocks.js";
-import { rulesOfStatements } from "./ofStatements.js";
+import { buildUnnamedDayRules, buildBlockRules } from "./fromBlocks.js";
+import { buildStatementRules } from "./fromStatements.js";
 import { UNREAD_RULES } from "./rule.js";
-import { hoursOfShifts } from "./shifts.js";
+import { readShifts } from "./shifts.js";
 
 /**
  * Turns the statements of a free text into rules, in the order in which they apply. Each block gains its `hours`.
@@ -11,19 +11,19 @@ import { hoursOfShifts } from "./shifts.js";
  * @param {import("./rule.js").Rule[]} moreRules
  * @returns {import("./rule.js").Rule[]}
  */
-export const rulesOf = ({ blocks, others }, moreRules) => {
+export const buildRules = ({ blocks, others }, moreRules) => {
     const rules = [...moreRules];
     let usual = [];
     for (const block of blocks) {
-        const { hours, breaks, hasRivals } = hoursOfShifts(block.shifts, withoutGaps(usual));
+        const { hours, breaks, hasRivals } = readShifts(block.shifts, withoutGaps(usual));
         block.hours = hours;
         block.hasRivals = hasRivals;
-        rules.push(...rulesOfBlock(block, breaks, usual));
+        rules.push(...buildBlockRules(block, breaks, usual));
         if (hours.possible.length > 0) usual = hours.possible;
     }
-    rules.push(...rulesOfStatements(others, blocks), ...rulesForUnnamedDays(blocks, others));
+    rules.push(...buildStatementRules(others, blocks), ...buildUnnamedDayRules(blocks, others));
 
     // Hours with no day left to keep them on mean that the text was misread.
-    const daysOff = maskOf(rules.filter(({ effect }) => effect === "closed").map(({ when }) => when));
+    const daysOff = namedWeekdays(rules.filter(({ effect }) => effect === "closed").map(({ when }) => when));
     return daysOff === WHOLE_WEEK && blocks.length > 0 ? UNREAD_RULES : rules.sort((a, b) => a.rank - b.rank);
 };

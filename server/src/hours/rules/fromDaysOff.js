@@ -1,20 +1,29 @@
-import { breadthOf, HOLIDAY, involves, isWeekly, maskWithin, SATURDAY, weekdays, WEEKEND } from "../selectors.js";
+import {
+    countWeekdays,
+    HOLIDAY,
+    involves,
+    isWeekly,
+    weekdaysWithin,
+    SATURDAY,
+    weekdays,
+    WEEKEND,
+} from "../selectors.js";
 import { UNKNOWN_DAY } from "../spans.js";
-import { hoursOfRange } from "./clockReading.js";
+import { readRange } from "./clockReading.js";
 import { each, orElse, RANK } from "./rule.js";
 
 const isMonthly = (selector) => involves(selector, ({ kind }) => kind === "monthDays" || kind === "lunarDays");
 
-const rankOfDayOff = (selector) => {
+const rankDayOff = (selector) => {
     if (isWeekly(selector)) return RANK.weeklyOff;
     return isMonthly(selector) ? RANK.monthlyOff : RANK.datedOff;
 };
 
 /** At each index, the weekdays that get hours from headings of fewer days than that. */
-export const namedDaysOf = (blocks) => {
+export const listNamedDays = (blocks) => {
     const named = Array(9).fill(0);
     for (const selector of blocks.flatMap(({ days = [], hours }) => (hours.possible.length > 0 ? days : []))) {
-        for (let breadth = breadthOf(selector) + 1; breadth < named.length; breadth += 1)
+        for (let breadth = countWeekdays(selector) + 1; breadth < named.length; breadth += 1)
             named[breadth] |= selector.mask;
     }
     return named;
@@ -22,7 +31,7 @@ export const namedDaysOf = (blocks) => {
 
 const spansBefore = ({ block, position }) => {
     const { range, meal } = block.shifts[position - 1];
-    return hoursOfRange(range, { meal: meal?.value }).possible;
+    return readRange(range, { meal: meal?.value }).possible;
 };
 
 /**
@@ -30,7 +39,7 @@ const spansBefore = ({ block, position }) => {
  * day's other shifts surely stand: they do when the shift has a name, or when another has its own days off.
  * @returns {Map<object, boolean>}
  */
-export const shiftsOffIn = (statements) => {
+export const findShiftsOff = (statements) => {
     const shiftsOff = new Map();
     let earlier;
     for (const statement of statements) {
@@ -57,7 +66,7 @@ const exceptionsTo = (selector, days, namedDays) => {
     // In 週一至週六9:00-18:00，例假日休 the shop's 假日 starts on Sunday.
     const worksSaturday = days.includes(HOLIDAY) && (namedDays.at(-1) & WEEKEND) === SATURDAY;
     // In 平日公休，週五18:00-22:00 the narrower heading wins.
-    return namedDays[breadthOf(selector)] | (worksSaturday ? SATURDAY : 0);
+    return namedDays[countWeekdays(selector)] | (worksSaturday ? SATURDAY : 0);
 };
 
 /** The rules of a list of days off. */
@@ -67,7 +76,7 @@ export const daysOff = (statement, { namedDays, shiftsOff }) => {
         const exceptions = selector.mask & exceptionsTo(selector, statement.days, namedDays);
         const when = exceptions ? { ...selector, mask: selector.mask & ~exceptions } : selector;
         // A shop that shuts on some Mondays opens on the others, whether or not it gives their hours.
-        const opensOnOthers = !selector.mask && isWeekly(selector) ? [weekdays(maskWithin(selector))] : [];
-        return [{ when, effect: "closed", rank: rankOfDayOff(selector) }, ...orElse(opensOnOthers, UNKNOWN_DAY)];
+        const opensOnOthers = !selector.mask && isWeekly(selector) ? [weekdays(weekdaysWithin(selector))] : [];
+        return [{ when, effect: "closed", rank: rankDayOff(selector) }, ...orElse(opensOnOthers, UNKNOWN_DAY)];
     });
 };

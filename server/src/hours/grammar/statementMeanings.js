@@ -1,5 +1,5 @@
 // What the productions of statements.js build from the tokens that they match.
-import { allOf, breadthOf, EVERY_DAY, involves, isWeekly, maskOf, someOf, WEEKEND } from "../selectors.js";
+import { allOf, countWeekdays, EVERY_DAY, involves, isWeekly, namedWeekdays, someOf, WEEKEND } from "../selectors.js";
 import { allIn, areJoined, firstIn } from "./productions.js";
 
 const DAYS = ["fewDays", "manyDays", "bracketedDays"];
@@ -17,12 +17,12 @@ export const daysIn = (tokens) => {
     });
     // In 每天 週一至週五 the second part says which days are meant.
     const named = selectors.filter((selector) => selector !== EVERY_DAY);
-    return maskOf(named) === 0 ? selectors : named;
+    return namedWeekdays(named) === 0 ? selectors : named;
 };
 
 /** 平日, 假日 or a season: a remark about so many days is a warning, and leaves their hours standing. */
-const isSweeping = (tokens) =>
-    firstIn(tokens, "manyDays", "season") !== undefined || (maskOf(daysIn(tokens)) & WEEKEND) === WEEKEND;
+const isManyDays = (tokens) =>
+    firstIn(tokens, "manyDays", "season") !== undefined || (namedWeekdays(daysIn(tokens)) & WEEKEND) === WEEKEND;
 
 const isCaveatIn = (tokens) => firstIn(tokens, ...CAVEATS) !== undefined;
 
@@ -45,10 +45,10 @@ export const heading = (tokens, _previous, next) => ({
 });
 
 export const daysOff = (tokens) => {
-    if (firstIn(tokens, "irregular") && isSweeping(tokens)) return about("mayOpen")(tokens);
+    if (firstIn(tokens, "irregular") && isManyDays(tokens)) return about("mayOpen")(tokens);
     const statement = { ...about("daysOff")(tokens), isWholeDay: firstIn(tokens, "closed", "dayOff")?.isWholeDay };
     // 週一公休一天 says nothing more, but 平日休一天 does not say which.
-    const isOneDay = (meaning) => meaning.count === 1 && !isSweeping(tokens);
+    const isOneDay = (meaning) => meaning.count === 1 && !isManyDays(tokens);
     // In 1/13臨時公休 and 1/13有事休息 the words give a reason, and leave no doubt of the day.
     const isOneOff = statement.days.every(
         (selector) => involves(selector, ({ kind }) => kind === "once") && !isWeekly(selector),
@@ -61,14 +61,14 @@ export const daysOff = (tokens) => {
 
 /** In `10:00-21:00 週六日 / 週三休` the slash parts the days of the hours from the day off. */
 export const daysOffAfterHours = (tokens) =>
-    tokens[1].meaning.word === "," || breadthOf({ mask: maskOf(tokens[0].meaning.selectors) }) === 1
+    tokens[1].meaning.word === "," || countWeekdays({ mask: namedWeekdays(tokens[0].meaning.selectors) }) === 1
         ? daysOff(tokens)
         : [heading(tokens.slice(0, 1)), daysOff(tokens.slice(2))];
 
 /** 平日下午休息 is a break between shifts, but 週一下午休息 ends the day early. */
 export const mealOff = (tokens) => {
     const { value } = firstIn(tokens, "meal", "onlyMeal");
-    return { ...about("mealOff")(tokens), period: value === "afternoon" && isSweeping(tokens) ? "siesta" : value };
+    return { ...about("mealOff")(tokens), period: value === "afternoon" && isManyDays(tokens) ? "siesta" : value };
 };
 
 export const hours = (tokens, previous, next) => {
@@ -82,7 +82,7 @@ export const hours = (tokens, previous, next) => {
         meal: firstIn(tokens, "meal"),
         isLabelled,
         hasUnknownLabel: previous?.kind === "other" && areJoined(previous, tokens[0]),
-        hasUnknownSequel: next?.kind === "other" && !next.meaning.isHarmless && areJoined(tokens.at(-1), next),
+        hasUnknownWordsAfter: next?.kind === "other" && !next.meaning.isHarmless && areJoined(tokens.at(-1), next),
         isExplained: ["other", "takeaway", "open", "lastOrder"].includes(next?.kind),
         isBesideClosed: closed !== undefined,
         mayBeHours: closed?.isWholeDay,
@@ -152,9 +152,11 @@ export const commented = (tokens, _previous, next) => {
     const changesHours = firstIn(tokens, "closed", "dayOff", "closes", "time", "until");
     const isAdvice = (firstIn(tokens, "advice", "mustBook") || firstIn(tokens, "meal")?.isExtra) && !changesHours;
     const warning = firstIn(tokens, "caveat", "irregular");
-    const isWarning = warning && (warning.isEarlyClose || !firstIn(tokens, "hedge")) && isSweeping(tokens);
-    const isChatter = tokens.every(({ kind }) => [...DAYS, "and", "other", "takeaway", "meal", "open"].includes(kind));
-    const statement = { ...about(isAdvice || isWarning ? "mayOpen" : "unsettled")(tokens), isChatter };
+    const isWarning = warning && (warning.isEarlyClose || !firstIn(tokens, "hedge")) && isManyDays(tokens);
+    const hasOnlyUnknownWords = tokens.every(({ kind }) =>
+        [...DAYS, "and", "other", "takeaway", "meal", "open"].includes(kind),
+    );
+    const statement = { ...about(isAdvice || isWarning ? "mayOpen" : "unsettled")(tokens), hasOnlyUnknownWords };
     // Hours that follow in the same breath are for those days, if for any.
     const headsHours = next?.kind === "range" && statement.kind === "unsettled";
     return headsHours ? [statement, { kind: "heading", days: statement.days.map(someOf) }] : statement;

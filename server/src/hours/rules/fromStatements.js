@@ -1,19 +1,19 @@
 import { DAY_MINUTES } from "../../../../core/src/taipeiTime.js";
-import { after, allOf, anyOf, breadthOf, EVERY_DAY, isWeekly, maskOf, not, someOf } from "../selectors.js";
+import { after, allOf, anyOf, countWeekdays, EVERY_DAY, isWeekly, namedWeekdays, not, someOf } from "../selectors.js";
 import { END_OF_NIGHT, HOUR, possibly, UNKNOWN_DAY, withoutGaps } from "../spans.js";
-import { hoursOfRange, minutesNear } from "./clockReading.js";
-import { daysOff, namedDaysOf, shiftsOffIn } from "./ofDaysOff.js";
+import { readRange, minutesNear } from "./clockReading.js";
+import { daysOff, listNamedDays, findShiftsOff } from "./fromDaysOff.js";
 import { each, orElse, RANK } from "./rule.js";
 
 const unsettled = ({ days }) => each(days, "unknown", RANK.adjustment);
 
-const commented = ({ days, isChatter, block }) => {
-    const mask = maskOf(days);
-    if (!isChatter || !block || mask === 0) return unsettled({ days });
+const commented = ({ days, hasOnlyUnknownWords, block }, { lastDaysOff }) => {
+    const mask = namedWeekdays(days);
+    if (!hasOnlyUnknownWords || !block || mask === 0) return unsettled({ days });
     // 假日9:00-21:00(假日有早茶): the hours just given for those very days stand.
-    if (block.days) return mask === maskOf(block.days) ? [] : unsettled({ days });
+    if (block.days) return mask === namedWeekdays(block.days) ? [] : unsettled({ days });
     // Several days and an unknown verb, after hours with no days, may be the only days that it opens.
-    const mayBeOnlyDays = breadthOf({ mask }) > 2 && days.every(({ kind }) => kind === "weekdays");
+    const mayBeOnlyDays = !lastDaysOff && countWeekdays({ mask }) > 2 && days.every(({ kind }) => kind === "weekdays");
     return unsettled({ days: mayBeOnlyDays ? [EVERY_DAY] : days });
 };
 
@@ -78,12 +78,12 @@ const untimedBreak = ({ block }) => {
 const takeawayHours = ({ days, ranges }) =>
     ranges.flatMap((range) =>
         each(days.length > 0 ? days : [EVERY_DAY], "add", RANK.adjustment, {
-            hours: possibly(hoursOfRange(range).possible),
+            hours: possibly(readRange(range).possible),
         }),
     );
 
 /** The rules that each kind of statement gives. */
-const RULES_OF = {
+const RULE_BUILDERS = {
     daysOff,
     asUsual,
     postponed,
@@ -92,7 +92,7 @@ const RULES_OF = {
     closesAt: movedTime,
     mayOpen: ({ days }) => orElse(days, UNKNOWN_DAY),
     mentioned: ({ days, isOpen }) =>
-        isOpen || breadthOf({ mask: maskOf(days) }) > 1 ? orElse(days, UNKNOWN_DAY) : unsettled({ days }),
+        isOpen || countWeekdays({ mask: namedWeekdays(days) }) > 1 ? orElse(days, UNKNOWN_DAY) : unsettled({ days }),
     looseTime,
     untimedBreak,
     takeawayHours,
@@ -117,17 +117,17 @@ const RULES_OF = {
  * @param {object[]} statements
  * @param {import("../grammar/blocks.js").Block[]} blocks With their hours worked out
  */
-export const rulesOfStatements = (statements, blocks) => {
+export const buildStatementRules = (statements, blocks) => {
     if (statements.length === 0) return [];
     const context = {
-        namedDays: namedDaysOf(blocks),
-        shiftsOff: shiftsOffIn(statements),
+        namedDays: listNamedDays(blocks),
+        shiftsOff: findShiftsOff(statements),
         onlyHours: blocks.length === 1 ? blocks[0].hours : UNKNOWN_DAY,
     };
     const rules = [];
     for (const statement of statements) {
-        if (!(statement.kind in RULES_OF)) continue;
-        rules.push(...RULES_OF[statement.kind](statement, context));
+        if (!(statement.kind in RULE_BUILDERS)) continue;
+        rules.push(...RULE_BUILDERS[statement.kind](statement, context));
         if (statement.kind === "daysOff") context.lastDaysOff = statement.days;
         if (statement.kind === "asUsual") context.lastException = statement.days;
         context.previousKind = statement.kind;
