@@ -1,5 +1,6 @@
 import { decodeHTML } from "entities";
 import { problem } from "../../../../core/src/problems.js";
+import { readShopDetails } from "../descriptions/readShops.js";
 import { FileError } from "../errors.js";
 import { findCentre } from "./geojson.js";
 import { RecordsTable } from "./records.js";
@@ -37,12 +38,16 @@ const readPositions = (text) =>
     (text.replace(/\s*,\s*/g, ",").match(/\S+/g) ?? []).map((tuple) => tuple.split(",").slice(0, 2).map(Number));
 
 const toRecord = ({ fields, description = "", points, outline }, folder, isKnownHeader) => {
-    const { labelled, others } = readDescription(description, isKnownHeader);
+    const { labelled, others: unlabelled } = readDescription(description, isKnownHeader);
+    const { others, ...details } = readShopDetails(unlabelled.join("\n"));
     const centre = findCentre(points.length > 0 ? points : outline);
     return {
         folder,
         "layer and description": [folder, ...others],
         ...Object.fromEntries([...labelled, ...[...fields].filter(([key, value]) => value || !labelled.has(key))]),
+        ...Object.fromEntries(
+            Object.entries(details).flatMap(([field, text]) => (text ? [[`${field} (description)`, text]] : [])),
+        ),
         geometry: centre?.some(Boolean) ? centre : null,
     };
 };

@@ -1,0 +1,63 @@
+import { couldBeName, isTopic, soundsLikeShop } from "./words.js";
+
+// The name of a video's only shop, when no line of its description gives it.
+
+const MAX_TITLE_LENGTH = 300;
+const BOAST =
+    /\d{2}|\d[分道款人]|[超很最好]多|無限|全[台新品]|限[時量]|免[費單]|人[氣數]|隱藏|排隊|在地|老牌|[cC][pP]|自助|現[做點]|[超最].|第.次|銅板|必比登|米其林/;
+// 湖邊麵館吃到飽 and 湖邊麵館開箱 start with the name.
+const BEFORE_TOPIC = /(?<=^|[|】 ])([^\s|】!?$\d]{2,10})(?=吃到飽!|開箱|探店)/g;
+const HOTEL = /[飯酒]店$|hotel$/i;
+const QUOTED = /[「『《]([^」』》]{2,20})[」』》]/g;
+const POINTED_AT = /[這那][家間](?:位[於在].{2,8}?的|叫做?)?([^\s,。!?的是有也就真超很]{3,14})/g;
+const LATIN_NAME = /(?<=\p{Script=Han})[A-Z][A-Za-z'&-]{3,}(?: [A-Z][a-z]+)*/gu;
+
+// A title is parts between bars and marks. The shop's part is what is left of one without its topics.
+const readTitle = (title) => {
+    // A part that ends in ! or ? is a sentence.
+    const parts = title
+        .replace(/#.*/, "")
+        .split(/[|│︱/【】]|(?<=[!?])/)
+        .map((part) => part.trim())
+        .filter(Boolean);
+    const readings = parts.map((part) => {
+        const words = part.match(/[!-~]+(?: [!-~]*[a-z][!-~]*)+(?!\S)|\S+/gi);
+        const kept = words.filter((word) => !isTopic(word) && !/^\$|^.[午晚]茶$|^必點$/.test(word));
+        return { part, kept, name: kept.join(" "), hasTopics: kept.length < words.length };
+    });
+    return readings.flatMap(({ part, kept, name, hasTopics }, index) => {
+        const isList = kept.filter((word) => /\p{Script=Han}/u.test(word)).length > 2;
+        if (isList || BOAST.test(name) || name.length > 20) return [];
+        // Keywords come first, and the name closes them.
+        const followsTopics = hasTopics ? part.endsWith(name) : readings[index - 1]?.hasTopics;
+        const isRepeated = name.length > 1 && title.split(name).length > 2 && !soundsLikeShop(name);
+        const score = (kept.length > 1 ? -1 : 2 - hasTopics) + (followsTopics ? 2 : 0) + Number(isRepeated);
+        return [{ name, score: parts.length > 1 || hasTopics ? score : 0 }];
+    });
+};
+
+const findAll = (text, pattern, score) =>
+    [...text.matchAll(pattern)].map((match) => ({ name: match[1] ?? match[0], score }));
+
+/**
+ * The likeliest name in a video's title, or in its description's sentences and hashtags.
+ * @param {string} title
+ * @param {string} description
+ */
+export const guessName = (title, description) => {
+    const [heading, text] = [title.slice(0, MAX_TITLE_LENGTH), description].map((each) => each.normalize("NFKC"));
+    const all = `${heading}\n${text}`;
+    const named = [...findAll(all, QUOTED, 3), ...findAll(text, POINTED_AT, 3), ...findAll(all, /#([^\s#]{5,20})/g, 1)];
+    const candidates = [
+        ...readTitle(heading),
+        ...findAll(heading, LATIN_NAME, 2),
+        ...findAll(heading, BEFORE_TOPIC, 2).filter(({ name }) => !BOAST.test(name) && !soundsLikeShop(name)),
+        ...findAll(heading, /【([^】]{2,20})】/g, 1)
+            .concat(named)
+            .filter(({ name }) => soundsLikeShop(name)),
+        ...findAll(heading, QUOTED, 3),
+    ]
+        .filter(({ name }) => name.length > 1 && couldBeName(name) && !isTopic(name))
+        .map(({ name, score }) => ({ name, score: score + (HOTEL.test(name) ? -2 : Number(soundsLikeShop(name))) }));
+    return candidates.filter(({ score }) => score >= 2).sort((a, b) => b.score - a.score)[0]?.name;
+};

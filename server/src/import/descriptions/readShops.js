@@ -1,0 +1,276 @@
+import { doorKey } from "../../addresses/doorKey.js";
+import { nameKey, nameLikeness } from "../../places/names.js";
+import { findCuisineInName } from "../cells/cuisines.js";
+import { guessName } from "./guessName.js";
+import { readPieces } from "./pieces.js";
+import { hasPraise, hasTimeRange, isTopic, soundsLikeShop } from "./words.js";
+
+/**
+ * @typedef {object} Shop What a description says of one shop, as written.
+ * @property {string} [name]
+ * @property {boolean} [isNameGuessed] Whether it came from the title or a sentence
+ * @property {string} [address]
+ * @property {string} [hours]
+ * @property {string} [phone]
+ * @property {number} [startSeconds]
+ * @property {number} [lat] From a full map link
+ * @property {number} [lng]
+ */
+
+/** YouTube allows 5,000 characters. */
+export const MAX_DESCRIPTION_LENGTH = 10_000;
+
+const MIN_NAME_SCORE = 3;
+const MAX_BARE_BRANCHES = 3;
+const DETAILS = new Set(["hours", "nearHours", "phone", "pin", "address"]);
+const POSTAL =
+    /寄[送信件到至來]|[郵請可]寄|收件|來信地址|公關品|粉絲信|郵政|郵局.*信箱|(?:通訊|公司|聯絡|合作|工作室)地址|總部|總公司|辦公室|舊址|原址|p\.? ?o\.? box|fan ?mail|\s收$/i;
+const SPONSOR = /(?<![無非沒][有任何]{0,3})(?:贊助|業配|廣告)|sponsor|有限公司|[折優][扣惠]碼|展示中心|體驗館/i;
+const BRANCH = /^.{1,5}[店館]$/;
+const NO_SHOP_CHAPTER =
+    /開[場頭始]|片[頭尾]|結[尾語論束]|總結|前言|花絮|精[華彩]|預告|心得|intro|outro|ending|opening/i;
+
+const isHoursPiece = (piece) => piece?.type === "hours" || piece?.type === "nearHours";
+const isNameLike = ({ type }) => type === "name" || type === "area";
+
+const scoreName = (pieces, index, anchor, titleKey) => {
+    const [piece, previous, target] = [pieces[index], pieces[index - 1], pieces[anchor]];
+    const between = pieces.slice(index + 1, anchor);
+    const isInBlock = piece.block === target.block;
+    const isInChapterList =
+        !isInBlock && [pieces[index - 3], pieces[index + 1]].some((each) => each?.type === "chapter");
+    const startsBlock = previous?.block !== piece.block;
+    const isAdjacent = between.every(({ type }) => DETAILS.has(type)) && (isInBlock || startsBlock);
+    const isHashtag = piece.lineText.includes("#");
+    return (
+        (piece.isLabelled ? 10 : 0) +
+        (piece.line === target.line ? 5 : 0) +
+        (piece.isListed && !isInChapterList && between.every(({ isListed }) => !isListed) ? 5 : 0) +
+        (isInBlock ? 1 : 0) +
+        (isAdjacent ? 3 : Number(isInBlock && !between.some(isNameLike))) +
+        (startsBlock && isInBlock && between.length < 8
+            ? 3 - Number(between.some(({ type }) => type === "other"))
+            : 0) +
+        (!startsBlock && DETAILS.has(previous.type) && previous.line < piece.line ? 2 : 0) +
+        ((previous?.type === "area" || previous?.type === "heading") &&
+        (previous.block === piece.block || pieces[index + 1].block !== piece.block)
+            ? 4
+            : 0) +
+        (piece.isMarked ? 2 : 0) +
+        (soundsLikeShop(piece.text) ? 1 : 0) +
+        (titleKey.includes(nameKey(piece.text)) ? 1 : 0) -
+        (piece.type === "area" ? (piece.line === target.line && !piece.isListed ? 10 : 5) : 0) -
+        (hasPraise(piece.text) ? 3 : 0) -
+        (isHashtag && isTopic(piece.text) ? 6 : 0)
+    );
+};
+
+// The best name between the last shop and this address, or else one right after the address.
+const findName = (pieces, from, anchor, titleKey) => {
+    let best = { score: MIN_NAME_SCORE - 1 };
+    for (let index = from; index < anchor; index++) {
+        const score = isNameLike(pieces[index]) ? scoreName(pieces, index, anchor, titleKey) : -Infinity;
+        // Of two in one block the first is the name, and the second its translation or a dish.
+        const isNearer = score === best.score && best.index >= 0 && pieces[index].block > pieces[best.index].block;
+        if (score > best.score || isNearer) best = { score, index };
+    }
+    const after = pieces.findIndex((piece, index) => index > anchor && !DETAILS.has(piece.type));
+    const follows = after >= 0 && pieces[after].type === "name" && pieces[after].block === pieces[anchor].block;
+    const isLast = follows && pieces.slice(anchor + 1, after).every(({ type }) => type !== "address");
+    const startsBlock = !pieces
+        .slice(from, anchor)
+        .some((piece) => piece.block === pieces[anchor].block && isNameLike(piece));
+    const isSure = isLast && startsBlock && (best.index === undefined || (pieces[after].isLabelled && best.score < 10));
+    return isSure && !(pieces[after].lineText.includes("#") && isTopic(pieces[after].text)) ? after : best.index;
+};
+
+// A shop is anchored by its address, or by a map link that holds its spot. An English address repeats a Chinese one.
+const findAnchors = (pieces) =>
+    [...pieces.keys()].filter((index) => {
+        const { type, isEnglish, block, line } = pieces[index];
+        const isBeside = (other) =>
+            other.type === "address" && other.block === block && Math.abs(other.line - line) <= 4;
+        if (type === "address") return !isEnglish || !pieces.some((other) => isBeside(other) && !other.isEnglish);
+        return type === "pin" && !pieces.some(isBeside) && pieces[index - 1]?.block === block;
+    });
+
+// A shop's lines start at its name, or at the details that lead up to its address in a block of their own.
+const findGroupStart = (pieces, { anchor, name }, from) => {
+    let start = Math.min(anchor, name ?? anchor);
+    let lead = start;
+    while (
+        lead > from &&
+        pieces[lead - 1].block === pieces[start].block &&
+        (DETAILS.has(pieces[lead - 1].type) || pieces[lead - 1].type === "chapter")
+    )
+        lead--;
+    if (from === 0 || pieces[lead - 1].block !== pieces[start].block) start = lead;
+    return start;
+};
+
+// They end at the next shop, at a name like its own, which has no address, or at a block that is about something else.
+const findGroupEnd = (pieces, { anchor, name }, limit) => {
+    const own = pieces[name];
+    const startsAnother = (piece) =>
+        piece.type === "chapter" ||
+        (piece !== own &&
+            piece.type === "name" &&
+            (piece.isLabelled ||
+                piece.isListed ||
+                (piece.marker && piece.marker === own?.marker && piece.marker !== pieces[anchor].marker)));
+    let end = anchor + 1;
+    for (; end < limit && !startsAnother(pieces[end]); end++) {
+        if (pieces[end].block !== pieces[end - 1].block && !DETAILS.has(pieces[end].type)) break;
+    }
+    return end;
+};
+
+const joinHours = (run) =>
+    run.reduce((text, piece, index) => {
+        const previous = run[index - 1];
+        if (previous?.line !== piece.line) return index === 0 ? piece.text : `${text}\n${piece.text}`;
+        return text + piece.lineText.slice(previous.start + previous.text.length, piece.start) + piece.text;
+    }, "");
+
+// The run of hours nearest to the address, and any days off that stand apart from it.
+const readHours = (group, anchor) => {
+    const runs = [];
+    group.forEach((piece, index) => {
+        if (!isHoursPiece(piece)) return;
+        if (isHoursPiece(group[index - 1])) runs.at(-1).push(piece);
+        else runs.push([piece]);
+    });
+    const sure = runs.filter((run) => run.some(({ type }) => type === "hours"));
+    const hasTimes = (run) => run.some(({ text }) => hasTimeRange(text.normalize("NFKC")));
+    const distance = ([{ line }]) => Math.abs(line - anchor.line);
+    const [main] = sure.toSorted((a, b) => hasTimes(b) - hasTimes(a) || distance(a) - distance(b));
+    return joinHours(sure.filter((run) => run === main || !hasTimes(run)).flat()) || undefined;
+};
+
+const isShopAddress = (pieces, { anchor, name }, from, shop) => {
+    const { block, line } = pieces[anchor];
+    const lead = pieces.slice(from, anchor + 1).filter((piece) => piece.block === block && line - piece.line <= 3);
+    const next =
+        pieces[anchor + 1]?.block === block && pieces[anchor + 1].line <= line + 1 ? pieces[anchor + 1].lineText : "";
+    // A line with an e-mail address is about that address.
+    const lines = lead
+        .filter((piece) => piece.line === line || !/\S@\S/.test(piece.lineText))
+        .map(({ lineText }) => lineText);
+    if (POSTAL.test(pieces[anchor].lineText) || /收件人|\s收$/.test(next)) return false;
+    const isEatingPlace =
+        shop.hours && name !== undefined && !SPONSOR.test(pieces[name].lineText) && findCuisineInName(shop.name);
+    return Boolean(isEatingPlace) || !lines.some((text) => POSTAL.test(text) || SPONSOR.test(text));
+};
+
+// A list of chapters may stand apart from the addresses, and word the names its own way.
+const findChapter = (chapters, name) => {
+    const key = nameKey(name);
+    const likeness = ({ text }) => {
+        const other = nameKey(text);
+        if (other.includes(key)) return 1 + key.length / other.length;
+        return other.length > 1 && key.includes(other) ? 0.5 + other.length / key.length / 2 : nameLikeness(text, name);
+    };
+    const [best] = chapters.map((chapter) => ({ chapter, score: likeness(chapter) })).sort((a, b) => b.score - a.score);
+    return best?.score >= 0.5 ? best.chapter : undefined;
+};
+
+const addChapters = (shops, pieces) => {
+    const chapters = pieces.filter(({ type }) => type === "chapter");
+    const own = chapters.filter(({ text }) => !NO_SHOP_CHAPTER.test(text));
+    const areInOrder = shops.length > 1 && own.length === shops.length && shops.every(({ name }) => !name);
+    shops.forEach((shop, index) => {
+        if (areInOrder) shop.name = own[index].text;
+        shop.startSeconds ??= shop.name ? findChapter(chapters, shop.name)?.seconds : undefined;
+    });
+};
+
+// The chapter on the name's own line, or alone above it. One that ends a list of chapters is another shop's.
+const findOwnChapter = (pieces, start, { anchor, name }) => {
+    const near = pieces.slice(Math.max(0, start - 2), anchor + 1).findLast(({ type }) => type === "chapter");
+    if (!near || near.line === pieces[name]?.line || near.line === pieces[anchor].line) return near;
+    const endsList = pieces.some(
+        ({ type, line, text }) => type === "chapter" && line === near.line - 1 && !NO_SHOP_CHAPTER.test(text),
+    );
+    return near.block === pieces[start].block && !endsList && !NO_SHOP_CHAPTER.test(near.text) ? near : undefined;
+};
+
+// 信義店：… under a shop's name is one of its branches.
+const nameBranch = (pieces, { anchor, name }, from, previous, titleKey) => {
+    const own = pieces[name]?.text;
+    const isBranch =
+        own && BRANCH.test(own) && !findCuisineInName(own) && !pieces[name].isLabelled && !pieces[name].isListed;
+    const sharesBlock = from > 0 && pieces[from - 1].block === pieces[anchor].block;
+    if (!own) {
+        const isNextDoor = sharesBlock && pieces.slice(from, anchor).every(({ type }) => DETAILS.has(type));
+        return isNextDoor ? { brand: previous?.brand, name: previous?.brand } : {};
+    }
+    const isBesideAddress = isBranch && pieces[name].line === pieces[anchor].line;
+    const heading = isBesideAddress ? pieces[findName(pieces.slice(0, name + 1), from, name, titleKey)] : undefined;
+    const brand = heading?.text ?? (isBesideAddress && previous?.name !== previous?.brand ? previous.brand : undefined);
+    return brand ? { brand, name: `${brand} ${own}` } : { brand: own, name: own };
+};
+
+// A long list of bare addresses is a chain's directory, and the host ate at one of them.
+const withoutDirectories = (shops) =>
+    shops.filter((shop) => {
+        const chain = shops.filter(({ brand, hours }) => brand && brand === shop.brand && !hours);
+        return chain.length <= MAX_BARE_BRANCHES || !chain.includes(shop, 1);
+    });
+
+const withoutRepeats = (shops) => {
+    const isSame = (a, b) =>
+        a.address && doorKey(a.address) === doorKey(b.address) && doorKey(a.address) && (!b.name || a.name === b.name);
+    return shops.filter((shop, index) => !shops.slice(0, index).some((earlier) => isSame(earlier, shop)));
+};
+
+/**
+ * The shops in a video's description: each address in Taiwan that is not a sponsor's or a postal one, with the lines
+ * that group with it.
+ * @param {{ title?: string, description: string }} video
+ * @returns {Shop[]}
+ */
+export const readShops = ({ title = "", description }) => {
+    const text = description.slice(0, MAX_DESCRIPTION_LENGTH);
+    const [pieces, titleKey] = [readPieces(text), nameKey(title)];
+    const groups = [];
+    for (const anchor of findAnchors(pieces)) {
+        const last = groups.at(-1);
+        const from = last ? Math.max(last.anchor, last.name ?? 0) + 1 : 0;
+        const group = { anchor, from, name: findName(pieces, from, anchor, titleKey) };
+        groups.push({ ...group, start: findGroupStart(pieces, group, from) });
+    }
+    const found = [];
+    groups.forEach((group, index) => {
+        const own = pieces.slice(group.start, findGroupEnd(pieces, group, groups[index + 1]?.start ?? pieces.length));
+        const anchor = pieces[group.anchor];
+        const shop = {
+            ...nameBranch(pieces, group, group.from, found.at(-1), titleKey),
+            address: anchor.type === "address" ? anchor.text : undefined,
+            hours: readHours(own, anchor),
+            phone: own.find(({ type }) => type === "phone")?.text,
+            startSeconds: findOwnChapter(pieces, group.start, group)?.seconds,
+            ...own.find(({ type }) => type === "pin")?.point,
+        };
+        if ((shop.address || shop.name) && isShopAddress(pieces, group, group.from, shop)) found.push(shop);
+    });
+    const shops = withoutDirectories(withoutRepeats(found)).map(({ brand: _brand, ...shop }) => shop);
+    if (shops.length === 1 && !shops[0].name)
+        Object.assign(shops[0], { name: guessName(title, text), isNameGuessed: true });
+    addChapters(shops, pieces);
+    return shops;
+};
+
+/**
+ * The address, hours and phone in a text that is about one shop, such as a placemark's description.
+ * @param {string} text
+ * @returns {{ address?: string, hours?: string, phone?: string, others: string[] }} With the lines that are not hours
+ */
+export const readShopDetails = (text) => {
+    const pieces = readPieces(text.slice(0, MAX_DESCRIPTION_LENGTH));
+    const [address, phone] = ["address", "phone"].map((type) => pieces.find((piece) => piece.type === type));
+    const hours = readHours(pieces, address ?? { line: 0 });
+    const hasTimes = hours !== undefined && hasTimeRange(hours.normalize("NFKC"));
+    const lines = new Set(pieces.filter((piece) => hasTimes && isHoursPiece(piece)).map(({ line }) => line));
+    const others = text.split("\n").filter((_, line) => !lines.has(line));
+    return { address: address?.text, hours: hasTimes ? hours : undefined, phone: phone?.text, others };
+};

@@ -1,0 +1,220 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import fc from "fast-check";
+import { readShops } from "../../src/import/descriptions/readShops.js";
+import { kmlOf, readFileItems } from "./support/files.js";
+import { like } from "./support/importer.js";
+
+const NOODLES = {
+    name: "湖邊麵館",
+    address: "台南市中西區範例路二段12號",
+    hours: "11:00-20:30 週一公休",
+    phone: "06-222-0001",
+};
+const STALL = { name: "山腳阿福", address: "台南市安平區示範街3巷8-1號", hours: "06:00~13:00", phone: "0900-000-002" };
+const BAR = { name: "Slow Boat", address: "臺南市東區樣本路5號2樓", hours: "18:00–02:00", phone: "(06)222-0003" };
+const SHOPS = [NOODLES, STALL, BAR];
+const STAMPS = ["00:45", "04:12", "1:02:03"];
+const SECONDS = [45, 252, 3723];
+
+const BEFORE = "今天帶大家吃三間老店，每一間都好吃！\n喜歡記得訂閱\nIG：https://social.example/me\n\n";
+const AFTER = "\n\n合作邀約：me@mail.example\n影片拍攝日期2026/03/04\n#台南美食\n#小吃 #foodie";
+
+const assertShops = (description, expected, title) =>
+    assert.deepEqual(
+        readShops({ title, description }).map((shop, index) => like(shop, expected[index] ?? { address: 0 })),
+        expected,
+    );
+
+const STYLES = {
+    "bare lines": ({ name, address, hours, phone }) => [name, address, hours, phone],
+    "pictures for labels": ({ name, address, hours, phone }) => [
+        `🥢${name}`,
+        `🗺️ ${address}`,
+        `🕰${hours}`,
+        `📱${phone}`,
+    ],
+    "one bullet for every line": (shop) => Object.values(shop).map((text) => `▸ ${text}`),
+    labels: ({ name, address, hours, phone }) => [
+        `店名：${name}`,
+        `地址：${address}`,
+        `電話：${phone}`,
+        `營業時間：${hours}`,
+    ],
+    "labels in brackets": ({ name, address, hours, phone }) => [
+        `【店名】${name}`,
+        `【地址】${address}`,
+        `【時間】${hours}`,
+        `【電話】${phone}`,
+    ],
+    "labels before bars": ({ name, address, hours, phone }) => [
+        `《${name}》`,
+        `地址｜${address}`,
+        `時間｜${hours}`,
+        `電話｜${phone}`,
+    ],
+    "English labels": ({ name, address, hours, phone }) => [name, `Add: ${address}`, `Tel: ${phone}`, `Open: ${hours}`],
+    "labels above their values": ({ name, address, hours, phone }) => [
+        name,
+        "地址：",
+        address,
+        "營業時間：",
+        hours,
+        "電話：",
+        phone,
+    ],
+    "labels on one line": ({ name, address, hours, phone }) => [
+        `店名：${name} 地址：${address} 電話：${phone} 營業時間：${hours}`,
+    ],
+    "a numbered list": ({ name, address, hours, phone }, n) => [`${n + 1}. ${name}`, "招牌乾麵", address, phone, hours],
+    "keycap numbers": ({ name, address, hours, phone }, n) => [
+        `${n + 1}️⃣ ${name}`,
+        `📍${address}`,
+        `☎️${phone}`,
+        `⏰${hours}`,
+    ],
+    ordinals: ({ name, address, hours, phone }, n) => [
+        `第${"一二三"[n]}家：${name}`,
+        "必點：滷味",
+        address,
+        hours,
+        phone,
+    ],
+    "one line with bars": (shop, n) => [`${"①②③"[n]}${Object.values(shop).join("｜")}`],
+    "one line with slashes": (shop) => [Object.values(shop).join(" / ")],
+    "one line with spaces": (shop) => [Object.values(shop).join(" ")],
+    "hours before the address": ({ name, address, hours, phone }) => [name, hours, phone, address],
+    "hours beside the name": ({ name, address, hours, phone }) => [`${name} ${hours}`, `${address} ${phone}`],
+    "the address in brackets": ({ name, address, hours, phone }) => [`${name}（${address}）`, hours, phone],
+    "a remark under the name": ({ name, address, hours, phone }) => [
+        `【${name}】`,
+        "湯頭很清甜，排隊也值得",
+        `地址 ${address}`,
+        `營業時間 ${hours}`,
+        `電話 ${phone}`,
+    ],
+    "an English address too": ({ name, address, hours, phone }) => [
+        name,
+        address,
+        "No. 12, Sample Rd., Tainan City",
+        hours,
+        phone,
+    ],
+};
+
+for (const [style, write] of Object.entries(STYLES)) {
+    test(`shops are read from ${style}, however they are set apart`, () => {
+        for (const gap of ["\n", "\n\n", "\r\n-----\r\n"]) {
+            assertShops(BEFORE + SHOPS.map((shop, n) => write(shop, n).join("\n")).join(gap) + AFTER, SHOPS);
+        }
+    });
+}
+
+test("a chapter gives its shop's start, on the name's line or in a list of its own", () => {
+    const timed = SHOPS.map((shop, n) => ({ ...shop, startSeconds: SECONDS[n] }));
+    const details = ({ address, hours, phone }) => `${address}\n${hours}\n${phone}`;
+    const each = (write, gap = "\n") => SHOPS.map((shop, n) => write(shop, STAMPS[n])).join(gap);
+    const list = `00:00 開場\n${each(({ name }, stamp) => `${stamp} ${name}`)}\n1:10:00 結尾`;
+    const blocks = each((shop) => `${shop.name}\n${details(shop)}`, "\n\n");
+    for (const description of [
+        `00:00 開場\n${each((shop, stamp) => `${stamp} ${shop.name}\n${details(shop)}`)}`,
+        each((shop, stamp) => `📍${shop.name} (${stamp})\n${details(shop)}`, "\n\n"),
+        each((shop, stamp) => `${stamp}\n店名：${shop.name}\n${details(shop)}`, "\n\n"),
+        `${list}\n\n${blocks}`,
+        `${blocks}\n\n時間軸\n${list}`,
+        `${each(({ name }, stamp) => `${stamp} - 排隊一小時的${name}！`)}\n\n${blocks}`,
+        `${list}\n\n${each(details, "\n\n")}`,
+    ]) {
+        assertShops(description, timed);
+    }
+    assertShops(`04:12-06:31 湖邊麵館\n${NOODLES.address}`, [
+        { name: "湖邊麵館", hours: undefined, startSeconds: 252 },
+    ]);
+});
+
+test("addresses, hours and phones stay as written, with spaced or wide digits", () => {
+    for (const shop of [
+        { address: "700 台南市中西區範例路 2 段 12 號 1 樓", hours: "11 : 00 - 20 : 30", phone: "06 222 0001" },
+        { address: "台南市中西區範例路１２之１號", hours: "１１：００～２０：３０", phone: "０６－２２２０００１" },
+        { address: "中西區範例路12號（市場內）", hours: "早上6點到下午1點半", phone: "+886 6 222 0001" },
+        { address: "範例路一段十二號B1", hours: "週一至週五\n11:00-14:00\n17:00-21:00\n最後點餐 20:30\n公休日：週日" },
+        { address: "南投縣名間鄉範例村山腳56號", hours: "16:00～售完為止" },
+        { address: "No. 12, Sample Rd., Tainan City", hours: "Mon-Fri 11am-9pm" },
+    ]) {
+        assertShops(`湖邊麵館\n${Object.values(shop).join("\n")}`, [{ name: "湖邊麵館", ...shop }]);
+    }
+});
+
+test("a sponsor's, a postal or a foreign address is no shop, nor is an exit", () => {
+    for (const text of [
+        "本集由好眠床墊贊助播出\n門市：台北市內湖區範例路1號\n10:00-21:00",
+        "粉絲信、公關品請寄：\n台北市內湖區範例路1號5樓",
+        "來信地址：台北市內湖區範例路1號",
+        "好眠股份有限公司\n台北市內湖區範例路1號",
+        "海邊茶記\n香港九龍範例道12號",
+        "小籠館\n上海市黃浦區範例路100號",
+        "捷運中山國小站2號出口\n每月5號更新",
+    ]) {
+        const shop = Object.values(NOODLES).join("\n");
+        for (const description of [`${text}\n\n${shop}`, `${shop}\n\n${text}`]) assertShops(description, [NOODLES]);
+    }
+    assertShops(`本片無業配\n合作請寄信 me@mail.example\n山腳阿福\n${STALL.address}`, [{ name: "山腳阿福" }]);
+});
+
+test("a shop takes no hours from a neighbour that has no address, nor from an offer", () => {
+    const silent = [{ name: "湖邊麵館", hours: undefined }];
+    assertShops(`🥢湖邊麵館\n${NOODLES.address}\n🥢流動餐車\n16:00-20:00`, silent);
+    assertShops(`湖邊麵館\n${NOODLES.address}\n\n流動餐車\n16:00-20:00`, silent);
+    assertShops(`流動餐車\n16:00-20:00\n\n湖邊麵館\n${NOODLES.address}`, silent);
+    assertShops(`湖邊麵館\n${NOODLES.address}\n優惠時間：14:00-16:00\n乾麵 100-150元`, silent);
+});
+
+test("a name may head the text, follow the address, or cover several branches", () => {
+    assertShops(`📍台南·安平\n#山腳阿福\n-\n每天現包\n肉很多\n-\n${STALL.address}`, [{ name: "山腳阿福" }]);
+    assertShops(
+        SHOPS.map(({ address, name }) => `${address}\n${name}`).join("\n\n"),
+        SHOPS.map(({ name }) => ({ name })),
+    );
+    assertShops(`湖邊麵館\n總店：${NOODLES.address}\n安平店：${STALL.address}`, [
+        { name: "湖邊麵館 總店" },
+        { name: "湖邊麵館 安平店" },
+    ]);
+    assertShops("湖邊麵館\nhttps://maps.example/?q=22.99,120.2", [{ name: "湖邊麵館", lat: 22.99, lng: 120.2 }]);
+});
+
+test("a lone shop with no line for its name takes one from the title or a sentence, marked as a guess", () => {
+    const guessed = (name) => [{ name, isNameGuessed: true }];
+    const address = `店家位於：${STALL.address}`;
+    assertShops(address, guessed("山腳阿福"), "只要50元！排隊一小時值得嗎？｜台南 美食｜山腳阿福｜Street Food");
+    assertShops(`這間湖邊麵館的湯頭很清甜。\n\n${address}`, guessed("湖邊麵館"), "清甜湯頭 #台南美食");
+    assertShops(address, guessed(undefined), "排隊一小時值得嗎？");
+    assertShops(`山腳阿福位於：${STALL.address}`, [{ name: "山腳阿福", isNameGuessed: undefined }]);
+});
+
+test("any text is read without an error, and what is found stands in it", () => {
+    const part = fc.constantFrom(
+        ...SHOPS.flatMap(Object.values),
+        ...STAMPS,
+        ..."\n\n\n 【】()：｜#📍⏰-1",
+        "店名：",
+        "1. ",
+        "總店",
+    );
+    const text = fc.array(fc.oneof({ weight: 9, arbitrary: part }, fc.string({ unit: "binary", maxLength: 3 })), {
+        maxLength: 30,
+    });
+    const holds = (parts) =>
+        readShops({ title: parts[0], description: parts.join("") }).every(({ address = "" }) =>
+            parts.join("").includes(address),
+        );
+    fc.assert(fc.property(text, holds), { seed: 1, numRuns: 500 });
+});
+
+test("a placemark's description gives its address, phone and hours without labels", async () => {
+    const { address, phone, hours } = NOODLES;
+    for (const text of [`${phone}${address}${hours}`, `<![CDATA[好吃<br>${hours}<br>${address}<br>${phone}]]>`]) {
+        const kml = kmlOf(`<Placemark><name>湖邊麵館</name><description>${text}</description></Placemark>`);
+        const [{ values }] = await readFileItems("places", kml);
+        assert.deepEqual(like(values, NOODLES), NOODLES);
+    }
+});
