@@ -12,3 +12,6 @@ export const MAX_IDS_AT_ONCE = 5000;
 export const BIN_DAYS = 30;
 export const STORED_IMAGE_SIDE = 1200;
 export const MAX_IMAGE_BYTES = 10 * 1024 * 1024;
+// YouTube allows half of this.
+export const MAX_DESCRIPTION_LENGTH = 10_000;
+export const MAX_SHOPS_IN_VIDEO = 100;

@@ -27,6 +27,8 @@ export default {
 
     fileTooBig: "The file has more than {{max}} MB. Split it, or leave out what is not needed.",
     tooManyRows: "The file has more than {{max}} rows. Split it, or leave out what is not needed.",
+    tooManyVideos: "The file has more than {{max}} videos. Split it, or leave out what is not needed.",
+    tooManyShops: "Publish at most {{max}} shops at once",
     tooManyColumns: "The file has more than {{max}} columns. Split it, or leave out what is not needed.",
     tooManyCells: "The file has more than {{max}} cells. Split it, or leave out what is not needed.",
     tooManyElements: "The file has more than {{max}} XML elements. Split it, or leave out what is not needed.",
@@ -64,5 +66,8 @@ export default {
     phoneLeftOut: 'The phone "{{value}}" was left out, since it is not a phone number.',
     photoLeftOut: 'The photo "{{value}}" was left out, since it is not an https link.',
     startLeftOut: 'The start "{{value}}" was left out, since it is not a time such as 4:12.',
+    nameGuessed: "Its name was taken from the video's title or sentences. Check it.",
+    needsHouseNumbers:
+        "No house numbers are loaded, so addresses cannot place pins. Load them (foodmap import addresses).",
     pinFarFromAddress: "Its pin is {{metres}} m from its address. Check both.",
 };

@@ -4,9 +4,9 @@ import { CUISINES } from "../../../core/src/enums.js";
 import { fieldMessages } from "../../../core/src/records.js";
 import { conflict, invalid } from "../errors.js";
 import { fetchList } from "../import/fetchList.js";
-import { IMPORT_OPTIONS, LIST_KINDS } from "../import/options.js";
+import { IMPORT_KINDS, IMPORT_OPTIONS } from "../import/options.js";
 import { REASON_HEADER } from "../import/refusedRows.js";
-import { reportOf } from "../import/report.js";
+import { formatReport } from "../import/report.js";
 import { checkOutputFile, readCsvHeaders, writeOutputFile } from "../outputFile.js";
 import { withDatabase } from "./withDatabase.js";
 
@@ -43,7 +43,9 @@ const runImport = async (kind, location, { json, refused: refusedFile, ...given 
     const { refusedCsv, preview, ...summary } = await withDatabase((context) =>
         importFile(context, { kind, options, ...file }, showProgress),
     );
-    console.log(json ? JSON.stringify(summary) : reportOf(summary, { kind, publish: options.publish, refusedFile }));
+    console.log(
+        json ? JSON.stringify(summary) : formatReport(summary, { kind, publish: options.publish, refusedFile }),
+    );
     if (refusedFile && refusedCsv) await writeOutputFile(refusedFile, [[refusedCsv]]);
     if (summary.refused.length > 0 && preview.length === 0) process.exitCode = 1;
 };
@@ -52,7 +54,7 @@ const addImportCommand = (program) =>
     program
         .command("import")
         .description("import a list: CSV, TSV, .xlsx, JSON, GeoJSON, KML or an Overpass answer")
-        .addArgument(new Argument("<kind>", "what the rows are").choices(LIST_KINDS))
+        .addArgument(new Argument("<kind>", "what the rows are").choices(IMPORT_KINDS))
         .argument("<file-or-url>")
         .option("--publish", "publish what is imported")
         .option("--dry-run", "say what would happen, and write nothing")

@@ -17,6 +17,7 @@ const CHECKS = {
     lng: { fits: isDegrees },
     address: { fits: (text) => !LINK.test(text) && !/^\S+@\S+$/.test(text) },
     published: { needs: (text) => !DATE.test(text) },
+    video: { fits: (text) => /^[\w-]{11}$/.test(text) },
     imageUrl: { fits: (text) => LINK.test(text) },
     videoDate: { needs: (text) => !/^(true|false|yes|no|是|否)$/i.test(text) },
 };

@@ -126,9 +126,11 @@ export const headerRules = (kind, chosen = {}) => {
     const judgeHeaders = (headers) => {
         const columns = mapColumns(kind, { headers }, chosen);
         const count = Object.keys(columns).length;
+        // A list of videos is known by its descriptions, as any other is by its names.
+        const [main] = columns.name ?? columns.description ?? [];
         return {
-            score: columns.name ? count : count / 100,
-            nameHeader: headers[columns.name?.[0]],
+            score: main !== undefined ? count : count / 100,
+            nameHeader: headers[main],
             hasSpot: SPOT_FIELDS.some((field) => field in columns),
         };
     };

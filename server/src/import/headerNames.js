@@ -54,6 +54,8 @@ const PLACE = {
     status: "| status 狀態 現況 servicestatus",
     isGone: "permanentlyclosed 已歇業 歇業 是否歇業 永久停業 永久歇業",
     goneSince: "歇業日 歇業日期 結束營業日 結束營業日期 closedsince",
+    closure: "closure",
+    closedUntil: "closeduntil 暫停至 暫停營業至 休息至",
     isPaused: "temporarilyclosed 暫停營業",
     closed: "| closed isclosed",
     note: "備註 營業備註 備考 附註 註記 note notes remark remarks memo layeranddescription",
@@ -67,6 +69,7 @@ const CHANNEL = `channel 頻道 頻道名稱 channelname 推薦頻道 來源頻�
 const CHANNEL_URL = "channelurl channellink videoplatformurl 頻道連結 頻道網址";
 const VIDEO_URL =
     "videourl videolink 影片連結 影片網址 影片鏈結 youtubeurl youtubelink youtube連結 youtube網址 | video 影片 youtube";
+const VIDEO_DATE = "videodate 影片日期 上傳日期 發布日期 發佈日期 播出日期 上片日期 uploaddate publishdate publishedat";
 const ANY_URL = "url link 連結 網址";
 const ANY_TYPE = "類型 type 類別 分類 種類 category categories class kind 类型 类别 tags 標籤";
 const DISH =
@@ -96,10 +99,20 @@ export const HEADER_NAMES = {
         channelUrl: CHANNEL_URL,
         videoUrl: VIDEO_URL,
         videoTitle: "videotitle videoname 影片標題 影片名稱 | title 標題 video 影片 episode 集數",
-        videoDate:
-            "videodate 影片日期 上傳日期 發布日期 發佈日期 播出日期 上片日期 uploaddate publishdate publishedat | date 日期 published",
+        videoDate: `${VIDEO_DATE} | date 日期 published`,
         startSeconds: "startseconds 時間軸 時間點 時間戳 影片時間點",
         ...RESTAURANT,
+    },
+    videos: {
+        description:
+            "description 說明 影片說明 說明欄 資訊欄 影片描述 描述 簡介 影片簡介 videodescription desc | text content 內容 內文",
+        videoUrl: `webpageurl ${VIDEO_URL.replace("|", `${ANY_URL} |`)}`,
+        video: "videoid 影片id youtubeid id",
+        videoTitle: "videotitle title 影片標題 標題 影片名稱 fulltitle | name 名稱",
+        videoDate: `${VIDEO_DATE} published videopublishedat videopublishtimestamp 影片發布時間戳記 發布時間 上傳時間 date 日期 | timestamp`,
+        channel: `channeltitle ${CHANNEL} uploader author`,
+        channelUrl: CHANNEL_URL,
+        privacy: "privacy privacystatus visibility availability 隱私權 隱私設定 瀏覽權限",
     },
     awards: {
         ...PLACE,

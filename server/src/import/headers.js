@@ -37,7 +37,7 @@ const COORDINATE_ENDING = /[xy]?座標[xy]?$/;
 const NAME_OF_SOMETHING_ELSE =
     /(縣市?|城市|[區鄉鎮村里路街站姓菜排報簽別檔類獎人]|類別|獎項|影片|頻道|地圖|清單|英文|(city|county|town|district|area|region|road|street|station|file|type|category|class|first|last|nick|contact|video|channel|award|guide|list|map|sheet|en) ?)(名稱?|name)$/;
 const OF_SOMETHING_ELSE =
-    /menu|dish|review|owner|author|user|parking|hotel|nearby|photo|email|viewport|bounds|bbox|layer|style|umap|popular|happy|delivery|secondary|special|電子郵件|負責人|機關|單位|活動|圖片|照片|檔案|圖層|停車|附近|菜單/;
+    /thumbnail|menu|dish|review|owner|author|user|parking|hotel|nearby|photo|email|viewport|bounds|bbox|layer|style|umap|popular|happy|delivery|secondary|special|電子郵件|負責人|機關|單位|活動|圖片|照片|檔案|圖層|停車|附近|菜單/;
 // This week's hours may hold a holiday, so they count only when the file has no regular ones.
 const ONE_WEEK = /^(current|this ?week|本週|本周)/;
 // The `id` in `channel.id` is not the row's, nor is a nested day or note.

@@ -4,6 +4,7 @@ import { Refusal } from "../errors.js";
 import { loadCalendar } from "../hours/calendar.js";
 import { write } from "../records/write.js";
 import { excerpt, FileError } from "./errors.js";
+import { locateRows } from "./locateRows.js";
 import { planImport } from "./plan/plan.js";
 import { isOutdated, savePlan } from "./plan/savePlan.js";
 import { readList } from "./readList.js";
@@ -63,16 +64,21 @@ const planAndSave = async (context, request, onProgress) => {
  */
 export const importRows = async (context, { file, source, options }, onProgress = () => {}) => {
     const calendar = loadCalendar(context.settings.dataDir);
+    const { geocoded, needsHouseNumbers } = await locateRows(context.db, file);
     const plan = await planAndSave(context, { file, source, options, now: context.clock() }, onProgress);
     file.items = plan.items;
-    return summarise(file, plan, calendar);
+    const isAnyUnplaced = plan.items.some(
+        ({ refusal, isUnplaced, values }) => (refusal || isUnplaced) && values?.lat === undefined,
+    );
+    if (needsHouseNumbers && isAnyUnplaced) plan.fileWarnings.push(problem("needsHouseNumbers"));
+    return { ...summarise({ ...file, ...file.origin }, plan, calendar), geocoded, videos: file.videos };
 };
 
 /**
  * Reads a list and imports its rows. Throws a `Refusal` when the file as a whole cannot be imported.
  * @param {Parameters<typeof importRows>[0]} context
  * @param {object} request
- * @param {string} request.kind One of `LIST_KINDS`
+ * @param {string} request.kind One of `IMPORT_KINDS`
  * @param {Buffer} request.bytes
  * @param {string} request.fileName Or the URL. It names the source
  * @param {import("./options.js").ImportOptions} request.options
@@ -82,5 +88,7 @@ export const importFile = async (context, { kind, bytes, fileName, options }, on
     const file = await readList(kind, bytes, options, context.clock());
     const source = options.source ?? file.table.source ?? nameSource(fileName);
     const summary = await importRows(context, { file, source, options }, onProgress);
-    return { ...summary, refusedCsv: refusedRowsCsv(kind, file) };
+    // With `maxListed`, the rows come only while they are few. `refusedOnly` then fetches them by themselves.
+    const isTooMany = summary.refusedCount > options.maxListed && !options.refusedOnly;
+    return { ...summary, refusedCsv: isTooMany ? null : refusedRowsCsv(file.kind, file) };
 };

@@ -7,10 +7,11 @@ const MEGABYTE = 1024 * 1024;
 /** How far down a sheet its header may be. */
 export const HEADER_SEARCH_ROWS = 30;
 
-/** What a file may hold. All but the first two keep a small file from unfolding into more than memory holds. */
+/** What a file may hold. All but the first three keep a small file from unfolding into more than memory holds. */
 export const LIMITS = {
     bytes: { max: MAX_IMPORT_BYTES, code: "fileTooBig", per: MEGABYTE },
     rows: { max: MAX_IMPORT_ROWS, code: "tooManyRows" },
+    videos: { max: 20_000, code: "tooManyVideos" },
     columns: { max: 2000, code: "tooManyColumns" },
     cells: { max: 6_000_000, code: "tooManyCells" },
     elements: { max: 4_000_000, code: "tooManyElements" },

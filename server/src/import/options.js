@@ -7,7 +7,11 @@ import { numeric, optionalParameter } from "../http/queries.js";
 /** What can be imported and exported. */
 export const LIST_KINDS = ["places", "restaurants", "awards", "products"];
 
-const switchedOn = z.union([z.boolean(), z.stringbool()], failsWith("notBoolean")).default(false);
+/** What can be imported: those, and videos, which bring restaurants. */
+export const IMPORT_KINDS = [...LIST_KINDS, "videos"];
+
+/** A switch, as a boolean or as the word for one. */
+export const switchedOn = z.union([z.boolean(), z.stringbool()], failsWith("notBoolean")).default(false);
 const optional = (schema) => optionalParameter(schema.optional());
 
 // "name=招牌", once or several times, becomes `{ name: "招牌" }`.

@@ -5,6 +5,8 @@ import { excerpt, FileError } from "./errors.js";
 import { readTable } from "./formats/readTable.js";
 import { isOwnExport, readItems } from "./rows.js";
 import { VALUE_READERS } from "./values.js";
+import { readVideoList } from "./videos/readVideoList.js";
+import { readShopTable } from "./videos/shopRows.js";
 
 const MAX_HEADERS_OFFERED = 100;
 
@@ -15,11 +17,21 @@ const MAX_HEADERS_OFFERED = 100;
  * @property {Record<string, number[]>} columns
  * @property {import("./rows.js").Item[]} items
  * @property {boolean} isExport Whether we wrote the file
+ * @property {{ table: object, columns: object }} [origin] The file's own table, when `table` was made from it
+ * @property {{ read: number, withoutShops: number }} [videos]
  */
+
+const readVideos = (table, columns, now) => {
+    if (columns.description && (columns.videoUrl || columns.video)) return readVideoList(table, columns, now);
+    // The file of refused rows has one for each shop.
+    const shopColumns = mapColumns("restaurants", table);
+    if (shopColumns.address && shopColumns.videoUrl && shopColumns.name) return readShopTable(table, shopColumns, now);
+    throw new FileError(problem("noVideoColumns", { found: excerpt(table.headers.join(", ")) }));
+};
 
 /**
  * Reads a file into rows, with no database. Throws a `Refusal` when the file as a whole cannot be read.
- * @param {string} kind One of `LIST_KINDS`
+ * @param {string} kind One of `IMPORT_KINDS`
  * @param {Buffer} bytes
  * @param {import("./options.js").ImportOptions} options
  * @param {number} [now] Unix milliseconds
@@ -30,6 +42,7 @@ export const readList = async (kind, bytes, options, now = Date.now()) => {
     if (table.headers.length === 0) throw new FileError(problem("noRows"));
     checkChosenColumns(kind, table.headers, options.column);
     const columns = mapColumns(kind, table, options.column);
+    if (kind === "videos") return readVideos(table, columns, now);
     if (!columns.name) {
         const headers = table.headers
             .filter((header) => header.trim())

@@ -1,5 +1,4 @@
 import { writeCsv } from "./formats/csv.js";
-import { describeProblem } from "./rowProblems.js";
 
 /** The last header of a file of refused rows. */
 export const REASON_HEADER = "refusedBecause";
@@ -31,7 +30,7 @@ export const refusedRowsCsv = (kind, { table: { headers }, columns, items }) => 
     const line = ({ cells, refusal }) => [
         ...kept.map((column) => cells[column]),
         ...added.map(() => ""),
-        describeProblem(refusal).reason,
+        refusal.message,
         // Cells that a stray comma pushed out stay past the header, so the row is refused until they are put right.
         ...cells.slice(headers.length),
     ];

@@ -3,10 +3,9 @@ import { excerpt } from "./errors.js";
 
 /**
  * A problem as a summary lists it: `reason` in English, and `code` and `params` for the app to word.
- * @param {import("../errors.js").Reason} reason
+ * @param {import("../../../core/src/problems.js").Problem} problem
  */
-export const describeProblem = (reason) =>
-    typeof reason === "string" ? { reason } : { reason: reason.message, code: reason.code, params: reason.params };
+export const describeProblem = ({ message, code, params }) => ({ reason: message, code, params });
 
 /**
  * What to check about a file as a whole, as warnings of row 0.

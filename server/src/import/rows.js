@@ -1,6 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
 import { problem } from "../../../core/src/problems.js";
-import { dayOf, isoDateOf } from "../../../core/src/taipeiTime.js";
 import { tidyText } from "../../../core/src/text.js";
 import { dateOrderOf } from "./cells/dates.js";
 import { joinHours } from "./cells/hours.js";
@@ -28,7 +27,7 @@ const EXPORT_MARKS = [
  * @property {(field: string) => boolean} has Whether the file has a column for the field
  * @property {(field: string) => "dayFirst" | "monthFirst" | undefined} dateOrder
  * @property {boolean} isExport Whether we wrote the file, so that each cell means just what it says
- * @property {string} today As YYYY-MM-DD
+ * @property {number} now Unix milliseconds
  * @property {(reason: Problem) => void} warn
  */
 
@@ -120,7 +119,6 @@ export const readItems = (table, columns, readValues, now) => {
     };
     const has = (field) => field in columns;
     const header = (field) => excerpt(table.headers[columns[field][0]]);
-    const today = isoDateOf(dayOf(now));
 
     const items = table.rows.map(({ number, cells }) => {
         const warnings = [];
@@ -137,7 +135,7 @@ export const readItems = (table, columns, readValues, now) => {
         const text = (field) => (has(field) ? textAt(columnOf(cells, field)) : undefined);
         const texts = (field) => (has(field) ? [...new Set(columns[field].map(textAt))].filter(Boolean) : []);
         const line = isExport ? text : (field) => oneLine(text(field));
-        const row = { text, line, texts, raw, has, header, dateOrder, isExport, today, warn };
+        const row = { text, line, texts, raw, has, header, dateOrder, isExport, now, warn };
         const item = { number, cells, warnings, name: clean(raw("name")) ?? "" };
         attempt(item, () => {
             checkCells(table, cells, row);

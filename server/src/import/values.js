@@ -46,6 +46,7 @@ const readPhoto = ({ text, warn }) => {
 // Each reader fills the same object: spreading one into the next is several times slower.
 const place = (row) => {
     const { lat, lng, address, counties } = readLocation(row);
+    const { closure, closedUntil } = readClosure(row);
     return {
         placeId: row.text("placeId"),
         sourceId: row.text("sourceId"),
@@ -56,7 +57,8 @@ const place = (row) => {
         counties,
         phone: phoneOf(row),
         hours: readHours(row),
-        closure: readClosure(row),
+        closure,
+        closedUntil,
         hoursDate: hoursDateOf(row),
     };
 };

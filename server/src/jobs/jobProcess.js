@@ -1,10 +1,11 @@
 import { openDatabase } from "../db/open.js";
 import { exportCsv } from "../export/exportCsv.js";
 import { importFile } from "../import/importFile.js";
+import { previewVideo, publishVideo } from "../import/videos/pastedVideo.js";
 
 // The process that `runner.js` starts: one message in, one out.
 
-const JOBS = { import: importFile, export: exportCsv };
+const JOBS = { import: importFile, export: exportCsv, previewVideo, publishVideo };
 
 const run = async ({ name, request, settings, now }) => {
     const db = await openDatabase(settings);

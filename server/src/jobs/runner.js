@@ -36,7 +36,7 @@ const runInChild = (message) =>
  * Makes `runJob(name, request)`, which runs an import or an export in a process of its own, one at a time. Parsing a
  * large file there stalls no request here, and whatever memory it takes is given back.
  * @param {import("../app.js").Context} context
- * @returns {(name: "import" | "export", request: unknown) => Promise<object>}
+ * @returns {(name: "import" | "export" | "previewVideo" | "publishVideo", request: unknown) => Promise<object>}
  */
 export const jobRunner = ({ settings, clock }) => {
     const inTurn = oneAtATime();

@@ -1,39 +1,43 @@
 import { MAX_IMPORT_BYTES } from "../../../core/src/limits.js";
 import { TAKES_FILE } from "../http/openApi.js";
+import { optionalParameter } from "../http/queries.js";
 import { uploadedFile } from "../http/uploadedFile.js";
-import { IMPORT_OPTIONS, LIST_KINDS } from "../import/options.js";
+import { IMPORT_KINDS, IMPORT_OPTIONS, LIST_KINDS, switchedOn } from "../import/options.js";
 import { jobRunner } from "../jobs/runner.js";
+import addVideoRoutes from "./videos.js";
 
-// A reply lists this many refused rows, warnings and changes. Its counts and its CSV cover them all.
+// A reply lists this many refused rows, warnings and changes. Its counts cover them all.
 const MAX_LISTED = 500;
 
 const IMPORT = {
     ...TAKES_FILE,
     tags: ["lists"],
-    summary: "Import the multipart field `file`, or preview it with dryRun, for a summary",
-    querystring: IMPORT_OPTIONS,
+    summary:
+        "Import the multipart field `file`, or preview it with dryRun, for a summary. refusedOnly gives its refused rows as CSV",
+    querystring: IMPORT_OPTIONS.extend({ refusedOnly: optionalParameter(switchedOn) }),
 };
 const EXPORT = { tags: ["lists"], summary: "Every record as CSV" };
 
+const sendCsv = (reply, name, csv) =>
+    reply.type("text/csv; charset=utf-8").header("content-disposition", `attachment; filename="${name}.csv"`).send(csv);
+
 const listRoutes = async (app, context) => {
     const runJob = jobRunner(context);
-    for (const kind of LIST_KINDS) {
-        app.post(`/curator/import/${kind}`, { schema: IMPORT }, async (request) => {
+    for (const kind of IMPORT_KINDS) {
+        app.post(`/curator/import/${kind}`, { schema: IMPORT }, async (request, reply) => {
             const { bytes, filename } = await uploadedFile(request, MAX_IMPORT_BYTES);
-            return runJob("import", {
-                kind,
-                bytes,
-                fileName: filename ?? "",
-                options: { ...request.query, maxListed: MAX_LISTED },
-            });
-        });
-
-        app.get(`/curator/export/${kind}`, { schema: EXPORT }, async (_request, reply) => {
-            const { csv } = await runJob("export", kind);
-            reply.type("text/csv; charset=utf-8").header("content-disposition", `attachment; filename="${kind}.csv"`);
-            return reply.send(csv);
+            const { refusedOnly, dryRun } = request.query;
+            const options = { ...request.query, dryRun: dryRun || refusedOnly, maxListed: MAX_LISTED };
+            const summary = await runJob("import", { kind, bytes, fileName: filename ?? "", options });
+            return refusedOnly ? sendCsv(reply, "refused", summary.refusedCsv ?? "") : summary;
         });
     }
+    for (const kind of LIST_KINDS) {
+        app.get(`/curator/export/${kind}`, { schema: EXPORT }, async (_request, reply) =>
+            sendCsv(reply, kind, (await runJob("export", kind)).csv),
+        );
+    }
+    addVideoRoutes(app, runJob);
 };
 
 export default listRoutes;

@@ -89,6 +89,13 @@ const examplesFor = async ({ url }, { create, clock, urlOf }) => {
         { placeId: fields.placeId, kind: "gone" },
         { text: "11:00-21:00", at },
         { username: "tester", password: "a wrong password" },
+        {
+            videoUrl: "https://video.example/1",
+            title: "T",
+            channel: "C",
+            description: "A\n台北市範例路1號",
+            shops: [{ name: "A" }],
+        },
         fields,
     ];
     return { bodies, parameters: url.includes(":id") ? [id ?? fields.placeId] : ["places", "awards", "a.webp"] };
@@ -101,7 +108,7 @@ test("no request gets a 500 or hangs, and every refusal has a code and a message
 
     for (const [index, route] of routes.entries()) {
         // Each import and export starts a process, and the import suite fuzzes the files themselves.
-        const numRuns = Math.ceil(REQUESTS_PER_ROUTE / (/\/(import|export)\//.test(route.url) ? 14 : 1));
+        const numRuns = Math.ceil(REQUESTS_PER_ROUTE / (/\/(import\/|export\/|video)/.test(route.url) ? 14 : 1));
         await t.test(`${route.method} ${route.url}`, { timeout: HANG_MS + numRuns * 1000 }, async () => {
             const authorization = `Bearer ${(await issueToken(server, "tester")).token}`;
             const requests = requestsTo(route, await examplesFor(route, server));

@@ -129,7 +129,7 @@ test("a business status is open, temporary or permanent, and a bare closed is no
             OPERATIONAL: "open",
             CLOSED_TEMPORARILY: "temporary",
             暫時歇業: "temporary",
-            已搬遷: "temporary",
+            已搬遷: "moved",
         },
         ...{ 已歇業: "permanent", "Permanently closed": "permanent", closed: REFUSED, 3: REFUSED },
     }));
@@ -140,7 +140,7 @@ test("a note in a name closes the place, and a name that only sounds like one do
             "老店(已歇業)": "permanent",
             "老店 已歇業": "permanent",
             "(暫停服務)老店": "temporary",
-            "老店（搬遷至新址）": "temporary",
+            "老店（搬遷至新址）": "moved",
         },
         ...{
             "Cafe (closed)": "temporary",

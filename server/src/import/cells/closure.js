@@ -1,11 +1,13 @@
 import { problem } from "../../../../core/src/problems.js";
-import { closureOf } from "../../hours/parse.js";
+import { dayOf, isoDateOf } from "../../../../core/src/taipeiTime.js";
+import { findClosure } from "../../hours/parse.js";
 import { excerpt, RowRefusal } from "../errors.js";
-import { readLastDay } from "./dates.js";
+import { readDate, readLastDay } from "./dates.js";
 import { noteClauses, readFlag, wordKey } from "./plain.js";
 
 const STATUSES = [
-    ["temporary", /temp|paus|suspend|moved|relocat|renovat|暫|停業中|^停業$|休業|整修|裝修|搬|遷/],
+    ["temporary", /temp|paus|suspend|renovat|暫|停業中|^停業$|休業|整修|裝修/],
+    ["moved", /moved|relocat|搬|遷/],
     ["permanent", /perm|closeddown|outofbusiness|defunct|歇業|永久|結束|倒閉|收攤|廢止|撤銷|解散/],
     [
         "open",
@@ -24,16 +26,16 @@ const NOTE_BREAK = /[()（）[\]【】|｜/－–-]|(?<=\p{Script=Han})\s/u;
 const NOT_HERE = /^\s*(closed\s*$|已?(搬|遷[至移]|收攤))/i;
 
 /**
- * The closure that a note in a name tells of, as in 老店(已歇業): `permanent`, `temporary` or undefined.
+ * The closure that a note in a name tells of, as in 老店(已歇業).
  * @param {string} name
+ * @param {number} [now] Unix milliseconds
  */
-export const closureInName = (name) => {
+export const closureInName = (name, now) => {
     if (!MAY_NOTE_CLOSURE.test(name)) return undefined;
     const [first, ...notes] = name.split(NOTE_BREAK);
-    const closures = [first.match(/(已歇業|暫停營業|結束營業)$/)?.[0] ?? "", ...notes].map(
-        (note) => closureOf(note) ?? (NOT_HERE.test(note) && "temporary"),
-    );
-    return closures.find(Boolean);
+    const readNote = (note) =>
+        findClosure(note, now) ?? (NOT_HERE.test(note) && { closure: /[搬遷]/.test(note) ? "moved" : "temporary" });
+    return [first.match(/(已歇業|暫停營業|結束營業)$/)?.[0] ?? "", ...notes].map(readNote).find(Boolean);
 };
 
 const statusIn = (text) =>
@@ -45,26 +47,18 @@ const closureInNotes = (row) => {
 };
 
 // A closing date that is only a year or a month has passed once all of it has.
-const hasEnded = ({ text, dateOrder, today }) => {
+const hasEnded = ({ text, dateOrder, now }) => {
     const written = text("goneSince") ?? "";
     if (!/\d{3}/.test(written)) return false;
     const lastDay = /^~?\d{4}$/.test(written)
         ? `${written.slice(-4)}-12-31`
         : readLastDay(written, dateOrder("goneSince"));
-    return lastDay === undefined || lastDay < today;
+    return lastDay === undefined || lastDay < isoDateOf(dayOf(now));
 };
 
-/**
- * Whether a row's place is in business: `open`, `temporary`, `permanent`, or undefined when the row does not say.
- * @param {import("../rows.js").Row} row
- */
-export const readClosure = (row) => {
-    const { text, isExport, warn } = row;
-    const [isGone, isPaused] = [readFlag(row, "isGone"), readFlag(row, "isPaused")];
-    if (isGone || isPaused) return isGone ? "permanent" : "temporary";
-    const noted = !isExport && closureInName(text("name"));
-    if (noted) return noted;
-    const written = text("businessStatus") ?? text("status");
+const readState = (row) => {
+    const { text, warn } = row;
+    const written = text("closure") ?? text("businessStatus") ?? text("status");
     const status = written && statusIn(written);
     if (status) return status;
     // "Closed" alone could mean today, for a while, or for good.
@@ -74,5 +68,23 @@ export const readClosure = (row) => {
     }
     if (written) warn(problem("statusLeftOut", { value: excerpt(written) }));
     if (hasEnded(row)) return "permanent";
-    return closureInNotes(row) ?? (isGone === false ? "open" : undefined);
+    return closureInNotes(row) ?? (readFlag(row, "isGone") === false ? "open" : undefined);
+};
+
+/**
+ * Whether a row's place is in business. `closure` is `open`, `temporary`, `moved` or `permanent`, and undefined when
+ * the row does not say. `closedUntil` is the last closed day, where it is known.
+ * @param {import("../rows.js").Row} row
+ * @returns {{ closure?: string, closedUntil?: string }}
+ */
+export const readClosure = (row) => {
+    const [isGone, isPaused] = [readFlag(row, "isGone"), readFlag(row, "isPaused")];
+    if (isGone) return { closure: "permanent" };
+    const noted = row.isExport ? undefined : closureInName(row.text("name"), row.now);
+    const closure = isPaused ? "temporary" : (noted?.closure ?? readState(row));
+    const mayEnd = closure === "temporary" || closure === "moved";
+    const closedUntil = mayEnd
+        ? (readDate(row.text("closedUntil"), row.dateOrder("closedUntil")) ?? noted?.closedUntil ?? undefined)
+        : undefined;
+    return { closure, closedUntil };
 };

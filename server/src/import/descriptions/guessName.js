@@ -14,11 +14,11 @@ const LATIN_NAME = /(?<=\p{Script=Han})[A-Z][A-Za-z'&-]{3,}(?: [A-Z][a-z]+)*/gu;
 
 // A title is parts between bars and marks. The shop's part is what is left of one without its topics.
 const readTitle = (title) => {
-    // A part that ends in ! or ? is a sentence.
+    // What stands between two bars is all sentences once it has an ! or a ?, except for keywords at its end.
     const parts = title
         .replace(/#.*/, "")
-        .split(/[|│︱/【】]|(?<=[!?])/)
-        .map((part) => part.trim())
+        .split(/[|│︱/【】]/)
+        .map((part) => (/[!?]/.test(part) ? part.replace(/^.*[!?](?:\S*$)?/, "") : part).trim())
         .filter(Boolean);
     const readings = parts.map((part) => {
         const words = part.match(/[!-~]+(?: [!-~]*[a-z][!-~]*)+(?!\S)|\S+/gi);
@@ -31,7 +31,7 @@ const readTitle = (title) => {
         // Keywords come first, and the name closes them.
         const followsTopics = hasTopics ? part.endsWith(name) : readings[index - 1]?.hasTopics;
         const isRepeated = name.length > 1 && title.split(name).length > 2 && !soundsLikeShop(name);
-        const score = (kept.length > 1 ? -1 : 2 - hasTopics) + (followsTopics ? 2 : 0) + Number(isRepeated);
+        const score = (kept.length > 1 ? -1 : hasTopics ? 1 : 2) + (followsTopics ? 2 : 0) + Number(isRepeated);
         return [{ name, score: parts.length > 1 || hasTopics ? score : 0 }];
     });
 };

@@ -1,3 +1,4 @@
+import { MAX_DESCRIPTION_LENGTH, MAX_SHOPS_IN_VIDEO } from "../../../../core/src/limits.js";
 import { doorKey } from "../../addresses/doorKey.js";
 import { nameKey, nameLikeness } from "../../places/names.js";
 import { findCuisineInName } from "../cells/cuisines.js";
@@ -16,9 +17,6 @@ import { hasPraise, hasTimeRange, isTopic, soundsLikeShop } from "./words.js";
  * @property {number} [lat] From a full map link
  * @property {number} [lng]
  */
-
-/** YouTube allows 5,000 characters. */
-export const MAX_DESCRIPTION_LENGTH = 10_000;
 
 const MIN_NAME_SCORE = 3;
 const MAX_BARE_BRANCHES = 3;
@@ -226,14 +224,15 @@ const withoutRepeats = (shops) => {
 /**
  * The shops in a video's description: each address in Taiwan that is not a sponsor's or a postal one, with the lines
  * that group with it.
- * @param {{ title?: string, description: string }} video
+ * @param {{ title?: string | null, description: string }} video
  * @returns {Shop[]}
  */
-export const readShops = ({ title = "", description }) => {
+export const readShops = ({ title: givenTitle, description }) => {
+    const title = givenTitle ?? "";
     const text = description.slice(0, MAX_DESCRIPTION_LENGTH);
     const [pieces, titleKey] = [readPieces(text), nameKey(title)];
     const groups = [];
-    for (const anchor of findAnchors(pieces)) {
+    for (const anchor of findAnchors(pieces).slice(0, MAX_SHOPS_IN_VIDEO)) {
         const last = groups.at(-1);
         const from = last ? Math.max(last.anchor, last.name ?? 0) + 1 : 0;
         const group = { anchor, from, name: findName(pieces, from, anchor, titleKey) };

@@ -24,6 +24,8 @@ export default {
 
     fileTooBig: "檔案超過 {{max}} MB。請拆成幾個檔案，或刪去用不到的部分。",
     tooManyRows: "檔案超過 {{max}} 列。請拆成幾個檔案，或刪去用不到的部分。",
+    tooManyVideos: "檔案超過 {{max}} 部影片。請拆成幾個檔案，或刪去用不到的部分。",
+    tooManyShops: "一次最多發布 {{max}} 家店",
     tooManyColumns: "檔案超過 {{max}} 欄。請拆成幾個檔案，或刪去用不到的部分。",
     tooManyCells: "檔案超過 {{max}} 個儲存格。請拆成幾個檔案，或刪去用不到的部分。",
     tooManyElements: "檔案超過 {{max}} 個 XML 元素。請拆成幾個檔案，或刪去用不到的部分。",
@@ -58,5 +60,7 @@ export default {
     phoneLeftOut: "「{{value}}」不是電話號碼，所以沒有匯入。",
     photoLeftOut: "照片「{{value}}」不是 https 連結，所以沒有匯入。",
     startLeftOut: "「{{value}}」不是 4:12 這樣的影片時間，所以沒有匯入。",
+    nameGuessed: "店名是從影片標題或內文推測的，請確認。",
+    needsHouseNumbers: "伺服器還沒載入門牌資料，所以無法用地址定位。請管理員執行 foodmap import addresses。",
     pinFarFromAddress: "圖釘離地址有 {{metres}} 公尺，請確認兩者是否正確。",
 };

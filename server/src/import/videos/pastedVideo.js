@@ -1,0 +1,72 @@
+import { videoKey } from "../../../../core/src/videoLinks.js";
+import { invalid } from "../../errors.js";
+import { findRecords } from "../../records/read.js";
+import { readShops } from "../descriptions/readShops.js";
+import { importRows } from "../importFile.js";
+import { listShops } from "./shopRows.js";
+
+const toList = (video, shops, now) =>
+    listShops(
+        shops.map((shop, index) => ({ number: index + 1, video, shop })),
+        now,
+    );
+
+/**
+ * The shops in a pasted description, each with its spot and the restaurant that it already is. It writes nothing.
+ * @param {Parameters<typeof importRows>[0]} context
+ * @param {{ title?: string, description: string }} video
+ */
+export const previewVideo = async (context, { title, description }) => {
+    const shops = readShops({ title, description });
+    // A shop with no name still has an address to place. The price only lets the plan get as far as matching.
+    const located = toList(
+        { videoTitle: title },
+        shops.map((shop) => ({ ...shop, name: shop.name ?? shop.address })),
+        context.clock(),
+    );
+    if (shops.length > 0)
+        await importRows(context, { file: located, source: "preview", options: { dryRun: true, price: 1 } });
+    const ids = located.items.map(({ restaurantId }) => restaurantId).filter(Boolean);
+    const known = new Map((await findRecords(context.db, "restaurants", ids)).map((record) => [record.id, record]));
+    return {
+        shops: shops.map((shop, index) => {
+            const { restaurantId, spot, values } = located.items[index];
+            const { lat = null, lng = null } = known.get(restaurantId) ?? spot ?? values ?? {};
+            const { name = null, address = null, hours = null, phone = null, startSeconds = null } = shop;
+            return {
+                name,
+                address,
+                hours,
+                phone,
+                startSeconds,
+                lat,
+                lng,
+                restaurantId: known.get(restaurantId)?.id ?? null,
+            };
+        }),
+    };
+};
+
+/**
+ * Publishes a video's shops as one import: all of them, or none when any is refused.
+ * @param {Parameters<typeof importRows>[0]} context
+ * @param {{ videoUrl: string, title: string, videoDate?: string, channel: string, channelId?: string, shops: object[] }} video
+ */
+export const publishVideo = async (context, { title, shops, ...video }) => {
+    const priced = shops.map(({ priceLevel, ...shop }) => ({ ...shop, price: priceLevel }));
+    const file = toList({ ...video, videoTitle: title }, priced, context.clock());
+    const source = `video:${videoKey(video.videoUrl)}`;
+    const summary = await importRows(context, { file, source, options: { publish: true, atomic: true } });
+    const refused = file.items.filter(({ refusal }) => refusal);
+    if (refused.length > 0)
+        throw invalid(Object.fromEntries(refused.map(({ number, refusal }) => [`shops.${number - 1}`, refusal])));
+    const { importId, created, updated, unchanged, warnings } = summary;
+    return {
+        importId,
+        created,
+        updated,
+        unchanged,
+        warnings,
+        restaurantIds: file.items.map(({ restaurantId }) => restaurantId),
+    };
+};

@@ -1,0 +1,29 @@
+import * as z from "zod";
+import { PASTED_VIDEO, VIDEO_TO_PREVIEW } from "../../../core/src/pastedVideo.js";
+
+const SHOP = z.object({
+    ...Object.fromEntries(["name", "address", "hours", "phone"].map((field) => [field, z.string().nullable()])),
+    startSeconds: z.int().nullable(),
+    lat: z.number().nullable(),
+    lng: z.number().nullable(),
+    restaurantId: z.string().nullable(),
+});
+
+const PREVIEW = {
+    tags: ["lists"],
+    summary: "The shops in a video's description. It writes nothing and fetches nothing",
+    body: VIDEO_TO_PREVIEW,
+    response: { 200: z.object({ shops: z.array(SHOP) }) },
+};
+const PUBLISH = { tags: ["lists"], summary: "Publish a video's shops as one import, all or none", body: PASTED_VIDEO };
+
+/**
+ * @param {import("fastify").FastifyInstance} app
+ * @param {ReturnType<typeof import("../jobs/runner.js").jobRunner>} runJob
+ */
+const addVideoRoutes = (app, runJob) => {
+    app.post("/curator/video-preview", { schema: PREVIEW }, ({ body }) => runJob("previewVideo", body));
+    app.post("/curator/videos", { schema: PUBLISH }, ({ body }) => runJob("publishVideo", body));
+};
+
+export default addVideoRoutes;
