@@ -1,6 +1,5 @@
 import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
 import { queryClient } from "../data/queryClient";
-import { forgetStatuses } from "../data/status/statusCache";
 import { refreshCatalogue } from "../data/useCatalogue";
 import { idOf } from "./kinds";
 import { read, readRecord, recordPathOf } from "./requests";
@@ -41,11 +40,10 @@ export const recallRecord = (kind, id) => queryClient.getQueryData(recordKey(kin
 /** Forgets all that the curator has read. */
 export const forgetRecords = () => queryClient.removeQueries({ queryKey: [ROOT] });
 
-/** Reads the console's lists and the diner's catalogue and statuses again. */
+/** Reads the console's lists and the diner's catalogue again. */
 export const refreshAfterWrite = () => {
     queryClient.invalidateQueries({ queryKey: [ROOT] });
     refreshCatalogue();
-    forgetStatuses();
 };
 
 /**

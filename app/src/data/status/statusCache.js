@@ -100,12 +100,6 @@ export const dropOutdatedStatuses = () => {
     saveSoon();
 };
 
-/** Empties the cache after a curator's edit, so that each place is asked about afresh when it next comes into view. */
-export const forgetStatuses = () => {
-    useStatusCache.setState({ answers: new Map() });
-    saveSoon();
-};
-
 /** Drops the answers that are due to be asked for again, and has screens drop any status that has gone stale. */
 export const expireStatuses = () => {
     const now = serverNow();
