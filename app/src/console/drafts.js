@@ -16,7 +16,7 @@ import { useAuth } from "../data/useAuth";
 
 const stored = createDeviceValue("consoleDrafts", { drafts: [] });
 
-const shelfOf = (curator) => {
+const createDraftStore = (curator) => {
     const isOwn = (draft) => draft.curator === curator;
     const isOf = (kind, id) => (draft) => isOwn(draft) && draft.kind === kind && draft.id === id;
     const replace = (isOld, ...added) =>
@@ -37,16 +37,16 @@ const shelfOf = (curator) => {
 export const restoreDrafts = stored.restore;
 
 /** Finds, keeps and drops the signed-in curator's drafts, apart from those of others who use the device. */
-export const useDraftShelf = () => {
+export const useDraftStore = () => {
     const { username } = useAuth().session;
-    return useMemo(() => shelfOf(foldText(username)), [username]);
+    return useMemo(() => createDraftStore(foldText(username)), [username]);
 };
 
 /**
  * The signed-in curator's drafts, the last one changed first.
  * @returns {Draft[]}
  */
-export const useDrafts = () => stored.useValue().drafts.filter(useDraftShelf().isOwn);
+export const useDrafts = () => stored.useValue().drafts.filter(useDraftStore().isOwn);
 
 /** Whether any curator has left a draft on this device. */
 export const useHasDrafts = () => stored.useValue().drafts.length > 0;

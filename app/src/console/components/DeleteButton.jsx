@@ -5,7 +5,7 @@ import IconButton from "../../components/atoms/IconButton/IconButton";
 import ConfirmDialog from "../../components/molecules/ConfirmDialog/ConfirmDialog";
 import { showToast } from "../../components/molecules/Toast/Toast";
 import { useConnection } from "../../data/useConnection";
-import { useDraftShelf } from "../drafts";
+import { useDraftStore } from "../drafts";
 import { idOf, KINDS } from "../kinds";
 import { useWrite } from "../queries";
 import { deleteRecord } from "../requests";
@@ -21,7 +21,7 @@ import ErrorBanner from "./ErrorBanner";
 const DeleteButton = ({ kind, record, onDeleted }) => {
     const { t } = useTranslation("console");
     const { isOnline } = useConnection();
-    const shelf = useDraftShelf();
+    const draftStore = useDraftStore();
     const [isAsking, setIsAsking] = useState(false);
     const id = idOf(kind, record);
     const name = KINDS[kind].title(record);
@@ -29,7 +29,7 @@ const DeleteButton = ({ kind, record, onDeleted }) => {
 
     const removal = useWrite(async () => {
         await deleteRecord(kind, id);
-        shelf.drop(kind, id);
+        draftStore.drop(kind, id);
         setIsAsking(false);
         showToast({ message: t("remove.done") });
         onDeleted?.();

@@ -24,12 +24,12 @@ const completeDraft = async (draft) => {
 /**
  * What a form opens on: the draft that was left, else a blank record, else the stored one.
  * @param {{ kind: string, id: string, isNew?: boolean, name?: string, restaurantId?: string, awardOnly?: boolean }} params
- * @param {ReturnType<typeof import("../../drafts").useDraftShelf>} shelf
+ * @param {ReturnType<typeof import("../../drafts").useDraftStore>} draftStore
  * @returns {Promise<import("../../drafts").Draft>}
  */
-export const firstDraft = async ({ kind, id, isNew, name, restaurantId, awardOnly }, shelf) => {
+export const firstDraft = async ({ kind, id, isNew, name, restaurantId, awardOnly }, draftStore) => {
     await restoreDrafts();
-    const left = shelf.find(kind, id);
+    const left = draftStore.find(kind, id);
     if (left) return completeDraft(left);
     if (isNew) {
         // The browser's Forward button returns to a "new" form whose record has since been saved.

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import Spinner from "../../../components/atoms/Spinner/Spinner";
 import ConsolePage from "../../components/ConsolePage";
 import ErrorBanner from "../../components/ErrorBanner";
-import { useDraftShelf } from "../../drafts";
+import { useDraftStore } from "../../drafts";
 import Editor from "./Editor";
 import { firstDraft } from "./firstDraft";
 
@@ -13,11 +13,11 @@ import { firstDraft } from "./firstDraft";
  */
 const ConsoleForm = ({ route: { key, params } }) => {
     const { t } = useTranslation("console");
-    const shelf = useDraftShelf();
+    const draftStore = useDraftStore();
     // Read once for each opening: from then on the editor holds the values.
     const { data, error, refetch } = useQuery({
         queryKey: ["firstDraft", key, params.kind, params.id],
-        queryFn: () => firstDraft(params, shelf),
+        queryFn: () => firstDraft(params, draftStore),
         staleTime: Infinity,
         gcTime: 0,
     });

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { useDraftShelf } from "../../drafts";
+import { useDraftStore } from "../../drafts";
 import { KINDS } from "../../kinds";
 import { fetchRecord, useWrite } from "../../queries";
 import { draftOfRecord, rebaseDraft, saveDraft, withAttempt } from "../../saveDraft";
@@ -20,7 +20,7 @@ const toErrors = (problems = {}) =>
 export const useEditor = (start, asker) => {
     const { kind, id } = start;
     const navigation = useNavigation();
-    const shelf = useDraftShelf();
+    const draftStore = useDraftStore();
     const [origin, setOrigin] = useState(start);
     const form = useForm({
         defaultValues: start.values,
@@ -37,11 +37,11 @@ export const useEditor = (start, asker) => {
     const saving = useWrite(saveDraft);
 
     useEffect(() => {
-        if (isDirty) shelf.keep({ ...origin, values });
-        else shelf.drop(kind, id);
-    }, [isDirty, origin, values, kind, id, shelf]);
+        if (isDirty) draftStore.keep({ ...origin, values });
+        else draftStore.drop(kind, id);
+    }, [isDirty, origin, values, kind, id, draftStore]);
 
-    const discard = () => shelf.drop(kind, id);
+    const discard = () => draftStore.drop(kind, id);
 
     const revealFirst = (byName) => {
         const first = fields.find(({ name }) => name in byName);

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import ConfirmDialog from "../../../components/molecules/ConfirmDialog/ConfirmDialog";
 import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
 import SettingsRow from "../../../components/molecules/SettingsRow/SettingsRow";
-import { useDrafts, useDraftShelf } from "../../drafts";
+import { useDrafts, useDraftStore } from "../../drafts";
 import { forgetRecords } from "../../queries";
 import { useAuth } from "../../../data/useAuth";
 
@@ -11,12 +11,12 @@ import { useAuth } from "../../../data/useAuth";
 const SignOut = () => {
     const { t } = useTranslation("console");
     const { session, signOut } = useAuth();
-    const shelf = useDraftShelf();
+    const draftStore = useDraftStore();
     const count = useDrafts().length;
     const [isAsking, setIsAsking] = useState(false);
 
     const leave = async () => {
-        await shelf.dropAll();
+        await draftStore.dropAll();
         await signOut();
         forgetRecords();
     };
