@@ -16,7 +16,6 @@ export default {
         "The coordinates are missing, and neither its address nor its name and county place it. Add its latitude and longitude.",
     noSpotSeveralPlaces:
         "The coordinates are missing. It could be {{candidates}}. Add the right placeId, or its latitude and longitude.",
-    winnerCouldBe: "It could be {{candidates}}. Add the right placeId, or any new one to keep it apart.",
     linkedToNone: "It could be {{candidates}}, so it was linked to none.",
     sharesContact:
         "It has the phone and house number of {{candidates}}. If it is that shop, add its placeId to the row.",

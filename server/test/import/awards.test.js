@@ -95,13 +95,15 @@ test("a winner is linked to the restaurant or place that we have when the name a
     );
 });
 
-test("a winner that could be two places close by is refused with both", async (t) => {
+test("a winner that could be two places close by keeps its own pin, and both are pointed out", async (t) => {
     const { run } = await testImporter(t);
     await run("places", [
         { name: "阿明鹹粥 一店", ...spot(20) },
         { name: "阿明鹹粥 二店", ...spot(40) },
     ]);
-    assert.match((await run("awards", [winner("阿明鹹粥")], PUBLISH)).refused[0].reason, /一店.*二店/);
+    const { created, linked, warnings } = await run("awards", [winner("阿明鹹粥")], PUBLISH);
+    assert.deepEqual([created, linked], [1, 0]);
+    assert.match(warnings[0].reason, /一店.*二店/);
 });
 
 test("a county and a name are linked when exactly one fits, and other winners wait without a place", async (t) => {
@@ -109,6 +111,7 @@ test("a county and a name are linked when exactly one fits, and other winners wa
     const tainan = { lat: 22.99, lng: 120.2 };
     const places = [
         ["獨家肉圓", spot()],
+        ["獨家肉圓", spot(150)],
         ["獨家肉圓", tainan],
         ["老牌米糕", spot()],
         ["老牌米糕 二店", spot(900)],

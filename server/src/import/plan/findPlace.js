@@ -9,6 +9,7 @@ import { Listing, MAX_COMPARED, SAME_PLACE_METRES } from "./placeIndex.js";
 const MAX_CANDIDATES_SHOWN = 5;
 // Two sources can put one street door this far apart.
 const SAME_DOOR_METRES = 2000;
+const SAME_SHOP_METRES = 200;
 
 /**
  * @typedef {object} Match
@@ -128,8 +129,15 @@ const matchCounty = ({ index }, { listing: row, values: { counties } }) => {
         (counties.length === 0 || counties.includes((each.county ??= countyOf(each)))) &&
         (!row.door || !each.door || each.door === row.door);
     const exact = onePerPlace(index.findNamed(row).filter(fits));
-    const candidates = onePerPlace([...exact, ...index.findAlike(row).filter(fits)]);
-    return (counties.length > 0 && candidates.length === 1 && matchOnly(exact)) || { candidates };
+    const candidates = onePerPlace([...index.findAlike(row).filter(fits), ...exact]);
+    // Two sources may have put one shop a little too far apart to be joined. The one with an address knows more.
+    const best = exact.find(({ address }) => address) ?? exact[0];
+    const isOneShop =
+        best &&
+        candidates.every(
+            (each) => exact.includes(each) && isNear(each, best, SAME_SHOP_METRES) && !areBranches(each, best),
+        );
+    return counties.length > 0 && isOneShop ? matchOnly([best]) : { candidates };
 };
 
 /**

@@ -77,7 +77,6 @@ const matchOrAdd = (plan, item) => {
         if (plan.kind === "awards") return (item.candidates = candidates);
         throw candidates.length > 0 ? refusal("noSpotSeveralPlaces", { candidates }) : refusal("noSpotNoPlace");
     }
-    if (candidates && plan.kind === "awards") throw refusal("winnerCouldBe", { candidates });
     if (candidates) warn(item, "linkedToNone", { candidates });
     return addPlace(plan, item);
 };

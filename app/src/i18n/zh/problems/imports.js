@@ -13,7 +13,6 @@ export default {
     moreCandidates: "以及另外 {{count}} 個",
     noSpotNoPlace: "缺少座標，而且從地址或店名和縣市都找不到位置。請補上緯度和經度。",
     noSpotSeveralPlaces: "缺少座標。可能是{{candidates}}。請補上正確的 placeId，或緯度和經度。",
-    winnerCouldBe: "可能是{{candidates}}。請補上正確的 placeId；若是另一家店，請填一個新的。",
     linkedToNone: "可能是{{candidates}}，所以沒有連結到任何一個。",
     sharesContact: "電話和門牌號碼跟{{candidates}}相同。若是同一家店，請在這一列補上它的 placeId。",
     winnerUnplaced: "還找不到位置，先列為位置未確認的得獎店家。",
