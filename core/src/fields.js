@@ -39,7 +39,8 @@ const bounded = (string, max) =>
 
 const filled = (string) => string.refine((value) => tidyText(value) !== "", failsWith("required"));
 
-const isHttps = (value) => /^https:\/\/[^\s/?#@\\]+([/?#]\S*)?$/i.test(value) && z.url().safeParse(value).success;
+const ANY_URL = z.url();
+const isHttps = (value) => /^https:\/\/[^\s/?#@\\]+([/?#]\S*)?$/i.test(value) && ANY_URL.safeParse(value).success;
 
 /** Text that may be empty, with its outer spaces removed. */
 export const optionalText = (max) => bounded(z.string(failsWith("notText")).overwrite(tidyText), max);

@@ -28,18 +28,18 @@ const isRepeat = (value, observedAt, fact) =>
  */
 export const listFacts = (statements, field) => {
     const facts = [];
-    const latest = new Map();
+    const latest = statements.length > 1 ? new Map() : undefined;
     for (const statement of statements) {
         const { said, source, sourceKind, observedAt, storedAt } = statement;
         const value = said[field];
         if (value === undefined) continue;
-        const previous = latest.get(sourceKey(statement));
+        const previous = latest?.get(sourceKey(statement));
         if (previous && isRepeat(value, observedAt, previous)) continue;
         // An export's row is stored only where someone edited it, so it is a change too.
         const isChange = previous || sourceKind === "export";
         const fact = { value, source, sourceKind, observedAt, storedAt, rank: observedAt ?? (isChange ? storedAt : 0) };
         facts.push(fact);
-        if (!previous || !isOlder(fact, previous)) latest.set(sourceKey(fact), fact);
+        if (!previous || !isOlder(fact, previous)) latest?.set(sourceKey(fact), fact);
     }
     return facts;
 };

@@ -127,6 +127,7 @@ const listVanished = (statements) => {
 };
 
 const listReviews = (statements, facts, hours) => {
+    if (statements.length === 1) return [];
     const checkedAt = statements.findLast(({ said }) => said.checked)?.storedAt ?? 0;
     return [
         ...FACT_FIELDS.flatMap((field) => listConflicts(field, facts[field], checkedAt)),
@@ -162,6 +163,7 @@ export const resolvePlace = (unsorted) => {
 
     const closure = chooseClosure(facts);
     const hours = chooseHours(facts.hours, closure);
+    const { hoursUpdatedAt, hoursStoredAt } = dateHours(facts.hours, hours);
     const state = closure?.value.state;
     return {
         placeId: statements[0].placeId,
@@ -172,7 +174,8 @@ export const resolvePlace = (unsorted) => {
         statedCounty: findStatedCounty(statements, spot) ?? null,
         phone: chooseLatest(facts.phone)?.value ?? null,
         hours: hours?.value ?? null,
-        ...dateHours(facts.hours, hours),
+        hoursUpdatedAt,
+        hoursStoredAt,
         permanentlyClosed: state === "permanent",
         closure: state && state !== "permanent" ? state : null,
         closedUntil: closure?.value.until ?? null,

@@ -1,4 +1,5 @@
 import { inBatches } from "../db/batches.js";
+import { insertRows } from "../db/insertRows.js";
 import { Groups } from "../groups.js";
 import { findRecords } from "../records/read.js";
 import { storeRecords } from "../records/store.js";
@@ -62,13 +63,14 @@ export const resolvePlaces = async (writing, placeIds) => {
  */
 export const addStatements = async (writing, statements, onSaved = () => {}) => {
     const added = new Groups();
-    for (const statement of statements) added.add(statement.placeId, { ...statement, storedAt: writing.stamp });
+    for (const statement of statements)
+        added.add(statement.placeId, Object.assign(statement, { storedAt: writing.stamp }));
     // In the order of their ids, a batch touches a few pages of each index and not hundreds.
     for await (const placeIds of inBatches([...added.keys()].sort())) {
         const earlier = await readStatements(writing.db, placeIds);
         await storeResolved(writing, placeIds, (placeId) => [...earlier.of(placeId), ...added.of(placeId)]);
         for await (const batch of inBatches(placeIds.flatMap((placeId) => added.of(placeId)))) {
-            await writing.db.insertInto("placeFacts").values(batch.map(toStatementRow)).execute();
+            await insertRows(writing.db, "placeFacts", batch.map(toStatementRow));
         }
         await pruneRefreshes(writing, earlier.values());
         writing.hasChanges = true;

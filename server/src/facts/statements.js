@@ -39,10 +39,15 @@ export const sourceKey = ({ source, sourceKind }) => `${sourceKind} ${source}`;
 export const inStoredOrder = (a, b) => a.storedAt - b.storedAt || (a.source > b.source) - (a.source < b.source);
 
 /** A row of `placeFacts` as a `Statement`. */
-export const toStatement = (row) => ({
-    ...row,
-    said: JSON.parse(row.said),
-    rowKeys: row.rowKeys ? row.rowKeys.split("\n") : [],
+export const toStatement = ({ placeId, source, sourceKind, said, rowKeys, observedAt, storedAt, importId }) => ({
+    placeId,
+    source,
+    sourceKind,
+    said: JSON.parse(said),
+    rowKeys: rowKeys ? rowKeys.split("\n") : [],
+    observedAt,
+    storedAt,
+    importId,
 });
 
 /** A `Statement` as its table holds it. */

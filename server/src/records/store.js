@@ -1,3 +1,4 @@
+import { insertRows } from "../db/insertRows.js";
 import { KINDS, SYNCED_KINDS, toRow } from "./kinds.js";
 import { withVisibility } from "./visibility.js";
 
@@ -11,25 +12,18 @@ export const storeRecords = async (writing, kind, batch) => {
     const { key, fields } = KINDS[kind];
     const updatedAt = new Date(writing.stamp).toISOString();
     const created = fields.includes("createdAt") && { createdAt: updatedAt };
-    const records = batch.map((record) => ({
-        ...created,
-        ...record,
+    const records = batch.map((record) => {
         // A winner that was published once, and then unpublished, is not published again with an edition.
-        ...(record.publishesWithEdition && record.published && { publishesWithEdition: false }),
-        updatedAt,
-    }));
+        const published = record.publishesWithEdition && record.published && { publishesWithEdition: false };
+        // Several times quicker than a spread, which counts in an import.
+        return Object.assign({}, created, record, published, { updatedAt });
+    });
     const replaced = [...fields, "searchText"].filter((field) => field !== key && field !== "createdAt");
 
-    const upsert = writing.db
-        .insertInto(kind)
-        .values(records.map((record) => toRow(kind, record)))
-        .onConflict((conflict) =>
-            conflict
-                .column(key)
-                .doUpdateSet((eb) => Object.fromEntries(replaced.map((field) => [field, eb.ref(`excluded.${field}`)]))),
-        );
+    const rows = records.map((record) => toRow(kind, record));
+    const upsert = () => insertRows(writing.db, kind, rows, { key, replaced });
     const ids = records.map((record) => record[key]);
-    await (SYNCED_KINDS.includes(kind) ? withVisibility(writing, kind, ids, () => upsert.execute()) : upsert.execute());
+    await (SYNCED_KINDS.includes(kind) ? withVisibility(writing, kind, ids, upsert) : upsert());
     writing.hasChanges = true;
     return records;
 };

@@ -37,9 +37,9 @@ export class Draft {
         return draft;
     }
 
-    /** Stages a new record, and gives it with its id. */
+    /** Stages a new record, which is `fields` itself with an id and in its stored form. */
     create(kind, fields) {
-        const record = checkOrRefuse(kind, { ...fields, id: fields.id ?? randomUUID() });
+        const record = checkOrRefuse(kind, Object.assign(fields, { id: fields.id ?? randomUUID() }));
         this.countChange(kind, { isNew: true });
         this.whenKept(() => {
             this.records[kind].set(record.id, record);

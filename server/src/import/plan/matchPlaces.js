@@ -31,13 +31,14 @@ const indexPlaces = ({ draft: { records }, directory, index, matchesLoosely }) =
 const findRepeated = (plan, { rowKey, values }) => {
     const { own } = plan.directory.findByRowKey(rowKey);
     if (own.length === 0 || values.placeId || values.restaurantId) return undefined;
-    const said = JSON.stringify(readSaid(values));
+    const said = JSON.stringify(readSaid(plan, values));
     return own.find((row) => row.said === said && row.sourceKind === readSource(plan, values).sourceKind);
 };
 
 const checkPlaceFields = ({ placeId, name, address, phone, hours, closedUntil, lat, lng }) => {
-    const spot = { lat: lat ?? TAIWAN_BOUNDS.south, lng: lng ?? TAIWAN_BOUNDS.west };
-    checkOrRefuse("places", { placeId, name, address, phone, hours, closedUntil, ...spot });
+    // A row without a spot may still be a place that we have.
+    const { south, west } = TAIWAN_BOUNDS;
+    checkOrRefuse("places", { placeId, name, address, phone, hours, closedUntil, lat: lat ?? south, lng: lng ?? west });
 };
 
 const assign = (plan, item, match) => {

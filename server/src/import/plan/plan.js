@@ -12,7 +12,7 @@ import { matchPlaces } from "./matchPlaces.js";
 import { PlaceIndex } from "./placeIndex.js";
 import { productStager } from "./products.js";
 import { restaurantStager } from "./restaurants.js";
-import { stagePlace, warnOfRepeat } from "./stagePlace.js";
+import { onlyRepeats, showSpot, stagePlace, warnOfRepeat } from "./stagePlace.js";
 import { stageVanished } from "./vanished.js";
 
 /**
@@ -42,7 +42,10 @@ import { stageVanished } from "./vanished.js";
  * @property {number} vanishedCount
  */
 
-const placeStager = (plan) => (item) => warnOfRepeat(item, stagePlace(plan, item).earlierRow);
+const placeStager = (plan) => (item) =>
+    onlyRepeats(plan, item)
+        ? showSpot(item, plan.directory.placeRows.get(item.placeId))
+        : warnOfRepeat(item, stagePlace(plan, item).earlierRow);
 
 const STAGING = {
     places: { mainKinds: ["places"], stager: placeStager, needs: [] },
@@ -59,12 +62,34 @@ const ALWAYS_NEEDED = ["restaurants", "editions", "awardEntries"];
 const rankRow = ({ values: { lat, closure } }) => (lat === undefined ? 3 : !closure ? 2 : closure === "open" ? 0 : 1);
 const inDecidingOrder = (a, b) => rankRow(a) - rankRow(b) || a.number - b.number;
 
+// A plan may be made again, so it works on copies. Each has all its fields from the start, which keeps them quick to read.
+const copyItem = ({ number, cells, name, values, warnings, refusal }) => ({
+    number,
+    cells,
+    name,
+    values,
+    warnings: warnings.slice(),
+    refusal,
+    listing: undefined,
+    rowKey: undefined,
+    hasSourceId: false,
+    match: undefined,
+    placeId: undefined,
+    candidates: undefined,
+    outcome: undefined,
+    changes: undefined,
+    detail: undefined,
+    spot: undefined,
+    restaurantId: undefined,
+    isLinked: false,
+    isUnplaced: false,
+});
+
 const loadPlan = async (db, { file, source, options, now }) => {
     const { kind, isExport, columns } = file;
     const { mainKinds, needs } = STAGING[kind];
-    // A plan may be made again, so it leaves the file's own items as they are.
-    const items = file.items.map((item) => ({ ...item, warnings: [...item.warnings] }));
-    const rows = items.flatMap(({ values }) => values ?? []);
+    const items = file.items.map(copyItem);
+    const rows = items.map(({ values }) => values).filter(Boolean);
     const version = {
         ...(await selectVersion(db).executeTakeFirstOrThrow()),
         importEvents: await countImportEvents(db),

@@ -53,7 +53,7 @@ export const restaurantStager = (plan) => {
         if (!stored && !options.publish && restaurant.published) throw refusal("recommendationWouldShow");
         const recommendation = stored
             ? draft.update("recommendations", stored, fields)
-            : draft.create("recommendations", { ...fields, videoTitle: videoTitle ?? restaurant.name });
+            : draft.create("recommendations", Object.assign(fields, { videoTitle: videoTitle ?? restaurant.name }));
         draft.whenKept(() => {
             seenIds.add(recommendation.id);
             if (!stored) remember(recommendation, video);

@@ -50,11 +50,14 @@ export const assignRowKeys = (items) => {
  * All that a row says of its place.
  * @returns {import("../../facts/statements.js").Said}
  */
-export const readSaid = ({ name, address, lat, lng, counties, phone, hours, closure, closedUntil }) => ({
+export const readSaid = ({ columns }, { name, address, lat, lng, counties, phone, hours, closure, closedUntil }) => ({
     name,
     address,
     spot: lat === undefined ? undefined : { lat, lng },
-    county: lat && counties.length === 1 && counties[0] !== countyFromAddress(address ?? "") ? counties[0] : undefined,
+    county:
+        columns.county && lat && counties.length === 1 && counties[0] !== countyFromAddress(address ?? "")
+            ? counties[0]
+            : undefined,
     phone,
     hours,
     closure: closure && {
@@ -84,7 +87,7 @@ const readEdits = (plan, row, place) => {
     const shared = [...IDENTITY_FIELDS, "phone"];
     const own = !row.restaurantId ? [] : restaurant ? listSetApart(restaurant) : shared;
     const fields = [...shared.filter((field) => !own.includes(field)), "hours", "closure"];
-    const said = pickDiffering(readSaid(row), toSaid({ ...place, ...restaurant }), fields);
+    const said = pickDiffering(readSaid(plan, row), toSaid({ ...place, ...restaurant }), fields);
     const [date, placeDate] = [readDate(plan, row), Date.parse(place.hoursUpdatedAt) || null];
     if (date > placeDate && row.hours) said.hours = row.hours;
     return { said, observedAt: date === placeDate ? null : date };
@@ -92,7 +95,7 @@ const readEdits = (plan, row, place) => {
 
 const readRow = (plan, { values: row, match }, place) => {
     if (plan.isExport && place) return readEdits(plan, row, place);
-    const said = readSaid(row);
+    const said = readSaid(plan, row);
     if (match?.by === "ownId") for (const field of [...IDENTITY_FIELDS, "county"]) said[field] = undefined;
     return { said, observedAt: readDate(plan, row) };
 };

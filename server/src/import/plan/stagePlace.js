@@ -77,9 +77,9 @@ const noteChanges = ({ draft }, item, before, after) => {
     if (move) item.warnings.push(move);
 };
 
-const resolveRows = (plan, item, items, restaurants) => {
+const resolveRows = (plan, item, before, restaurants) => {
+    const items = plan.itemsByPlace.of(item.placeId);
     const { directory, draft } = plan;
-    const before = directory.find(item.placeId);
     const [placeless] = before ? [] : restaurants;
     const isExportOfPlaceless = plan.isExport && item.values.restaurantId && !before;
     if ((placeless || isExportOfPlaceless) && !items.some(givesStatus)) return undefined;
@@ -94,7 +94,7 @@ const resolveRows = (plan, item, items, restaurants) => {
 
     if (before ?? placeless) {
         noteChanges(plan, item, before ?? placeless, after);
-        noteKept(item, after, plan.isExport ? said : readSaid(item.values));
+        noteKept(item, after, plan.isExport ? said : readSaid(plan, item.values));
     } else {
         draft.countChange("places", { isNew: true });
     }
@@ -109,6 +109,16 @@ const warnOfEarlierRow = (item, earlier, place) => {
     } else if (hours && hours !== place?.hours && !item.values.fromVideo && isReadable(hours)) {
         warn(item, "samePlaceOtherHours", { row: earlier.number });
     }
+};
+
+/** Whether a row is its place's only one, and says just what its source said last time. */
+export const onlyRepeats = ({ itemsByPlace }, { match, placeId }) =>
+    match.isRepeat && itemsByPlace.of(placeId).length === 1;
+
+/** Notes for the preview where a row's place is. */
+export const showSpot = (item, { address, lat, lng }) => {
+    item.spot = { lat, lng };
+    item.detail = address || `${lat}, ${lng}`;
 };
 
 /**
@@ -126,9 +136,8 @@ export const stagePlace = (plan, item, { isLeftAlone = false } = {}) => {
     const earlier = firstItems.get(placeId);
     const before = directory.find(placeId);
     if (earlier) warnOfEarlierRow(item, earlier, before);
-    const items = plan.itemsByPlace.of(placeId);
-    const saysNothing = earlier || isLeftAlone || (items.length === 1 && match.isRepeat);
-    const place = saysNothing ? before : resolveRows(plan, item, items, there);
+    const saysNothing = earlier || isLeftAlone || onlyRepeats(plan, item);
+    const place = saysNothing ? before : resolveRows(plan, item, before, there);
     const restaurants =
         place === before ? there : there.map((each) => ({ ...each, ...followPlace(each, before, place) }));
 
@@ -138,9 +147,7 @@ export const stagePlace = (plan, item, { isLeftAlone = false } = {}) => {
         item.isLinked = match.by === "name" && (Boolean(before) || there.length > 0);
         for (const restaurant of restaurants) draft.records.restaurants.set(restaurant.id, restaurant);
     });
-    const { address, lat, lng } = place ?? there[0] ?? item.values;
-    item.spot = { lat, lng };
-    item.detail = address || `${lat}, ${lng}`;
+    showSpot(item, place ?? there[0] ?? item.values);
     return { place, restaurants, earlierRow: earlier?.number };
 };
 

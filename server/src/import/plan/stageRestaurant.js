@@ -8,8 +8,10 @@ import { decidePublished } from "./publishing.js";
 import { listSetApart, readSaid } from "./rowFacts.js";
 import { stagePlace } from "./stagePlace.js";
 
-const chooseCounty = ({ counties }, place) => {
-    const county = findCounty(place);
+const chooseCounty = ({ counties, address, lat }, place) => {
+    // Reading an address is slow, and the row's has been read.
+    const isRowsOwn = counties.length === 1 && address === place.address && lat === place.lat;
+    const county = isRowsOwn ? counties[0] : findCounty(place);
     if (counties.length > 1 && !counties.includes(county)) {
         throw refusal("countyInNeither", { first: COUNTY_LABELS[counties[0]], second: COUNTY_LABELS[counties[1]] });
     }
@@ -22,7 +24,16 @@ const takeFromPlace = (item, place) => {
     // Diners may search for the name that the video or the award list gave.
     const hasOtherName = item.listing.name !== name && item.listing.key !== nameKey(name);
     const otherNames = hasOtherName ? [item.values.name] : [];
-    return { name, address, lat, lng, phone, county: chooseCounty(item.values, place), otherNames };
+    return {
+        name,
+        address,
+        lat,
+        lng,
+        phone,
+        county: chooseCounty(item.values, place),
+        otherNames,
+        correctedFields: [],
+    };
 };
 
 // An exported restaurant comes back with what a curator had set apart.
@@ -46,11 +57,18 @@ const createRestaurant = (plan, item, { place, restaurants }) => {
     const row = item.values;
     const priceLevel = row.priceLevel ?? options.price;
     if (!priceLevel) throw refusal("priceMissing");
+    const { name, address, lat, lng, phone, county, otherNames, correctedFields } =
+        plan.isExport && row.restaurantId ? takeFromExport(item, place) : takeFromPlace(item, place ?? restaurants[0]);
     const restaurant = plan.draft.create("restaurants", {
-        ...(plan.isExport && row.restaurantId
-            ? takeFromExport(item, place)
-            : takeFromPlace(item, place ?? restaurants[0])),
         id: row.restaurantId,
+        name,
+        address,
+        lat,
+        lng,
+        phone,
+        county,
+        otherNames,
+        correctedFields,
         placeId: item.placeId,
         nameEn: row.nameEn,
         imageUrl: row.imageUrl,
@@ -65,9 +83,9 @@ const createRestaurant = (plan, item, { place, restaurants }) => {
     return restaurant;
 };
 
-const noteKeptApart = (item, restaurant) => {
+const noteKeptApart = (plan, item, restaurant) => {
     const now = toSaid(restaurant);
-    const kept = pickDiffering(readSaid(item.values), now, listSetApart(restaurant));
+    const kept = pickDiffering(readSaid(plan, item.values), now, listSetApart(restaurant));
     for (const [field, to] of Object.entries(kept)) noteChange(item, { field, from: now[field], to, isApplied: false });
     warnOfCuratorFields(item, Object.keys(kept));
 };
@@ -75,7 +93,7 @@ const noteKeptApart = (item, restaurant) => {
 const updateRestaurant = (plan, item, restaurant, earlierRow) => {
     const row = item.values;
     const isOwnRow = plan.isExport && row.restaurantId === restaurant.id;
-    if (isOwnRow) noteKeptApart(item, restaurant);
+    if (isOwnRow) noteKeptApart(plan, item, restaurant);
     // An award list knows a cuisine less well than the list that brought the restaurant, and "other" says nothing.
     const mayReplaceCuisine = restaurant.cuisine === "other" || (!earlierRow && (plan.kind !== "awards" || isOwnRow));
     // A pin that the row moves takes its county along, so only an edited county cell counts.
