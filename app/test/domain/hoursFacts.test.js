@@ -70,7 +70,7 @@ test("a holiday is found by its date, whenever the status was made", () => {
     assert.equal(findHoliday(status, dayOfIsoDate("2027-03-01")).name, "補假");
 });
 
-test("days with equal hours share a line, runs may wrap, and days off come last", () => {
+test("days with equal hours share a line, and days off come last", () => {
     const linesOf = (weeklyHours) =>
         buildHoursTable({ weeklyHours }, NOW).week.map(({ weekdays, hours, isToday }) => [
             weekdays.join(" "),
@@ -83,7 +83,7 @@ test("days with equal hours share a line, runs may wrap, and days off come last"
         ["0,0", "closed", true],
     ]);
     assert.deepEqual(linesOf([OPEN, "closed", OPEN, OPEN, OPEN, OPEN, OPEN]), [
-        ["2,0", OPEN, true],
+        ["0,0 2,6", OPEN, true],
         ["1,1", "closed", false],
     ]);
     assert.deepEqual(linesOf([OPEN, "closed", OPEN, OPEN, OPEN, "09:00–22:00", "09:00–22:00"])[0], [

@@ -15,10 +15,10 @@ const formatHours = ({ open, possible }) => {
     return possible.length > 0 ? "unknown" : "closed";
 };
 
-/** The parts of a day in which the shop may be open. Doubt that runs from midnight has no times worth showing. */
+/** The parts of a day in which the shop may be open. A day that is wholly unknown has no times worth showing. */
 const listDoubtfulShifts = ({ open, possible }, sellsOut) =>
     (open === possible ? [] : subtract(possible, open))
-        .filter(([from]) => from > 0 && possible[0][0] > 0)
+        .filter(() => open.length > 0 || possible[0][0] > 0)
         .map(([from, to]) => ({
             from: formatStart(from),
             to: to === END_OF_NIGHT ? null : formatEnd(to),

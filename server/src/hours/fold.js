@@ -9,7 +9,7 @@ const VARIANTS = new Map(
         .map((pair) => [...pair]),
 );
 const EMOJI_PARTS = /[\ufe0e\ufe0f\u20e3]/;
-const NOT_ASCII = /[^\n -~]/;
+const NOT_ASCII = /[^\n -~]/gu;
 
 const foldCharacter = (character) => {
     if (character >= "一" && character <= "鿿") return VARIANTS.get(character) ?? character;
@@ -20,20 +20,5 @@ const foldCharacter = (character) => {
 /**
  * A text in the one spelling that the vocabulary knows.
  * @param {string} text
- * @returns {{ folded: string, sourceIndex: (index: number) => number }} `sourceIndex` leads back to the shop's own words
  */
-export const foldHours = (text) => {
-    if (!NOT_ASCII.test(text)) return { folded: text.toLowerCase(), sourceIndex: (index) => index };
-    const sources = [];
-    let folded = "";
-    let source = 0;
-    let previous;
-    for (const character of text) {
-        const piece = character >= " " && character <= "@" ? character : foldCharacter(character);
-        if (piece !== " " || previous !== " ") folded += piece;
-        previous = piece;
-        while (sources.length < folded.length) sources.push(source);
-        source += character.length;
-    }
-    return { folded, sourceIndex: (index) => sources[index] ?? text.length };
-};
+export const foldHours = (text) => text.toLowerCase().replace(NOT_ASCII, foldCharacter).replace(/ {2,}/g, " ");

@@ -12,7 +12,6 @@ import { readStatements } from "./grammar/statements.js";
 import { readTimes } from "./grammar/times.js";
 import { readWeekdays } from "./grammar/weekdays.js";
 import { withoutLetterSpacing, withoutMarkup } from "./markup.js";
-import { extractNote } from "./note.js";
 import { readOpenStreetMap } from "./openStreetMap/rules.js";
 import { closureOn, listClosures } from "./rules/closures.js";
 import { UNREAD_RULES } from "./rules/rule.js";
@@ -27,7 +26,7 @@ import { tokenize } from "./tokenize.js";
  * @property {import("./rules/closures.js").Closure[]} closures
  * @property {boolean} understood False when the text leaves some ordinary days or hours unknown
  * @property {boolean} sellsOut The shop says that it closes when it has sold out
- * @property {string | null} note
+ * @property {string | null} note The text itself, when the ordinary week does not say all that it does
  * @property {"exact" | "caveat"} hoursKind
  */
 
@@ -62,9 +61,15 @@ const hasNoDoubt = (rules) => {
 
 const isBeyondTheWeek = ({ when }) => involves(when, ({ mask, of }) => !mask && !of);
 
-/** Hours for a season or a date, which this week's table may not show. */
-const isDated = ({ season, days = [] }) =>
-    season !== undefined || days.some((selector) => !selector.mask && selector !== HOLIDAY);
+/** The statements that a weekly table shows in full, when their days are days of the week. */
+const IN_THE_TABLE = new Set(
+    "and comma stop left right hours heading mealHeading noDaysOff daysOff opensAt closesAt noBreak".split(" "),
+);
+
+const isInTheTable = ({ kind, days = [], isSecondary }) =>
+    IN_THE_TABLE.has(kind) &&
+    !isSecondary &&
+    days.every((selector) => selector.mask || (kind === "heading" && selector === HOLIDAY));
 
 const parseOpenStreetMap = ({ rules, comments }, text) => {
     const understood = hasNoDoubt(rules);
@@ -73,22 +78,19 @@ const parseOpenStreetMap = ({ rules, comments }, text) => {
 };
 
 const parseFreeText = (text, writtenDay) => {
-    const { folded, sourceIndex } = foldHours(text);
-    const words = readNames(tokenize(folded));
+    const words = readNames(tokenize(foldHours(text)));
     const tokens = readStatements(readPhrases(readClosures(readWeekdays(readTimes(readDates(words, writtenDay))))));
     const statements = tokens.map(({ meaning }) => meaning);
     const { closures, rules: closureRules } = listClosures(statements);
-    const layouts = listReadings(tokens).map(readBlocks);
-    const readings = layouts.map((layout) => buildRules(layout, closureRules));
+    const readings = listReadings(tokens).map((reading) => buildRules(readBlocks(reading), closureRules));
 
     const isWhole = readings.length === 1 && hasNoDoubt(readings[0]);
-    const needsWholeText = !isWhole || closures.length > 0 || layouts[0].blocks.some(isDated);
     return {
         readings,
         closures,
         understood: isWhole || closures.some(({ from, to }) => from <= writtenDay && writtenDay <= to),
         sellsOut: words.some(({ meaning }) => meaning.isSoldOut),
-        note: needsWholeText ? text : extractNote(text, tokens, sourceIndex),
+        note: isWhole && statements.every(isInTheTable) ? null : text,
         hoursKind: statements.some(({ isCaveat }) => isCaveat) ? "caveat" : "exact",
     };
 };
@@ -124,12 +126,3 @@ export const isReadable = (text, writtenAt) => parseHours(text, writtenAt).under
  */
 export const findClosure = (text, writtenAt = Date.now()) =>
     closureOn(parseHours(text, writtenAt).closures, dayOf(writtenAt));
-
-/**
- * Whether a text says that the shop is closed for good, or closed for now or moved.
- * @param {string | null} [text]
- */
-export const closureOf = (text) => {
-    const { closure = null } = findClosure(text) ?? {};
-    return closure === "moved" ? "temporary" : closure;
-};

@@ -126,6 +126,10 @@ test("a range that unknown words set apart from the hours is at most possible", 
     }
 });
 
+test("a range set apart under a heading may be for the days that the heading leaves out", () => {
+    assertStates("週一至週五 13:30-15:30提供導覽，餐廳營業時間為11:00-21:00", { "2027-01-16 12:00": "unknown" });
+});
+
 test("an event within the hours does not close the rest of its day", () => {
     assertStates("11:00-22:00 週五20:00-22:00有現場演唱", {
         "2027-01-15 12:00": "unknown",

@@ -9,7 +9,7 @@ testWeek("HTML from a web page's editor is read as its text", "Mo closed; Tu-Su 
 ]);
 
 test("the note has no HTML", () => {
-    assert.equal(statusAt("<p>09:00-20:00</p><p>不定休&amp;售完為止</p>").note, "不定休&售完為止");
+    assert.equal(statusAt("<p>09:00-20:00</p><p>不定休&amp;售完為止</p>").note, "09:00-20:00\n不定休&售完為止");
     assert.equal(statusAt("<p>&nbsp;</p>").note, null);
 });
 

@@ -10,20 +10,15 @@ import { closureAt, findHoliday, ordinaryHours } from "./hoursFacts.js";
 const WEEK = [0, 1, 2, 3, 4, 5, 6];
 const SHORTEST_RUN = 3;
 
-/** Wednesday to Monday is one run. Two days running are listed, since a run of them is no shorter. */
-const toRuns = (weekdays) => {
-    if (weekdays.length === WEEK.length) return [[0, 6]];
-    const has = (weekday) => weekdays.includes((weekday + 7) % 7);
-    return weekdays
-        .filter((weekday) => !has(weekday - 1))
+/** Two days running are listed, since a run of them is no shorter. */
+const toRuns = (weekdays) =>
+    weekdays
+        .filter((weekday) => !weekdays.includes(weekday - 1))
         .flatMap((first) => {
-            const run = WEEK.map((step) => (first + step) % 7).slice(
-                0,
-                WEEK.findIndex((step) => !has(first + step)),
-            );
-            return run.length >= SHORTEST_RUN ? [[first, run.at(-1)]] : run.map((weekday) => [weekday, weekday]);
+            const last = weekdays.find((weekday) => weekday >= first && !weekdays.includes(weekday + 1));
+            const run = WEEK.slice(first, last + 1);
+            return run.length >= SHORTEST_RUN ? [[first, last]] : run.map((weekday) => [weekday, weekday]);
         });
-};
 
 const listWeekLines = (status, markedWeekday) => {
     const groups = new Map();

@@ -109,7 +109,7 @@ const joinPhrases = rewriter(
         ],
         ["season quiet (season | left season right)", (tokens) => allIn(tokens, "season").at(-1)],
         ["days (left quiet days right | quiet days (?! quiet closed))", defined],
-        ["dated (before | later)? other? dayCount? opens? dash quiet dated", runOfNamedDays],
+        ["dated (before | later)? other? dayCount? opens? dash nextYear? quiet dated", runOfNamedDays],
         ["dated opens (?= quiet (closed | ceased)) | (closed | ceased) dash dated", closedFromOrUntil],
         ["(days | newYear | newYearDays) (before | later | nextDay (?! closed quiet days)) dayCount?", nearby],
         [

@@ -32,7 +32,6 @@ export const about = (kind) => (tokens) => ({ kind, days: daysIn(tokens), isCave
 export const remark = (tokens) => ({
     kind: "remark",
     isCaveat: isCaveatIn(tokens),
-    isLabel: tokens.length === 1 && !isCaveatIn(tokens),
     isBranch: tokens.at(-1).meaning.isBranch,
 });
 

@@ -6,6 +6,7 @@ import {
     either,
     END_OF_NIGHT,
     HOUR,
+    isSettled,
     overlaps,
     possibly,
     UNKNOWN_DAY,
@@ -67,7 +68,11 @@ const combine = (read) => {
     const hours = rivals.reduce(either, day);
     const isOpenEnded = hours.possible.at(-1)?.[1] === END_OF_NIGHT;
     const isUnusable = read.length > 0 && (hours.open.length === 0 ? !isOpenEnded : isHalfAnHour(hours.open));
-    return { hours: isUnusable ? UNKNOWN_DAY : hours, breaks: [], hasRivals: rivals.length > 0 };
+    return {
+        hours: isUnusable ? UNKNOWN_DAY : hours,
+        breaks: [],
+        hasRivals: rivals.length > 0 || (hours.open.length > 0 && !isOpenEnded && !isSettled(hours)),
+    };
 };
 
 const outerSpan = (read) => withoutGaps(read.reduce((day, { hours }) => both(day, hours), CLOSED_DAY).possible);
