@@ -80,3 +80,14 @@ test("an address past the rate limit is told when to retry, and cannot pose as a
     assert.equal((await get("/catalogue", "127.0.0.1", "192.0.2.7")).statusCode, 200);
     assert.equal((await get("/health", "192.0.2.1")).statusCode, 200);
 });
+
+test("300 diners who launch the app behind one address are not limited", async (t) => {
+    const { diner, sync } = await testServer(t);
+    const launch = async () => {
+        await sync(await sync());
+        for (const batch of ["a", "b", "c"])
+            assert.equal((await diner.post("/status", { placeIds: [batch] })).status, 200);
+        assert.equal((await diner.post("/events", { events: [] })).status, 204);
+    };
+    await Promise.all(Array.from({ length: 300 }, launch));
+});
