@@ -1,5 +1,5 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useMemo } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useMemo } from "react";
 import { serverNow, useNow } from "./clock";
 import { isUsable, useStatusCache } from "./status/statusCache";
 import { watchPlaces } from "./status/useStatusSync";
@@ -23,9 +23,9 @@ const createLookup = (answers, isDegraded, now) => {
  * @param {string[]} placeIds The visible places, the most urgent first
  */
 export const useStatuses = (placeIds) => {
-    const isFocused = useIsFocused();
-    const watched = isFocused && placeIds.length > 0 ? JSON.stringify(placeIds) : null;
-    useEffect(() => (watched ? watchPlaces(JSON.parse(watched)) : undefined), [watched]);
+    const watched = placeIds.length > 0 ? JSON.stringify(placeIds) : null;
+    // An effect, so that a screen is not drawn again just because another has covered it.
+    useFocusEffect(useCallback(() => (watched ? watchPlaces(JSON.parse(watched)) : undefined), [watched]));
 
     const answers = useStatusCache((cache) => cache.answers);
     const isDegraded = useIsDegraded();

@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native";
  */
 export const STACK_OPTIONS = { headerShown: false, presentation: "transparentModal" };
 
-const styles = StyleSheet.create({ scene: { flex: 1 }, behind: { visibility: "hidden" } });
+const styles = StyleSheet.create({ scene: { flex: 1, contain: "strict" }, behind: { visibility: "hidden" } });
 
 /** Hides a screen that is behind another from the eye and the keyboard, and keeps its layout. */
 const Scene = ({ children }) => <View style={[styles.scene, !useIsFocused() && styles.behind]}>{children}</View>;

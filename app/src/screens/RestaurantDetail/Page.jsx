@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Screen from "../../components/molecules/Screen/Screen";
@@ -29,6 +29,8 @@ const Page = ({ restaurant }) => {
     const { isWide, isShort } = useLayout();
     const { top } = useSafeAreaInsets();
     const [isOverPicture, setIsOverPicture] = useState(true);
+    // The picture and the summary answer the tap, and the other cards follow at once.
+    const hasAllCards = useDeferredValue(true, false);
     const height = isShort ? SHORT_PICTURE_HEIGHT : restaurant.imageUrl ? sizes.picture : PICTURE_HEIGHT;
     const noteScroll = ({ nativeEvent }) =>
         setIsOverPicture(nativeEvent.contentOffset.y < height - sizes.header - sizes.target / 2);
@@ -50,14 +52,18 @@ const Page = ({ restaurant }) => {
                     <View style={[styles.cards, isWide && styles.columns]}>
                         <View style={[styles.cards, isWide && styles.fill]}>
                             <SummaryCard restaurant={restaurant} />
-                            <RecommendationsCard restaurantId={restaurant.id} />
+                            {hasAllCards && <RecommendationsCard restaurantId={restaurant.id} />}
                         </View>
                         <View style={[styles.cards, isWide && styles.fill]}>
-                            <HoursCard restaurant={restaurant}>
-                                <ReportLink restaurant={restaurant} />
-                            </HoursCard>
-                            <AddressCard restaurant={restaurant} />
-                            <AwardsCard restaurantId={restaurant.id} />
+                            {hasAllCards && (
+                                <>
+                                    <HoursCard restaurant={restaurant}>
+                                        <ReportLink restaurant={restaurant} />
+                                    </HoursCard>
+                                    <AddressCard restaurant={restaurant} />
+                                    <AwardsCard restaurantId={restaurant.id} />
+                                </>
+                            )}
                         </View>
                     </View>
                 </View>

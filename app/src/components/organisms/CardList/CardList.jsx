@@ -9,6 +9,8 @@ import { ItemCountContext } from "./useGuardedLayout";
 
 // FlashList lays out every item that it is given, so a long list is handed over in growing parts.
 const FIRST_PART = 200;
+// It measures the first screenful in batches, and each batch costs a layout pass.
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
 
 /**
  * A page of cards from the catalogue: in two columns on a wide screen, and synced by pulling down.
@@ -34,6 +36,7 @@ const CardList = ({ data, renderCard, onEndReached, ...rest }) => {
             <FlashList
                 data={part}
                 numColumns={columns}
+                overrideProps={FIRST_DRAW}
                 renderItem={({ item }) => <View style={styles.cell}>{renderCard(item)}</View>}
                 CellRendererComponent={Cell}
                 contentContainerStyle={styles.content}
