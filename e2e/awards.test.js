@@ -52,7 +52,9 @@ browserTest("check 7: Awards shows the latest edition, and picking another switc
 });
 
 browserTest("categories, the curator's own too, and prices are one tap", async (t) => {
-    const { page } = await (await twoEditions(t)).open("/awards", { position: TAIPEI });
+    // Wide enough for every category's pill.
+    const viewport = { width: 590, height: 844 };
+    const { page } = await (await twoEditions(t)).open("/awards", { position: TAIPEI, viewport });
     await shown(page, "list-toggle").click();
     await checkbox(page, "Snack").click();
     await expectRows(page, ["Snack stall"]);
@@ -89,4 +91,22 @@ browserTest("winners have a live status, and a badge for every year in both mode
         await page.waitForURL(path);
         await expectText(shown(page, "pin-sheet"), /Twice/);
     }
+});
+
+browserTest("a badge names its guide and run of years, and winners with no place are listed", async (t) => {
+    const app = await twoEditions(t);
+    const { id: editionId } = (await app.sync()).editions.find(({ isLatest }) => isLatest);
+    await app.create("unplacedWinners", { editionId, name: "Hill Stall", county: "nantou", category: "snack" });
+    const { page } = await app.open("/awards", { position: TAIPEI });
+    await button(page, "1 more winner has no confirmed location").click();
+    await expectText(shown(page, "unplaced-row"), /Hill Stall.*Nantou.*Location not confirmed/);
+    await button(page, "Close").click();
+
+    await pinOf(page, "Twice").click();
+    await expectText(shown(page, "pin-sheet"), /New guide 2026 Bowl.*2 years in a row/);
+    await page.keyboard.press("Escape");
+    await shown(page, "list-toggle").click();
+    await shown(page, "unplaced-row").waitFor();
+    await checkbox(page, "Bowl").click();
+    await shown(page, "unplaced-row").waitFor({ state: "detached" });
 });

@@ -12,6 +12,8 @@ import {
     TAINAN,
     TAIPEI,
 } from "./support/diner.js";
+import { assertAccessible } from "./support/page.js";
+import { startVideoGuide } from "./support/videoGuide.js";
 
 const openSearch = async (t, prepare) => {
     const app = await startGuide(t);
@@ -77,7 +79,7 @@ browserTest("picking a result shows it on the map, past a filter that hid it", a
     await shown(page, "restaurant-row").click();
     await expectText(shown(page, "pin-sheet"), /牛肉湯/);
     await pinOf(page, "牛肉湯").waitFor();
-    await expectResults(page, 3);
+    assert.equal(await shown(page, "price-3").isChecked(), false);
 
     await button(page, "Undo").click();
     await expectResults(page, 1);
@@ -91,4 +93,33 @@ browserTest("a winner that only an older edition has is shown on that edition's 
     await button(page, "Edition 2025").waitFor();
     await pinOf(page, "Old winner").waitFor();
     await expectText(shown(page, "pin-sheet"), /2025 Snack/);
+});
+
+browserTest("all results show on the map as a chip, and the query is still there on return", async (t) => {
+    const app = await startVideoGuide(t);
+    const { page } = await app.open("/search", { position: TAIPEI });
+    const box = page.getByRole("searchbox");
+    await box.fill("tainan slurp");
+    await button(page, "Show all on map").click();
+    await expectResults(page, 3);
+
+    await button(page, "Search").click();
+    assert.equal(await box.inputValue(), "tainan slurp");
+    await expectRows(page, ["Mango Ice", "Shrimp Rice", "Beef Soup"]);
+    await button(page, "Back").click();
+    await button(page, "Remove filter: tainan slurp").click();
+    await expectResults(page, 4);
+
+    await button(page, "Search").click();
+    await box.fill("bottled");
+    await shown(page, "product-row").waitFor();
+    await box.fill("https://youtu.be/unknown");
+    await page.getByText("This video is not in the guide").waitFor();
+
+    // No district was imported.
+    await box.fill("中西区");
+    await assertAccessible(page);
+    await shown(page, "place-row").click();
+    await page.getByText(/from West Central District/).waitFor();
+    await expectText(shown(page, "restaurant-row").last(), /North Noodles/);
 });

@@ -12,13 +12,14 @@ import { AuthContext, useAuthValue } from "./useAuth";
 import { useCatalogueSync } from "./useCatalogue";
 import { onForeground, useConnectionWatch } from "./useConnection";
 import { filtersByMode } from "./useFilters";
+import { seenRestaurants, useFollowedNotes } from "./useFollowedNews";
 import { useLocationWatch } from "./useLocation";
 import { preferences } from "./usePreferences";
 import { followedChannels, savedItems, useMergeFollowing, visits } from "./savedItems";
 
 // Another browser tab may have changed these.
 const restoreChoices = () =>
-    Promise.all([preferences, savedItems, visits, followedChannels].map((value) => value.restore()));
+    Promise.all([preferences, savedItems, visits, followedChannels, seenRestaurants].map((value) => value.restore()));
 
 const restoreDevice = () => {
     const small = Promise.all([restoreChoices(), filtersByMode.restore(), restoreClock().then(restoreStatuses)]);
@@ -37,6 +38,7 @@ const BackgroundJobs = () => {
     useReportSending();
     useAfterLaunch();
     useMergeFollowing();
+    useFollowedNotes();
     useEffect(() => onForeground(restoreChoices), []);
     return null;
 };

@@ -7,6 +7,7 @@ import { useCatalogue } from "./useCatalogue";
 import { loadLandmarks } from "./useLandmarks";
 import { useLocationStore } from "./useLocation";
 import { preferences } from "./usePreferences";
+import { loadSearchTables } from "./useSearchFunction";
 
 const AFTER_FIRST_PINS_MS = 1000;
 
@@ -30,5 +31,6 @@ export const useAfterLaunch = () => {
     useSoonAfter(isReady, loadGestures);
     useSoonAfter(isReady, keepAppOffline);
     useSoonAfter(isReady, loadLandmarks);
+    useSoonAfter(isReady, loadSearchTables);
     useSoonAfter(isReady && isLocated, trackCounty);
 };

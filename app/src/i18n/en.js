@@ -1,4 +1,5 @@
 import common from "./en/common";
+import discover from "./en/discover";
 import filters from "./en/filters";
 import list from "./en/list";
 import map from "./en/map";
@@ -9,4 +10,4 @@ import saved from "./en/saved";
 import settings from "./en/settings";
 import status from "./en/status";
 
-export default { common, filters, list, map, products, report, restaurant, saved, settings, status };
+export default { common, discover, filters, list, map, products, report, restaurant, saved, settings, status };

@@ -1,4 +1,5 @@
 import common from "./zh/common";
+import discover from "./zh/discover";
 import filters from "./zh/filters";
 import list from "./zh/list";
 import map from "./zh/map";
@@ -9,4 +10,4 @@ import saved from "./zh/saved";
 import settings from "./zh/settings";
 import status from "./zh/status";
 
-export default { common, filters, list, map, products, report, restaurant, saved, settings, status };
+export default { common, discover, filters, list, map, products, report, restaurant, saved, settings, status };

@@ -24,7 +24,8 @@ const NumberedMap = ({ restaurants, view, at, onPress, canvasProps }) => {
     const markers = places.map((place, index) => {
         const item = restaurants[index];
         const status = describeStatus(t, item, statusPhrase(statusOf(item.placeId), now, at));
-        return { key: item.id, ...place, count: 1, item, number: index + 1, ...status };
+        const number = index + 1;
+        return { key: item.id, ...place, count: 1, item, number, ...status, label: `${number} ${status.label}` };
     });
     return <MapCanvas {...canvasProps} markers={markers} onMarkerPress={({ item }) => onPress(item)} />;
 };

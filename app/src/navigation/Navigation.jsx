@@ -6,11 +6,14 @@ import { useTranslation } from "react-i18next";
 import { track } from "../data/analytics";
 import { oncePer } from "../domain/collections/memo";
 import { useAppLanguage } from "../hooks/useAppLanguage";
+import Channel from "../screens/Channel";
 import NotFound from "../screens/NotFound";
 import ProductDetail from "../screens/ProductDetail";
 import RestaurantDetail from "../screens/RestaurantDetail";
 import Search from "../screens/Search";
 import Settings from "../screens/Settings";
+import SharedList from "../screens/SharedList";
+import Video from "../screens/Video";
 import { useTheme } from "../theme/useTheme";
 import { linking } from "./linking";
 import Scene, { STACK_OPTIONS } from "./Scene";
@@ -66,6 +69,9 @@ const Navigation = () => {
                 <Stack.Screen name="Tabs" component={Tabs} />
                 <Stack.Screen name="RestaurantDetail" component={RestaurantDetail} />
                 <Stack.Screen name="ProductDetail" component={ProductDetail} />
+                <Stack.Screen name="Video" component={Video} />
+                <Stack.Screen name="Channel" component={Channel} />
+                <Stack.Screen name="SharedList" component={SharedList} />
                 <Stack.Screen name="Search" component={Search} options={{ animation: "fade" }} />
                 <Stack.Screen name="Settings" component={Settings} options={{ title: t("settings") }} />
                 <Stack.Screen name="Console" component={Console} />

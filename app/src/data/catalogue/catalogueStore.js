@@ -1,12 +1,6 @@
 import { oneAtATime } from "@foodmap/core/oneAtATime";
 import { create } from "zustand";
-import {
-    DEVICE_KINDS,
-    EMPTY_CATALOGUE,
-    mergeCatalogue,
-    touches,
-    upgradeCatalogue,
-} from "../../domain/catalogue/mergeCatalogue";
+import { DEVICE_KINDS, EMPTY_CATALOGUE, mergeCatalogue, touches } from "../../domain/catalogue/mergeCatalogue";
 import { storage } from "../storage";
 import { downloadCatalogue } from "./download";
 import { createStoredCopy } from "./storedCopy";
@@ -42,8 +36,7 @@ const readProducts = async () => {
 export const restoreCatalogue = () =>
     inTurn(async () => {
         const version = await copy.open();
-        const { catalogue, kinds } = await readKinds(MAP_KINDS);
-        setState({ catalogue: version.isOutdated ? upgradeCatalogue(catalogue) : catalogue, kinds, version });
+        setState({ ...(await readKinds(MAP_KINDS)), version });
     }).catch(() => {});
 
 /** Reads the products, and resolves to whether they are now in memory. */

@@ -18,17 +18,6 @@ export const completeReply = ({ merged = {}, deleted, ...reply }) => ({
 });
 
 /**
- * Release 1.0.0's lists with what can be worked out of the fields that they lack, to show until the next sync.
- * @param {Record<string, object[]>} catalogue
- */
-export const upgradeCatalogue = (catalogue) => {
-    const awardOnly = new Set(catalogue.awardEntries.map(({ restaurantId }) => restaurantId));
-    for (const { restaurantId } of catalogue.recommendations) awardOnly.delete(restaurantId);
-    const restaurants = catalogue.restaurants.map((one) => (awardOnly.has(one.id) ? { ...one, awardOnly: true } : one));
-    return { ...catalogue, restaurants };
-};
-
-/**
  * Whether a reply of `GET /catalogue` changes a kind.
  * @param {object} reply
  * @param {string} kind

@@ -1,93 +1,89 @@
-import { COUNTY_LABELS, CUISINE_LABELS } from "@foodmap/core/labels";
-import { columnOf, rowsById } from "../catalogue/lookups.js";
-import { oncePer } from "../collections/memo.js";
-import { ascendingOrder, pick } from "../collections/order.js";
-import { centimetresBetween } from "../catalogue/sorting.js";
-import { textColumn, wordsOf } from "./textColumn.js";
-
-/** What a word earns, by the best place in which a restaurant has it. */
-const POINTS = { wholeName: 14, nameStart: 10, name: 8, cuisine: 5, channel: 4, address: 3, video: 2 };
-
-// Results sort by one number, the points that they lack and then the tie-break, and it has to stay exact.
-const MAX_LACKING = 255;
-const TIE_RANGE = 2 ** 26;
-
-/** Gives a function from a word to the set of keys whose texts have it. */
-const keyFinder = (keys, texts) => {
-    const column = textColumn(texts);
-    return (word) => {
-        const found = new Set();
-        column(word, (at) => found.add(keys[at]));
-        return found;
-    };
-};
-
-const labelFinder = oncePer((labels) =>
-    keyFinder(
-        Object.keys(labels),
-        Object.values(labels).map(({ en, zh }) => `${en} ${zh}`),
-    ),
-);
-
-const channelFinder = oncePer((channels) => keyFinder(columnOf(channels, "id"), columnOf(channels, "name")));
-
-const titlesOf = oncePer((recommendations) => textColumn(columnOf(recommendations, "videoTitle")));
-const namesOf = oncePer((items) => textColumn(columnOf(items, "name")));
-const addressesOf = oncePer((items) => textColumn(columnOf(items, "address")));
-
-const forEachWith = (records, field, values, visit) => {
-    if (values.size > 0) records.forEach((record, at) => values.has(record[field]) && visit(at));
-};
-
-const markNames = (points, items, word) =>
-    namesOf(items)(word, (row, isStart, isWhole) => {
-        points[row] = isWhole ? POINTS.wholeName : isStart ? POINTS.nameStart : POINTS.name;
-    });
-
-/** Each row's points for one word. Fields go from the least telling, so that the best is written last. */
-const pointsFor = ({ items, recommendations, channels }, word) => {
-    const points = new Uint8Array(items.length);
-    const markRow = (earned) => (row) => (points[row] = earned);
-    const markVideo = (earned) => (at) => {
-        const row = rowsById(items).get(recommendations[at].restaurantId);
-        if (row !== undefined) points[row] = earned;
-    };
-    titlesOf(recommendations)(word, markVideo(POINTS.video));
-    addressesOf(items)(word, markRow(POINTS.address));
-    forEachWith(items, "county", labelFinder(COUNTY_LABELS)(word), markRow(POINTS.address));
-    forEachWith(recommendations, "channelId", channelFinder(channels)(word), markVideo(POINTS.channel));
-    forEachWith(items, "cuisine", labelFinder(CUISINE_LABELS)(word), markRow(POINTS.cuisine));
-    markNames(points, items, word);
-    return points;
-};
+import { untilChanged } from "../collections/memo.js";
+import { pick } from "../collections/order.js";
+import { createAreas } from "./areas.js";
+import { createFolder } from "./folding.js";
+import { matchRows } from "./matchRows.js";
+import { createPlaces, dropRepeats } from "./places.js";
+import { createWording, parseQuery, removeStretch } from "./query.js";
+import { listWithinWalk, rankByScore, rankFrom, rankNamesakes } from "./ranking.js";
+import { createRecordTables } from "./recordTables.js";
 
 /**
- * The restaurants that have every word of a query in their name, address, county, cuisine, channels or video titles,
- * best first. Equal matches go from the nearest to `position`, or else from the shortest name.
- * @param {import("../catalogue/sources.js").Source} source
- * @param {string} query
- * @param {{ position?: { lat: number, lng: number } }} [options]
+ * @typedef {import("./places.js").Place} Place
+ * @typedef {object} Results
+ * @property {object[]} restaurants Best first and then nearest, or from `origin` when there is one
+ * @property {Place} [origin] The landmark that the query asks to look from
+ * @property {Place[]} places Stations, night markets, sights and districts
+ * @property {object[]} [wantedAtPlace] What the rest of the query finds, when it names one of `places` and more
+ * @property {object[]} channels
+ * @property {object[]} products
+ * @property {object[]} unplacedWinners
  */
-export const search = (source, query, { position } = {}) => {
-    const { items } = source;
-    const words = wordsOf(query);
-    if (words.length === 0) return [];
 
-    const totals = new Int32Array(items.length);
-    // A name that has the words as they were typed beats one that has them apart.
-    if (words.length > 1) markNames(totals, items, words.join(" "));
-    let rows = items.map((_, row) => row);
-    for (const word of new Set(words)) {
-        const points = pointsFor(source, word);
-        rows = rows.filter((row) => points[row] > 0);
-        if (rows.length === 0) return [];
-        rows.forEach((row) => (totals[row] += points[row]));
-    }
+/** @type {Results} */
+export const NO_RESULTS = { restaurants: [], places: [], channels: [], products: [], unplacedWinners: [] };
 
-    const found = pick(items, rows);
-    const keys = found.map((item, at) => {
-        const tie = position ? centimetresBetween(position, item) : item.name.length;
-        return Math.max(0, MAX_LACKING - totals[rows[at]]) * TIE_RANGE + Math.min(tie, TIE_RANGE - 1);
-    });
-    return pick(found, ascendingOrder(keys));
+const MAX_PLACES = 4;
+const NO_LANDMARKS = [];
+
+/**
+ * Makes the search function. Without the generated tables it knows no districts or simplified characters.
+ * @param {Partial<typeof import("./tables.js")>} [tables]
+ * @returns {(catalogue: object, typed: string, options?: { landmarks?: Place[], position?: { lat: number, lng: number } }) => Results}
+ */
+export const createSearch = ({ CHARACTER_PAIRS = "", DISTRICTS = [] } = {}) => {
+    const fold = createFolder(CHARACTER_PAIRS);
+    const wording = createWording(fold);
+    const areas = createAreas(fold, DISTRICTS);
+    const tables = createRecordTables(fold);
+    const indexPlaces = untilChanged((landmarks) => createPlaces(fold, areas, landmarks));
+
+    const match = (table, query) => matchRows(table, query, wording, table.findRowsIn && areas.findIn(query));
+
+    const searchMap = (table, placeIndex, query, position) => {
+        const { records, names } = table;
+        const literal = match(table, query);
+        const asTyped = () => rankByScore(table, literal, query, position);
+        const named = placeIndex.findNamed(query.text, position);
+        const mention = placeIndex.findMention(query);
+        if (!mention) return { restaurants: asTyped(), places: dropRepeats(named, MAX_PLACES) };
+
+        const rest = removeStretch(query, mention);
+        const restLength = wording.countTelling(rest);
+        const wanted = restLength > 0 ? match(table, rest) : undefined;
+        if (wanted?.rows.length === 0) {
+            const places = mention.isPlain ? [...named, ...rankNamesakes(mention.places, records, position)] : named;
+            return { restaurants: asTyped(), places: dropRepeats(places, MAX_PLACES) };
+        }
+
+        const wantedAtPlace = wanted && pick(records, wanted.rows);
+        const meant = rankNamesakes(mention.places, wantedAtPlace ?? records, position);
+        const places = dropRepeats(wanted ? meant : [...meant, ...named], MAX_PLACES);
+        const [origin] = meant;
+        // 幸福豆花 is a shop when there is one, and otherwise 豆花 near 幸福 station.
+        const meansNearby = literal.rows.length === 0 || (!wanted && rest.text !== "");
+        const isOrigin = mention.isPlain || (meansNearby && origin.kind !== "district");
+        if (!isOrigin) return { restaurants: asTyped(), places, wantedAtPlace };
+
+        const namedAfterIt = names.find(query.text);
+        const namedSo = namedAfterIt.filter((row) => names.lengthAt(row) === query.text.length);
+        const nearby = wanted ? rankFrom(table, wanted, restLength, origin) : listWithinWalk(records, origin);
+        const restaurants = [...new Set([...pick(records, namedSo), ...nearby, ...pick(records, namedAfterIt)])];
+        return { restaurants, origin, places, wantedAtPlace };
+    };
+
+    return (catalogue, typed, { landmarks = NO_LANDMARKS, position } = {}) => {
+        const query = parseQuery(fold, typed);
+        if (query.text === "") return NO_RESULTS;
+
+        const { restaurants, recommendations, channels, awardEntries, editions, products, unplacedWinners } = catalogue;
+        const find = (table) => rankByScore(table, match(table, query), query);
+        const restaurantTable = tables.restaurants(restaurants, recommendations, channels, awardEntries, editions);
+        return {
+            ...searchMap(restaurantTable, indexPlaces(landmarks), query, position),
+            channels: find(tables.channels(channels)),
+            products: find(tables.products(products, channels)),
+            unplacedWinners: find(tables.unplacedWinners(unplacedWinners)),
+        };
+    };
 };

@@ -1,34 +1,43 @@
-// Many texts as one folded string. Folding and scanning it are then single calls into the engine, which is several
-// times faster than a call for each text.
-import { foldText } from "@foodmap/core/text";
+import { IN_WORD, SEPARATOR } from "./folding.js";
 
-// No stored text has this character, and folding leaves it alone.
-const SEPARATOR = "\0";
+// A hit's text is looked up from the first text of its block of 2^5 characters.
+const BLOCK_BITS = 5;
 
 /**
- * A query's words, folded.
- * @param {string} query
+ * Many texts as one folded string. The engine scans that faster than JavaScript can build an index of it.
+ * @param {import("./folding.js").Folded} folded
  */
-export const wordsOf = (query) => foldText(query).replaceAll(SEPARATOR, " ").split(/\s+/).filter(Boolean);
+export const createColumn = ({ text, joins }) => {
+    const starts = [0];
+    const firstInBlock = new Int32Array((text.length >> BLOCK_BITS) + 1);
+    for (let end = text.indexOf(SEPARATOR), block = 0; end !== -1; end = text.indexOf(SEPARATOR, end + 1)) {
+        while (block << BLOCK_BITS <= end) firstInBlock[block++] = starts.length - 1;
+        starts.push(end + 1);
+    }
 
-/**
- * Gives a function that reports each text that has a folded word: its position in `texts`, whether the word starts it,
- * and whether the word is all of it.
- * @param {string[]} texts
- * @returns {(word: string, report: (at: number, isStart: boolean, isWhole: boolean) => void) => void}
- */
-export const textColumn = (texts) => {
-    const folded = foldText(texts.join(SEPARATOR)) + SEPARATOR;
-    const { length } = texts;
-    const starts = new Int32Array(length + 1);
-    for (let at = 1, start = 0; at <= length; at++) starts[at] = start = folded.indexOf(SEPARATOR, start) + 1;
-
-    return (word, report) => {
-        let next = 0;
-        for (let hit = folded.indexOf(word); hit !== -1 && next < length; hit = folded.indexOf(word, starts[next])) {
-            while (starts[next] <= hit) next++;
-            const isStart = hit === starts[next - 1];
-            report(next - 1, isStart, isStart && hit + word.length + 1 === starts[next]);
-        }
+    return {
+        /**
+         * The positions of the texts that have a folded word. Letters and numbers match only from their start.
+         * @param {string} word
+         */
+        find: (word) => {
+            const found = [];
+            let hit = text.indexOf(word);
+            while (hit !== -1) {
+                let next = hit + 1;
+                if (joins[hit] !== IN_WORD) {
+                    let at = firstInBlock[hit >> BLOCK_BITS];
+                    while (starts[at + 1] <= hit) at++;
+                    found.push(at);
+                    next = starts[at + 1];
+                }
+                hit = text.indexOf(word, next);
+            }
+            return found;
+        },
+        lengthAt: (at) => starts[at + 1] - starts[at] - 1,
+        startsWith: (at, word) => text.startsWith(word, starts[at]),
     };
 };
+
+/** @typedef {ReturnType<typeof createColumn>} Column */

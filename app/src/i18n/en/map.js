@@ -49,14 +49,4 @@ export default {
         tooFar: "Choose a time in the next seven days",
         anyTime: "Any time",
     },
-    search: {
-        title: "Search",
-        placeholder: "Name, address, cuisine, channel",
-        clear: "Clear the search",
-        prompt: "Search by name, address, cuisine, channel or video title",
-        nothing: "Nothing found for “{{query}}”",
-        nothingHint: "Try fewer words, or part of the name.",
-        found_one: "{{count}} result",
-        found_other: "{{count}} results",
-    },
 };

@@ -49,13 +49,4 @@ export default {
         tooFar: "請選擇七天內的時間",
         anyTime: "不限時間",
     },
-    search: {
-        title: "搜尋",
-        placeholder: "店名、地址、料理、頻道",
-        clear: "清除搜尋文字",
-        prompt: "可用店名、地址、料理類型、頻道或影片標題搜尋",
-        nothing: "找不到「{{query}}」",
-        nothingHint: "試試較少的關鍵字，或店名的一部分。",
-        found: "{{count}} 筆結果",
-    },
 };

@@ -7,6 +7,8 @@ import EmptyState from "../../components/molecules/EmptyState/EmptyState";
 import RestaurantList from "../../components/organisms/RestaurantList/RestaurantList";
 import { useLocation } from "../../data/useLocation";
 import { sortResults } from "../../domain/catalogue/sorting";
+import AwardProgress from "../awards/AwardProgress";
+import UnplacedWinners from "../awards/UnplacedWinners";
 import OpenLine from "../screen/OpenLine";
 import ListHeading from "./ListHeading";
 import LocationNote from "./LocationNote";
@@ -60,19 +62,27 @@ const ResultList = ({ mode, selection, filters, isOpenOnly, at, isBesideMap, has
                 onPress={onOpenDetail}
                 onEndReached={loadMore}
                 ListHeaderComponent={
-                    <ListHeading
-                        count={hasCount ? selection.count : null}
-                        isUpperBound={isOpenOnly}
-                        origin={origin}
-                        orders={orders}
-                        order={order}
-                        onOrder={(chosen) => useChosenOrders.setState({ [mode]: chosen })}
-                    />
+                    <>
+                        {mode === "awards" && !isBesideMap && <AwardProgress style={styles.progress} />}
+                        <ListHeading
+                            count={hasCount ? selection.count : null}
+                            isUpperBound={isOpenOnly}
+                            origin={origin}
+                            orders={orders}
+                            order={order}
+                            onOrder={(chosen) => useChosenOrders.setState({ [mode]: chosen })}
+                        />
+                    </>
                 }
                 ListEmptyComponent={
                     isOpenOnly && !isChecking ? <EmptyState icon="moon-outline" message={t("open.allClosed")} /> : null
                 }
-                ListFooterComponent={<View style={styles.end}>{isChecking && <Spinner />}</View>}
+                ListFooterComponent={
+                    <View style={styles.end}>
+                        {isChecking && <Spinner />}
+                        {mode === "awards" && !isOpenOnly && <UnplacedWinners style={styles.unplaced} />}
+                    </View>
+                }
                 {...(isBesideMap && { numColumns: 1 })}
             />
         </>

@@ -1,3 +1,5 @@
+import AwardProgress from "../awards/AwardProgress";
+import FollowedNews from "../following/FollowedNews";
 import OpenLine from "./OpenLine";
 import { useStyles } from "./styles";
 
@@ -9,9 +11,16 @@ import { useStyles } from "./styles";
  * @param {ReturnType<import("./useInView").useInView>} props.inView
  * @param {() => void} props.onZoomIn
  */
-const MapCards = ({ results: { open }, inView, onZoomIn }) => {
+const MapCards = ({ mode, results: { open }, inView, onZoomIn }) => {
     const styles = useStyles();
-    return open.isOn && <OpenLine isInset tally={inView.states} at={open.at} style={styles.card} onZoomIn={onZoomIn} />;
+    return (
+        <>
+            {mode === "awards" ? <AwardProgress style={styles.card} /> : <FollowedNews style={styles.card} />}
+            {open.isOn && (
+                <OpenLine isInset tally={inView.states} at={open.at} style={styles.card} onZoomIn={onZoomIn} />
+            )}
+        </>
+    );
 };
 
 export default MapCards;

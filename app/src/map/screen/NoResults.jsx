@@ -3,6 +3,9 @@ import CatalogueWait from "../../components/molecules/CatalogueWait/CatalogueWai
 import EmptyState from "../../components/molecules/EmptyState/EmptyState";
 import NoMatches from "../../components/organisms/NoMatches/NoMatches";
 import { useCatalogue } from "../../data/useCatalogue";
+import UnplacedWinners from "../awards/UnplacedWinners";
+import { useUnplacedWinners } from "../awards/useUnplacedWinners";
+import { styles } from "../list/styles";
 
 const ICONS = { restaurants: "restaurant-outline", awards: "trophy-outline" };
 
@@ -15,9 +18,18 @@ const ICONS = { restaurants: "restaurant-outline", awards: "trophy-outline" };
 const NoResults = ({ mode, results: { source, filters, changeFilters, open } }) => {
     const { t } = useTranslation("map");
     const { phase, refresh, isRefreshing } = useCatalogue();
+    const hasUnplaced = useUnplacedWinners().length > 0 && mode === "awards";
     if (phase !== "ready") return <CatalogueWait phase={phase} onRetry={refresh} />;
-    if (source.items.length > 0)
-        return <NoMatches source={source} filters={filters} isUpperBound={open.isOn} onChange={changeFilters} />;
+    if (source.items.length > 0 || hasUnplaced) {
+        return (
+            <>
+                {source.items.length > 0 && (
+                    <NoMatches source={source} filters={filters} isUpperBound={open.isOn} onChange={changeFilters} />
+                )}
+                {hasUnplaced && <UnplacedWinners style={styles.unplacedAlone} />}
+            </>
+        );
+    }
     return (
         <EmptyState
             icon={ICONS[mode]}

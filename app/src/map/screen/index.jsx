@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import AppText from "../../components/atoms/AppText/AppText";
 import Banner from "../../components/molecules/Banner/Banner";
+import { ShownEditionContext } from "../../components/organisms/AwardBadges/AwardBadges";
 import FilterSheet from "../../components/organisms/FilterSheet/FilterSheet";
 import { isMapAvailable } from "../canvas/availability";
 import OfflineBanner from "../../components/organisms/OfflineBanner/OfflineBanner";
@@ -101,23 +102,25 @@ const MapScreen = ({ mode }) => {
 
     return (
         <Screen layout="full" header={header}>
-            <View style={styles.panes}>
-                {isBesideMap && <View style={styles.side}>{list}</View>}
-                <View style={styles.stage}>
-                    {isMapAvailable ? (
-                        <MapStage
-                            mode={mode}
-                            results={results}
-                            selected={selected}
-                            cover={cover}
-                            notice={!isListShown && !isBesideMap && !sheet && notice}
-                            onOpenDetail={openDetail}
-                        />
-                    ) : (
-                        cover
-                    )}
+            <ShownEditionContext value={edition?.id}>
+                <View style={styles.panes}>
+                    {isBesideMap && <View style={styles.side}>{list}</View>}
+                    <View style={styles.stage}>
+                        {isMapAvailable ? (
+                            <MapStage
+                                mode={mode}
+                                results={results}
+                                selected={selected}
+                                cover={cover}
+                                notice={!isListShown && !isBesideMap && !sheet && notice}
+                                onOpenDetail={openDetail}
+                            />
+                        ) : (
+                            cover
+                        )}
+                    </View>
                 </View>
-            </View>
+            </ShownEditionContext>
             <FilterSheet
                 isOpen={sheet === "filters"}
                 source={source}

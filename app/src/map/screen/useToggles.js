@@ -1,5 +1,7 @@
 import { useCallback } from "react";
-import { savedItems } from "../../data/savedItems";
+import { savedItems, visits } from "../../data/savedItems";
+import { useCatalogue } from "../../data/useCatalogue";
+import { createNewWinnerTest } from "../../domain/catalogue/awards";
 
 /**
  * Gives a function from a mode and its edition to that map's yes-or-no filters: for each, whether a restaurant passes.
@@ -7,9 +9,19 @@ import { savedItems } from "../../data/savedItems";
  * @returns {(mode: import("./mapState").Mode, edition?: object) => Record<string, (restaurant: object) => boolean>}
  */
 export const useToggles = () => {
+    const { catalogue } = useCatalogue();
     const saved = savedItems.useValue(({ items }) => items);
-    return useCallback(() => {
-        const savedIds = new Set(saved.map(({ refId }) => refId));
-        return { saved: ({ id }) => savedIds.has(id) };
-    }, [saved]);
+    const visited = visits.useValue(({ items }) => items);
+    return useCallback(
+        (mode, edition) => {
+            const [savedIds, visitedIds] = [saved, visited].map((items) => new Set(items.map(({ refId }) => refId)));
+            const newThisYear = mode === "awards" && edition && createNewWinnerTest(catalogue, edition);
+            return {
+                ...(newThisYear && { newThisYear }),
+                ...(visitedIds.size > 0 && { notVisited: ({ id }) => !visitedIds.has(id) }),
+                saved: ({ id }) => savedIds.has(id),
+            };
+        },
+        [catalogue, saved, visited],
+    );
 };

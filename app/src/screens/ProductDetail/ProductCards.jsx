@@ -6,6 +6,7 @@ import IconRow from "../../components/atoms/IconRow/IconRow";
 import ProductImage from "../../components/organisms/ProductImage/ProductImage";
 import { useProductFacts } from "../../components/organisms/ProductRow/useProductFacts";
 import SaveButton from "../../components/organisms/SaveButton/SaveButton";
+import VideoLinks from "../../components/organisms/VideoLinks/VideoLinks";
 import SectionCard from "../../components/molecules/SectionCard/SectionCard";
 import { openVideo } from "../../actions/links";
 import { styles } from "./styles";
@@ -16,7 +17,7 @@ import { styles } from "./styles";
  */
 const ProductCards = ({ product }) => {
     const { t } = useTranslation("products");
-    const { chain, price, month, channel } = useProductFacts(product);
+    const { chain, price, month } = useProductFacts(product);
     return (
         <View style={styles.cards}>
             <SectionCard>
@@ -44,9 +45,7 @@ const ProductCards = ({ product }) => {
                 <AppText testID="product-quote" variant="subtitle" weight="regular" selectable>
                     {product.quote}
                 </AppText>
-                <IconRow icon="play-circle-outline" variant="small">
-                    {channel}
-                </IconRow>
+                <VideoLinks record={product} />
             </SectionCard>
         </View>
     );

@@ -3,14 +3,13 @@ import { View } from "react-native";
 import AppText from "../../components/atoms/AppText/AppText";
 import SectionCard from "../../components/molecules/SectionCard/SectionCard";
 import { useCatalogue } from "../../data/useCatalogue";
+import { nameEdition } from "../../domain/catalogue/awards";
 import { guideOf } from "../../domain/catalogue/guide";
 import { categoryOf } from "../../domain/catalogue/sources";
 import { categoryName } from "../../i18n/filterText";
 
-const withYear = ({ year, title }) => (title.includes(year) ? title : `${year} ${title}`);
-
 /**
- * The edition behind each badge.
+ * Every award that a restaurant has won, newest first.
  * @param {object} props
  * @param {string} props.restaurantId
  */
@@ -22,7 +21,7 @@ const AwardsCard = ({ restaurantId }) => {
         <SectionCard icon="trophy" title={t("awards")}>
             {awards.map((award) => (
                 <View key={award.id} accessible>
-                    <AppText weight="bold">{withYear(award.edition)}</AppText>
+                    <AppText weight="bold">{nameEdition(award.edition)}</AppText>
                     <AppText variant="small" color="muted">
                         {[categoryName(t, categoryOf(award)), award.dish].filter(Boolean).join(" · ")}
                     </AppText>

@@ -6,6 +6,7 @@ import AppText from "../../components/atoms/AppText/AppText";
 import Icon from "../../components/atoms/Icon/Icon";
 import Touchable from "../../components/atoms/Touchable/Touchable";
 import SectionCard from "../../components/molecules/SectionCard/SectionCard";
+import VideoLinks from "../../components/organisms/VideoLinks/VideoLinks";
 import { useCatalogue } from "../../data/useCatalogue";
 import { guideOf } from "../../domain/catalogue/guide";
 import { useStyles } from "./styles";
@@ -18,33 +19,37 @@ import { useStyles } from "./styles";
 const RecommendationsCard = ({ restaurantId }) => {
     const styles = useStyles();
     const { t } = useTranslation("restaurant");
-    const guide = guideOf(useCatalogue().catalogue);
-    const recommendations = guide.recommendationsOf(restaurantId);
+    const recommendations = guideOf(useCatalogue().catalogue).recommendationsOf(restaurantId);
     if (recommendations.length === 0) return null;
     return (
         <SectionCard icon="play-circle" title={t("recommendedBy")}>
             {recommendations.map((recommendation) => {
-                const { id, channelId, dish, videoTitle, videoDate, startSeconds } = recommendation;
+                const { id, dish, videoTitle, videoDate, startSeconds } = recommendation;
                 return (
-                    <Touchable key={id} style={styles.entry} onPress={() => openRecommendation(recommendation)}>
-                        <View style={styles.lines}>
-                            {Boolean(dish) && <AppText weight="bold">{dish}</AppText>}
-                            <AppText variant="small" numberOfLines={3}>
-                                {videoTitle}
-                            </AppText>
-                            <AppText variant="caption" color="muted">
-                                {[guide.channelById(channelId)?.name, videoDate].filter(Boolean).join(" · ")}
-                            </AppText>
-                        </View>
-                        <View style={styles.play}>
-                            <Icon name="play" color="action" />
-                            {startSeconds > 0 && (
-                                <AppText weight="bold" color="action">
-                                    {formatVideoTime(startSeconds)}
+                    <View key={id}>
+                        <Touchable style={styles.entry} onPress={() => openRecommendation(recommendation)}>
+                            <View style={styles.lines}>
+                                {Boolean(dish) && <AppText weight="bold">{dish}</AppText>}
+                                <AppText variant="small" numberOfLines={3}>
+                                    {videoTitle}
                                 </AppText>
-                            )}
-                        </View>
-                    </Touchable>
+                                {Boolean(videoDate) && (
+                                    <AppText variant="caption" color="muted">
+                                        {videoDate}
+                                    </AppText>
+                                )}
+                            </View>
+                            <View style={styles.play}>
+                                <Icon name="play" color="action" />
+                                {startSeconds > 0 && (
+                                    <AppText weight="bold" color="action">
+                                        {formatVideoTime(startSeconds)}
+                                    </AppText>
+                                )}
+                            </View>
+                        </Touchable>
+                        <VideoLinks record={recommendation} />
+                    </View>
                 );
             })}
         </SectionCard>

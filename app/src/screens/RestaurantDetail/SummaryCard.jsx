@@ -16,6 +16,7 @@ import { priceBand, priceSigns } from "../../i18n/filterText";
 import { todayText } from "../../i18n/statusText";
 import ChosenTimeBanner from "../../map/chosenTime/ChosenTimeBanner";
 import { useChosenAt } from "../../map/chosenTime/useChosenAt";
+import BeenThereButton from "./BeenThereButton";
 import HoursWarnings from "./HoursWarnings";
 import { useStyles } from "./styles";
 
@@ -65,7 +66,9 @@ const SummaryCard = ({ restaurant }) => {
             )}
             {status && <HoursWarnings status={status} now={now} at={at} />}
             <View style={styles.actions}>
-                <RestaurantActions restaurant={restaurant} />
+                <RestaurantActions restaurant={restaurant}>
+                    <BeenThereButton restaurant={restaurant} />
+                </RestaurantActions>
             </View>
         </SectionCard>
     );

@@ -8,6 +8,7 @@ import Screen from "../../components/molecules/Screen/Screen";
 import { useStatuses } from "../../data/useStatuses";
 import ChosenTimeBanner from "../../map/chosenTime/ChosenTimeBanner";
 import { useChosenAt } from "../../map/chosenTime/useChosenAt";
+import SavedActions from "./SavedActions";
 import SavedRow from "./SavedRow";
 import { useRemoveWithUndo } from "./useRemoveWithUndo";
 import { useSavedEntries } from "./useSavedEntries";
@@ -47,6 +48,7 @@ const Saved = ({ navigation }) => {
                 <CardList
                     data={entries}
                     keyExtractor={keyOf}
+                    ListHeaderComponent={<SavedActions entries={entries} />}
                     onViewableItemsChanged={onViewable}
                     renderCard={(entry) => (
                         <SavedRow

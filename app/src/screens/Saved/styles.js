@@ -12,6 +12,8 @@ export const useStyles = makeStyles(({ colors, shadows }) => ({
         backgroundColor: colors.dangerTint,
     },
     fill: { flexGrow: 1 },
+    actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, padding: spacing.xxs },
+    action: { flexGrow: 1, minWidth: "40%", maxWidth: "100%" },
     tags: { flexDirection: "row" },
     remove: { marginRight: spacing.xxs },
 }));

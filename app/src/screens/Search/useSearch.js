@@ -1,36 +1,66 @@
-import { useMemo, useState } from "react";
+import { findLink, videoKey } from "@foodmap/core/videoLinks";
+import { useEffect, useMemo, useState } from "react";
+import { create } from "zustand";
 import { useCatalogue } from "../../data/useCatalogue";
+import { useLandmarks } from "../../data/useLandmarks";
 import { useLocationStore } from "../../data/useLocation";
-import { search } from "../../domain/search/search";
+import { useSearchFunction } from "../../data/useSearchFunction";
+import { NO_RESULTS } from "../../domain/search/search";
 import { useDebounced } from "../../hooks/useDebounced";
-import { everyMap } from "../../map/screen/useShowOnMap";
 
-const PAUSE_MS = 150;
+const PAUSE_MS = 120;
+const INDEX_AFTER_MS = 400;
 const TRAILING_ZHUYIN = /[\u3105-\u312fˊˇˋ˙]+$/;
 
-const searchEveryMap = (catalogue, mode, query, position) => {
-    const sources = new Set(everyMap(catalogue, mode).map(({ source }) => source));
-    return [...new Set([...sources].flatMap((source) => search(source, query, { position })))];
-};
+/** The last words searched for, until the app closes. */
+const useLastQuery = create(() => ({ text: "" }));
+
+const isEmpty = (results) => Object.keys(NO_RESULTS).every((kind) => results[kind].length === 0);
 
 /**
- * Searches both maps once the typing pauses, with the given mode's results first.
- * Only the query waits: the box keeps its own text, so that an input method is never interrupted.
- * @param {import("../../map/screen/mapState").Mode} mode
+ * Searches once the typing pauses. Only the query waits: the box keeps its own text, so that an input method is never
+ * interrupted. `results` is null when nothing was found, and `videoId` is set when the text has a link.
  */
-export const useSearch = (mode) => {
-    const { catalogue } = useCatalogue();
+export const useSearch = () => {
+    const { catalogue } = useCatalogue({ withProducts: true });
+    const search = useSearchFunction();
+    const landmarks = useLandmarks({ isUrgent: true });
     const position = useLocationStore((location) => location.position) ?? undefined;
-    const [typed, onChangeText] = useState("");
+    const [firstText] = useState(useLastQuery.getState().text);
+    const [typed, setTyped] = useState(firstText);
     const settled = useDebounced(typed.trim(), PAUSE_MS);
     const wanted = typed === "" ? "" : settled;
+    const link = findLink(wanted);
 
-    const { query, found } = useMemo(() => {
-        const outcomeOf = (text) => ({ query: text, found: searchEveryMap(catalogue, mode, text, position) });
-        const whole = outcomeOf(wanted);
+    // The first query builds the index, so one is made while the diner is still typing.
+    useEffect(() => {
+        const timer = setTimeout(() => search?.(catalogue, "0", { landmarks }), INDEX_AFTER_MS);
+        return () => clearTimeout(timer);
+    }, [search, catalogue, landmarks]);
+
+    const { query, results } = useMemo(() => {
+        if (link || !search) return { query: wanted, results: null };
+        const run = (text) => {
+            const found = search(catalogue, text, { landmarks, position });
+            return { query: text, results: isEmpty(found) ? null : found };
+        };
+        const whole = run(wanted);
         // A few names do end in Zhuyin, but mostly it is a character that has not been chosen yet.
-        return whole.found.length > 0 ? whole : outcomeOf(whole.query.replace(TRAILING_ZHUYIN, ""));
-    }, [catalogue, mode, wanted, position]);
+        return whole.results || !TRAILING_ZHUYIN.test(wanted) ? whole : run(wanted.replace(TRAILING_ZHUYIN, ""));
+    }, [search, catalogue, landmarks, position, wanted, link]);
 
-    return { hasText: typed !== "", query, found, onChangeText };
+    const onChangeText = (text) => {
+        setTyped(text);
+        useLastQuery.setState({ text: findLink(text) ? "" : text });
+    };
+
+    return {
+        firstText,
+        hasText: typed !== "",
+        isReady: Boolean(search),
+        query,
+        results,
+        videoId: link && videoKey(link),
+        onChangeText,
+    };
 };

@@ -17,6 +17,7 @@ import { usePreferences } from "../../data/usePreferences";
 import { useGoBack } from "../../hooks/useGoBack";
 import Credits from "./Credits";
 import LocationRow from "./LocationRow";
+import SavesCard from "./SavesCard";
 import { styles } from "./styles";
 
 const LANGUAGES = [null, "zh", "en"];
@@ -69,6 +70,7 @@ const Settings = ({ navigation }) => {
                         ))}
                     </View>
                 </SectionCard>
+                <SavesCard />
                 <SectionCard isFlush icon="albums" title={t("catalogue.title")}>
                     <SettingsRow icon="sync-outline" title={t("catalogue.copy")} help={t("catalogue.help")}>
                         <Button variant="quiet" title={t("catalogue.refresh")} isBusy={isRefreshing} onPress={update} />

@@ -2,6 +2,7 @@ import { COUNTIES_BY_REGION } from "@foodmap/core/enums";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { followedChannels } from "../../../data/savedItems";
 import { valuesOf } from "../../../domain/filters/filters";
 import { useFilterLabel } from "../../../hooks/useFilterLabel";
 import AppText from "../../atoms/AppText/AppText";
@@ -18,7 +19,7 @@ const byYear = (months) =>
     }));
 
 /**
- * A group's values as chips: counties by region, months by year, and a long list cut short until it is asked for.
+ * A group's values as chips: counties by region, months by year, followed channels first, and a long list cut short until it is asked for.
  * @param {object} props
  * @param {import("../../../domain/catalogue/sources").Source} props.source
  * @param {string} props.group
@@ -34,7 +35,9 @@ const ChipChoices = ({ source, group, chosen, counts, onToggle }) => {
     // These stay on show when they are unticked, so that no chip moves under the finger.
     const [chosenAtFirst] = useState(chosen);
 
-    const all = [...new Set([...valuesOf(source, group), ...chosenAtFirst])];
+    const followedIds = followedChannels.useValue().items.map(({ refId }) => refId);
+    const offered = valuesOf(source, group);
+    const all = [...new Set([...offered.filter((value) => followedIds.includes(value)), ...offered, ...chosenAtFirst])];
     const isCut = !isExpanded && all.length > SHOWN_AT_FIRST + 1;
     const shown = isCut ? all.filter((value, index) => index < SHOWN_AT_FIRST || chosenAtFirst.includes(value)) : all;
 

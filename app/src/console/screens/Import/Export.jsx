@@ -5,13 +5,13 @@ import AppText from "../../../components/atoms/AppText/AppText";
 import Button from "../../../components/atoms/Button/Button";
 import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
 import ErrorBanner from "../../components/ErrorBanner";
-import { saveCsv } from "../../files";
+import { saveFile } from "../../../platform/files";
 import { download } from "../../requests";
 import { useConnection } from "../../../data/useConnection";
 import { TRANSFER_KINDS } from "./options";
 import { styles } from "./styles";
 
-const exportKind = async (kind) => saveCsv(`${kind}.csv`, await download(`/curator/export/${kind}`));
+const exportKind = async (kind) => saveFile(`${kind}.csv`, await download(`/curator/export/${kind}`), "text/csv");
 
 /** Saves a kind of record as a CSV file. */
 const Export = () => {

@@ -7,7 +7,7 @@ import Tag from "../../../components/atoms/Tag/Tag";
 import Banner from "../../../components/molecules/Banner/Banner";
 import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
 import ErrorBanner from "../../components/ErrorBanner";
-import { saveCsv } from "../../files";
+import { saveFile } from "../../../platform/files";
 import { importerText } from "../../wording";
 import { styles } from "./styles";
 
@@ -50,7 +50,7 @@ const Summary = ({ fileName, summary }) => {
     const { t } = useTranslation("console");
     const { created, updated, unchanged, refused, warnings, coverage, ignoredColumns, dryRun } = summary;
     const counts = { created, updated, unchanged, refused: refused.length };
-    const saving = useMutation({ mutationFn: () => saveCsv("refused.csv", summary.refusedCsv) });
+    const saving = useMutation({ mutationFn: () => saveFile("refused.csv", summary.refusedCsv, "text/csv") });
     const line = (text) => <AppText variant="small">{text}</AppText>;
     const caution = (key) =>
         summary[key] > 0 && <Banner isInset tone="warning" message={t(`transfer.${key}`, { total: summary[key] })} />;

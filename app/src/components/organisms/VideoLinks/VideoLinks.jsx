@@ -1,0 +1,40 @@
+import { videoKey } from "@foodmap/core/videoLinks";
+import { useNavigation } from "@react-navigation/native";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useCatalogue } from "../../../data/useCatalogue";
+import { guideOf } from "../../../domain/catalogue/guide";
+import { countStops } from "../../../domain/catalogue/videos";
+import TextLink from "../../atoms/TextLink/TextLink";
+import { styles } from "./styles";
+
+/**
+ * Links to the pages of a record's channel and video.
+ * @param {{ record: object }} props A recommendation or a product
+ */
+const VideoLinks = ({ record }) => {
+    const { t } = useTranslation("discover");
+    const navigation = useNavigation();
+    const { catalogue } = useCatalogue();
+    const channel = guideOf(catalogue).channelById(record.channelId);
+    const count = useMemo(() => countStops(catalogue, record), [catalogue, record]);
+    return (
+        <View style={styles.links}>
+            {channel && (
+                <TextLink
+                    icon="person-circle-outline"
+                    title={channel.name}
+                    onPress={() => navigation.navigate("Channel", { id: channel.id })}
+                />
+            )}
+            <TextLink
+                icon="list"
+                title={count > 1 ? t("video.pageWith", { count }) : t("video.page")}
+                onPress={() => navigation.navigate("Video", { id: videoKey(record.videoUrl) })}
+            />
+        </View>
+    );
+};
+
+export default VideoLinks;

@@ -1,0 +1,38 @@
+import { Children } from "react";
+import { View } from "react-native";
+import AppText from "../../components/atoms/AppText/AppText";
+import SectionCard from "../../components/molecules/SectionCard/SectionCard";
+import { styles } from "./styles";
+
+/**
+ * The first card of a `MapPage`.
+ * @param {object} props
+ * @param {string} props.title
+ * @param {(string | false | null)[]} props.facts
+ * @param {React.ReactNode} [props.link] Before the facts
+ * @param {React.ReactNode} props.children Its buttons
+ */
+const PageSummary = ({ title, facts, link, children }) => (
+    <SectionCard>
+        <View>
+            <AppText role="heading" selectable variant="title">
+                {title}
+            </AppText>
+            <View style={styles.facts}>
+                {link}
+                <AppText variant="small" color="muted" style={styles.shrink}>
+                    {facts.filter(Boolean).join(" · ")}
+                </AppText>
+            </View>
+        </View>
+        <View style={styles.actions}>
+            {Children.toArray(children).map((button) => (
+                <View key={button.key} style={styles.action}>
+                    {button}
+                </View>
+            ))}
+        </View>
+    </SectionCard>
+);
+
+export default PageSummary;

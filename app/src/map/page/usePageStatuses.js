@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+import { useNow } from "../../data/clock";
+import { useStatuses } from "../../data/useStatuses";
+import { statusPhrase } from "../../domain/status/statusPhrase";
+import { useChosenAt } from "../chosenTime/useChosenAt";
+
+/**
+ * The statuses of a page's restaurants. `getRowProps(restaurant)` gives a `RestaurantRow` its own, and `facts` says
+ * how many places there are and how many are open.
+ * @param {object[]} restaurants
+ */
+export const usePageStatuses = (restaurants) => {
+    const { t } = useTranslation("discover");
+    const now = useNow();
+    const at = useChosenAt();
+    const statusOf = useStatuses(restaurants.map(({ placeId }) => placeId));
+    const open = restaurants.filter(({ placeId }) => statusPhrase(statusOf(placeId), now, at).state === "open").length;
+    return {
+        facts: [
+            restaurants.length > 0 && t("places", { count: restaurants.length }),
+            open > 0 && t("openCount", { count: open }),
+        ],
+        getRowProps: (restaurant) => {
+            const { placeId } = restaurant;
+            return { restaurant, status: statusOf(placeId), isPending: statusOf.isPending(placeId), now, at };
+        },
+    };
+};
