@@ -5,6 +5,7 @@ import { idFieldOf } from "./kinds";
 
 export const LARGEST_PAGE = 1000;
 
+const DOUBLE_CLICK_MS = 500;
 const BATCH_TIMEOUT_MS = 60_000;
 const TRANSFER_TIMEOUT_MS = 10 * 60_000;
 
@@ -59,8 +60,15 @@ export const publishRecords = (kind, ids, published) => postInBatches(`${pathOf(
 /** Moves any number of award entries or unplaced winners to the bin. */
 export const deleteRecords = (kind, ids) => postInBatches(`${pathOf(kind)}/delete`, ids);
 
-/** The reply to a POST that may change many records. */
-export const act = async (path, body) => (await api.post(path, body, { timeout: BATCH_TIMEOUT_MS })).data;
+/**
+ * The reply to a POST that acts on a row of a queue. It comes no sooner than a double click ends, since the next row
+ * then moves under the pointer.
+ */
+export const act = async (path, body) => {
+    const doubleClick = new Promise((resolve) => setTimeout(resolve, DOUBLE_CLICK_MS));
+    const [{ data }] = await Promise.all([api.post(path, body, { timeout: BATCH_TIMEOUT_MS }), doubleClick]);
+    return data;
+};
 
 /** The status that an hours text gives at an instant, in Unix milliseconds. */
 export const previewHours = async (text, ms) =>

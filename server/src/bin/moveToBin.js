@@ -2,6 +2,7 @@ import { readStatements } from "../facts/statements.js";
 import { KINDS } from "../records/kinds.js";
 import { findRecords } from "../records/read.js";
 import { CHILDREN, removeRecords } from "../records/remove.js";
+import { findPlacedWinners } from "../winners/placed.js";
 import { addItem } from "./store.js";
 
 const findTitles = async (db, kind, records) => {
@@ -28,6 +29,14 @@ export const moveToBin = async (writing, kind, records, others = {}) => {
     const contents = { ...others, records: { ...others.records, [kind]: records } };
     for (const child of CHILDREN[kind] ?? []) {
         contents.records[child.kind] = await findRecords(db, child.kind, ids, child.field);
+    }
+    if (kind === "awardEntries") {
+        contents.records.unplacedWinners = await findPlacedWinners(db, records);
+        await removeRecords(
+            writing,
+            "unplacedWinners",
+            contents.records.unplacedWinners.map(({ id }) => id),
+        );
     }
     if (kind === "places") contents.statements = (await readStatements(db, ids)).of(ids[0]);
     await addItem(writing, { kind, titles: await findTitles(db, kind, records), contents });

@@ -1,4 +1,5 @@
 import { moveToBin } from "../bin/moveToBin.js";
+import { followEntry } from "../winners/placed.js";
 import { createRecord, existingRecord, publishRecords, updateRecord } from "./edits.js";
 import { KINDS, pickFields } from "./kinds.js";
 import { findRecords } from "./read.js";
@@ -39,6 +40,7 @@ export const replace = async (writing, kind, id, input) => {
     await checkNameIsFree(writing.db, kind, { ...whole, id });
     const saved = await updateRecord(writing, kind, id, whole);
     if (kind === "editions" && saved.published) await publishWinnersOfDrafts(writing, [stored]);
+    if (kind === "awardEntries") await followEntry(writing, stored, saved);
     return saved;
 };
 

@@ -16,6 +16,7 @@ const CANDIDATE = z.object({
     lat,
     lng,
     county: county.nullable(),
+    district: z.object({ en: z.string(), zh: z.string() }).nullable(),
     likeness: z.number(),
 });
 

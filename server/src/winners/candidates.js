@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { foldText } from "../../../core/src/text.js";
+import { allDistricts, liesIn } from "../addresses/districts.js";
 import { countyOf } from "../places/county.js";
 import { nameLikeness } from "../places/names.js";
 import { holdsWord } from "../records/search.js";
@@ -50,8 +51,14 @@ const readPlaces = async (db, { name, county }) => {
         .filter((place) => county === null || place.county === county);
 };
 
+// Namesakes from a map's data have no address to tell them apart by.
+const findDistrict = (spot) => {
+    const district = allDistricts().find((each) => each.county === spot.county && liesIn(each, spot));
+    return district ? { en: district.nameEn, zh: district.name } : null;
+};
+
 /**
- * The restaurants, and the places that have none, in a winner's county and with a name like its own. The likest is first.
+ * The restaurants, and the places that have none, in a winner's county and with a name like its own. The closest name is first.
  * @param {import("kysely").Kysely} db
  * @param {{ name: string, county: string | null }} winner
  */
@@ -66,5 +73,6 @@ export const findCandidates = async (db, winner) => {
         }))
         .filter(({ likeness }) => likeness >= MIN_LIKENESS)
         .sort((a, b) => b.likeness - a.likeness)
-        .slice(0, MAX_CANDIDATES);
+        .slice(0, MAX_CANDIDATES)
+        .map((candidate) => ({ ...candidate, district: findDistrict(candidate) }));
 };

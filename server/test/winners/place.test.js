@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import test from "node:test";
+import { countsOf, testImporter } from "../import/support/importer.js";
 import { testServer } from "../support/server.js";
 
 const TAINAN = { address: "臺南市中西區測試路8號", lat: 22.995, lng: 120.2 };
@@ -56,6 +57,7 @@ test("candidates have a like name in the winner's county, and picking one makes 
             ["阿甲土產牛肉湯", null],
         ],
     );
+    assert.equal(items[0].district.zh, "中西區");
     assert.equal((await place({ placeId })).body.restaurantId, restaurant.id);
     assert.equal((await sync()).restaurants.length, 1);
 });
@@ -71,4 +73,23 @@ test("a winner of a draft edition is placed unseen, and appears with its edition
     await update("editions", { id: winner.editionId }, { published: true });
     const { restaurants, unplacedWinners } = await sync(before);
     assert.deepEqual([restaurants.map(({ priceLevel }) => priceLevel), unplacedWinners], [[2], []]);
+});
+
+test("importing the list again keeps a placing and its correction, and forgets one that was deleted", async (t) => {
+    const { run, curator, create, update, urlOf, sync } = await testImporter(t);
+    const importList = async () =>
+        countsOf(await run("awards", [{ name: "阿甲牛肉湯", county: "台南市" }], { year: 2026, publish: true }));
+    await importList();
+    const [winner] = (await sync()).unplacedWinners;
+    const [wrong, right] = [await create("restaurants"), await create("restaurants")];
+    const { body: entry } = await curator.post(`${urlOf("unplacedWinners", winner)}/place`, { restaurantId: wrong.id });
+    assert.deepEqual(await importList(), { unchanged: 1 });
+
+    await update("awardEntries", entry, { restaurantId: right.id });
+    assert.deepEqual(await importList(), { unchanged: 1 });
+
+    await curator.delete(urlOf("awardEntries", entry));
+    await importList();
+    const { awardEntries, unplacedWinners } = await sync();
+    assert.deepEqual([awardEntries.length, unplacedWinners.length], [0, 1]);
 });

@@ -92,6 +92,22 @@ test("a draft survives a 401 and a restart, and its token stays out of plain sto
     await waitFor(() => expect(sent("GET /catalogue").length).toBeGreaterThan(1));
 });
 
+test("a draft that 1.0.0 left keeps the fields that were added since", async () => {
+    const updatedAt = "2027-01-01T00:00:00.000Z";
+    const base = { year: "2026", title: "Awards", published: true, isLatest: true };
+    const draft = { kind: "editions", id: "e1", values: { ...base, title: "Renamed" }, base, updatedAt, clashes: {} };
+    const { press, screen, sent } = await openConsole("editions/e1", {
+        disk: { consoleDrafts: JSON.stringify({ drafts: [{ ...draft, curator: "editor" }] }) },
+        routes: {
+            "GET /curator/editions/e1": () => ({ ...base, year: 2026, guide: "Bowls", updatedAt }),
+            "PUT /curator/editions/e1": echo,
+        },
+    });
+    await press("Save");
+    await screen.findByText("Edition saved");
+    expect(sent("PUT /curator/editions/e1")[0].body).toMatchObject({ title: "Renamed", guide: "Bowls" });
+});
+
 test("leaving a changed form asks first", async () => {
     const { press, type, screen } = await openConsole("channels");
     await press("New");

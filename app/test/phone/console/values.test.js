@@ -1,5 +1,6 @@
 import { RECORD_SCHEMAS } from "@foodmap/core/records";
 import { KINDS } from "../../../src/console/kinds";
+import { draftOfRecord, rebaseDraft, withAttempt } from "../../../src/console/saveDraft";
 import { blankValues, checkValues, mergeEdits } from "../../../src/console/values";
 import texts from "../../../src/i18n/en/console";
 
@@ -26,6 +27,28 @@ test("a short map link is refused with the way to its coordinates", () => {
 
 test.each(["1.5", "12,34", "-3", "free"])("a price of %j is refused, not read as some other number", (priceTwd) => {
     expect(check("products", { priceTwd }).problems.priceTwd.message).toMatch(/whole number/);
+});
+
+test.each([
+    ["4:12", 252],
+    ["１：０２：０３", 3723],
+    ["90", 90],
+    ["", null],
+    ["4:99", undefined],
+])("a start time of %j is %j", (startSeconds, expected) => {
+    const id = "00000000-0000-4000-8000-000000000000";
+    const video = { restaurantId: id, channelId: id, videoTitle: "Video", videoUrl: "https://video.example/1" };
+    expect(check("recommendations", { ...video, startSeconds }).value?.startSeconds).toBe(expected);
+});
+
+test("what the curator's own unanswered save stored is no clash, and another's change still is", () => {
+    const stored = { name: "Old", videoPlatformUrl: null, updatedAt: "2027-01-01T00:00:00.000Z" };
+    const opened = draftOfRecord("channels", "id", stored);
+    const draft = withAttempt({ ...opened, values: { ...opened.values, name: " First try " } });
+    const rebase = (mine, name) => rebaseDraft(draft, { ...opened.values, name: mine }, { ...stored, name });
+    expect(rebase("Second try", "First try").clashes).toEqual({});
+    expect(rebase("Old", "First try").values.name).toBe("Old");
+    expect(rebase("Second try", "Theirs").clashes).toEqual({ name: "Theirs" });
 });
 
 test("a field that is hidden is not sent", () => {

@@ -8,14 +8,12 @@ import Tag from "../../../components/atoms/Tag/Tag";
 import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
 import RecordSummary from "../../components/RecordSummary";
 import { useStyles } from "../../components/styles";
+import { lookUpUrl } from "../../lookUpUrl";
 import { useOpenForm } from "../../useOpenForm";
 
 const REASON_TONES = { reported: "danger", conflict: "warning", unknown: "unknown", old: "info" };
 
 const toDate = (instant) => isoDateOf(dayOf(Date.parse(instant)));
-
-const lookUpUrl = ({ name, address }) =>
-    `https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(`${name} ${address}`.trim())}`;
 
 const describeValue = (t, value) => {
     if (value?.state) return t(`closure.${value.state}`);

@@ -18,18 +18,21 @@ import { recordPathOf } from "../../requests";
  */
 const Candidates = ({ winnerId, disabled, onPick }) => {
     const styles = useStyles();
-    const { t } = useTranslation("console");
+    const { t, i18n } = useTranslation("console");
     const { data, error, refetch } = useReply(`${recordPathOf("unplacedWinners", winnerId)}/candidates`);
+
+    const describeArea = (county, district) =>
+        [county && t(`common:county.${county}`), district?.[i18n.language]].filter(Boolean).join(" ");
 
     if (!data) return error ? <ErrorBanner error={error} onRetry={refetch} /> : <Spinner />;
     if (data.items.length === 0) return <AppText color="muted">{t("placeWinner.noCandidates")}</AppText>;
     return (
         <SectionCard isFlush icon="location-outline" title={t("placeWinner.candidates")}>
-            {data.items.map(({ restaurantId, placeId, name, address, county }) => (
+            {data.items.map(({ restaurantId, placeId, name, address, county, district }) => (
                 <RecordLine
                     key={restaurantId ?? placeId}
                     kind="places"
-                    record={{ name, address: address || (county && t(`common:county.${county}`)) }}
+                    record={{ name, address: address || describeArea(county, district) }}
                 >
                     <Button
                         variant="quiet"

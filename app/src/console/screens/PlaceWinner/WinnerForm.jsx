@@ -2,6 +2,7 @@ import { PRICE_LEVELS } from "@foodmap/core/enums";
 import { problem } from "@foodmap/core/problems";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { openWebPage } from "../../../actions/links";
 import Button from "../../../components/atoms/Button/Button";
 import Input from "../../../components/atoms/Input/Input";
 import FormField from "../../../components/molecules/FormField/FormField";
@@ -13,6 +14,7 @@ import ErrorBanner from "../../components/ErrorBanner";
 import PinPicker from "../../components/PinPicker/PinPicker";
 import RecordLine from "../../components/RecordLine";
 import { useStyles } from "../../components/styles";
+import { lookUpUrl } from "../../lookUpUrl";
 import { useWrite } from "../../queries";
 import { act, recordPathOf } from "../../requests";
 import { useOpenForm } from "../../useOpenForm";
@@ -50,6 +52,8 @@ const WinnerForm = ({ winner, startPrice, onPriceChosen, onPlaced }) => {
     const isUnreadable = coordinates.trim() !== "" && !point;
     const disabled = !isOnline || placing.isPending;
     const placeAtAddress = () => !disabled && !isUnreadable && placing.mutate({ address, ...point });
+    const county = winner.county ? t(`common:county.${winner.county}`) : "";
+    const lookUp = () => openWebPage(lookUpUrl({ name: winner.name, address: winner.address || county }));
     const choosePrice = (level) => {
         setPriceLevel(level);
         onPriceChosen(level);
@@ -82,6 +86,7 @@ const WinnerForm = ({ winner, startPrice, onPriceChosen, onPlaced }) => {
                 />
             </FormField>
             <Candidates winnerId={winner.id} disabled={disabled} onPick={placing.mutate} />
+            <Button variant="quiet" icon="open-outline" title={t("hoursQueue:lookUp")} onPress={lookUp} />
             <FormField
                 label={labels.address}
                 help={t("placeWinner.addressHint")}
