@@ -4,49 +4,9 @@ import { UNNAMED_SOURCE } from "../../facts/statements.js";
 import { KINDS, pickFields } from "../../records/kinds.js";
 import { findRecords } from "../../records/read.js";
 import { saveRecords } from "../../records/save.js";
-import { countImportEvents, describeCreated, recordImport } from "../history.js";
+import { describeCreated, recordImport } from "../history.js";
 import { isCorrected } from "./draft.js";
 import { readSource } from "./rowFacts.js";
-
-const listCreated = ({ records, createdIds }, kind) => [...createdIds[kind]].map((id) => records[kind].get(id));
-
-const selectChanged = (db, table, column, { stamp }) =>
-    db.selectFrom(table).select(`${column} as id`).where("updatedAt", ">", stamp).execute();
-
-const hasLostPlace = async (db, { directory }) => {
-    const placeIds = directory.added
-        .map(({ placeId }) => placeId)
-        .filter((placeId) => directory.placeRows.has(placeId));
-    for await (const batch of inBatches([...new Set(placeIds)])) {
-        const found = await db.selectFrom("places").select("placeId").where("placeId", "in", batch).execute();
-        if (found.length < batch.length) return true;
-    }
-    return false;
-};
-
-/**
- * Whether a write since the plan was made calls for a new plan. Most do not: places are resolved again as they are
- * saved, and a record's changes are applied to it as it then is.
- * @param {import("kysely").Kysely} db
- * @param {import("./plan.js").Plan} plan
- */
-export const isOutdated = async (db, plan) => {
-    const { version, draft } = plan;
-    const { stamp, epoch } = await db.selectFrom("syncClock").select(["stamp", "epoch"]).executeTakeFirstOrThrow();
-    if (stamp === version.stamp && epoch === version.epoch) return false;
-    if (epoch !== version.epoch || (await countImportEvents(db)) !== version.importEvents) return true;
-
-    const newlyUsedPlaces = new Set(listCreated(draft, "restaurants").map(({ placeId }) => placeId));
-    for (const table of ["places", "restaurants"]) {
-        if ((await selectChanged(db, table, "placeId", version)).some(({ id }) => newlyUsedPlaces.has(id))) return true;
-    }
-    // A curator may have made the very record that the plan makes.
-    for (const kind of Object.keys(draft.records).filter((each) => each !== "restaurants")) {
-        if (draft.createdIds[kind].size === 0) continue;
-        if ((await selectChanged(db, kind, "id", version)).some(({ id }) => !draft.records[kind].has(id))) return true;
-    }
-    return hasLostPlace(db, plan);
-};
 
 const adoptUnnamed = async (writing, plan) => {
     for await (const placeIds of inBatches(plan.directory.adoptedIds)) {
