@@ -8,8 +8,8 @@ import { write } from "../records/write.js";
 // A county's streets belong to a load. A new load is written beside the current one in short transactions, and takes
 // its place in one more, so lookups see all of the old doors or all of the new.
 
-// SQLite's other writers poll for the lock, and would never find it free between back-to-back transactions.
-const PAUSE_MS = 10;
+// SQLite's other writers poll for the lock every 25 ms, so it is left free for longer than that between transactions.
+const PAUSE_MS = 30;
 
 const writeAndPause = async (context, work) => {
     const result = await write(context, ({ db }) => work(db));
