@@ -55,7 +55,7 @@ const warnOfStrayPin = (item, restaurant) => {
 const createRestaurant = (plan, item, { place, restaurants }) => {
     const { options, kind } = plan;
     const row = item.values;
-    const priceLevel = row.priceLevel ?? options.price;
+    const priceLevel = row.priceLevel ?? row.priceIfNew ?? options.price;
     if (!priceLevel) throw refusal("priceMissing");
     const { name, address, lat, lng, phone, county, otherNames, correctedFields } =
         plan.isExport && row.restaurantId ? takeFromExport(item, place) : takeFromPlace(item, place ?? restaurants[0]);
