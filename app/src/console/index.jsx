@@ -13,6 +13,7 @@ import ConsoleNeedsHours from "./screens/NeedsHours";
 import ConsoleMerge from "./screens/Merge";
 import ConsolePlaceWinner from "./screens/PlaceWinner";
 import ConsoleProviderLinks from "./screens/ProviderLinks";
+import ConsoleVideoPaste from "./screens/VideoPaste";
 import Gate from "./Gate";
 
 addConsoleTexts();
@@ -47,6 +48,7 @@ const Console = () => {
             <Stack.Screen name="ConsoleMerge" component={ConsoleMerge} />
             <Stack.Screen name="ConsoleBin" component={ConsoleBin} />
             <Stack.Screen name="ConsolePlaceWinner" component={ConsolePlaceWinner} />
+            <Stack.Screen name="ConsoleVideoPaste" component={ConsoleVideoPaste} />
         </Stack.Navigator>
     );
 };

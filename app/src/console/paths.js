@@ -6,6 +6,7 @@ export const CONSOLE_LINKING = {
         ConsoleHome: "",
         ConsoleNeedsHours: "needs-hours",
         ConsoleProviderLinks: "places-service",
+        ConsoleVideoPaste: "video",
         ConsoleImport: "import",
         ConsoleImports: "imports",
         ConsoleMerge: "merge",

@@ -74,13 +74,13 @@ export const act = async (path, body) => {
 export const previewHours = async (text, ms) =>
     (await api.post("/curator/hours-preview", { text, at: new Date(ms).toISOString() })).data;
 
-/** Sends a file that `formPartOf` gave. */
-export const upload = async (path, part, params) => {
+/** Sends a file that `formPartOf` gave. `config` goes to axios. */
+export const upload = async (path, part, params, config) => {
     const body = new FormData();
     body.append("file", part);
     // Without the header, axios on a phone sends the form as URL-encoded.
     const headers = { "Content-Type": "multipart/form-data" };
-    return (await api.post(path, body, { params, headers, timeout: TRANSFER_TIMEOUT_MS })).data;
+    return (await api.post(path, body, { params, headers, timeout: TRANSFER_TIMEOUT_MS, ...config })).data;
 };
 
 /** The bytes of a file. Read as text, a CSV file would lose the BOM that Excel needs. */

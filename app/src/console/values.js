@@ -27,7 +27,8 @@ const readSeconds = (text) => {
     return time.split(":").reduce((seconds, part) => seconds * 60 + Number(part), 0);
 };
 
-const READERS = { whole: wholeNumberOf, date: dateOf, phone: narrow, videoTime: readSeconds };
+/** What typed text means, by the type of its field. */
+export const READERS = { whole: wholeNumberOf, date: dateOf, phone: narrow, videoTime: readSeconds };
 const WRITERS = { whole: String, videoTime: formatVideoTime };
 
 /**

@@ -3,6 +3,7 @@ import en from "../i18n/en/console";
 import enGeography from "../i18n/en/geography";
 import enHoursQueue from "../i18n/en/hoursQueue";
 import enSources from "../i18n/en/sources";
+import enVideoPaste from "../i18n/en/videoPaste";
 import i18n from "../i18n/i18n";
 import { priceBand, priceSigns } from "../i18n/filterText";
 import zh from "../i18n/zh/console";
@@ -10,6 +11,7 @@ import zhGeography from "../i18n/zh/geography";
 import zhHoursQueue from "../i18n/zh/hoursQueue";
 import zhProblems from "../i18n/zh/problems";
 import zhSources from "../i18n/zh/sources";
+import zhVideoPaste from "../i18n/zh/videoPaste";
 
 /** Adds the console's texts, which diners never download. */
 export const addConsoleTexts = () => {
@@ -20,12 +22,14 @@ export const addConsoleTexts = () => {
     i18n.addResourceBundle("zh", "hoursQueue", zhHoursQueue);
     i18n.addResourceBundle("en", "sources", enSources);
     i18n.addResourceBundle("zh", "sources", zhSources);
+    i18n.addResourceBundle("en", "videoPaste", enVideoPaste);
+    i18n.addResourceBundle("zh", "videoPaste", zhVideoPaste);
     i18n.addResourceBundle("en", "problems", PROBLEM_MESSAGES);
     i18n.addResourceBundle("zh", "problems", zhProblems);
 };
 
 /** One of the importer's sentences, without the command-line option that it may name. */
-export const importerText = (sentence) => sentence.replace(/ \(--[\w-]+\)/g, "");
+export const importerText = (sentence) => sentence.replace(/ \(--[^()]+\)/g, "");
 
 const paramText = (t, param) => {
     if (Array.isArray(param)) return param.map((each) => paramText(t, each)).join(t("console:listSeparator"));

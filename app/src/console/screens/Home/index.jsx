@@ -13,6 +13,12 @@ const ConsoleHome = ({ navigation }) => {
         <ConsolePage title={t("title")}>
             <DraftList />
             <SectionCard isFlush icon="albums-outline" title={t("home.catalogue")}>
+                <SettingsRow
+                    icon="clipboard-outline"
+                    title={t("videoPaste:title")}
+                    help={t("videoPaste:help")}
+                    onPress={() => navigation.navigate("ConsoleVideoPaste")}
+                />
                 {LISTED_KINDS.map((kind) => (
                     <SettingsRow
                         key={kind}

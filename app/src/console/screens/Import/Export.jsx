@@ -8,7 +8,7 @@ import ErrorBanner from "../../components/ErrorBanner";
 import { saveFile } from "../../../platform/files";
 import { download } from "../../requests";
 import { useConnection } from "../../../data/useConnection";
-import { TRANSFER_KINDS } from "./options";
+import { EXPORT_KINDS } from "./options";
 import { styles } from "./styles";
 
 const exportKind = async (kind) => saveFile(`${kind}.csv`, await download(`/curator/export/${kind}`), "text/csv");
@@ -24,7 +24,7 @@ const Export = () => {
                 {t("transfer.exportHelp")}
             </AppText>
             <View style={styles.buttons}>
-                {TRANSFER_KINDS.map((kind) => (
+                {EXPORT_KINDS.map((kind) => (
                     <Button
                         key={kind}
                         variant="quiet"

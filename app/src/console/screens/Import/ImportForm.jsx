@@ -9,14 +9,41 @@ import ErrorBanner from "../../components/ErrorBanner";
 import { useConnection } from "../../../data/useConnection";
 import { readFieldProblems } from "../../wording";
 import ImportOptions from "./ImportOptions";
-import { TRANSFER_KINDS } from "./options";
+import { IMPORT_KINDS } from "./options";
 import { styles } from "./styles";
+
+// Two refusals of a whole file ask what only the curator knows.
+const Question = ({ error, onAnswer }) => {
+    const { t } = useTranslation("console");
+    const { code, params } = readFieldProblems(error).file ?? {};
+    if (code === "categoriesWouldChange") {
+        return (
+            <Button
+                variant="quiet"
+                title={t("transfer.replaceCategories")}
+                onPress={() => onAnswer({ replaceCategories: true })}
+            />
+        );
+    }
+    if (code !== "noNameColumn") return null;
+    const label = t("transfer.nameColumn");
+    return (
+        <FormField label={label}>
+            <Choices
+                label={label}
+                options={[...new Set(params.headers)]}
+                titleOf={String}
+                onChange={(nameColumn) => onAnswer({ nameColumn })}
+            />
+        </FormField>
+    );
+};
 
 /**
  * The file to import, and how to read it.
  * @param {{ job: ReturnType<typeof import("./useImport").useImport> }} props
  */
-const ImportForm = ({ job: { options, setOption, file, picking, preview } }) => {
+const ImportForm = ({ job: { options, setOption, file, picking, preview, runPreview, answer } }) => {
     const { t } = useTranslation("console");
     const { isOnline } = useConnection();
     return (
@@ -25,7 +52,7 @@ const ImportForm = ({ job: { options, setOption, file, picking, preview } }) => 
                 <FormField label={t("transfer.kind")} help={t(`transfer.columnsOf.${options.kind}`)}>
                     <Choices
                         label={t("transfer.kind")}
-                        options={TRANSFER_KINDS}
+                        options={IMPORT_KINDS}
                         titleOf={(kind) => t(`transfer.kinds.${kind}`)}
                         value={options.kind}
                         onChange={(kind) => setOption("kind", kind)}
@@ -43,11 +70,12 @@ const ImportForm = ({ job: { options, setOption, file, picking, preview } }) => 
                 </FormField>
                 <ImportOptions options={options} onChange={setOption} problems={readFieldProblems(preview.error)} />
                 <ErrorBanner error={preview.error} />
+                <Question error={preview.error} onAnswer={answer} />
                 <Button
                     title={t("transfer.preview")}
                     isBusy={preview.isPending}
                     disabled={!file || !isOnline}
-                    onPress={() => preview.mutate()}
+                    onPress={() => runPreview()}
                 />
             </View>
         </SectionCard>

@@ -10,7 +10,7 @@ import { optionText, problemText } from "../../wording";
 import { CHOICE_FIELDS, ENCODINGS, optionNamesOf } from "./options";
 import { styles } from "./styles";
 
-const MAIN_OPTIONS = ["year", "publish"];
+const MAIN_OPTIONS = ["year", "guide", "publish"];
 
 const Option = ({ name, value, onChange, problem }) => {
     const { t } = useTranslation("console");
@@ -29,7 +29,14 @@ const Option = ({ name, value, onChange, problem }) => {
         if (field) return choices(field.options, (option) => optionText(t, field.name, option), t("transfer.none"));
         if (name === "encoding") return choices(Object.keys(ENCODINGS), (key) => ENCODINGS[key], t("transfer.detect"));
         const inputMode = name === "year" ? "numeric" : "text";
-        return <Input {...{ label, value, inputMode }} onChangeText={onChange} isInvalid={Boolean(problem)} />;
+        return (
+            <Input
+                {...{ label, value, inputMode }}
+                placeholder={name === "asOf" ? "YYYY-MM-DD" : undefined}
+                onChangeText={onChange}
+                isInvalid={Boolean(problem)}
+            />
+        );
     };
 
     if (name !== "publish") return <FormField {...frame}>{control()}</FormField>;

@@ -1,4 +1,4 @@
-import { useMutation } from "@tanstack/react-query";
+import { labelField } from "@foodmap/core/fieldLabels";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "../../../components/atoms/AppText/AppText";
@@ -7,14 +7,24 @@ import Tag from "../../../components/atoms/Tag/Tag";
 import Banner from "../../../components/molecules/Banner/Banner";
 import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
 import ErrorBanner from "../../components/ErrorBanner";
-import { saveFile } from "../../../platform/files";
-import { importerText } from "../../wording";
+import { importerText, problemText } from "../../wording";
 import { styles } from "./styles";
 
 const SHOWN_ROWS = 50;
 const TONES = { created: "open", updated: "info", unchanged: "closed", refused: "danger" };
 
-const reasonOf = ({ reason }) => importerText(reason);
+const formatChange = (t, language, { field, from, to, isApplied }) => {
+    const [before, after] = [from, to].map((value) =>
+        typeof value === "boolean"
+            ? t(value ? "transfer.yes" : "transfer.no")
+            : t([`common:${field}.${value}`, `sources:${field}.${value}`], { defaultValue: String(value ?? "—") }),
+    );
+    return t(isApplied ? "transfer.changed" : "transfer.notChanged", {
+        field: labelField(field)[language],
+        before,
+        after,
+    });
+};
 
 const Rows = ({ icon, title, rows, total = rows.length, textOf, children }) => {
     const { t } = useTranslation("console");
@@ -45,12 +55,13 @@ const Rows = ({ icon, title, rows, total = rows.length, textOf, children }) => {
  * @param {object} props
  * @param {string} props.fileName
  * @param {object} props.summary The reply of `POST /curator/import/KIND`
+ * @param {import("@tanstack/react-query").UseMutationResult} props.savingRefused
  */
-const Summary = ({ fileName, summary }) => {
-    const { t } = useTranslation("console");
+const Summary = ({ fileName, summary, savingRefused }) => {
+    const { t, i18n } = useTranslation("console");
     const { created, updated, unchanged, refused, warnings, coverage, ignoredColumns, dryRun } = summary;
-    const counts = { created, updated, unchanged, refused: refused.length };
-    const saving = useMutation({ mutationFn: () => saveFile("refused.csv", summary.refusedCsv, "text/csv") });
+    const counts = { created, updated, unchanged, refused: summary.refusedCount };
+    const formatReason = ({ reason, ...problem }) => importerText(problemText(t, { ...problem, message: reason }));
     const line = (text) => <AppText variant="small">{text}</AppText>;
     const caution = (key) =>
         summary[key] > 0 && <Banner isInset tone="warning" message={t(`transfer.${key}`, { total: summary[key] })} />;
@@ -73,23 +84,47 @@ const Summary = ({ fileName, summary }) => {
                 </View>
                 {line(t("transfer.columns", { names: Object.values(summary.columns).flat().join(", ") }))}
                 {ignoredColumns.length > 0 && line(t("transfer.ignored", { names: ignoredColumns.join(", ") }))}
+                {summary.videos && line(t("transfer.videos", summary.videos))}
+                {summary.geocoded > 0 && line(t("transfer.geocoded", { total: summary.geocoded }))}
                 {summary.linked > 0 && line(t("transfer.linked", { total: summary.linked }))}
                 {line(t("transfer.restaurantCoverage", coverage.restaurants))}
                 {coverage.winners.published > 0 && line(t("transfer.winnerCoverage", coverage.winners))}
+                {caution("unplaced")}
+                {caution("vanished")}
                 {caution("hoursNotUnderstood")}
                 {caution("withoutRecommendation")}
             </SectionCard>
-            <Rows icon="close-circle-outline" title={t("transfer.refused")} rows={refused} textOf={reasonOf}>
+            <Rows
+                icon="close-circle-outline"
+                title={t("transfer.refused")}
+                rows={refused}
+                total={summary.refusedCount}
+                textOf={formatReason}
+            >
                 <AppText variant="small">{t("transfer.refusedHelp")}</AppText>
                 <Button
                     variant="quiet"
                     icon="download-outline"
                     title={t("transfer.saveRefused")}
-                    onPress={() => saving.mutate()}
+                    isBusy={savingRefused.isPending}
+                    onPress={() => savingRefused.mutate(summary)}
                 />
-                <ErrorBanner error={saving.error} />
+                <ErrorBanner error={savingRefused.error} />
             </Rows>
-            <Rows icon="warning-outline" title={t("transfer.warnings")} rows={warnings} textOf={reasonOf} />
+            <Rows
+                icon="warning-outline"
+                title={t("transfer.warnings")}
+                rows={warnings}
+                total={summary.warningCount}
+                textOf={formatReason}
+            />
+            <Rows
+                icon="swap-horizontal-outline"
+                title={t("transfer.changes")}
+                rows={summary.changes}
+                total={summary.changeCount}
+                textOf={(change) => formatChange(t, i18n.language, change)}
+            />
             <Rows
                 icon="list-outline"
                 title={t("transfer.accepted")}

@@ -45,7 +45,7 @@ const ConsoleImport = () => {
                         title={t("transfer.import")}
                         isBusy={write.isPending}
                         disabled={!isOnline || summary.created + summary.updated === 0}
-                        onPress={() => write.mutate()}
+                        onPress={() => job.runWrite()}
                         style={styles.button}
                     />
                 )}
@@ -62,7 +62,7 @@ const ConsoleImport = () => {
             onBack={write.isIdle || write.isError ? startOver : undefined}
         >
             <View style={styles.column}>
-                <Summary fileName={file.name} summary={summary} />
+                <Summary fileName={file.name} summary={summary} savingRefused={job.savingRefused} />
             </View>
         </ConsolePage>
     );

@@ -4,11 +4,13 @@ import { useMutation } from "@tanstack/react-query";
 import { getDocumentAsync } from "expo-document-picker";
 import { useEffect } from "react";
 import { create } from "zustand";
+import { saveFile } from "../../../platform/files";
 import { formPartOf } from "../../files";
 import { useWrite } from "../../queries";
 import { upload } from "../../requests";
+import { useSingleRun } from "../../useSingleRun";
 import { ApiError } from "../../../data/api";
-import { FIRST_OPTIONS, queryOf } from "./options";
+import { FILE_ANSWERS, FIRST_OPTIONS, toQuery } from "./options";
 
 // Kept outside the page, which sign-in replaces after a 401.
 const useChoices = create(() => ({ options: FIRST_OPTIONS, file: null }));
@@ -21,13 +23,27 @@ const pickFile = async () => {
     return asset ? { name: asset.name, part: await formPartOf(asset) } : null;
 };
 
+const send = (query, config) => {
+    const { options, file } = useChoices.getState();
+    return upload(`/curator/import/${options.kind}`, file.part, { ...toQuery(options), ...query }, config);
+};
+
+// A summary holds its refused rows only while they are few.
+const saveRefusedRows = async ({ refusedCsv }) =>
+    saveFile(
+        "refused.csv",
+        refusedCsv ?? new Uint8Array(await send({ refusedOnly: true }, { responseType: "arraybuffer" })),
+        "text/csv",
+    );
+
 /** An import, from its file to its result. Any change drops the preview, so what is written is what was shown. */
 export const useImport = () => {
     const navigation = useNavigation();
     const { options, file } = useChoices();
-    const send = (extra) => upload(`/curator/import/${options.kind}`, file.part, { ...queryOf(options), ...extra });
     const preview = useMutation({ mutationFn: () => send({ dryRun: true }) });
     const write = useWrite(() => send());
+    const savingRefused = useMutation({ mutationFn: saveRefusedRows });
+    const [runPreview, runWrite] = [useSingleRun(preview), useSingleRun(write)];
 
     useEffect(() => navigation.addListener("beforeRemove", forgetChoices), [navigation]);
 
@@ -40,7 +56,7 @@ export const useImport = () => {
         mutationFn: pickFile,
         onSuccess: (picked) => {
             if (!picked) return;
-            useChoices.setState({ file: picked });
+            useChoices.setState((choices) => ({ file: picked, options: { ...choices.options, ...FILE_ANSWERS } }));
             startOver();
         },
     });
@@ -50,5 +66,22 @@ export const useImport = () => {
         startOver();
     };
 
-    return { options, setOption, file, picking, preview, write, startOver };
+    const answer = (answers) => {
+        useChoices.setState({ options: { ...options, ...answers } });
+        runPreview();
+    };
+
+    return {
+        options,
+        setOption,
+        answer,
+        file,
+        picking,
+        preview,
+        runPreview,
+        write,
+        runWrite,
+        savingRefused,
+        startOver,
+    };
 };
