@@ -33,7 +33,7 @@ const tour = async (page, inspect) => {
     await page.getByText(/^Closes in \d+ min$/).waitFor();
     await inspect();
 
-    await button(page, "Search").click();
+    await button(page, /^Search/).click();
     await page.getByRole("searchbox").fill("手工麵");
     await page.getByText("1 result").waitFor();
     await inspect();

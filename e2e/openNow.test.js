@@ -39,8 +39,9 @@ browserTest("Open now hides closed places, keeps unknown ones hollow, and says h
     await expectText(shown(page, "open-line"), /1 open · 1 unknown · 2 closed/);
     await expectShown(page, ANY_PIN, 2);
     await expectShown(page, "pin-unknown", 1);
-    await expectResults(page, 6);
+    await expectText(shown(page, "list-toggle"), /List · 2 here/);
     assert.ok(!statusBatches(requests).flat().includes(far.placeId));
+    await expectResults(page, 6);
 
     await shown(page, "price-2").click();
     await shown(page, "list-toggle").click();

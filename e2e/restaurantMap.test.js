@@ -67,7 +67,7 @@ browserTest("check 4: an open place has a green pin, and its sheet says Open now
         [pin, ...pin.querySelectorAll("*")].map((part) => getComputedStyle(part).backgroundColor),
     );
     assert.ok(fills.includes(GREEN));
-    await expectText(shown(page, "pin-sheet"), /Ramen · \$\$ · 150 m.*Open now/);
+    await expectText(shown(page, "pin-sheet"), /Ramen · \$\$ · .*2 min walk.*Open now/);
 
     await shown(page, "pin-sheet").click();
     await page.waitForURL(`/restaurant/${id}`);
@@ -97,7 +97,7 @@ browserTest("all of Taiwan is in view, clusters add up, and a tap zooms in", asy
     const inView = async () => (await counts()).reduce((sum, count) => sum + count, await shown(page, ANY_PIN).count());
 
     await shown(page, "cluster").first().waitFor();
-    const total = Number(await shown(page, "result-count").textContent());
+    const total = Number(/\d+/.exec(await shown(page, "list-toggle").textContent()));
     await eventually(async () => assert.equal(await inView(), total));
 
     const largest = Math.max(...(await counts()));
@@ -129,7 +129,7 @@ browserTest("the list is by distance, and sits beside the map on a wide screen",
     await expectRows(page, ["C near", "B middling", "A far one"]);
     assert.deepEqual(
         (await rowLines(page)).map(([, distance]) => distance),
-        ["350 m", "1.4 km", "264 km"],
+        ["~5 min walk", "1.4 km", "264 km"],
     );
     await expectResults(page, 3);
     await expectShown(page, ANY_PIN, 0);

@@ -33,7 +33,7 @@ const openSearch = async (t, prepare) => {
     const device = await app.open("/", { position: TAIPEI });
     await expectResults(device.page, 3);
     await prepare?.(device);
-    await button(device.page, "Search").click();
+    await button(device.page, /^Search/).click();
     return { ...device, box: device.page.getByRole("searchbox") };
 };
 

@@ -30,6 +30,7 @@ export const sizes = {
     mapPicker: 320,
     userDot: 16,
     wideFrom: 600,
+    smallBelow: 640,
     shortBelow: 480,
     content: 960,
 };

@@ -7,5 +7,7 @@ export const useLayout = () => {
     const isWide = width >= sizes.wideFrom;
     // A phone on its side.
     const isShort = height < sizes.shortBelow && width > height;
-    return { width, height, isWide, isShort, columns: isWide ? 2 : 1 };
+    // A small phone, held upright.
+    const isSmall = !isWide && height < sizes.smallBelow;
+    return { width, height, isWide, isShort, isSmall, columns: isWide ? 2 : 1 };
 };

@@ -4,7 +4,7 @@ import { select } from "../../src/domain/filters/filters.js";
 import { EMPTY_CATALOGUE } from "../../src/domain/catalogue/mergeCatalogue.js";
 import { yOf } from "../../src/domain/geometry/projection.js";
 import { restaurantSource } from "../../src/domain/catalogue/sources.js";
-import { aroundDiner, chooseStart, clearOfSheet } from "../../src/map/domain/surroundings.js";
+import { aroundDiner, chooseStart, clearOfSheet, keepInSight } from "../../src/map/domain/surroundings.js";
 import { restaurant, TAINAN } from "./support/catalogues.js";
 
 const METRES_PER_DEGREE = 111_195;
@@ -44,4 +44,16 @@ test("the map starts on the saved counties when none of their results is in sigh
 test("a chosen pin ends up 80 points above the middle of the map", () => {
     const { lat } = clearOfSheet({ ...TAINAN, zoom: 19 });
     assert.ok(Math.abs(yOf(lat) - yOf(TAINAN.lat) - 80) <= 1);
+});
+
+test("a tapped pin is moved only when its sheet would cover it, and on a small phone to the very top", () => {
+    const degreesPerPoint = (360 / 256 / 2 ** 19) * Math.cos((TAINAN.lat * Math.PI) / 180);
+    const pointsFromTop = (height, tappedAt) => {
+        const [north, south] = [1, -1].map((side) => TAINAN.lat + (side * height * degreesPerPoint) / 2);
+        const view = { ...TAINAN, zoom: 19, bounds: { north, south, west: 120, east: 121 } };
+        const place = { ...TAINAN, lat: north - tappedAt * degreesPerPoint };
+        const camera = keepInSight(place, view) ?? view;
+        return Math.round(height / 2 - (place.lat - camera.lat) / degreesPerPoint);
+    };
+    assert.deepEqual([pointsFromTop(680, 200), pointsFromTop(680, 500), pointsFromTop(410, 200)], [200, 260, 50]);
 });

@@ -95,7 +95,7 @@ test("Awards starts on the latest edition, and can switch to an older one", asyn
 test("search shows the result that is picked on the map", async () => {
     const { screen, fireEventAsync, layOutMap, press, pressId } = await renderMap();
     await layOutMap();
-    await press("button", "Search");
+    await press("button", /^Search/);
     await fireEventAsync.changeText(await screen.findByPlaceholderText(/^Name, address/), "cafe");
     await screen.findByText("1 result");
     await pressId("restaurant-row");
@@ -154,7 +154,7 @@ test("an Android build with no maps key shows the list, says why, and opens sear
     expect(screen.queryByTestId("map", { includeHiddenElements: true })).toBeNull();
     expect(screen.getByTestId("result-count")).toHaveTextContent("2");
 
-    await press("button", "Search");
+    await press("button", /^Search/);
     await fireEventAsync.changeText(await screen.findByPlaceholderText(/^Name, address/), "winner");
     await screen.findByText("1 result");
     await pressId("restaurant-row");

@@ -4,6 +4,7 @@ import { boundsOf, itemsIn } from "./area.js";
 /**
  * @typedef {import("../../domain/filters/filters.js").Selection} Selection
  * @typedef {{ lat: number, lng: number, zoom: number }} Camera
+ * @typedef {Camera & { bounds: import("./area.js").Bounds }} View
  */
 
 const NEARBY_DEGREES = 0.03;
@@ -12,9 +13,11 @@ const ENOUGH_CHOICES = 12;
 const REACH_PIXELS = { across: 145, along: 220 };
 const [FURTHEST_ZOOM, CLOSEST_ZOOM, ROUGH_ZOOM] = [13, 16, 12];
 const ABOVE_SHEET_PIXELS = 80;
-// The share of the map, from its top, that the pin's sheet and the buttons over it leave clear.
-const CLEAR_SHARE = 0.45;
-const EDGE_SHARE = 0.1;
+// On a map that is shorter than this, the sheet reaches past the middle.
+const SHORT_MAP_PIXELS = 560;
+// A tall pin's sheet, the buttons over it, and the pin's name.
+const COVERED_PIXELS = 370;
+const EDGE_PIXELS = 40;
 
 // At zoom 0. Each zoom halves them.
 const LNG_PER_PIXEL = 360 / 256;
@@ -69,26 +72,31 @@ export const chooseStart = (selection, { county = [] }, location) => {
     return isFar ? { bounds: counties } : aroundDiner(selection, location);
 };
 
-/**
- * A camera that puts its point a little above the middle of the map, clear of the pin's sheet.
- * @param {Camera} camera
- * @returns {Camera}
- */
-export const clearOfSheet = ({ lat, lng, zoom }) => ({
-    lat: lat - (ABOVE_SHEET_PIXELS * latPerPixel(lat)) / 2 ** zoom,
-    lng,
-    zoom,
-});
+const measureHeight = ({ bounds, lat, zoom }) => ((bounds.north - bounds.south) * 2 ** zoom) / latPerPixel(lat);
 
 /**
- * The move that brings a chosen pin out from under its sheet or from past the edge, if it needs one.
+ * A camera that puts its point above the middle of the map, clear of the pin's sheet.
+ * @param {Camera} camera
+ * @param {View | null} [view] Any view of that map, which tells how tall it is
+ * @returns {Camera}
+ */
+export const clearOfSheet = ({ lat, lng, zoom }, view) => {
+    const height = view ? measureHeight(view) : Infinity;
+    const lift = Math.min(ABOVE_SHEET_PIXELS + Math.max(0, SHORT_MAP_PIXELS - height) / 2, height / 2 - EDGE_PIXELS);
+    return { lat: lat - (lift * latPerPixel(lat)) / 2 ** zoom, lng, zoom };
+};
+
+/**
+ * The move that brings a chosen pin out from under its sheet or from the edge, if it needs one.
  * @param {{ lat: number, lng: number }} place
- * @param {Camera & { bounds: import("./area.js").Bounds }} view
+ * @param {View} view
  * @returns {Camera | undefined}
  */
-export const keepInSight = ({ lat, lng }, { bounds: { north, south, west, east }, ...camera }) => {
-    const [down, across] = [(north - lat) / (north - south), (lng - west) / (east - west)];
-    const isBetweenSides = across > EDGE_SHARE && across < 1 - EDGE_SHARE;
-    if (isBetweenSides && down > EDGE_SHARE / 2 && down < CLEAR_SHARE) return undefined;
-    return clearOfSheet({ lat, lng: isBetweenSides ? camera.lng : lng, zoom: camera.zoom });
+export const keepInSight = ({ lat, lng }, view) => {
+    const { bounds, zoom } = view;
+    const fromTop = ((bounds.north - lat) * 2 ** zoom) / latPerPixel(lat);
+    const fromSide = (Math.min(lng - bounds.west, bounds.east - lng) * 2 ** zoom) / LNG_PER_PIXEL;
+    const isBetweenSides = fromSide > EDGE_PIXELS;
+    if (isBetweenSides && fromTop > EDGE_PIXELS / 2 && fromTop < measureHeight(view) - COVERED_PIXELS) return undefined;
+    return clearOfSheet({ lat, lng: isBetweenSides ? view.lng : lng, zoom }, view);
 };

@@ -18,12 +18,13 @@ const QUICK_GROUPS = { restaurants: ["price", "saved"], awards: ["newThisYear", 
 const SearchField = ({ text, onPress }) => {
     const { t } = useTranslation("map");
     const styles = useStyles();
+    const shown = text ?? t("header.placeholder");
     return (
-        <Touchable isCard label={t("header.search")} onPress={onPress}>
+        <Touchable isCard label={`${t("header.search")}: ${shown}`} onPress={onPress}>
             <View style={styles.searchField}>
                 <Icon name="search" />
                 <AppText variant="field" color={text ? "text" : "muted"} numberOfLines={1} style={styles.shrink}>
-                    {text ?? t("header.placeholder")}
+                    {shown}
                 </AppText>
             </View>
         </Touchable>

@@ -35,7 +35,7 @@ const ZOOM_IN_STEPS = 2;
 const MapStage = ({ mode, results, selected, cover, notice, onOpenDetail }) => {
     const styles = useStyles();
     const { t } = useTranslation("map");
-    const { isWide } = useLayout();
+    const { isWide, isSmall } = useLayout();
     const { selection, open } = results;
     const camera = useCamera(mode, results);
     const isCovered = Boolean(cover);
@@ -71,7 +71,7 @@ const MapStage = ({ mode, results, selected, cover, notice, onOpenDetail }) => {
 
     const nearest = useNearestResult(results, (restaurant) => {
         if (!restaurant) return showToast({ message: t("open.allClosed") });
-        updateMap(mode, { selectedId: restaurant.id, target: clearOfSheet(viewOf(shown, restaurant)) });
+        updateMap(mode, { selectedId: restaurant.id, target: clearOfSheet(viewOf(shown, restaurant), view) });
     });
 
     // The middle of the view may be mountains or sea.
@@ -113,14 +113,16 @@ const MapStage = ({ mode, results, selected, cover, notice, onOpenDetail }) => {
                 </View>
             </View>
             {cover}
-            <MapControls
-                mode={mode}
-                isListShown={isCovered}
-                selection={selection}
-                count={view && selection.count > 0 ? count : null}
-                isUpperBound={open.isOn && !isSifted}
-                lift={lift}
-            />
+            {!(selected && isSmall) && (
+                <MapControls
+                    mode={mode}
+                    isListShown={isCovered}
+                    selection={selection}
+                    count={view && selection.count > 0 ? count : null}
+                    isUpperBound={open.isOn && !isSifted}
+                    lift={lift}
+                />
+            )}
             {selected && (
                 <PinSheet
                     mode={mode}

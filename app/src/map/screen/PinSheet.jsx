@@ -6,6 +6,7 @@ import RestaurantActions from "../../components/organisms/RestaurantActions/Rest
 import SaveButton from "../../components/organisms/SaveButton/SaveButton";
 import SlidingPanel from "../../components/molecules/SlidingPanel/SlidingPanel";
 import { sizes } from "../../theme/theme";
+import { useLayout } from "../../theme/useLayout";
 import LiftedNote from "./LiftedNote";
 import PinSummary from "./PinSummary";
 import { useStyles } from "./styles";
@@ -28,6 +29,7 @@ const KEPT_CLEAR = 2 * sizes.target;
 const PinSheet = ({ mode, restaurant, at, onPress, onStep, onClose, onHeight }) => {
     const styles = useStyles();
     const { t } = useTranslation();
+    const { isSmall } = useLayout();
     const swipe = useSwipe(onStep);
     const [room, setRoom] = useState(Infinity);
     const [contentHeight, setContentHeight] = useState(0);
@@ -58,7 +60,7 @@ const PinSheet = ({ mode, restaurant, at, onPress, onStep, onClose, onHeight }) 
                             <View style={styles.fill}>
                                 <RestaurantActions isBrief restaurant={restaurant} />
                             </View>
-                            {onStep && (
+                            {onStep && !isSmall && (
                                 <IconButton
                                     variant="quiet"
                                     icon="chevron-forward"

@@ -89,7 +89,7 @@ const PinSummary = ({ restaurant, at, onPress }) => {
             ref={summary}
             isCard
             style={styles.summary}
-            onPressIn={({ nativeEvent: { pageX, pageY } }) => (pressedAt.current = { pageX, pageY })}
+            onPointerDown={({ nativeEvent: { pageX, pageY } }) => (pressedAt.current = { pageX, pageY })}
             onPress={press}
         >
             <View style={styles.summaryTop}>

@@ -59,6 +59,7 @@ export const useStyles = makeStyles(({ colors, shadows }) => ({
     summary: {
         gap: spacing.sm,
         paddingHorizontal: spacing.lg,
+        paddingTop: spacing.xxs,
         paddingBottom: spacing.md,
         outlineOffset: -spacing.xxs,
     },
@@ -66,7 +67,7 @@ export const useStyles = makeStyles(({ colors, shadows }) => ({
     summaryFacts: { flex: 1, justifyContent: "center", gap: 2 },
     name: { marginRight: 2 * sizes.target - spacing.xxxl },
     recommendation: { flexDirection: "row", gap: spacing.xs },
-    corner: { position: "absolute", top: -spacing.sm, right: 0, flexDirection: "row" },
+    corner: { position: "absolute", top: -spacing.xxs, right: 0, flexDirection: "row" },
     sheetActions: { flexDirection: "row", gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 
     edition: { flexDirection: "row", alignItems: "center", gap: spacing.lg, paddingVertical: spacing.sm },

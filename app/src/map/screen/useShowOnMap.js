@@ -52,7 +52,7 @@ export const useShowOnMap = () => {
             updateMap(mode, {
                 editionId,
                 subset: map.subset ?? null,
-                target: clearOfSheet(viewOf(select(source, after), restaurant)),
+                target: clearOfSheet(viewOf(select(source, after), restaurant), useMapStore.getState()[mode].view),
                 selectedId: restaurant.id,
                 isListShown: false,
                 lifted: after === before ? null : { restaurantId: restaurant.id, before, after },

@@ -26,7 +26,7 @@ const Chip = ({ title, isOn = false, count, role = "checkbox", style, ...rest })
                     {title}
                 </AppText>
                 {count !== undefined && (
-                    <AppText variant="caption" color={quietInk}>
+                    <AppText variant="caption" color={quietInk} style={[styles.count, isOn && styles.countOn]}>
                         {count}
                     </AppText>
                 )}

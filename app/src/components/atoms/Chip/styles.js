@@ -17,5 +17,14 @@ export const useStyles = makeStyles(({ colors }) => ({
     },
     on: { borderColor: colors.actionFill, backgroundColor: colors.actionFill },
     faint: { borderColor: colors.divider },
+    // On a ground of its own, so that it is not read as the end of a title such as "Jan 2027".
+    count: {
+        marginRight: -spacing.xxs,
+        paddingHorizontal: spacing.xs,
+        borderRadius: radii.tag,
+        overflow: "hidden",
+        backgroundColor: colors.page,
+    },
+    countOn: { backgroundColor: colors.headerControl },
     title: { flexShrink: 1 },
 }));

@@ -3,7 +3,8 @@ import { BottomSheet, BottomSheetView } from "../../../platform/gestures";
 import { HANDLE_HEIGHT, useStyles } from "./styles";
 
 const QUICKLY = { duration: 200 };
-const DRAG_START = [-10, 10];
+const DRAG_START = [-8, 8];
+const SWIPE_START = [-24, 24];
 
 // The library's own handle and background announce themselves as sliders, in English.
 const Handle = () => {
@@ -39,7 +40,7 @@ const SlidingPanel = ({ onClose, isDraggedByContent = true, onHeight, children, 
             enableContentPanningGesture={isDraggedByContent}
             // A sideways drag is left to the content.
             activeOffsetY={DRAG_START}
-            failOffsetX={DRAG_START}
+            failOffsetX={SWIPE_START}
             onClose={onClose}
             style={styles.panel}
         >

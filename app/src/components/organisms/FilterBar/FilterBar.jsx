@@ -68,7 +68,11 @@ const FilterBar = ({ source, filters, onChange, onOpenSheet, quickGroups = [], f
                 <Pill role="button" icon="options-outline" label={t("title")} style={sizing} onPress={onOpenSheet} />
                 {firstPill && <Pill {...firstPill} style={sizing} />}
                 {pills.map(({ group, value, ...pill }) => (
-                    <Pill key={`${group}:${value}`} {...pill} style={sizing} />
+                    <Pill
+                        key={`${group}:${value}`}
+                        {...pill}
+                        style={[sizing, (pill.isNarrow || !pill.title) && styles.sign]}
+                    />
                 ))}
             </View>
             {allChips.length > 0 && (

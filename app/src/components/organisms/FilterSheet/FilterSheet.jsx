@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { countValues, select, toggleValue } from "../../../domain/filters/filters";
 import { clearFilters } from "../../../domain/filters/looserFilters";
+import { useLayout } from "../../../theme/useLayout";
 import AppText from "../../atoms/AppText/AppText";
 import Button from "../../atoms/Button/Button";
 import Chip from "../../atoms/Chip/Chip";
@@ -24,6 +25,7 @@ const Group = ({ title, children }) => (
 const DraftSheet = ({ source, filters, isUpperBound, onApply, onClose }) => {
     const styles = useStyles();
     const { t } = useTranslation("filters");
+    const { isSmall } = useLayout();
     const [draft, setDraft] = useState(filters);
     const { count } = select(source, draft);
     const counts = countValues(source, draft);
@@ -34,11 +36,17 @@ const DraftSheet = ({ source, filters, isUpperBound, onApply, onClose }) => {
     // A toggle that nothing passes, such as Saved before anything is, would only be in the way.
     const offeredToggles = toggles.filter((name) => true in counts[name] || filters[name]?.length > 0);
 
+    // On a small phone with large text, a full footer would leave no room for the choices.
+    const noMatches = isSmall ? (
+        <AppText role="status" variant="pill" color="warning">
+            {t("noMatches")}
+        </AppText>
+    ) : (
+        <NoMatches isCompact source={source} filters={draft} isUpperBound={isUpperBound} onChange={setDraft} />
+    );
     const footer = (
         <>
-            {count === 0 && isNarrowed && (
-                <NoMatches isCompact source={source} filters={draft} isUpperBound={isUpperBound} onChange={setDraft} />
-            )}
+            {count === 0 && isNarrowed && noMatches}
             <View style={styles.buttons}>
                 <Button
                     variant="quiet"
@@ -52,7 +60,7 @@ const DraftSheet = ({ source, filters, isUpperBound, onApply, onClose }) => {
                         <AppText testID="result-count" weight="bold" color="onAction">
                             {count}
                         </AppText>
-                        {` ${t("results", { count })}`}
+                        {!isSmall && ` ${t("results", { count })}`}
                     </AppText>
                 </Button>
             </View>

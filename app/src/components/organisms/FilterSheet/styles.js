@@ -17,8 +17,15 @@ export const useStyles = makeStyles(({ colors }) => ({
     tileOn: { borderColor: colors.actionFill, backgroundColor: colors.actionFill },
     tileCount: { position: "absolute", top: spacing.sm, right: spacing.md },
     buttons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-    clear: { flexGrow: 1 },
-    apply: { flexGrow: 3, flexShrink: 1, flexWrap: "wrap", alignContent: "center", columnGap: spacing.xxs },
+    clear: { flexGrow: 1, paddingHorizontal: spacing.sm },
+    apply: {
+        flexGrow: 3,
+        flexShrink: 1,
+        flexWrap: "wrap",
+        alignContent: "center",
+        columnGap: spacing.xxs,
+        paddingHorizontal: spacing.sm,
+    },
     // Positioned, so that the web paints it over the button's gradient.
     total: { position: "relative" },
 }));

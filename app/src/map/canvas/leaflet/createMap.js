@@ -94,7 +94,7 @@ export const createMap = (element, props) => {
         showStations: createStationLayer(map),
         showTheme: (theme) =>
             listVariables(theme).forEach(([name, value]) => element.style.setProperty(`--${name}`, value)),
-        showBackground: (options) => addBackground(map, options),
+        showBackground: (options) => addBackground(map, { ...options, getMarkers: () => props.current.markers }),
         showZoomButtons: (t) => {
             const buttons = L.control
                 .zoom({ position: "topright", zoomInTitle: t("canvas.zoomIn"), zoomOutTitle: t("canvas.zoomOut") })

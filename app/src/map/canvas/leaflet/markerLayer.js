@@ -83,6 +83,6 @@ export const createMarkerLayer = (map, onPress) => {
             if (shown.has(marker.key)) update(shown.get(marker.key), drawing);
             else add(drawing);
         }
-        map.fire("markerschange", { markers });
+        map.fire("markerschange");
     };
 };

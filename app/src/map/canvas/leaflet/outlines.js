@@ -24,16 +24,16 @@ const loadVillages = (townCode) => fetch(`/villages/${townCode}.json`).then((rep
  * @param {Record<string, string>} options.colors
  * @param {string} options.language
  * @param {boolean} options.hasStreets Streets will lie over the land, in place of the towns' and villages' borders
+ * @param {() => { lat: number, lng: number }[]} [options.getMarkers] Villages' names keep clear of them
  * @returns {() => void} Removes it all
  */
-export const addOutlines = (map, { colors, language, hasStreets }) => {
+export const addOutlines = (map, { colors, language, hasStreets, getMarkers }) => {
     const renderer = L.canvas({ padding: 0.3, pane: "land" });
     const drawn = { renderer, interactive: false };
     const [land, borders, names] = [0, 1, 2].map(() => L.layerGroup().addTo(map));
     /** By town: its villages' borders and names, or null while they load. */
     const villagesByTown = new Map();
     let areas = [];
-    let markers = [];
     let wanted = null;
     let isRemoved = false;
 
@@ -43,7 +43,7 @@ export const addOutlines = (map, { colors, language, hasStreets }) => {
         if (zoom < FROM_ZOOM.names || (hasStreets && zoom > NAMES_OVER_STREETS_TO_ZOOM)) return;
         const loaded = zoom < FROM_ZOOM.villageNames ? [] : [...villagesByTown.values()];
         const villages = loaded.flatMap((town) => town?.villages ?? []);
-        labelAreas(map, { areas, villages }, language, markers).forEach((label) => names.addLayer(label));
+        labelAreas(map, { areas, villages }, language, getMarkers?.() ?? []).forEach((label) => names.addLayer(label));
     };
 
     const addVillages = async (townCode) => {
@@ -99,10 +99,9 @@ export const addOutlines = (map, { colors, language, hasStreets }) => {
         drawLand(outlines.default);
         followView();
     };
-    const avoidMarkers = async (event) => {
-        markers = event.markers;
+    const avoidMarkers = async () => {
         await afterNextFrame();
-        if (villagesByTown.size > 0 && markers === event.markers && !isRemoved) drawNames();
+        if (villagesByTown.size > 0 && !isRemoved) drawNames();
     };
     const listeners = { moveend: follow, markerschange: avoidMarkers };
     map.on(listeners);
