@@ -42,7 +42,7 @@ browserTest("from a video's link to directions for one of its shops", async (t) 
     const { page, links } = await app.open("/", { position: TAIPEI });
     const checkTaps = await countTaps(page);
 
-    await button(page, "Search").click();
+    await button(page, /^Search/).click();
     await type(page, `Look at this https://m.youtube.com/watch?v=${VIDEO_ID}&t=9s`);
     await shown(page, "video-page").getByTestId("restaurant-row").filter({ hasText: "Shrimp Rice" }).click();
     await button(page, "Directions").click();
@@ -59,7 +59,7 @@ browserTest("ramen that is open near a station in another city", async (t) => {
     const { page } = await app.open("/", { position: TAIPEI });
     const checkTaps = await countTaps(page);
 
-    await button(page, "Search").click();
+    await button(page, /^Search/).click();
     await type(page, "台南車站拉麵");
     await shown(page, "place-row").filter({ hasText: "Tainan Station" }).click();
     await shown(page, "open-now").click();

@@ -103,14 +103,14 @@ browserTest("all results show on the map as a chip, and the query is still there
     await button(page, "Show all on map").click();
     await expectResults(page, 3);
 
-    await button(page, "Search").click();
+    await button(page, /^Search/).click();
     assert.equal(await box.inputValue(), "tainan slurp");
     await expectRows(page, ["Mango Ice", "Shrimp Rice", "Beef Soup"]);
     await button(page, "Back").click();
     await button(page, "Remove filter: tainan slurp").click();
     await expectResults(page, 4);
 
-    await button(page, "Search").click();
+    await button(page, /^Search/).click();
     await box.fill("bottled");
     await shown(page, "product-row").waitFor();
     await box.fill("https://youtu.be/unknown");
