@@ -8,6 +8,7 @@ import { locateRows } from "./locateRows.js";
 import { isOutdated } from "./plan/isOutdated.js";
 import { planImport } from "./plan/plan.js";
 import { savePlan } from "./plan/savePlan.js";
+import { saveRefreshes } from "./plan/saveRefreshes.js";
 import { readList } from "./readList.js";
 import { refusedRowsCsv } from "./refusedRows.js";
 import { nameSource } from "./sourceName.js";
@@ -67,6 +68,7 @@ export const importRows = async (context, { file, source, options }, onProgress 
     const calendar = loadCalendar(context.settings.dataDir);
     const { geocoded, needsHouseNumbers } = await locateRows(context.db, file);
     const plan = await planAndSave(context, { file, source, options, now: context.clock() }, onProgress);
+    if (plan.isSaved) await saveRefreshes(context, plan, onProgress.bind(null, "saving"));
     file.items = plan.items;
     const isAnyUnplaced = plan.items.some(
         ({ refusal, isUnplaced, values }) => (refusal || isUnplaced) && values?.lat === undefined,

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { BATCH_SIZE } from "../../src/db/batches.js";
 import { importFile } from "../../src/import/importFile.js";
 import { importedCredits } from "../../src/import/history.js";
 import { runCommand } from "../support/command.js";
@@ -134,4 +135,19 @@ test("a curator can write while an import is planned, and neither loses anything
         [4, "ramen", "Own", "02-2345-6789", "12:00-21:00"],
     );
     assert.deepEqual([(await all("channels")).length, (await all("recommendations")).length], [1, 1]);
+});
+
+test("later dates for many places are saved in short writes, and undone with their import", async (t) => {
+    const { run, undo, all, sync } = await withUndo(t);
+    const rows = Array.from({ length: BATCH_SIZE + 10 }, (_, n) => shop(`Shop ${n}`, n));
+    const dates = async () => [...new Set((await all("places")).map(({ hoursUpdatedAt }) => hoursUpdatedAt))];
+    const [earlier, later] = ["2025-01-01T00:00:00.000Z", "2026-01-01T00:00:00.000Z"];
+    await run("places", rows, { asOf: Date.parse(earlier) });
+    const { cursor } = await sync();
+    const summary = await run("places", rows, { asOf: Date.parse(later) });
+    assert.deepEqual(await dates(), [later]);
+    // The test's clock stands still, so each write moves the cursor by one millisecond.
+    assert.equal(Date.parse((await sync()).cursor) - Date.parse(cursor), 2);
+    await undo(summary);
+    assert.deepEqual(await dates(), [earlier]);
 });

@@ -21,6 +21,8 @@ export class Directory {
     statementRows = new Groups();
     /** The statements that the import adds. @type {import("../../facts/statements.js").Statement[]} */
     added = [];
+    /** Those that it also adds, and that only give a later date to what their source said before. */
+    refreshes = [];
     /** The places whose statements from 1.0.0's unnamed source turned out to be this source's. */
     adoptedIds = [];
     #places = new Map();
@@ -62,8 +64,8 @@ export class Directory {
     }
 
     /** Keeps new statements, and the place that they resolve to. */
-    add(statements, place) {
-        for (const statement of statements) this.added.push(statement);
+    add(statements, place, { isRefresh }) {
+        for (const statement of statements) (isRefresh ? this.refreshes : this.added).push(statement);
         this.#places.set(place.placeId, place);
     }
 }

@@ -15,6 +15,8 @@ const SAME_SHOP_METRES = 200;
  * @typedef {object} Match
  * @property {string} [placeId]
  * @property {"ownId" | "rowKey" | "name"} [by]
+ * @property {boolean} [hasSameWords] Whether the row says just what its source said last time
+ * @property {boolean} [isRepeat] Whether it has the same date too
  * @property {Listing[]} [candidates] In place of the others, when the row could be several
  */
 

@@ -2,6 +2,7 @@ import { inBatches } from "../../db/batches.js";
 import { selectVersion } from "../../db/version.js";
 import { nameKey } from "../../places/names.js";
 import { countImportEvents } from "../history.js";
+import { listSavedTogether } from "./saveRefreshes.js";
 
 const byName = ({ name }) => nameKey(name);
 const byRestaurant = ({ restaurantId }) => restaurantId;
@@ -25,8 +26,9 @@ const wouldMakeTwin = async (db, { draft, version }, kind, table = kind) => {
     return [...draft.createdIds[kind]].some((id) => keys.has(TWIN_KEYS[kind](draft.records[kind].get(id))));
 };
 
-const hasLostPlace = async (db, { directory }) => {
-    const placeIds = new Set(directory.added.map(({ placeId }) => placeId));
+const hasLostPlace = async (db, plan) => {
+    const { directory } = plan;
+    const placeIds = new Set(listSavedTogether(plan).map(({ placeId }) => placeId));
     for await (const batch of inBatches([...placeIds].filter((placeId) => directory.placeRows.has(placeId)))) {
         const found = await db.selectFrom("places").select("placeId").where("placeId", "in", batch).execute();
         if (found.length < batch.length) return true;

@@ -54,7 +54,7 @@ const matchSurely = (plan, item) => {
             .of(repeated.placeId)
             .every((row) => row.source !== repeated.source || row.storedAt <= repeated.storedAt);
         const isRepeat = isLatest && repeated.observedAt === readDate(plan, item.values);
-        return assign(plan, item, { placeId: repeated.placeId, by: "rowKey", isRepeat });
+        return assign(plan, item, { placeId: repeated.placeId, by: "rowKey", hasSameWords: isLatest, isRepeat });
     }
     checkPlaceFields(item.values);
     const match = findSurePlace(plan, item);

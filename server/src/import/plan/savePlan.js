@@ -7,6 +7,7 @@ import { saveRecords } from "../../records/save.js";
 import { describeCreated, recordImport } from "../history.js";
 import { isCorrected } from "./draft.js";
 import { readSource } from "./rowFacts.js";
+import { listSavedTogether } from "./saveRefreshes.js";
 
 const adoptUnnamed = async (writing, plan) => {
     for await (const placeIds of inBatches(plan.directory.adoptedIds)) {
@@ -42,9 +43,10 @@ const applyPatches = async (writing, kind, patches, ids) => {
  * @param {(done: number, total: number) => void} onProgress
  */
 export const savePlan = async (writing, plan, details, onProgress) => {
-    const { draft, directory } = plan;
+    const { draft } = plan;
     const kinds = Object.keys(KINDS).filter((kind) => kind in draft.records);
-    const placeCount = new Set(directory.added.map(({ placeId }) => placeId)).size;
+    const statements = listSavedTogether(plan);
+    const placeCount = new Set(statements.map(({ placeId }) => placeId)).size;
     const total = kinds.reduce((sum, kind) => sum + draft.createdIds[kind].size + draft.patches[kind].size, placeCount);
     let done = 0;
     const advance = (count) => onProgress((done += count), total);
@@ -56,7 +58,7 @@ export const savePlan = async (writing, plan, details, onProgress) => {
         ...details,
     });
     await adoptUnnamed(writing, plan);
-    await addStatements(writing, directory.added, advance);
+    await addStatements(writing, statements, advance);
     for (const kind of kinds) {
         // Sorted for the same reason as in `saveRecords`, which sees only one batch.
         for await (const ids of inBatches([...draft.createdIds[kind]].sort())) {

@@ -98,7 +98,11 @@ const resolveRows = (plan, item, before, restaurants) => {
     } else {
         draft.countChange("places", { isNew: true });
     }
-    draft.whenKept(() => directory.add(added, after));
+    const changesOnlyDate = (item.changes ?? []).every(
+        ({ field, isApplied }) => !isApplied || field === "hoursUpdatedAt",
+    );
+    const isRefresh = changesOnlyDate && items.every(({ match }) => match.hasSameWords);
+    draft.whenKept(() => directory.add(added, after, { isRefresh }));
     return after;
 };
 
