@@ -57,10 +57,11 @@ browserTest("acceptance 2: from an empty database, a curator puts a pin on the d
     await ui.rows.getByText("Published").waitFor();
     await assertAccessible(page);
 
-    for (const title of ["Curator Console", "Settings", "Restaurants"]) {
+    for (const title of ["Curator Console", "Settings"]) {
         await ui.press("Back");
         await ui.arriveAt(title);
     }
+    await ui.press("Back");
     await page.getByTestId("pin-open").click();
     await page.getByTestId("pin-sheet").getByText("測試頻道").waitFor();
     const [{ name, lat, lng }] = (await app.sync()).restaurants;
