@@ -93,7 +93,7 @@ browserTest("Settings keeps the language, follows the location permission, and l
 
 browserTest("analytics are mentioned at the first launch only, and credits name only what was imported", async (t) => {
     const { page, context } = await (await startApp(t)).open("/");
-    const note = page.getByText(/You can turn them off in Settings/);
+    const note = page.getByText(/Turn them off in Settings/);
     await note.waitFor();
     await untilStored(page, "preferences", /"hasSeenAnalyticsNote":true/);
 

@@ -28,3 +28,10 @@ export const priceBand = (t, level) => {
  * @param {string} value As `categoryOf` gives it
  */
 export const categoryName = (t, value) => customLabelOf(value) ?? t(`common:category.${value}`);
+
+/**
+ * A cuisine's name for a line of facts, or null for "other", which tells the diner nothing.
+ * @param {import("i18next").TFunction} t
+ * @param {string} cuisine
+ */
+export const describeCuisine = (t, cuisine) => (cuisine === "other" ? null : t(`common:cuisine.${cuisine}`));

@@ -15,7 +15,7 @@ export default {
         inBrowser: "Change it in your browser's site settings, beside the address bar.",
     },
     analytics: {
-        firstLaunch: "Anonymous usage analytics are on. You can turn them off in Settings.",
+        firstLaunch: "Usage analytics are on. Turn them off in Settings.",
         title: "Share usage analytics",
         help: "Which screens and features are used, and in which county. No id, searches or coordinates.",
     },

@@ -40,11 +40,13 @@ const MapScreen = ({ mode }) => {
     const results = useResults(mode);
     const { edition, source, filters, changeFilters, selection, open } = results;
     const [sheet, setSheet] = useState(null);
-    // The pins are redrawn first, and a list beside them follows.
-    const listed = useDeferredValue(useMemo(() => ({ selection, filters }), [selection, filters]));
 
     const isListShown = isListChosen || !isMapAvailable;
     const isBesideMap = isWide && !isListShown;
+    // The pins are redrawn first, and a list beside them follows. It never lags at "0 places".
+    const current = useMemo(() => ({ selection, filters }), [selection, filters]);
+    const lagging = useDeferredValue(current);
+    const listed = isBesideMap && lagging.selection.count > 0 ? lagging : current;
     const selected = useMemo(
         () => (selectedId ? itemsOf(selection).find(({ id }) => id === selectedId) : undefined),
         [selection, selectedId],

@@ -12,7 +12,7 @@ import { useStatuses } from "../../data/useStatuses";
 import { closesBeforeArrival } from "../../domain/catalogue/walking";
 import { hoursToday } from "../../domain/status/hoursFacts";
 import { useDistance } from "../../hooks/useDistance";
-import { priceBand, priceSigns } from "../../i18n/filterText";
+import { describeCuisine, priceBand, priceSigns } from "../../i18n/filterText";
 import { todayText } from "../../i18n/statusText";
 import ChosenTimeBanner from "../../map/chosenTime/ChosenTimeBanner";
 import { useChosenAt } from "../../map/chosenTime/useChosenAt";
@@ -37,7 +37,7 @@ const SummaryCard = ({ restaurant }) => {
     const status = statusOf(placeId);
     const todayHours = hoursToday(status, now);
     const facts = [
-        t(`common:cuisine.${cuisine}`),
+        describeCuisine(t, cuisine),
         `${priceSigns(priceLevel)} (${priceBand(t, priceLevel)})`,
         distance?.text,
     ];

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { readDistrict } from "../../../domain/catalogue/district";
 import { closesBeforeArrival } from "../../../domain/catalogue/walking";
 import { useDistance } from "../../../hooks/useDistance";
-import { priceSigns } from "../../../i18n/filterText";
+import { describeCuisine, priceSigns } from "../../../i18n/filterText";
 import AppText from "../../atoms/AppText/AppText";
 import ListCard from "../../molecules/ListCard/ListCard";
 import StatusLine from "../../molecules/StatusLine/StatusLine";
@@ -71,7 +71,7 @@ const RestaurantRow = ({
                 )}
             </View>
             <AppText variant="caption" color="muted">
-                {[t(`common:cuisine.${cuisine}`), priceSigns(priceLevel), area].join(" · ")}
+                {[describeCuisine(t, cuisine), priceSigns(priceLevel), area].filter(Boolean).join(" · ")}
             </AppText>
             <View style={styles.status}>
                 <View style={styles.statusLine}>
