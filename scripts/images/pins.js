@@ -61,7 +61,8 @@ const dotShapes = ({ status, isWinner, isSaved }) => {
     return [
         layer(dot + 1, "rgba(0,0,0,0.25)", 0.5),
         layer(dot, isWinner ? winner : edge),
-        layer(dot - (isHollow && !isWinner ? 2 : 4), ring),
+        isWinner ? layer(dot - 4, edge) : "",
+        layer(dot - 4 + (isHollow ? 2 : 0) - (isWinner ? 2 : 0), ring),
         isHollow ? layer(dot - 7, fill) : "",
         status === "closing" ? layer(5, light.colors.warningDot) : "",
         isSaved ? badgeShapes(middle - 6.5, middle - 6.5, 11, { icon: "heart", fill: saved }) : "",

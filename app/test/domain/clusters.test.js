@@ -3,7 +3,7 @@ import { describe, test } from "node:test";
 import { isWithin, TAIWAN_BOUNDS } from "@foodmap/core/geo";
 import fc from "fast-check";
 import { toBox } from "../../src/map/domain/area.js";
-import { expand, layerAt, markerOf, membersOf, viewOf } from "../../src/map/domain/clusters.js";
+import { expand, layerAt, findMarker, listMembers, cameraShowing } from "../../src/map/domain/clusters.js";
 import { itemsOf, select, without } from "../../src/domain/filters/filters.js";
 import { restaurantSource } from "../../src/domain/catalogue/sources.js";
 import { anySelection, catalogueOf, forAll, restaurant, selectAll, sortedIdsOf, TAINAN } from "./support/catalogues.js";
@@ -47,7 +47,7 @@ describe("markers", () => {
     test("hold every matching restaurant exactly once, under distinct keys", () =>
         forAll(anySelection, anyZoom, (selection, zoom) => {
             const markers = allMarkers(selection, zoom);
-            const members = markers.map((marker) => membersOf(selection, marker));
+            const members = markers.map((marker) => listMembers(selection, marker));
             assert.deepEqual(sortedIdsOf(members.flat()), sortedIdsOf(itemsOf(selection)));
             markers.forEach(({ count }, at) => assert.equal(count, members[at].length));
             assert.equal(new Set(markers.map(({ key }) => key)).size, markers.length);
@@ -56,10 +56,10 @@ describe("markers", () => {
     test("sit on one of their own restaurants, close to the others", () =>
         forAll(anySelection, anyZoom, (selection, zoom) => {
             for (const marker of allMarkers(selection, zoom)) {
-                const members = membersOf(selection, marker);
+                const members = listMembers(selection, marker);
                 assert.ok(members.some(({ lat, lng }) => lat === marker.lat && lng === marker.lng));
                 assert.ok(members.every((member) => gap(member, marker, zoom) < 112));
-                assert.ok(members.every((member) => markerOf(selection, member, zoom) === marker));
+                assert.ok(members.every((member) => findMarker(selection, member, zoom) === marker));
             }
         }));
 
@@ -69,7 +69,7 @@ describe("markers", () => {
             const hasRoom = (item) => items.every((other) => other === item || gap(item, other, zoom) > 57);
             for (const item of items.filter(hasRoom)) {
                 const { id, lat, lng } = item;
-                const marker = markerOf(selection, item, zoom);
+                const marker = findMarker(selection, item, zoom);
                 assert.deepEqual(marker, { ...marker, key: id, lat, lng, count: 1, item });
             }
         }));
@@ -132,8 +132,8 @@ describe("tapping a cluster", () => {
     test("goes to the first zoom at which it splits, with all of it on a phone's screen", () =>
         forAll(anySelection, anyZoom, (selection, zoom) => {
             for (const cluster of allMarkers(selection, zoom).filter(({ count }) => count > 1)) {
-                const members = membersOf(selection, cluster);
-                const splitsAt = (at) => new Set(members.map((member) => markerOf(selection, member, at))).size > 1;
+                const members = listMembers(selection, cluster);
+                const splitsAt = (at) => new Set(members.map((member) => findMarker(selection, member, at))).size > 1;
                 const closer = Array.from({ length: Math.ceil(19 - cluster.zoom) }, (_, step) =>
                     Math.min(19, cluster.zoom + 1 + step),
                 );
@@ -164,16 +164,17 @@ describe("tapping a cluster", () => {
 });
 
 describe("showing one restaurant", () => {
-    const zoomWithNeighbourAt = (metres) => viewOf(selectAll([stalls[0], metresEast("next", metres)]), stalls[0]).zoom;
+    const zoomWithNeighbourAt = (metres) =>
+        cameraShowing(selectAll([stalls[0], metresEast("next", metres)]), stalls[0]).zoom;
 
     test("goes to its street, or as much closer as it takes to stand alone", () => {
-        assert.deepEqual(viewOf(selectAll([stalls[0]]), stalls[0]), { ...TAINAN, zoom: 16 });
+        assert.deepEqual(cameraShowing(selectAll([stalls[0]]), stalls[0]), { ...TAINAN, zoom: 16 });
         assert.deepEqual([500, 60, 30, 0].map(zoomWithNeighbourAt), [16, 17, 18, 19]);
     });
 
     test("finds no marker for one that is filtered out", () => {
         const selection = without(selectAll(stalls), ({ id }) => id === "a");
-        assert.equal(markerOf(selection, stalls[0], 16), undefined);
-        assert.equal(viewOf(selection, stalls[0]).zoom, 16);
+        assert.equal(findMarker(selection, stalls[0], 16), undefined);
+        assert.equal(cameraShowing(selection, stalls[0]).zoom, 16);
     });
 });

@@ -4,7 +4,7 @@ import { isWithin } from "@foodmap/core/geo";
 import fc from "fast-check";
 import { itemsOf } from "../../src/domain/filters/filters.js";
 import { findMarkerNear } from "../../src/map/domain/area.js";
-import { expand, findHolder, membersOf } from "../../src/map/domain/clusters.js";
+import { expand, findHolder, listMembers } from "../../src/map/domain/clusters.js";
 import { createLayout, shortenName } from "../../src/map/domain/layout.js";
 import { MARKER_SIZES } from "../../src/map/domain/markerSizes.js";
 import { rankRestaurant } from "../../src/map/domain/merit.js";
@@ -102,7 +102,7 @@ describe("at walking zoom", () => {
             const view = viewAt();
             const { markers, outside } = findScene(selection, view);
             fc.pre(markers.every(({ count, members }) => count === 1 || members));
-            const held = [...markers, ...outside].flatMap((marker) => membersOf(selection, marker));
+            const held = [...markers, ...outside].flatMap((marker) => listMembers(selection, marker));
             assert.equal(new Set(held).size, held.length);
             for (const item of itemsOf(selection).filter((one) => isWithin(one, view.bounds))) {
                 const [from, to] = [item, findHolder(selection, markers, item)].map((one) => toPoint(one, 16));

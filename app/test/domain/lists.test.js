@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { isWithin, metresBetween } from "@foodmap/core/geo";
 import fc from "fast-check";
-import { boundsOf, itemsIn, nearestTo } from "../../src/map/domain/area.js";
+import { findBounds, itemsIn, nearestTo } from "../../src/map/domain/area.js";
 import { itemsOf, select, without } from "../../src/domain/filters/filters.js";
 import { byDistance, byName, findNeighbours, sortResults } from "../../src/domain/catalogue/sorting.js";
 import { restaurantSource } from "../../src/domain/catalogue/sources.js";
@@ -32,12 +32,12 @@ test("the restaurants in some bounds are those that checking each gives", () =>
 
 test("a selection's bounds just hold it", () => {
     const selection = selectAll([restaurant("a", { lat: 23, lng: 121 }), restaurant("b", { lat: 25, lng: 120 })]);
-    assert.deepEqual(boundsOf(selection), { west: 120, south: 23, east: 121, north: 25 });
+    assert.deepEqual(findBounds(selection), { west: 120, south: 23, east: 121, north: 25 });
 });
 
 test("an empty selection has no bounds, no nearest and empty lists", () => {
     const none = selectAll([]);
-    assert.deepEqual([boundsOf(none), nearestTo(none, TAINAN)], [undefined, undefined]);
+    assert.deepEqual([findBounds(none), nearestTo(none, TAINAN)], [undefined, undefined]);
     assert.deepEqual([byName(none), byDistance(none, TAINAN)], [[], []]);
 });
 

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { dayOf } from "@foodmap/core/taipeiTime";
-import { openFilterOf, readOpenAt, tallyOf, withOpen } from "../../src/map/domain/openFilter.js";
+import { readOpenFilter, readOpenAt, countStates, withOpen } from "../../src/map/domain/openFilter.js";
 
 const taipei = (date, time) => Date.parse(`2027-01-${date}T${time}+08:00`);
 const NOW = taipei(11, "12:00:30");
@@ -9,18 +9,18 @@ const TODAY = dayOf(NOW);
 
 test("the Open filter is off, on for now, or on for a time", () => {
     const at = taipei(12, "18:30");
-    assert.deepEqual(openFilterOf({}, NOW), { isOn: false, at: null });
-    assert.deepEqual(openFilterOf(withOpen({}, "now"), NOW), { isOn: true, at: null });
-    assert.deepEqual(openFilterOf(withOpen({}, at), NOW), { isOn: true, at });
-    assert.deepEqual(openFilterOf(withOpen({ open: ["now"] }, null), NOW), { isOn: false, at: null });
+    assert.deepEqual(readOpenFilter({}, NOW), { isOn: false, at: null });
+    assert.deepEqual(readOpenFilter(withOpen({}, "now"), NOW), { isOn: true, at: null });
+    assert.deepEqual(readOpenFilter(withOpen({}, at), NOW), { isOn: true, at });
+    assert.deepEqual(readOpenFilter(withOpen({ open: ["now"] }, null), NOW), { isOn: false, at: null });
 });
 
 test("a chosen time stops filtering once it has passed", () => {
-    assert.deepEqual(openFilterOf(withOpen({}, taipei(11, "11:59")), NOW), { isOn: false, at: null });
+    assert.deepEqual(readOpenFilter(withOpen({}, taipei(11, "11:59")), NOW), { isOn: false, at: null });
 });
 
 test("places that have closed for good count as closed", () => {
-    const tally = tallyOf(["open", "closed", "permanently_closed", "unknown", "open"]);
+    const tally = countStates(["open", "closed", "permanently_closed", "unknown", "open"]);
     assert.deepEqual(tally, { open: 2, unknown: 1, closed: 2 });
 });
 

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { select } from "../../src/domain/filters/filters.js";
 import { EMPTY_CATALOGUE } from "../../src/domain/catalogue/mergeCatalogue.js";
-import { yOf } from "../../src/domain/geometry/projection.js";
+import { toY } from "../../src/domain/geometry/projection.js";
 import { restaurantSource } from "../../src/domain/catalogue/sources.js";
 import { aroundDiner, chooseStart, clearOfSheet, keepInSight } from "../../src/map/domain/surroundings.js";
 import { restaurant, TAINAN } from "./support/catalogues.js";
@@ -43,7 +43,7 @@ test("the map starts on the saved counties when none of their results is in sigh
 
 test("a chosen pin ends up 80 points above the middle of the map", () => {
     const { lat } = clearOfSheet({ ...TAINAN, zoom: 19 });
-    assert.ok(Math.abs(yOf(lat) - yOf(TAINAN.lat) - 80) <= 1);
+    assert.ok(Math.abs(toY(lat) - toY(TAINAN.lat) - 80) <= 1);
 });
 
 test("a tapped pin is moved only when its sheet would cover it, and on a small phone to the very top", () => {

@@ -8,10 +8,10 @@ import { pick } from "../collections/order.js";
  * @typedef {{ source: Source, rows: number[], count: number }} Selection Some of a source's rows, ascending
  */
 
-const selectionOf = (source, rows) => ({ source, rows, count: rows.length });
+const createSelection = (source, rows) => ({ source, rows, count: rows.length });
 
 const everything = oncePer((source) =>
-    selectionOf(
+    createSelection(
         source,
         source.items.map((_, row) => row),
     ),
@@ -53,7 +53,7 @@ const clearing = (filters, group) => ({ ...filters, [group]: [] });
  */
 export const select = (source, filters) => {
     const set = passing(source, filters);
-    return set ? selectionOf(source, rowsOf(set)) : everything(source);
+    return set ? createSelection(source, rowsOf(set)) : everything(source);
 };
 
 /** @param {Selection} selection */
@@ -68,7 +68,7 @@ export const itemsOf = ({ source, rows }) => pick(source.items, rows);
 export const without = (selection, isUnwanted) => {
     const { source, rows } = selection;
     const kept = rows.filter((row) => !isUnwanted(source.items[row]));
-    return kept.length === rows.length ? selection : selectionOf(source, kept);
+    return kept.length === rows.length ? selection : createSelection(source, kept);
 };
 
 /**

@@ -1,7 +1,7 @@
 // Restaurants are kept in the order of a Z-order curve through a grid of cells. A cell at any zoom is then one run of
 // neighbours in that order, whatever the filter, so nothing has to be indexed again.
 import { ascendingOrder, pick } from "../collections/order.js";
-import { xOf, yOf } from "./projection.js";
+import { toX, toY } from "./projection.js";
 
 /** A cell's side on screen, and the least distance between markers: a 44 px target and a gap. */
 export const CELL_PIXELS = 48;
@@ -13,7 +13,7 @@ const SPREAD_BYTES = Int32Array.from({ length: 256 }, (_, byte) => parseInt(byte
  * @param {number} column
  * @param {number} row
  */
-export const codeOf = (column, row) =>
+export const toCode = (column, row) =>
     (SPREAD_BYTES[column >> 8] << 17) |
     (SPREAD_BYTES[row >> 8] << 16) |
     (SPREAD_BYTES[column & 255] << 1) |
@@ -30,9 +30,9 @@ export const alongCurve = (restaurants) => {
     const codes = new Array(length);
     for (let at = 0; at < length; at++) {
         const { lat, lng } = restaurants[at];
-        const x = (xs[at] = xOf(lng));
-        const y = (ys[at] = yOf(lat));
-        codes[at] = codeOf((x / CELL_PIXELS) | 0, (y / CELL_PIXELS) | 0);
+        const x = (xs[at] = toX(lng));
+        const y = (ys[at] = toY(lat));
+        codes[at] = toCode((x / CELL_PIXELS) | 0, (y / CELL_PIXELS) | 0);
     }
     const order = ascendingOrder(codes);
     return { items: pick(restaurants, order), xs: pick(xs, order), ys: pick(ys, order), codes: pick(codes, order) };

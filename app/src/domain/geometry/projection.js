@@ -14,10 +14,10 @@ const { west: WEST, east: EAST, north: NORTH, south: SOUTH } = TAIWAN_BOUNDS;
 const TOP = log(tan(EIGHTH_TURN + NORTH * HALF_RADIANS));
 
 /** @param {number} lng Past Taiwan's bounds, it counts as on them */
-export const xOf = (lng) => (((lng < WEST ? WEST : lng > EAST ? EAST : lng) - WEST) * PIXELS_PER_DEGREE) | 0;
+export const toX = (lng) => (((lng < WEST ? WEST : lng > EAST ? EAST : lng) - WEST) * PIXELS_PER_DEGREE) | 0;
 
 /** @param {number} lat Past Taiwan's bounds, it counts as on them */
-export const yOf = (lat) => {
+export const toY = (lat) => {
     const inside = lat < SOUTH ? SOUTH : lat > NORTH ? NORTH : lat;
     return ((TOP - log(tan(EIGHTH_TURN + inside * HALF_RADIANS))) * PIXELS_PER_RADIAN) | 0;
 };

@@ -32,7 +32,7 @@ export default {
         at: "指定時間…",
         atTime: "{{day}} {{time}} 有營業",
         when: "{{day}} {{time}}",
-        tally: "{{open}} 家營業 · {{unknown}} 家時間不明 · 已隱藏 {{closed}} 家未營業",
+        tally: "{{open}} 家營業 · {{unknown}} 家不明 · 隱藏 {{closed}} 家未營業",
         closer: "放大",
         zoomIn: "放大地圖即可查看哪些店有營業",
         allClosed: "符合的店家在這個時間都沒有營業",

@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View } from "react-native";
 import MapView from "react-native-maps";
 import IMAGES from "../../../assets/pins";
 import { useTheme } from "../../theme/useTheme";
-import { cameraFor, regionOf, viewOfRegion } from "./camera";
+import { cameraFor, toRegion, toView } from "./camera";
 import { getGoogleStyle } from "./googleStyle";
 import ImageMarker from "./ImageMarker";
 import PhoneMarker from "./PhoneMarker";
@@ -41,9 +41,9 @@ const MapCanvas = ({ ref, style, ...props }) => {
     // A map that is not ready drops a move, so the target is kept until it is.
     const waiting = useRef(null);
 
-    const regionFor = (target) => regionOf(cameraFor(target, size), size);
+    const regionFor = (target) => toRegion(cameraFor(target, size), size);
     const report = (region) => {
-        const next = viewOfRegion(region, size);
+        const next = toView(region, size);
         setView(next);
         props.onViewChange?.(next);
     };

@@ -8,8 +8,8 @@ const CLOSEST_FIT = 16;
 export const ZOOM_STEP = 0.25;
 
 // Web Mercator, in degrees of longitude.
-const northingOf = (lat) => Math.asinh(Math.tan(lat * RADIANS)) / RADIANS;
-const latitudeOf = (northing) => Math.atan(Math.sinh(northing * RADIANS)) / RADIANS;
+const toNorthing = (lat) => Math.asinh(Math.tan(lat * RADIANS)) / RADIANS;
+const toLatitude = (northing) => Math.atan(Math.sinh(northing * RADIANS)) / RADIANS;
 const zoomShowing = (degrees, pixels) => Math.log2((360 * pixels) / (TILE_SIZE * degrees));
 
 /**
@@ -20,14 +20,14 @@ const zoomShowing = (degrees, pixels) => Math.log2((360 * pixels) / (TILE_SIZE *
 export const cameraFor = (target, { width, height }) => {
     if (!target.bounds) return target;
     const { west, south, east, north } = target.bounds;
-    const [top, bottom] = [northingOf(north), northingOf(south)];
+    const [top, bottom] = [toNorthing(north), toNorthing(south)];
     const zoom = Math.min(
         zoomShowing(east - west, Math.max(1, width - sizes.target)),
         zoomShowing(top - bottom, Math.max(1, height - 3 * sizes.target)),
         CLOSEST_FIT,
     );
     return {
-        lat: latitudeOf((top + bottom) / 2),
+        lat: toLatitude((top + bottom) / 2),
         lng: (west + east) / 2,
         zoom: Math.max(MIN_ZOOM, Math.floor(zoom / ZOOM_STEP) * ZOOM_STEP),
     };
@@ -38,13 +38,13 @@ export const cameraFor = (target, { width, height }) => {
  * @param {{ lat: number, lng: number, zoom: number }} camera
  * @param {{ width: number, height: number }} size Of the map
  */
-export const regionOf = ({ lat, lng, zoom }, { width, height }) => {
+export const toRegion = ({ lat, lng, zoom }, { width, height }) => {
     const degreesPerPixel = 360 / (TILE_SIZE * 2 ** zoom);
     const reach = (height / 2) * degreesPerPixel;
     return {
         latitude: lat,
         longitude: lng,
-        latitudeDelta: latitudeOf(northingOf(lat) + reach) - latitudeOf(northingOf(lat) - reach),
+        latitudeDelta: toLatitude(toNorthing(lat) + reach) - toLatitude(toNorthing(lat) - reach),
         longitudeDelta: width * degreesPerPixel,
     };
 };
@@ -54,7 +54,7 @@ export const regionOf = ({ lat, lng, zoom }, { width, height }) => {
  * @param {{ latitude: number, longitude: number, latitudeDelta: number, longitudeDelta: number }} region
  * @param {{ width: number }} size Of the map
  */
-export const viewOfRegion = ({ latitude, longitude, latitudeDelta, longitudeDelta }, { width }) => {
+export const toView = ({ latitude, longitude, latitudeDelta, longitudeDelta }, { width }) => {
     // A phone's map lands a hair off the zoom it was sent to, and 15.999 would be clustered as 15.
     const zoom = Math.round(zoomShowing(longitudeDelta, width) * 20) / 20;
     return {
@@ -80,6 +80,6 @@ export const toScreen = (place, { lat, lng, zoom }, { width, height }) => {
     const pixelsPerDegree = (TILE_SIZE * 2 ** zoom) / 360;
     return {
         x: width / 2 + (place.lng - lng) * pixelsPerDegree,
-        y: height / 2 - (northingOf(place.lat) - northingOf(lat)) * pixelsPerDegree,
+        y: height / 2 - (toNorthing(place.lat) - toNorthing(lat)) * pixelsPerDegree,
     };
 };

@@ -1,7 +1,7 @@
 import { create } from "zustand";
 import { useNow } from "../../data/clock";
 import { useFilters } from "../../data/useFilters";
-import { openFilterOf, withOpen } from "../domain/openFilter";
+import { readOpenFilter, withOpen } from "../domain/openFilter";
 
 const useLastMap = create(() => ({ mode: "restaurants" }));
 
@@ -14,7 +14,7 @@ export const noteMapShown = (mode) => useLastMap.setState({ mode });
 /** The time chosen for Open at on the map that was shown last, in Unix milliseconds, or null. */
 export const useChosenAt = () => {
     const [filters] = useFilters(useLastMap().mode);
-    return openFilterOf(filters, useNow()).at;
+    return readOpenFilter(filters, useNow()).at;
 };
 
 /** Gives a function that drops that time. */

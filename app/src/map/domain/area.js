@@ -1,8 +1,8 @@
 import { isWithin, metresBetween } from "@foodmap/core/geo";
-import { CELL_PIXELS, codeOf, firstFrom } from "../../domain/geometry/curve.js";
+import { CELL_PIXELS, toCode, firstFrom } from "../../domain/geometry/curve.js";
 import { itemsOf } from "../../domain/filters/filters.js";
 import { pick } from "../../domain/collections/order.js";
-import { scaleAt, xOf, yOf } from "../../domain/geometry/projection.js";
+import { scaleAt, toX, toY } from "../../domain/geometry/projection.js";
 
 /**
  * @typedef {import("../../domain/filters/filters.js").Selection} Selection
@@ -17,10 +17,10 @@ const THUMB_RADIUS = 22;
  * @returns {Box}
  */
 export const toBox = ({ west, north, east, south }) => ({
-    left: xOf(west),
-    top: yOf(north),
-    right: xOf(east),
-    bottom: yOf(south),
+    left: toX(west),
+    top: toY(north),
+    right: toX(east),
+    bottom: toY(south),
 });
 
 /**
@@ -54,7 +54,7 @@ export const rowsIn = ({ source: { codes, xs, ys }, rows }, { left, top, right, 
     const found = [];
     for (let line = firstLine >> bits; line <= lastLine >> bits; line++) {
         for (let column = firstColumn >> bits; column <= lastColumn >> bits; column++) {
-            const firstCode = codeOf(column, line) * codesPerSquare;
+            const firstCode = toCode(column, line) * codesPerSquare;
             const endCode = firstCode + codesPerSquare;
             for (let at = firstFrom(codes, rows, firstCode, 0, length); at < length; at++) {
                 const row = rows[at];
@@ -85,7 +85,7 @@ export const itemsIn = (selection, bounds) =>
  * @returns {Marker | undefined}
  */
 export const findMarkerNear = (markers, { lat, lng }, zoom) => {
-    const measure = ({ x, y }) => Math.hypot(x - xOf(lng), y - yOf(lat)) / scaleAt(zoom);
+    const measure = ({ x, y }) => Math.hypot(x - toX(lng), y - toY(lat)) / scaleAt(zoom);
     return markers.filter((marker) => measure(marker) <= THUMB_RADIUS).sort((a, b) => measure(a) - measure(b))[0];
 };
 
@@ -108,7 +108,7 @@ export const boundsAround = (points) => {
  * @param {Selection} selection
  * @returns {Bounds | undefined} Undefined for an empty selection
  */
-export const boundsOf = (selection) => (selection.count > 0 ? boundsAround(itemsOf(selection)) : undefined);
+export const findBounds = (selection) => (selection.count > 0 ? boundsAround(itemsOf(selection)) : undefined);
 
 /**
  * @param {Selection} selection

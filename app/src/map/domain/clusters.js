@@ -2,7 +2,7 @@ import { boundsAround, itemsIn } from "./area.js";
 import { createLayer } from "./layer.js";
 import { oncePer } from "../../domain/collections/memo.js";
 import { pick } from "../../domain/collections/order.js";
-import { MAX_ZOOM, MIN_ZOOM, xOf, yOf } from "../../domain/geometry/projection.js";
+import { MAX_ZOOM, MIN_ZOOM, toX, toY } from "../../domain/geometry/projection.js";
 
 /**
  * @typedef {import("../../domain/filters/filters.js").Selection} Selection
@@ -34,7 +34,7 @@ export const snapZoom = (zoom) =>
     (((zoom < MIN_ZOOM ? MIN_ZOOM : zoom > MAX_ZOOM ? MAX_ZOOM : zoom + ZOOM_SLACK) * LAYERS_PER_ZOOM) | 0) /
     LAYERS_PER_ZOOM;
 
-const layersOf = oncePer(() => []);
+const layersBySelection = oncePer(() => []);
 
 /**
  * A selection's clusters at a zoom.
@@ -43,10 +43,10 @@ const layersOf = oncePer(() => []);
  */
 export const layerAt = (selection, zoom) => {
     const snapped = snapZoom(zoom);
-    return (layersOf(selection)[snapped * LAYERS_PER_ZOOM] ??= createLayer(selection, snapped));
+    return (layersBySelection(selection)[snapped * LAYERS_PER_ZOOM] ??= createLayer(selection, snapped));
 };
 
-const markerAt = (selection, { lat, lng }, zoom) => layerAt(selection, zoom).markerAt(xOf(lng), yOf(lat));
+const markerAt = (selection, { lat, lng }, zoom) => layerAt(selection, zoom).markerAt(toX(lng), toY(lat));
 
 const itemsAt = (selection, point) => itemsIn(selection, boundsAround([point]));
 
@@ -57,7 +57,7 @@ const itemsAt = (selection, point) => itemsIn(selection, boundsAround([point]));
  * @param {number} zoom
  * @returns {Marker | undefined}
  */
-export const markerOf = (selection, item, zoom) =>
+export const findMarker = (selection, item, zoom) =>
     itemsAt(selection, item).some(({ id }) => id === item.id) ? markerAt(selection, item, zoom) : undefined;
 
 /**
@@ -65,13 +65,13 @@ export const markerOf = (selection, item, zoom) =>
  * @param {Selection} selection
  * @param {Marker} marker
  */
-export const membersOf = (selection, marker) => {
+export const listMembers = (selection, marker) => {
     const { item, lat, lng, zoom } = marker;
     if (item) return [item];
     if (marker.members) return marker.members;
     // A tap can land just after a sync or a status has taken the cluster away.
     if (itemsAt(selection, marker).length === 0) return [];
-    return pick(selection.source.items, layerAt(selection, zoom).rowsAt(xOf(lng), yOf(lat)));
+    return pick(selection.source.items, layerAt(selection, zoom).rowsAt(toX(lng), toY(lat)));
 };
 
 /**
@@ -82,7 +82,7 @@ export const membersOf = (selection, marker) => {
  */
 export const findHolder = (selection, markers, item) => {
     const cluster = markers.find(({ count, members }) => count > 1 && !members);
-    const key = (cluster && markerOf(selection, item, cluster.zoom)?.key) ?? item.id;
+    const key = (cluster && findMarker(selection, item, cluster.zoom)?.key) ?? item.id;
     return markers.find((marker) => marker.key === key || marker.members?.includes(item));
 };
 
@@ -93,7 +93,7 @@ export const findHolder = (selection, markers, item) => {
  * @returns {{ view: View } | { items: object[] }}
  */
 export const expand = (selection, marker) => {
-    const items = membersOf(selection, marker);
+    const items = listMembers(selection, marker);
     for (let { zoom } = marker; zoom < MAX_ZOOM;) {
         zoom = Math.min(zoom + 1, MAX_ZOOM);
         if (items.some((item) => markerAt(selection, item, zoom) !== markerAt(selection, items[0], zoom))) {
@@ -110,8 +110,8 @@ export const expand = (selection, marker) => {
  * @param {object} item
  * @returns {View}
  */
-export const viewOf = (selection, item) => {
+export const cameraShowing = (selection, item) => {
     let zoom = STREET_ZOOM;
-    while (zoom < MAX_ZOOM && markerOf(selection, item, zoom)?.count > 1) zoom++;
+    while (zoom < MAX_ZOOM && findMarker(selection, item, zoom)?.count > 1) zoom++;
     return { lat: item.lat, lng: item.lng, zoom };
 };

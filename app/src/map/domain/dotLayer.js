@@ -65,11 +65,11 @@ export const createDotLayer = ({ source: { items, xs, ys } }, zoom) => {
         const across = [besideX, y];
         const down = [x, besideY];
         const nearest = abs(besideX - x) <= abs(besideY - y) ? [across, down] : [down, across];
-        for (const [toX, toY] of nearest) if (!findTouching(toX, toY)) return addSlot(row, toX, toY);
+        for (const [nextX, nextY] of nearest) if (!findTouching(nextX, nextY)) return addSlot(row, nextX, nextY);
         for (const [right, below] of STEPS) {
-            const toX = x + right * gap;
-            const toY = y + below * gap;
-            if (!findTouching(toX, toY)) return addSlot(row, toX, toY);
+            const nextX = x + right * gap;
+            const nextY = y + below * gap;
+            if (!findTouching(nextX, nextY)) return addSlot(row, nextX, nextY);
         }
         return join(row, neighbour);
     };

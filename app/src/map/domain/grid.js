@@ -1,6 +1,6 @@
 // A selection's restaurants by cell, at one whole zoom. Those in a cell would overlap on screen anyway, so each cell
 // is one spot, placed on one of them. Cells are read off the curve a square tile at a time, as the map gets there.
-import { CELL_PIXELS, codeOf, firstFrom, nextFrom } from "../../domain/geometry/curve.js";
+import { CELL_PIXELS, toCode, firstFrom, nextFrom } from "../../domain/geometry/curve.js";
 import { MAX_ZOOM } from "../../domain/geometry/projection.js";
 
 /**
@@ -55,7 +55,7 @@ export const createGrid = ({ source: { codes, xs, ys }, rows }, zoom) => {
         const tile = [];
         tiles.set(line * LINE + column, tile);
         if (column < 0 || line < 0) return tile;
-        const firstCode = codeOf(column, line) * codesPerTile;
+        const firstCode = toCode(column, line) * codesPerTile;
         const endCode = firstCode + codesPerTile;
         const { length } = rows;
         let start = firstFrom(codes, rows, firstCode, 0, length);

@@ -47,12 +47,12 @@ export const createLayer = (selection, zoom) => {
         return (spot.leader = leader);
     };
 
-    const leaderOf = (spot) => spot.leader ?? findLeader(spot);
+    const getLeader = (spot) => spot.leader ?? findLeader(spot);
 
     const makeMarker = (leader) => {
         let { count } = leader;
         leader.lesser?.forEach((other) => {
-            if (leaderOf(other) === leader) count += other.count;
+            if (getLeader(other) === leader) count += other.count;
         });
         const item = source.items[leader.row];
         const { id, lat, lng } = item;
@@ -74,7 +74,7 @@ export const createLayer = (selection, zoom) => {
                     const spot = tile[at];
                     if (spot.x < left || spot.x > right || spot.y < top || spot.y > bottom) continue;
                     if (spot.marker !== null) markers.push(spot.marker);
-                    else if (leaderOf(spot) === spot) markers.push(makeMarker(spot));
+                    else if (getLeader(spot) === spot) markers.push(makeMarker(spot));
                     else tile.splice(at, 1);
                 }
             }
@@ -83,14 +83,14 @@ export const createLayer = (selection, zoom) => {
 
         /** The marker that holds the restaurant at a position. */
         markerAt: (x, y) => {
-            const leader = leaderOf(spotAt(x, y));
+            const leader = getLeader(spotAt(x, y));
             return leader.marker ?? makeMarker(leader);
         },
 
         /** The rows of all the restaurants in that marker. */
         rowsAt: (x, y) => {
-            const leader = leaderOf(spotAt(x, y));
-            const followers = (leader.lesser ?? []).filter((other) => leaderOf(other) === leader);
+            const leader = getLeader(spotAt(x, y));
+            const followers = (leader.lesser ?? []).filter((other) => getLeader(other) === leader);
             return [leader, ...followers].flatMap(({ start, count }) => rows.slice(start, start + count));
         },
     };

@@ -2,7 +2,7 @@
 //
 // Each takes the room that it needs, from the best down. Those that had a pin or a name before the pan go first, so
 // that nothing changes under the diner's eyes.
-import { scaleAt, xOf, yOf } from "../../domain/geometry/projection.js";
+import { scaleAt, toX, toY } from "../../domain/geometry/projection.js";
 import { estimateTextWidth } from "../../domain/geometry/textWidth.js";
 import { MARKER_SIZES } from "./markerSizes.js";
 import { createSpace } from "./space.js";
@@ -19,7 +19,7 @@ import { createSpace } from "./space.js";
 const { dot: DOT, pin: PIN, nameHeight: NAME_HEIGHT, nameText: NAME_TEXT, station: STATION } = MARKER_SIZES;
 const NAME_PADDING = 4;
 // Where the whole name has no room, four Chinese characters and an ellipsis may.
-const CUT_NAME = 5 * NAME_TEXT + NAME_PADDING;
+const CUT_NAME = 5.25 * NAME_TEXT + NAME_PADDING;
 const DINER_RADIUS = 10;
 
 const measureName = (name) => Math.min(MARKER_SIZES.widestName, estimateTextWidth(name, NAME_TEXT) + NAME_PADDING);
@@ -42,8 +42,8 @@ const createSheet = ({ box, zoom }, position) => {
     const scale = scaleAt(zoom);
     const { take, isFree } = createSpace();
     // A pin may stand where the diner does, but a name would hide their dot.
-    const dinerX = position ? (xOf(position.lng) - box.left) / scale : -Infinity;
-    const dinerY = position ? (yOf(position.lat) - box.top) / scale : -Infinity;
+    const dinerX = position ? (toX(position.lng) - box.left) / scale : -Infinity;
+    const dinerY = position ? (toY(position.lat) - box.top) / scale : -Infinity;
 
     const grow = (placement, size, isForced) => {
         const { x, y } = placement;

@@ -10,7 +10,7 @@ import { foldText } from "@foodmap/core/text";
  * @param {number} now Unix milliseconds
  * @returns {{ isOn: boolean, at: number | null }} `at` is null for Open now
  */
-export const openFilterOf = ({ open = [] }, now) => {
+export const readOpenFilter = ({ open = [] }, now) => {
     const [choice] = open;
     if (typeof choice === "number" && choice + MINUTE_MS > now) return { isOn: true, at: choice };
     return { isOn: choice === "now", at: null };
@@ -32,7 +32,7 @@ export const isShut = (state) => state === "closed" || state === "permanently_cl
  * How many of these states are open, unknown and shut.
  * @param {string[]} states
  */
-export const tallyOf = (states) => ({
+export const countStates = (states) => ({
     open: states.filter((state) => state === "open").length,
     unknown: states.filter((state) => state === "unknown").length,
     closed: states.filter(isShut).length,

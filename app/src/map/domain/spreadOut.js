@@ -1,4 +1,4 @@
-import { movePlace, scaleAt, xOf, yOf } from "../../domain/geometry/projection.js";
+import { movePlace, scaleAt, toX, toY } from "../../domain/geometry/projection.js";
 import { MARKER_SIZES } from "./markerSizes.js";
 
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
@@ -17,7 +17,7 @@ export const spreadOut = (places, zoom) => {
         for (let turn = 0; ; turn++) {
             const radius = SPIRAL_STEP * Math.sqrt(turn) * scale;
             const [across, down] = [Math.cos(turn * GOLDEN_ANGLE) * radius, Math.sin(turn * GOLDEN_ANGLE) * radius];
-            const [x, y] = [xOf(place.lng) + across, yOf(place.lat) + down];
+            const [x, y] = [toX(place.lng) + across, toY(place.lat) + down];
             if (taken.some((other) => Math.hypot(other.x - x, other.y - y) < MARKER_SIZES.numbered * scale)) continue;
             taken.push({ x, y });
             return movePlace(place, across, down);

@@ -1,5 +1,5 @@
 import { oncePer } from "../../domain/collections/memo.js";
-import { scaleAt, xOf, yOf } from "../../domain/geometry/projection.js";
+import { scaleAt, toX, toY } from "../../domain/geometry/projection.js";
 import { WALKING_ZOOM } from "./scene.js";
 
 // A metro stop and the railway station over it would hide each other.
@@ -8,7 +8,7 @@ const LEAST_GAP = 24;
 const listStations = oncePer((landmarks) =>
     landmarks
         .filter(({ kind }) => kind === "station")
-        .map((station) => ({ station, x: xOf(station.lng), y: yOf(station.lat) })),
+        .map((station) => ({ station, x: toX(station.lng), y: toY(station.lat) })),
 );
 
 /**

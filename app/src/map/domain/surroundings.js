@@ -1,5 +1,5 @@
 import { TAIWAN_BOUNDS } from "@foodmap/core/geo";
-import { boundsOf, itemsIn } from "./area.js";
+import { findBounds, itemsIn } from "./area.js";
 
 /**
  * @typedef {import("../../domain/filters/filters.js").Selection} Selection
@@ -66,7 +66,7 @@ export const aroundDiner = (selection, { position, isApproximate }) =>
  */
 export const chooseStart = (selection, { county = [] }, location) => {
     const { position } = location;
-    const counties = county.length > 0 && boundsOf(selection);
+    const counties = county.length > 0 && findBounds(selection);
     if (!position) return { bounds: counties || TAIWAN_BOUNDS };
     const isFar = counties && !zoomsShowingNearby(selection, position).some((zoom) => zoom >= FURTHEST_ZOOM);
     return isFar ? { bounds: counties } : aroundDiner(selection, location);

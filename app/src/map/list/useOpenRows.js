@@ -2,7 +2,7 @@ import { STATUS_BATCH_SIZE } from "@foodmap/core/limits";
 import { useMemo, useState } from "react";
 import { useNow } from "../../data/clock";
 import { useStatuses } from "../../data/useStatuses";
-import { isShut, tallyOf } from "../domain/openFilter";
+import { isShut, countStates } from "../domain/openFilter";
 import { shownState } from "../../domain/status/statusPhrase";
 
 const ROWS_AHEAD = 20;
@@ -51,7 +51,7 @@ export const useOpenRows = (sorted, { isOn, at }) => {
     return {
         rows,
         isChecking,
-        tally: isOn ? (isUncounted ? "checking" : tallyOf(counted)) : null,
+        tally: isOn ? (isUncounted ? "checking" : countStates(counted)) : null,
         loadMore: () => isOn && setProgress({ ...progress, wanted: rows.length + ROWS_AHEAD }),
     };
 };

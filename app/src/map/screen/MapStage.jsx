@@ -6,7 +6,7 @@ import { showToast } from "../../components/molecules/Toast/Toast";
 import { useLayout } from "../../theme/useLayout";
 import MapCanvas from "../canvas/MapCanvas";
 import { findMarkerNear, nearestTo } from "../domain/area";
-import { expand, findHolder, viewOf } from "../domain/clusters";
+import { expand, findHolder, cameraShowing } from "../domain/clusters";
 import { clearOfSheet, keepInSight } from "../domain/surroundings";
 import MapCards from "./MapCards";
 import MapControls from "./MapControls";
@@ -71,7 +71,7 @@ const MapStage = ({ mode, results, selected, cover, notice, onOpenDetail }) => {
 
     const nearest = useNearestResult(results, (restaurant) => {
         if (!restaurant) return showToast({ message: t("open.allClosed") });
-        updateMap(mode, { selectedId: restaurant.id, target: clearOfSheet(viewOf(shown, restaurant), view) });
+        updateMap(mode, { selectedId: restaurant.id, target: clearOfSheet(cameraShowing(shown, restaurant), view) });
     });
 
     // The middle of the view may be mountains or sea.

@@ -46,7 +46,7 @@ export const updateMap = (mode, change) => useMapStore.setState((all) => ({ [mod
  * @param {object} catalogue
  * @param {string | null} editionId
  */
-export const editionOf = (catalogue, editionId) => {
+export const findEdition = (catalogue, editionId) => {
     const { editions, latestEdition } = guideOf(catalogue);
     return editions.find(({ id }) => id === editionId) ?? latestEdition;
 };
@@ -60,6 +60,6 @@ export const editionOf = (catalogue, editionId) => {
 export const sourceFor = (catalogue, mode, editionId, subset) => {
     if (subset) return subsetSource(catalogue, subset.ids);
     return mode === "awards"
-        ? awardSource(catalogue, editionOf(catalogue, editionId)?.id)
+        ? awardSource(catalogue, findEdition(catalogue, editionId)?.id)
         : restaurantSource(catalogue);
 };

@@ -51,7 +51,14 @@ export const useStyles = makeStyles(({ colors, shadows }) => ({
     hint: { borderRadius: radii.round, backgroundColor: colors.surface, ...shadows.floating },
 
     controls: { ...floating, paddingBottom: spacing.xxxl, paddingHorizontal: sizes.target + spacing.xxl },
-    locate: { position: "absolute", right: spacing.lg, bottom: spacing.xxxl },
+    locate: {
+        borderWidth: sizes.border,
+        borderColor: colors.divider,
+        borderRadius: radii.round,
+        position: "absolute",
+        right: spacing.lg,
+        bottom: spacing.xxxl,
+    },
 
     sheetLayer: { ...layer, alignItems: "center", pointerEvents: "box-none" },
     sheetColumn: { flex: 1, width: "100%", maxWidth: sizes.sheet, pointerEvents: "box-none" },

@@ -5,7 +5,7 @@ import { pick } from "../../domain/collections/order";
 import { without } from "../../domain/filters/filters";
 import { shownState } from "../../domain/status/statusPhrase";
 import { rowsIn, toBox } from "../domain/area";
-import { isShut, tallyOf } from "../domain/openFilter";
+import { isShut, countStates } from "../domain/openFilter";
 
 const MOST_CHECKED_AT_ONCE = 300;
 const NONE = [];
@@ -18,7 +18,7 @@ const NONE = [];
  * @param {{ isOn: boolean, at: number | null }} options.open
  * @param {string | null} options.selectedId Stays even when it is shut
  * @returns {{ shown: import("../../domain/filters/filters").Selection, count: number,
- *     states: ReturnType<typeof tallyOf> | "checking" | "tooMany" }} `count` takes in the shut
+ *     states: ReturnType<typeof countStates> | "checking" | "tooMany" }} `count` takes in the shut
  */
 export const useInView = ({ selection, view, open: { isOn, at }, selectedId }) => {
     const now = useNow();
@@ -36,11 +36,11 @@ export const useInView = ({ selection, view, open: { isOn, at }, selectedId }) =
         );
     }, [isSifting, selection, selectedId, statusOf, now, at]);
 
-    const countStates = () => {
+    const tallyInView = () => {
         if (isTooMany) return "tooMany";
         if (placeIds.some((placeId) => statusOf.isPending(placeId))) return "checking";
-        return tallyOf(placeIds.map((placeId) => shownState(statusOf(placeId), now, at)));
+        return countStates(placeIds.map((placeId) => shownState(statusOf(placeId), now, at)));
     };
 
-    return { shown, count: rows.length, states: countStates() };
+    return { shown, count: rows.length, states: tallyInView() };
 };

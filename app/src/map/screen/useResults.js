@@ -4,9 +4,9 @@ import { useCatalogue } from "../../data/useCatalogue";
 import { useFilters } from "../../data/useFilters";
 import { select } from "../../domain/filters/filters";
 import { withToggles } from "../../domain/filters/toggles";
-import { boundsOf } from "../domain/area";
-import { openFilterOf } from "../domain/openFilter";
-import { editionOf, sourceFor, updateMap, useMapStore } from "./mapState";
+import { findBounds } from "../domain/area";
+import { readOpenFilter } from "../domain/openFilter";
+import { findEdition, sourceFor, updateMap, useMapStore } from "./mapState";
 import { useToggles } from "./useToggles";
 
 const listCounties = (filters) => (filters.county ?? []).toString();
@@ -22,7 +22,7 @@ export const useResults = (mode) => {
     const [filters, setFilters] = useFilters(mode);
     const getToggles = useToggles();
 
-    const edition = mode === "awards" ? editionOf(catalogue, editionId) : undefined;
+    const edition = mode === "awards" ? findEdition(catalogue, editionId) : undefined;
     const plainSource = sourceFor(catalogue, mode, editionId, subset);
     const source = useMemo(
         () => withToggles(plainSource, getToggles(mode, edition)),
@@ -35,9 +35,9 @@ export const useResults = (mode) => {
     const changeFilters = (next) => {
         setFilters(next);
         if (listCounties(next) === "" || listCounties(next) === listCounties(filters)) return;
-        const bounds = boundsOf(select(source, next));
+        const bounds = findBounds(select(source, next));
         if (bounds) updateMap(mode, { target: { bounds }, selectedId: null, origin: null });
     };
 
-    return { edition, subset, source, filters, changeFilters, selection, open: openFilterOf(filters, useNow()) };
+    return { edition, subset, source, filters, changeFilters, selection, open: readOpenFilter(filters, useNow()) };
 };

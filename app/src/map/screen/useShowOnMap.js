@@ -2,13 +2,13 @@ import { getFocusedRouteNameFromRoute, useNavigation } from "@react-navigation/n
 import { useCallback } from "react";
 import { useCatalogue } from "../../data/useCatalogue";
 import { filtersByMode } from "../../data/useFilters";
-import { viewOf } from "../domain/clusters";
+import { cameraShowing } from "../domain/clusters";
 import { select } from "../../domain/filters/filters";
 import { guideOf } from "../../domain/catalogue/guide";
 import { filtersShowing } from "../../domain/filters/looserFilters";
 import { withToggles } from "../../domain/filters/toggles";
 import { clearOfSheet } from "../domain/surroundings";
-import { editionOf, sourceFor, TABS, updateMap, useMapStore } from "./mapState";
+import { findEdition, sourceFor, TABS, updateMap, useMapStore } from "./mapState";
 import { useToggles } from "./useToggles";
 
 /**
@@ -45,14 +45,17 @@ export const useShowOnMap = () => {
             }
             const map = maps.find(({ source }) => source.items.includes(restaurant));
             const { mode, editionId } = map;
-            const source = withToggles(map.source, getToggles(mode, editionOf(catalogue, editionId)));
+            const source = withToggles(map.source, getToggles(mode, findEdition(catalogue, editionId)));
             const before = filtersByMode.get()[mode];
             const after = filtersShowing(source, before, restaurant);
             filtersByMode.update(() => ({ [mode]: after }));
             updateMap(mode, {
                 editionId,
                 subset: map.subset ?? null,
-                target: clearOfSheet(viewOf(select(source, after), restaurant), useMapStore.getState()[mode].view),
+                target: clearOfSheet(
+                    cameraShowing(select(source, after), restaurant),
+                    useMapStore.getState()[mode].view,
+                ),
                 selectedId: restaurant.id,
                 isListShown: false,
                 lifted: after === before ? null : { restaurantId: restaurant.id, before, after },

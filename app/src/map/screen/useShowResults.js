@@ -5,9 +5,9 @@ import { filtersByMode } from "../../data/useFilters";
 import { select } from "../../domain/filters/filters";
 import { clearFilters } from "../../domain/filters/looserFilters";
 import { withToggles } from "../../domain/filters/toggles";
-import { boundsOf } from "../domain/area";
+import { findBounds } from "../domain/area";
 import { cameraAround } from "../domain/surroundings";
-import { editionOf, sourceFor, TABS, updateMap, useMapStore } from "./mapState";
+import { findEdition, sourceFor, TABS, updateMap, useMapStore } from "./mapState";
 import { useToggles } from "./useToggles";
 
 /**
@@ -28,7 +28,7 @@ export const useShowResults = () => {
         ({ subset = null, origin = null, list = false, mode: wanted = "restaurants" }) => {
             const mode = subset ? "restaurants" : wanted;
             const { editionId } = useMapStore.getState()[mode];
-            const toggles = getToggles(mode, editionOf(catalogue, editionId));
+            const toggles = getToggles(mode, findEdition(catalogue, editionId));
             const source = withToggles(sourceFor(catalogue, mode, editionId, subset), toggles);
 
             const before = filtersByMode.get()[mode];
@@ -38,7 +38,7 @@ export const useShowResults = () => {
             filtersByMode.update(() => ({ [mode]: filters }));
 
             const selection = select(source, filters);
-            const bounds = origin ? origin.bounds : boundsOf(selection);
+            const bounds = origin ? origin.bounds : findBounds(selection);
             const target = bounds ? { bounds } : origin && cameraAround(selection, origin);
             updateMap(mode, { subset, origin, isListShown: list, selectedId: null, ...(target && { target }) });
             navigation.popTo("Tabs", { screen: TABS[mode] });

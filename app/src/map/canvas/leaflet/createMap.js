@@ -20,7 +20,7 @@ const listVariables = ({ colors, shadows }) => [
     ...Object.entries({ target: sizes.target, ...MARKER_SIZES }).map(([name, size]) => [`${name}-size`, `${size}px`]),
 ];
 
-const viewOf = (map) => {
+const readView = (map) => {
     const bounds = map.getBounds();
     return {
         ...map.getCenter(),
@@ -72,7 +72,7 @@ export const createMap = (element, props) => {
         zoomanim: () => (isZooming = true),
         moveend: () => {
             isZooming = false;
-            props.current.onViewChange?.(viewOf(map));
+            props.current.onViewChange?.(readView(map));
             if (waiting) queueMicrotask(moveIfAble);
         },
         click: ({ latlng }) => props.current.onMapPress?.({ ...latlng }),

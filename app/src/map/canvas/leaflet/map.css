@@ -90,6 +90,12 @@
     --side: var(--dot-size);
 }
 
+.food-map .dot.winner:not(.hollow) {
+    box-shadow:
+        inset 0 0 0 1px var(--edge),
+        var(--pin-shadow);
+}
+
 .food-map .dot.closing::before {
     content: "";
     width: 5px;
