@@ -5,11 +5,11 @@ import { TABLES } from "./tables.js";
 // The same records give the same file, whatever database they are in.
 const ORDER = ["year", "name", "address", "placeId", "productId", "videoUrl", "channel", "county", "editionId"];
 
-const cellOf = (records, column) => records.find((record) => record && column in record)?.[column];
+const readCell = (records, column) => records.find((record) => record && column in record)?.[column];
 
 const inOrder = (a, b) => {
     for (const column of ORDER) {
-        const [first, second] = [cellOf(a, column) ?? "", cellOf(b, column) ?? ""];
+        const [first, second] = [readCell(a, column) ?? "", readCell(b, column) ?? ""];
         if (first !== second) return first < second ? -1 : 1;
     }
     return 0;
@@ -25,7 +25,7 @@ export const exportCsv = async ({ db }, kind) => {
     const rows = (await inSnapshot(db, read)).sort(inOrder);
     const pieces = [writeCsv([columns])];
     for await (const batch of inBatches(rows)) {
-        const cells = batch.map((records) => columns.map((column) => cellOf(records, column)));
+        const cells = batch.map((records) => columns.map((column) => readCell(records, column)));
         pieces.push(writeCsv(cells, { isContinued: true }));
     }
     return { count: rows.length, csv: pieces.join("") };

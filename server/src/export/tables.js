@@ -11,8 +11,8 @@ const PRODUCT = ["name", "chain", "priceTwd", "releaseMonth", "quote", "videoUrl
 const CHANNEL = ["channel", "channelUrl"];
 const IDS = ["placeId", "restaurantId"];
 
-const indexed = async (db, kind, cellsOf = (record) => record) =>
-    new Map((await allRecords(db, kind)).map((record) => [record.id ?? record.placeId, cellsOf(record)]));
+const readById = async (db, kind, toCells = (record) => record) =>
+    new Map((await allRecords(db, kind)).map((record) => [record.id ?? record.placeId, toCells(record)]));
 
 const channelCells = ({ id, name, videoPlatformUrl }) => ({
     channelId: id,
@@ -27,7 +27,7 @@ const editionCells = ({ year, guide, title, published }) => ({
 });
 
 const readRestaurants = async (db) => {
-    const [places, channels] = [await indexed(db, "places"), await indexed(db, "channels", channelCells)];
+    const [places, channels] = [await readById(db, "places"), await readById(db, "channels", channelCells)];
     const recommendations = new Groups();
     for (const each of await allRecords(db, "recommendations")) recommendations.add(each.restaurantId, each);
     return (await allRecords(db, "restaurants")).flatMap((restaurant) =>
@@ -41,8 +41,8 @@ const readRestaurants = async (db) => {
 };
 
 const readAwards = async (db) => {
-    const [places, restaurants] = [await indexed(db, "places"), await indexed(db, "restaurants")];
-    const editions = await indexed(db, "editions", editionCells);
+    const [places, restaurants] = [await readById(db, "places"), await readById(db, "restaurants")];
+    const editions = await readById(db, "editions", editionCells);
     const placed = (await allRecords(db, "awardEntries")).map((entry) => {
         const restaurant = restaurants.get(entry.restaurantId);
         return [restaurant, places.get(restaurant.placeId), entry, editions.get(entry.editionId)];
@@ -52,7 +52,7 @@ const readAwards = async (db) => {
 };
 
 const readProducts = async (db) => {
-    const channels = await indexed(db, "channels", channelCells);
+    const channels = await readById(db, "channels", channelCells);
     const products = await allRecords(db, "products");
     return products.map((product) => [product, channels.get(product.channelId), { productId: product.id }]);
 };

@@ -189,6 +189,8 @@ test("a draft edition changes nothing that a diner sees, and publishing it bring
     const before = await sync();
     const rows = [winner("A", { price: 4, cuisine: "拉麵", hours: HOURS, phone: "02-2345-6789" }), winner("B")];
     await run("awards", rows, { year: 2026, price: 2, fileName: "awards.csv" });
+    const corrected = rows.map((row) => ({ ...row, category: "甜點" }));
+    assert.equal((await run("awards", corrected, { year: 2026, fileName: "awards.csv" })).updated, 2);
     assert.deepEqual({ ...(await sync()), cursor: 0 }, { ...before, cursor: 0 });
 
     await update("editions", (await all("editions"))[0], { published: true });

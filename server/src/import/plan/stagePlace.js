@@ -9,9 +9,9 @@ import { describeMove } from "../../places/county.js";
 import { noteChange, refusal, warn, warnOfCuratorFields } from "./problems.js";
 import { readSaid, readSource, toStatement } from "./rowFacts.js";
 
-const groupBy = (items, keyOf) => {
+const groupBy = (items, toKey) => {
     const groups = new Groups();
-    for (const item of items) groups.add(keyOf(item), item);
+    for (const item of items) groups.add(toKey(item), item);
     return groups;
 };
 
@@ -106,6 +106,14 @@ const resolveRows = (plan, item, before, restaurants) => {
     return after;
 };
 
+// A list that may say nothing of a place is still known to have listed it, so it can later correct its own category.
+const stageListing = (plan, item, place) => {
+    const { directory, draft } = plan;
+    const statement = Object.assign(toStatement(plan, [item], place), { said: {}, observedAt: null });
+    const own = directory.listStatements(item.placeId).filter((each) => sourceKey(each) === sourceKey(statement));
+    if (isNew(statement, own)) draft.whenKept(() => directory.add([statement], place, { isRefresh: false }));
+};
+
 const warnOfEarlierRow = (item, earlier, place) => {
     const { closure = "open", hours } = item.values;
     if (closure !== "open" && earlier.values.closure === "open") {
@@ -140,6 +148,7 @@ export const stagePlace = (plan, item, { isLeftAlone = false } = {}) => {
     const earlier = firstItems.get(placeId);
     const before = directory.find(placeId);
     if (earlier) warnOfEarlierRow(item, earlier, before);
+    if (isLeftAlone && before) stageListing(plan, item, before);
     const saysNothing = earlier || isLeftAlone || onlyRepeats(plan, item);
     const place = saysNothing ? before : resolveRows(plan, item, before, there);
     const restaurants =
