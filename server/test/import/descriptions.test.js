@@ -149,6 +149,7 @@ test("a sponsor's, a postal or a foreign address is no shop, nor is an exit", ()
     for (const text of [
         "本集由好眠床墊贊助播出\n門市：台北市內湖區範例路1號\n10:00-21:00",
         "粉絲信、公關品請寄：\n台北市內湖區範例路1號5樓",
+        "本集由好眠床墊提供\n好眠台北門市\n台北市內湖區範例路1號",
         "來信地址：台北市內湖區範例路1號",
         "好眠股份有限公司\n台北市內湖區範例路1號",
         "海邊茶記\n香港九龍範例道12號",
@@ -180,6 +181,24 @@ test("a name may head the text, follow the address, or cover several branches", 
         { name: "湖邊麵館 安平店" },
     ]);
     assertShops("湖邊麵館\nhttps://maps.example/?q=22.99,120.2", [{ name: "湖邊麵館", lat: 22.99, lng: 120.2 }]);
+});
+
+test("a name keeps its digits, its branch and its own odd words, and loses a remark", () => {
+    for (const [line, name] of Object.entries({
+        "3.85度咖啡": "85度咖啡",
+        "#58麵館": "58麵館",
+        "🥢我們的食堂": "我們的食堂",
+        "🥢湖邊麵館 - 安平店": "湖邊麵館 - 安平店",
+        "🥢湖邊麵館（地圖上找不到）": "湖邊麵館",
+        "本集由店家贊助\n店名：湖邊麵館": "湖邊麵館",
+    })) {
+        assertShops(`${line}\n${NOODLES.address}`, [{ name }]);
+    }
+});
+
+test("a chain's directory of bare addresses is one shop", () => {
+    const branches = [..."東西南北"].map((side, n) => `${side}門店 台南市中西區範例路${n + 1}號`);
+    assertShops(["湖邊麵館", ...branches].join("\n\n"), [{ name: "湖邊麵館 東門店" }]);
 });
 
 test("a lone shop with no line for its name takes one from the title or a sentence, marked as a guess", () => {

@@ -63,3 +63,20 @@ test("entities in KML are not expanded", async () => {
     const kml = kmlOf("<Placemark><name>&b;</name></Placemark>").replace("<kml", `${doctype}<kml`);
     await assert.rejects(readFileItems("places", kml), /damaged/);
 });
+
+test("a list in an archive may pass the limit of a file, up to the limit of what is unpacked", async () => {
+    const list = `[{"name": "A"}${" ".repeat(MAX_IMPORT_BYTES)}]`;
+    assert.equal((await readFileItems("places", zipOf({ "list.json": list }), { encoding: "utf-8" }))[0].name, "A");
+});
+
+test("KML is read in less memory than its tree would take", async (t) => {
+    const env = await freshEnvironment(t, { postgres: false });
+    const file = path.join(env.DATA_DIR, "list.kml");
+    const styles = "<Style><IconStyle><scale>1</scale></IconStyle></Style>".repeat(200_000);
+    await writeFile(
+        file,
+        kmlOf(`${styles}<Placemark><name>A</name><Point><coordinates>121.5,25</coordinates></Point></Placemark>`),
+    );
+    const { stdout } = await runCommand(["import", "places", file], { env: { ...env, NODE_OPTIONS: MEMORY_CAP } });
+    assert.match(stdout, /1 created/);
+});

@@ -155,7 +155,7 @@ test("a pasted video is previewed without a write, published whole or not at all
             ...VIDEO,
             channel: "吃遍",
             videoDate: "2025-03-04",
-            shops: chosen.map((shop) => ({ ...shop, priceLevel: shop.restaurantId ? null : 2 })),
+            shops: chosen.map((shop) => ({ ...shop, priceLevel: 2 })),
         });
     const refused = await publish(shops);
     assert.deepEqual([refused.status, Object.keys(refused.body.fields)], [422, ["shops.2"]]);

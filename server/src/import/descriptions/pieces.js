@@ -33,13 +33,13 @@ import {
 const MAX_LINE_LENGTH = 1000;
 const LABELS = Object.entries({
     name: "店名|店家名稱|餐廳名稱|店[舖鋪]名稱|名稱|店家|餐廳|今日店家|本集店家|(?:shop |store )?name|shop|store|restaurant",
-    address: "(?:店家|餐廳)?(?:地址|住址|店址|地點|位置)|address|addr?|location",
-    hours: "(?:營業|開放|供餐|開店)時[間段]|營業日?|時間|(?:opening |business |open )?hours|open(?: time)?|time",
-    phone: "(?:聯絡|連絡|訂位|預約|店家)?(?:電話|專線)|手機|tel|phone",
+    address: "(?:店家|餐廳)?(?:地址|住址|店址|地點|位置)|address|addr?|location|a(?= ?:)",
+    hours: "(?:營業|開放|供餐|開店)時[間段]|營業日?|時間|(?:opening |business |open )?hours|open(?: time)?|time|h(?= ?:)",
+    phone: "(?:聯絡|連絡|訂位|預約|店家)?(?:電話|專線)|手機|tel|phone|t(?= ?:)",
     daysOff: "公休(?:日|時間)?|店休日?|休息日|休假日|closed(?: on)?",
 }).map(([type, words]) => [
     type,
-    new RegExp(`^[【[]?(?:${words})(?: ?/? ?[a-z]{3,8})?(?: ?[】\\]] ?:?| ?[:|│︱/►▶→]| +|$) *`, "i"),
+    new RegExp(`^[【[]?(?:${words})(?: ?/? ?[a-z]{3,8}(?: hours| time)?)?(?: ?[】\\]] ?:?| ?[:|│︱/►▶→]| +|$) *`, "i"),
 ]);
 const NEXT_LABEL =
     /(?<![\p{Script=Han}a-z])(?=(?:店名|地址|(?:聯絡|訂位)?電話|(?:營業)?時間|tel|add(?:ress)?) ?:)|(?<=[號樓])(?=(?:電話|營業時間) ?:)/giu;
@@ -52,10 +52,10 @@ const SEPARATOR = new RegExp(
 const MARKER = new RegExp(String.raw`^(?:${PICTURE}|(?!\+\d)[\s\p{S}\p{Pd}*•·・‧※_.,;/:)\]】]|#(?=\s))*`, "u");
 const TRAILING = /[\s\p{Extended_Pictographic}\ufe0f\p{Pd},;/:|>(▼▲◆■★☆=]*$/u;
 const ITEM_NUMBER =
-    /^(?:\d{1,2}\ufe0f?\u20e3|[①-⑳❶-❿➀-➓]|\(\d{1,2}\)|[【[]\d{1,2}[】\]]|(?:\d{1,2}|[一二三四五六七八九十]{1,2})(?:[、)]|\.(?!\d\d?\b))|0\d (?=\D)|(?:no\.?|top) ?\d{1,2}(?![\d,號-])|#\d{1,2}(?=[ .])|第 ?[\d一二三四五六七八九十]{1,2} ?[家間站名攤]店?)[\s.:、-]*/i;
+    /^(?:\d{1,2}\ufe0f?\u20e3|[①-⑳❶-❿➀-➓]|\(\d{1,2}\)|[【[]\d{1,2}[】\]]|(?:\d{1,2}|[一二三四五六七八九十]{1,2})(?:[、)]|\.(?!\d+(?:$|[ 元倍%:~-])))|0\d (?=\D)|(?:no\.?|top) ?\d{1,2}(?![\d,號-])|#\d{1,2}(?=[ .])|第 ?[\d一二三四五六七八九十]{1,2} ?[家間站名攤]店?)[\s.:、-]*/i;
 const STAMP = String.raw`(?:\d{1,2}:)?\d{1,2}:[0-5]\d`;
 const LEADING_STAMP = new RegExp(String.raw`^[([]?(${STAMP})(?: ?[-~–] ?(${STAMP}))?[)\]]?(?!\d)[\s\-–:]*`);
-const TRAILING_STAMP = new RegExp(String.raw`[\s([]+(${STAMP})[)\]]?$`);
+const TRAILING_STAMP = new RegExp(String.raw`[\s([]+(${STAMP})(?:~?[)\]])?$`);
 const LINK = /https?:\/\/\S+|\S+@\S+\.\S+/g;
 const PHONE =
     /(?<!\d:?)(?:\+?886[ -]?\(?0?|\(?0 ?)[2-9](?:[ )-]{0,3}\d){7,8}(?![\d:])(?: ?(?:#|分機|ext\.?) ?\d{1,5})?/;
@@ -64,7 +64,8 @@ const CLOCK_PICTURE = /[⏰⌚⏱⏲🕐-🕧🕰]/u;
 const NO_HOURS = /\d+ ?分鐘|\d{4}[/年]|^[\d.]+ ?小時$|^[^\d休營業約售賣點午晚早週周a-z]*$/i;
 const BRACKETED = /^[【《「『〈[]([^】》」』〉\]]+)[】》」』〉\]]? *(.*)$/;
 // A branch, a closure or a translation in brackets is part of a name.
-const REMARK_IN_NAME = /(?<=.) ?\((?![^()]*(?:[店館]\)|歇業|停業|暫停|搬|[週周]|\d:))[^()]*\p{Script=Han}[^()]*\)?$/u;
+const REMARK_IN_NAME =
+    /(?<=.) ?\((?![^()]*(?:[店館街路場站]\)|歇業|停業|暫停|搬|[週周]|\d:))[^()]*\p{Script=Han}[^()]*\)?$/u;
 const BEFORE_ADDRESS = /(?:的?地址[是在]?|就?位[於在]|就在|(?<=[台臺新][北中南]|高雄)在)$/;
 
 // The same length as the text, so that a match in it can be cut from the text as written.
@@ -117,14 +118,15 @@ const readName = (whole, notes) => {
     // What follows a name on its line is often a dish, a price or a remark.
     const cut = span.plain.search(/ ?[:—]| [-–] (?!\S{1,6}店$)|[,!]| (?:nt)?\$| (?:推薦|必[點吃])/i);
     if (cut > 0 && (notes.isListed || notes.isLabelled)) span = span.slice(0, cut).trim();
-    span = span.slice(0, span.plain.match(REMARK_IN_NAME)?.index);
+    const remark = span.plain.match(REMARK_IN_NAME);
+    if (remark && !soundsLikeShop(remark[0])) span = span.slice(0, remark.index);
     if (span.plain === "") return [];
     if (isHeading(span.plain)) return [span.toPiece("heading")];
     if (notes.isLabelled) return [span.toPiece("name", notes)];
     if (isArea(span.plain)) return [span.toPiece("area", notes)];
     const isName =
         couldBeName(inside ? span.plain.replace(/[!?,]/g, "") : span.plain, {
-            mayPraise: Boolean(inside || notes.isListed || notes.marker),
+            isSetApart: Boolean(inside || notes.isListed || notes.marker),
         }) &&
         (!span.plain.includes(":") || (notes.marker && soundsLikeShop(span.plain.split(":")[0])));
     return [span.toPiece(isName ? "name" : "other", { ...notes, isMarked: Boolean(inside) || isHashtag })];

@@ -23,7 +23,8 @@ const MAX_BARE_BRANCHES = 3;
 const DETAILS = new Set(["hours", "nearHours", "phone", "pin", "address"]);
 const POSTAL =
     /寄[送信件到至來]|[郵請可]寄|收件|來信地址|公關品|粉絲信|郵政|郵局.*信箱|(?:通訊|公司|聯絡|合作|工作室)地址|總部|總公司|辦公室|舊址|原址|p\.? ?o\.? box|fan ?mail|\s收$/i;
-const SPONSOR = /(?<![無非沒][有任何]{0,3})(?:贊助|業配|廣告)|sponsor|有限公司|[折優][扣惠]碼|展示中心|體驗館/i;
+const SPONSOR =
+    /(?<![無非沒][有任何]{0,3})(?:贊助|業配|廣告)|本(?:集|影?片)由.{1,20}提供|sponsor|有限公司|[折優][扣惠]碼|展示中心|體驗館/i;
 const BRANCH = /^.{1,5}[店館]$/;
 const NO_SHOP_CHAPTER =
     /開[場頭始]|片[頭尾]|結[尾語論束]|總結|前言|花絮|精[華彩]|預告|心得|intro|outro|ending|opening/i;
@@ -155,8 +156,10 @@ const isShopAddress = (pieces, { anchor, name }, from, shop) => {
         .filter((piece) => piece.line === line || !/\S@\S/.test(piece.lineText))
         .map(({ lineText }) => lineText);
     if (POSTAL.test(pieces[anchor].lineText) || /收件人|\s收$/.test(next)) return false;
+    // The sponsor may be the restaurant itself.
+    const sellsFood = shop.name && (findCuisineInName(shop.name) || /餐廳|食堂|餐館/.test(shop.name));
     const isEatingPlace =
-        shop.hours && name !== undefined && !SPONSOR.test(pieces[name].lineText) && findCuisineInName(shop.name);
+        sellsFood && !SPONSOR.test(pieces[name]?.lineText ?? "") && (shop.hours || pieces[name]?.isLabelled);
     return Boolean(isEatingPlace) || !lines.some((text) => POSTAL.test(text) || SPONSOR.test(text));
 };
 

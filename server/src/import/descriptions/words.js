@@ -10,7 +10,7 @@ const TIME_RANGE = new RegExp(
     String.raw`(?<![\d$/])${CLOCK} ?(?:[ap]\.?m\.?)? ?(?:(?:${DASH}) ?(?:[凌清早中下晚傍隔次翌][晨上午晚日天] ?|[ap]m ?)*(?:${CLOCK}(?! ?[元塊年人])|[售賣]完)|起?[,( ]*[售賣]完)|24 ?(?:小時|h(?:ou)?rs?\b|h\b)`,
     "i",
 );
-const DAY_OFF = /[公店定排]休|無休|[一二三四五六日天]\)? ?休|休[週周]|不定期?休|closed|day off/i;
+const HOURS_WITHOUT_RANGE = /[公店定排]休|無休|[一二三四五六日天]\)? ?休|休[週周]|不定期?休|closed|day off|營業[到至]/i;
 const HOURS_WORDS =
     /[\d\s\p{P}\p{S}]|營業|時間|時段|供應|開[放始賣店]|打烊|最[後晚]|[點供出]餐|收客|入[場店]|[售賣]完|為止|提早|即止|[公店排]?休[息假]?|不?固?定期?|全[年天]|國定|例?假|[平每單雙隔]|[週周]末?|星期|禮拜|[一二三四五六日天月號]|[早午晚]餐|[早中上下午晚凌清晨傍]|宵夜|小時|[點時分半至到起及和與無僅只約]|限定|預約制?|\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|[ap]\.?m|\b(?:open|closed?|daily|on|to|and|last|order|hours?|hrs?|h|l\.?o)\b/giu;
 const HOURS_HINT = /\d:\d\d|[週周][一二三四五六日末]|星期|[平假]日|[售賣]完|[午晚]餐$|\b(mon|tue|wed|thu|fri|sat|sun)/i;
@@ -32,7 +32,7 @@ export const findTimeRange = (text) => text.search(TIME_RANGE);
 export const isHours = (text) =>
     hasTimeRange(text)
         ? countOtherLetters(text) <= MAX_OTHER_LETTERS
-        : DAY_OFF.test(text) && countOtherLetters(text) <= MAX_OTHER_LETTERS / 2;
+        : HOURS_WITHOUT_RANGE.test(text) && countOtherLetters(text) <= MAX_OTHER_LETTERS / 2;
 
 /** Whether a text would belong to hours beside it, as 週一至週五 and 最後點餐 20:30 do. */
 export const isPartOfHours = (text) => HOURS_HINT.test(text) && countOtherLetters(text) <= 1;
@@ -40,6 +40,8 @@ export const isPartOfHours = (text) => HOURS_HINT.test(text) && countOtherLetter
 const SENTENCE =
     /[,。;!?…]|\.\.|[的了]$|[嗎呢啦喔唷哦耶欸誒囉]$|真的|今天|這[家間次集是裡個道碗]|本[片集]|我們|你們|可以|記得|歡迎|謝謝|感謝|訂閱|追蹤|按讚|分享|留言|合作|影片|頻道|只要|不[用收限能會要]|每次|居然|竟然|結果|沒有|還有|都是|因為|但是|捷運|出口|停車|步行|\b(?:subscribe|follow|thanks?|please)\b/i;
 const PRAISE = /[超很太最][好讚強愛推多大級]|好[吃喝]到|一定|就是|大家|必[點吃]|推薦/;
+// 我們的食堂 has a sentence's words, but is short and ends as a name does.
+const SHOP_NAME_ONLY = /^(?!這|今天)\p{Letter}{2,7}(?:[店館屋坊舖鋪堂]|餐廳|廚房|咖啡)$/u;
 const PRICE = /\$|nt ?\d|\d ?[元塊折%]/i;
 const MAX_NAME_WIDTH = 48;
 
@@ -49,13 +51,13 @@ export const hasPraise = (text) => PRAISE.test(text);
 /**
  * Whether a text could be a name: short, and no sentence or price.
  * @param {string} text
- * @param {{ mayPraise?: boolean }} [options] Whether it is set apart, so that 超級 or 必吃 may be part of a name
+ * @param {{ isSetApart?: boolean }} [options] Whether it is set apart, so that 超級 or 必吃 may be part of a name
  */
-export const couldBeName = (text, { mayPraise = false } = {}) =>
-    (mayPraise || !hasPraise(text)) &&
+export const couldBeName = (text, { isSetApart = false } = {}) =>
+    (isSetApart || !hasPraise(text)) &&
     /\p{Letter}.|.\p{Letter}|\p{Script=Han}/u.test(text) &&
     text.replace(/\P{ASCII}/gu, "xx").length <= MAX_NAME_WIDTH &&
-    !SENTENCE.test(text) &&
+    (!SENTENCE.test(text) || (isSetApart && SHOP_NAME_ONLY.test(text))) &&
     !PRICE.test(text) &&
     !/[#@]/.test(text);
 

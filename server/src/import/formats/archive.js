@@ -1,4 +1,3 @@
-import { buffer } from "node:stream/consumers";
 import yauzl from "yauzl";
 import { problem } from "../../../../core/src/problems.js";
 import { Refusal } from "../../errors.js";
@@ -37,7 +36,7 @@ export const unpack = (bytes) =>
         for await (const entry of archive.eachEntry()) {
             if (!WORKBOOK_PART.test(entry.fileName) && !LIST_FILE.test(entry.fileName)) continue;
             checkLimit("unpackedBytes", (total += entry.uncompressedSize));
-            parts[entry.fileName] = await buffer(await archive.openReadStreamPromise(entry));
+            parts[entry.fileName] = Buffer.concat(await (await archive.openReadStreamPromise(entry)).toArray());
         }
         return parts;
     });

@@ -53,8 +53,9 @@ export const previewVideo = async (context, { title, description }) => {
  * @param {{ videoUrl: string, title: string, videoDate?: string, channel: string, channelId?: string, shops: object[] }} video
  */
 export const publishVideo = async (context, { title, shops, ...video }) => {
-    const priced = shops.map(({ priceLevel, ...shop }) => ({ ...shop, price: priceLevel }));
-    const file = toList({ ...video, videoTitle: title }, priced, context.clock());
+    const file = toList({ ...video, videoTitle: title }, shops, context.clock());
+    // A shop may turn out to be a restaurant that we have, whose price then stands.
+    file.items.forEach(({ values }, index) => values && (values.priceIfNew = shops[index].priceLevel));
     const source = `video:${videoKey(video.videoUrl)}`;
     const summary = await importRows(context, { file, source, options: { publish: true, atomic: true } });
     const refused = file.items.filter(({ refusal }) => refusal);
