@@ -34,6 +34,8 @@ const STYLES = {
         `🕰${hours}`,
         `📱${phone}`,
     ],
+    "bold marks": (shop) => Object.values(shop).map((text) => `**${text}**`),
+    "HTML breaks": (shop) => [Object.values(shop).join("<br>")],
     "one bullet for every line": (shop) => Object.values(shop).map((text) => `▸ ${text}`),
     labels: ({ name, address, hours, phone }) => [
         `店名：${name}`,
@@ -224,7 +226,10 @@ test("any text is read without an error, and what is found stands in it", () => 
     });
     const holds = (parts) =>
         readShops({ title: parts[0], description: parts.join("") }).every(({ address = "" }) =>
-            parts.join("").includes(address),
+            parts
+                .join("")
+                .replace(/\p{Control}/gu, " ")
+                .includes(address.replaceAll("\t", " ")),
         );
     fc.assert(fc.property(text, holds), { seed: 1, numRuns: 500 });
 });

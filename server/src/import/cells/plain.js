@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from "node:util";
 import { problem } from "../../../../core/src/problems.js";
 import { foldText, tidyText } from "../../../../core/src/text.js";
 import { excerpt, RowRefusal } from "../errors.js";
@@ -12,7 +13,7 @@ const PHONE_WITHOUT_ZERO = /^(?:[29]\d{8}|[3-8]\d{7,8})$/;
  * @param {string | undefined} cell
  */
 export const filledText = (cell) => {
-    const text = tidyText(cell ?? "");
+    const text = tidyText(cell?.includes("\x1b") ? stripVTControlCharacters(cell) : (cell ?? ""));
     return text === "" || text === "NaN" || NOTHING.test(text) ? undefined : text.replace(/\r\n?/g, "\n");
 };
 

@@ -1,6 +1,7 @@
 import { parseCoordinates } from "../../../../core/src/coordinates.js";
 import { isInTaiwan } from "../../../../core/src/geo.js";
 import { tidyText } from "../../../../core/src/text.js";
+import { withoutMarkup } from "../../hours/markup.js";
 import { readSeconds } from "../cells/dates.js";
 import { findAddress } from "./findAddress.js";
 import {
@@ -50,7 +51,7 @@ const SEPARATOR = new RegExp(
     "gu",
 );
 const MARKER = new RegExp(String.raw`^(?:${PICTURE}|(?!\+\d)[\s\p{S}\p{Pd}*•·・‧※_.,;/:)\]】]|#(?=\s))*`, "u");
-const TRAILING = /[\s\p{Extended_Pictographic}\ufe0f\p{Pd},;/:|>(▼▲◆■★☆=]*$/u;
+const TRAILING = /[\s\p{Extended_Pictographic}\ufe0f\p{Pd},;/:|>(*▼▲◆■★☆=]*$/u;
 const ITEM_NUMBER =
     /^(?:\d{1,2}\ufe0f?\u20e3|[①-⑳❶-❿➀-➓]|\(\d{1,2}\)|[【[]\d{1,2}[】\]]|(?:\d{1,2}|[一二三四五六七八九十]{1,2})(?:[、)]|\.(?!\d+(?:$|[ 元倍%:~-])))|0\d (?=\D)|(?:no\.?|top) ?\d{1,2}(?![\d,號-])|#\d{1,2}(?=[ .])|第 ?[\d一二三四五六七八九十]{1,2} ?[家間站名攤]店?)[\s.:、-]*/i;
 const STAMP = String.raw`(?:\d{1,2}:)?\d{1,2}:[0-5]\d`;
@@ -132,7 +133,7 @@ const readName = (whole, notes) => {
     return [span.toPiece(isName ? "name" : "other", { ...notes, isMarked: Boolean(inside) || isHashtag })];
 };
 
-const trimHours = (span) => span.slice(0, span.plain.search(/[\s\p{Extended_Pictographic}\ufe0f,;/|]*$/u));
+const trimHours = (span) => span.slice(0, span.plain.search(/[\s\p{Extended_Pictographic}\ufe0f,;/|*]*$/u));
 
 // Whatever is left of a piece once its address and phone are out.
 const readWords = (whole, notes) => {
@@ -257,10 +258,12 @@ const readLine = (text, number, block) => {
  */
 export const readPieces = (description) => {
     let block = 0;
-    return description.split(/\r\n|[\n\r\u2028]/).flatMap((written, number) => {
-        const text = tidyText(written.slice(0, MAX_LINE_LENGTH));
-        if (/[\p{Letter}\p{Number}]/u.test(text)) return readLine(text, number, block);
-        block += 1;
-        return [];
-    });
+    return withoutMarkup(description)
+        .split(/\r\n|[\n\r\u2028]/)
+        .flatMap((written, number) => {
+            const text = tidyText(written.slice(0, MAX_LINE_LENGTH).replace(/[^\P{Control}\t]/gu, " "));
+            if (/[\p{Letter}\p{Number}]/u.test(text)) return readLine(text, number, block);
+            block += 1;
+            return [];
+        });
 };

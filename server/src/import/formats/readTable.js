@@ -21,8 +21,17 @@ import { readSheets } from "./workbook.js";
 
 const OLD_OFFICE_FILE = Buffer.from("d0cf11e0", "hex");
 
+// A list that was copied from a chat or a note may still be in its code block. Its rows keep their numbers.
+const withoutCodeFence = (text) =>
+    text.startsWith("```")
+        ? text
+              .replace(/^```.*/, "")
+              .trimEnd()
+              .replace(/```$/, "")
+        : text;
+
 const tablesInText = (bytes, options) => {
-    const text = decodeText(bytes, options.encoding);
+    const text = withoutCodeFence(decodeText(bytes, options.encoding));
     if (/^\s*({|\[\s*[[{\]])/.test(text)) return readJson(text, options);
     return [/^\s*<[?!a-z]/i.test(text) ? readKml([text], options) : readCsv(text, options.scoreHeaders)];
 };

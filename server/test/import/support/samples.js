@@ -54,6 +54,7 @@ export const SAMPLE_FILES = {
     "CSV with a space after each comma": delimited(", "),
     "CSV under a title": `美食名單,,,,\n\n製表：編輯部\n${delimited(",")}\n,,,,\n`,
     "CSV with a header in each language": delimited(",", [Object.keys(PLACES[0]), ...ROWS]),
+    "CSV in a code block": `\`\`\`csv\n${delimited(",")}\n\`\`\`\n`,
     "CSV in a zip file": zipOf({ "list.csv": delimited(","), "readme.txt": "Open data" }),
     "a workbook with a cover sheet": workbookOf({ 說明: [["名稱"], ["美食名單"]], 名單: [["美食名單"], [], ...ROWS] }),
     "a JSON list": JSON.stringify(PLACES),
