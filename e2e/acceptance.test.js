@@ -113,7 +113,7 @@ browserTest("checks 3 to 9 and 11, on what a curator enters in an empty database
     await page.goto("/awards");
     await shown(page, "list-toggle").click();
     await expectRows(page, ["North café"]);
-    await button(page, "Edition 2026").click();
+    await button(page, /^Edition: .*2026/).click();
     await page.getByRole("radio", { name: /2025/ }).click();
     await expectRows(page, ["Central ramen"]);
 

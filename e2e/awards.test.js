@@ -45,10 +45,10 @@ browserTest("check 7: Awards shows the latest edition, and picking another switc
     await shown(page, "list-toggle").click();
     await expectRows(page, ["Twice", "Snack stall", "Newcomer"]);
 
-    await button(page, "Edition 2026").click();
+    await button(page, /^Edition: .*2026/).click();
     await page.getByRole("radio", { name: /2025/ }).click();
     await expectRows(page, ["Twice", "Former"]);
-    await button(page, "Edition 2025").waitFor();
+    await button(page, /^Edition: .*2025/).waitFor();
 });
 
 browserTest("categories, the curator's own too, and prices are one tap", async (t) => {
@@ -64,7 +64,7 @@ browserTest("categories, the curator's own too, and prices are one tap", async (
     await expectRows(page, ["Newcomer"]);
 
     // The older edition has no such category, so the choice must stay in sight to be removed.
-    await button(page, "Edition 2026").click();
+    await button(page, /^Edition: .*2026/).click();
     await page.getByRole("radio", { name: /2025/ }).click();
     await button(page, "Remove filter: Rising star").waitFor();
 });

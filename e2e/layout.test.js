@@ -52,7 +52,7 @@ browserTest("at 200% on a small phone the tabs, prices and settings keep their w
 browserTest("the browser's Back takes an open sheet away with its screen", async (t) => {
     const { page } = await (await startWithWinner(t)).open("/", TOUCH);
     await page.getByRole("tab", { name: "Awards" }).tap();
-    await button(page, "Edition 2026").tap();
+    await button(page, /^Edition: .*2026/).tap();
     await page.getByRole("dialog").waitFor();
     await page.goBack();
     await page.getByRole("dialog").waitFor({ state: "detached" });

@@ -48,7 +48,7 @@ const tour = async (page, inspect) => {
     await shown(page, "open-now").click();
     await shown(page, "open-line").waitFor();
     await inspect();
-    await inspectSheet("Edition 2026");
+    await inspectSheet(/^Edition: .*2026/);
 };
 
 const smallTargets = (page) =>

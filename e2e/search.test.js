@@ -90,7 +90,7 @@ browserTest("a winner that only an older edition has is shown on that edition's 
     await box.fill("old winner");
     await shown(page, "restaurant-row").click();
     await page.waitForURL("/awards");
-    await button(page, "Edition 2025").waitFor();
+    await button(page, /^Edition: .*2025/).waitFor();
     await pinOf(page, "Old winner").waitFor();
     await expectText(shown(page, "pin-sheet"), /2025 Snack/);
 });

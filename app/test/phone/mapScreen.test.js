@@ -87,7 +87,7 @@ test("Awards starts on the latest edition, and can switch to an older one", asyn
     const { screen, layOutMap, press } = await renderMap({ url: "foodmap://awards" });
     await layOutMap();
     await screen.findByText("No award winners yet");
-    await press("button", "Edition 2026");
+    await press("button", /^Edition: .*2026/);
     await press("radio", /2025/);
     expect(await screen.findByTestId("pin-name")).toHaveTextContent("Old Winner");
 });

@@ -12,7 +12,7 @@ export default {
     sameSpot: "{{total}} places at this spot",
     filtersLifted: "Filters removed to show this place",
     header: { search: "Search", placeholder: "Name, dish, station or video link" },
-    edition: { title: "Edition", pick: "Edition {{year}}", latest: "Latest" },
+    edition: { title: "Edition", pick: "Edition: {{name}}", latest: "Latest" },
     location: {
         locating: "Finding your location…",
         denied: "Enable location to sort by distance",

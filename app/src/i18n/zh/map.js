@@ -12,7 +12,7 @@ export default {
     sameSpot: "這個位置有 {{total}} 家店",
     filtersLifted: "已移除篩選以顯示這家店",
     header: { search: "搜尋", placeholder: "店名、菜色、車站或影片連結" },
-    edition: { title: "年度", pick: "{{year}} 年度", latest: "最新" },
+    edition: { title: "年度", pick: "年度：{{name}}", latest: "最新" },
     location: {
         locating: "正在取得你的位置…",
         denied: "開啟定位即可依距離排序",

@@ -35,17 +35,17 @@ const EditionTitle = ({ edition: { guide, title, year }, onPress }) => {
     const { t } = useTranslation("map");
     const styles = useStyles();
     const name = guide ?? (title === String(year) ? t("common:tabs.awards") : title);
+    // Apart from the name, so that a long name is cut and the year is not.
+    const ending = name.includes(year) ? "" : `\u00a0${year}`;
     return (
-        <Touchable label={t("edition.pick", { year })} style={styles.editionTitle} onPress={onPress}>
+        <Touchable label={t("edition.pick", { name: name + ending })} style={styles.editionTitle} onPress={onPress}>
             <AppText variant="header" color="onAction" numberOfLines={1} style={styles.shrink}>
                 {name}
             </AppText>
-            {!name.includes(year) && (
-                <AppText variant="header" color="onAction">
-                    {year}
-                </AppText>
-            )}
-            <Icon name="chevron-down" color="onAction" />
+            <AppText variant="header" color="onAction">
+                {ending}
+            </AppText>
+            <Icon name="chevron-down" color="onAction" style={styles.editionArrow} />
         </Touchable>
     );
 };

@@ -35,8 +35,8 @@ export const useStyles = makeStyles(({ colors, shadows }) => ({
         alignItems: "center",
         alignSelf: "flex-start",
         maxWidth: "100%",
-        gap: spacing.xs,
     },
+    editionArrow: { marginLeft: spacing.xs },
 
     hints: { ...floating, top: 0, bottom: CONTROLS_HEIGHT, gap: spacing.sm, padding: spacing.sm },
     besideZoom: { paddingRight: sizes.target + spacing.xxxl },
