@@ -60,20 +60,20 @@ export const readCuisine = (text) => {
 // Dishes and kinds of shop that stand in names, beside the words above.
 const NAME_WORDS = {
     beef_noodles: "牛肉麵 牛肉拉麵",
-    hot_pot: "臭臭鍋 石頭鍋 涮肉 涮牛肉 牛肉鍋 麻辣燙 沙茶爐 酸菜白肉",
+    hot_pot: "臭臭鍋 鴛鴦鍋 石頭鍋 涮肉 涮牛肉 牛肉鍋 麻辣燙 沙茶爐 酸菜白肉",
     barbecue: "燒鳥 烤場",
     breakfast: "燒餅 飯糰 飯丸 三明治 吐司 土司",
     seafood: "活蝦 釣蝦 鮮魚 海味 生蠔 螃蟹",
-    bakery: "貝果 餅店 餅鋪 西點 可頌 bagel*",
+    bakery: "貝果 餐包 蛋捲 肉桂捲 餅店 餅鋪 西點 可頌 bagel*",
     dessert:
-        "冰果 冰室 冰城 冰廠 綿綿冰 雪花冰 芋圓 湯圓 仙草 愛玉 布丁 甜湯 紅豆餅 車輪餅 麻糬 鬆餅 甜甜圈 綠豆 冰$ gelato",
+        "冰果 冰室 冰城 冰廠 綿綿冰 雪花冰 芋圓 湯圓 仙草 愛玉 布丁 甜湯 紅豆餅 車輪餅 麻糬 鬆餅 甜甜圈 綠豆 冰$ 大福$ gelato donut*",
     cafe: "珈琲 紅茶 奶茶 茶飲 茶坊 茶行 果汁 牛乳 caffe",
-    street_food: `牛肉湯 羊肉湯 魚湯 四神湯 肉圓 肉丸 碗粿 粿 [肉魚]羹 焿 臭豆腐 蚵仔煎 麵線 鹽酥雞 鹹酥雞 鹽水雞 雞排 滷味 魯味 潤餅 春捲 刈包 割包
+    street_food: `牛肉湯 牛雜湯 炸雞 蒸包 肉餅 餡餅 羊肉湯 魚湯 四神湯 肉圓 肉丸 碗粿 粿 [肉魚]羹 焿 臭豆腐 蚵仔煎 麵線 鹽酥雞 鹹酥雞 鹽水雞 雞排 滷味 魯味 潤餅 春捲 刈包 割包
         肉粽 蔥油餅 胡椒餅 水煎包 生煎 包子 肉包 甜不辣 黑輪 關東煮 香腸 米血 魚丸 蝦捲 蘿蔔糕 地瓜球 豬血湯 虱目魚 麻油雞`,
     japanese: "鮨 刺身 生魚片 豬排 烏龍麵 鰻",
     southeast_asian: "河粉 叻沙 海南雞 肉骨茶",
     noodles: "餛飩 扁食 鍋貼 餃子 蒸餃 米苔目 米干 粄條 [意涼乾炒湯仔羹焿肉]麵",
-    rice: "[肉雞鴨骨腳炒]飯 油飯 燒臘 排骨 豬腳",
+    rice: "[肉雞鴨骨腳炒]飯 油飯 燒[臘腊] 排骨 豬腳",
     taiwanese: "土雞 甕仔雞 鵝肉 鴨肉 辦桌 小炒",
     western: "義大利麵 義麵 燉飯",
     chinese: "烤鴨 小籠 湯包 茶餐廳 點心 酸菜魚",
@@ -82,7 +82,7 @@ const NAME_PATTERNS = Object.entries(WORDS)
     .map(([cuisine, words]) => [cuisine, patternOf(`${NAME_WORDS[cuisine] ?? ""} ${words}`.trim())])
     .map(([cuisine, { source }]) => [cuisine, new RegExp(source, "g")]);
 // These say where a shop is or comes from, and not what it sells.
-const NOT_FOOD = /[(【].*|\S*夜市|台灣|中華|中國|部落|北京|上海|杭州|飯店/g;
+const NOT_FOOD = /[(【].*|\S*夜市|台灣|中華|中國|部落|北京|上海|杭州|潮州|飯店|_/g;
 const BROAD_WORD = /^([麵飯丼]|小吃|早點|點心|.式|日本|韓國|泰國|越南|法國|義大利)$/;
 
 /**

@@ -31,6 +31,9 @@ import {
  * @property {number} [seconds] Of a chapter
  */
 
+/** The types of piece that tell of a shop, and do not name it. */
+export const DETAILS = new Set(["hours", "nearHours", "phone", "pin", "address"]);
+
 const MAX_LINE_LENGTH = 1000;
 const LABELS = Object.entries({
     name: "店名|店家名稱|餐廳名稱|店[舖鋪]名稱|名稱|店家|餐廳|今日店家|本集店家|(?:shop |store )?name|shop|store|restaurant",

@@ -1,10 +1,12 @@
 import { MAX_DESCRIPTION_LENGTH, MAX_SHOPS_IN_VIDEO } from "../../../../core/src/limits.js";
 import { doorKey } from "../../addresses/doorKey.js";
-import { nameKey, nameLikeness } from "../../places/names.js";
+import { nameKey } from "../../places/names.js";
 import { findCuisineInName } from "../cells/cuisines.js";
+import { addChapters, findOwnChapter } from "./chapters.js";
 import { guessName } from "./guessName.js";
-import { readPieces } from "./pieces.js";
-import { hasPraise, hasTimeRange, isTopic, soundsLikeShop } from "./words.js";
+import { findName, nameBranch } from "./names.js";
+import { DETAILS, readPieces } from "./pieces.js";
+import { hasTimeRange } from "./words.js";
 
 /**
  * @typedef {object} Shop What a description says of one shop, as written.
@@ -18,70 +20,13 @@ import { hasPraise, hasTimeRange, isTopic, soundsLikeShop } from "./words.js";
  * @property {number} [lng]
  */
 
-const MIN_NAME_SCORE = 3;
 const MAX_BARE_BRANCHES = 3;
-const DETAILS = new Set(["hours", "nearHours", "phone", "pin", "address"]);
 const POSTAL =
     /寄[送信件到至來]|[郵請可]寄|收件|來信地址|公關品|粉絲信|郵政|郵局.*信箱|(?:通訊|公司|聯絡|合作|工作室)地址|總部|總公司|辦公室|舊址|原址|p\.? ?o\.? box|fan ?mail|\s收$/i;
 const SPONSOR =
     /(?<![無非沒][有任何]{0,3})(?:贊助|業配|廣告)|本(?:集|影?片)由.{1,20}提供|sponsor|有限公司|[折優][扣惠]碼|展示中心|體驗館/i;
-const BRANCH = /^.{1,5}[店館]$/;
-const NO_SHOP_CHAPTER =
-    /開[場頭始]|片[頭尾]|結[尾語論束]|總結|前言|花絮|精[華彩]|預告|心得|intro|outro|ending|opening/i;
 
 const isHoursPiece = (piece) => piece?.type === "hours" || piece?.type === "nearHours";
-const isNameLike = ({ type }) => type === "name" || type === "area";
-
-const scoreName = (pieces, index, anchor, titleKey) => {
-    const [piece, previous, target] = [pieces[index], pieces[index - 1], pieces[anchor]];
-    const between = pieces.slice(index + 1, anchor);
-    const isInBlock = piece.block === target.block;
-    const isInChapterList =
-        !isInBlock && [pieces[index - 3], pieces[index + 1]].some((each) => each?.type === "chapter");
-    const startsBlock = previous?.block !== piece.block;
-    const isAdjacent = between.every(({ type }) => DETAILS.has(type)) && (isInBlock || startsBlock);
-    const isHashtag = piece.lineText.includes("#");
-    return (
-        (piece.isLabelled ? 10 : 0) +
-        (piece.line === target.line ? 5 : 0) +
-        (piece.isListed && !isInChapterList && between.every(({ isListed }) => !isListed) ? 5 : 0) +
-        (isInBlock ? 1 : 0) +
-        (isAdjacent ? 3 : Number(isInBlock && !between.some(isNameLike))) +
-        (startsBlock && isInBlock && between.length < 8
-            ? 3 - Number(between.some(({ type }) => type === "other"))
-            : 0) +
-        (!startsBlock && DETAILS.has(previous.type) && previous.line < piece.line ? 2 : 0) +
-        ((previous?.type === "area" || previous?.type === "heading") &&
-        (previous.block === piece.block || pieces[index + 1].block !== piece.block)
-            ? 4
-            : 0) +
-        (piece.isMarked ? 2 : 0) +
-        (soundsLikeShop(piece.text) ? 1 : 0) +
-        (titleKey.includes(nameKey(piece.text)) ? 1 : 0) -
-        (piece.type === "area" ? (piece.line === target.line && !piece.isListed ? 10 : 5) : 0) -
-        (hasPraise(piece.text) ? 3 : 0) -
-        (isHashtag && isTopic(piece.text) ? 6 : 0)
-    );
-};
-
-// The best name between the last shop and this address, or else one right after the address.
-const findName = (pieces, from, anchor, titleKey) => {
-    let best = { score: MIN_NAME_SCORE - 1 };
-    for (let index = from; index < anchor; index++) {
-        const score = isNameLike(pieces[index]) ? scoreName(pieces, index, anchor, titleKey) : -Infinity;
-        // Of two in one block the first is the name, and the second its translation or a dish.
-        const isNearer = score === best.score && best.index >= 0 && pieces[index].block > pieces[best.index].block;
-        if (score > best.score || isNearer) best = { score, index };
-    }
-    const after = pieces.findIndex((piece, index) => index > anchor && !DETAILS.has(piece.type));
-    const follows = after >= 0 && pieces[after].type === "name" && pieces[after].block === pieces[anchor].block;
-    const isLast = follows && pieces.slice(anchor + 1, after).every(({ type }) => type !== "address");
-    const startsBlock = !pieces
-        .slice(from, anchor)
-        .some((piece) => piece.block === pieces[anchor].block && isNameLike(piece));
-    const isSure = isLast && startsBlock && (best.index === undefined || (pieces[after].isLabelled && best.score < 10));
-    return isSure && !(pieces[after].lineText.includes("#") && isTopic(pieces[after].text)) ? after : best.index;
-};
 
 // A shop is anchored by its address, or by a map link that holds its spot. An English address repeats a Chinese one.
 const findAnchors = (pieces) =>
@@ -161,54 +106,6 @@ const isShopAddress = (pieces, { anchor, name }, from, shop) => {
     const isEatingPlace =
         sellsFood && !SPONSOR.test(pieces[name]?.lineText ?? "") && (shop.hours || pieces[name]?.isLabelled);
     return Boolean(isEatingPlace) || !lines.some((text) => POSTAL.test(text) || SPONSOR.test(text));
-};
-
-// A list of chapters may stand apart from the addresses, and word the names its own way.
-const findChapter = (chapters, name) => {
-    const key = nameKey(name);
-    const likeness = ({ text }) => {
-        const other = nameKey(text);
-        if (other.includes(key)) return 1 + key.length / other.length;
-        return other.length > 1 && key.includes(other) ? 0.5 + other.length / key.length / 2 : nameLikeness(text, name);
-    };
-    const [best] = chapters.map((chapter) => ({ chapter, score: likeness(chapter) })).sort((a, b) => b.score - a.score);
-    return best?.score >= 0.5 ? best.chapter : undefined;
-};
-
-const addChapters = (shops, pieces) => {
-    const chapters = pieces.filter(({ type }) => type === "chapter");
-    const own = chapters.filter(({ text }) => !NO_SHOP_CHAPTER.test(text));
-    const areInOrder = shops.length > 1 && own.length === shops.length && shops.every(({ name }) => !name);
-    shops.forEach((shop, index) => {
-        if (areInOrder) shop.name = own[index].text;
-        shop.startSeconds ??= shop.name ? findChapter(chapters, shop.name)?.seconds : undefined;
-    });
-};
-
-// The chapter on the name's own line, or alone above it. One that ends a list of chapters is another shop's.
-const findOwnChapter = (pieces, start, { anchor, name }) => {
-    const near = pieces.slice(Math.max(0, start - 2), anchor + 1).findLast(({ type }) => type === "chapter");
-    if (!near || near.line === pieces[name]?.line || near.line === pieces[anchor].line) return near;
-    const endsList = pieces.some(
-        ({ type, line, text }) => type === "chapter" && line === near.line - 1 && !NO_SHOP_CHAPTER.test(text),
-    );
-    return near.block === pieces[start].block && !endsList && !NO_SHOP_CHAPTER.test(near.text) ? near : undefined;
-};
-
-// 信義店：… under a shop's name is one of its branches.
-const nameBranch = (pieces, { anchor, name }, from, previous, titleKey) => {
-    const own = pieces[name]?.text;
-    const isBranch =
-        own && BRANCH.test(own) && !findCuisineInName(own) && !pieces[name].isLabelled && !pieces[name].isListed;
-    const sharesBlock = from > 0 && pieces[from - 1].block === pieces[anchor].block;
-    if (!own) {
-        const isNextDoor = sharesBlock && pieces.slice(from, anchor).every(({ type }) => DETAILS.has(type));
-        return isNextDoor ? { brand: previous?.brand, name: previous?.brand } : {};
-    }
-    const isBesideAddress = isBranch && pieces[name].line === pieces[anchor].line;
-    const heading = isBesideAddress ? pieces[findName(pieces.slice(0, name + 1), from, name, titleKey)] : undefined;
-    const brand = heading?.text ?? (isBesideAddress && previous?.name !== previous?.brand ? previous.brand : undefined);
-    return brand ? { brand, name: `${brand} ${own}` } : { brand: own, name: own };
 };
 
 // A long list of bare addresses is a chain's directory, and the host ate at one of them.
