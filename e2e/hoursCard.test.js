@@ -12,6 +12,7 @@ browserTest("the hours card has the ordinary week, dated exceptions, doubtful sh
         dinner: "11:30-14:00，17:00~售完為止 週一休",
         stall: "6:00~售完為止",
         paused: "暫停營業",
+        pausedUntil: "11:00-21:00 休至2027/3/10",
     };
     const ids = {};
     for (const [name, hours] of Object.entries(texts)) ids[name] = (await app.addShop(name, { hours })).id;
@@ -34,6 +35,9 @@ browserTest("the hours card has the ordinary week, dated exceptions, doubtful sh
     await expectText(detail, /Hours unavailable.*Every dayfrom 06:00, until sold out/);
     await page.goto(`/restaurant/${ids.paused}`);
     await expectText(detail, /Temporarily closed/);
+    await page.goto(`/restaurant/${ids.pausedUntil}`);
+    await expectText(detail, /Temporarily closed · through 3\/10/);
+    assert.deepEqual(await linesOf(page), ["Every day11:00–21:00", "Temporarily closedthrough 3/10"]);
 
     const chinese = await app.open(`/restaurant/${ids.holiday}`, { locale: "zh-TW" });
     await expectText(

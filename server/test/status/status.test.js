@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { brotliDecompressSync, gunzipSync } from "node:zlib";
 import { MINUTE_MS } from "../../../core/src/taipeiTime.js";
-import { testServer } from "../support/server.js";
+import { testClock, testServer } from "../support/server.js";
 
 const seconds = (iso) => Date.parse(iso) / 1000;
 
@@ -145,6 +145,20 @@ test("a reply tells the server's time, also to a page of another origin", async 
     const { headers } = await diner.post("/status", { placeIds: ["p1"] }, { origin: "https://app.example" });
     assert.equal(headers.date, "Wed, 04 Mar 2026 04:00:00 GMT");
     assert.match(headers["access-control-expose-headers"], /date/i);
+});
+
+test("a server that starts near the end of the holiday table says so", async (t) => {
+    const logAt = async (at) => {
+        let log = "";
+        await testServer(t, {
+            clock: testClock(at),
+            env: { LOG_LEVEL: "warn" },
+            logStream: { write: (line) => (log += line) },
+        });
+        return log;
+    };
+    assert.doesNotMatch(await logAt("2026-06-01T12:00:00+08:00"), /holiday table/);
+    assert.match(await logAt("2099-12-01T12:00:00+08:00"), /holiday table does not have all of 2099/);
 });
 
 test("the preview reads a text at an instant, or now, and refuses one that is too long", async (t) => {

@@ -38,7 +38,7 @@ const listDatedLines = (status, today) => {
     const lines = [];
     for (const { date, hours, reason } of status.exceptions ?? []) {
         const [day, last, isClosure] = [dayOfIsoDate(date), lines.at(-1), reason === "closure"];
-        // The status itself tells of a closure that is in force.
+        // A closure that is in force has one line of its own, for all its days.
         if (day < today || (isClosure && status.closure)) continue;
         const holiday = isClosure ? undefined : findHoliday(status, day)?.name;
         const runsOn = last?.to === day - 1 && last.hours === hours && last.holiday === holiday;

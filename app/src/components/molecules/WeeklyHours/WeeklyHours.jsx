@@ -1,7 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { closureAt } from "../../../domain/status/hoursFacts";
 import { buildHoursTable } from "../../../domain/status/hoursTable";
-import { datesText, shiftTexts, weekdaysText } from "../../../i18n/statusText";
+import { statusPhrase } from "../../../domain/status/statusPhrase";
+import { datesText, shiftTexts, statusText, weekdaysText } from "../../../i18n/statusText";
 import AppText from "../../atoms/AppText/AppText";
 import { useStyles } from "./styles";
 
@@ -31,7 +33,7 @@ const Line = ({ days, shifts, color, isToday }) => {
 };
 
 /**
- * The ordinary week, a line for the days that have equal hours, and beneath it the dates that differ.
+ * The ordinary week, a line for the days that have equal hours, and beneath it any closure and the dates that differ.
  * The line of today in Taipei is marked.
  * @param {object} props
  * @param {import("@foodmap/core/status").OpenStatus} props.status
@@ -40,6 +42,7 @@ const Line = ({ days, shifts, color, isToday }) => {
 const WeeklyHours = ({ status, now }) => {
     const { t, i18n } = useTranslation("status");
     const { week, dated } = buildHoursTable(status, now);
+    const closure = closureAt(status, now) && statusText(t, statusPhrase(status, now));
     return (
         <View role="list">
             {week.map((line) => (
@@ -51,6 +54,9 @@ const WeeklyHours = ({ status, now }) => {
                     isToday={line.isToday && week.length > 1}
                 />
             ))}
+            {closure && (
+                <Line days={closure.headline} shifts={closure.detail ? [closure.detail] : []} color="warning" isToday />
+            )}
             {dated.map((line) => (
                 <Line
                     key={line.from}
