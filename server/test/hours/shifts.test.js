@@ -79,3 +79,14 @@ testWeek("days in brackets before a mark are for the range before them", "Mo-Fr 
     "08:00-20:00(平日)；10:00-20:00(沒上班的時候)",
     "08:00-20:00 10:00-20:00(六、日)",
 ]);
+
+testWeeks("a break keeps its word when a day off follows it", {
+    "11:00-21:00 14:00-17:00休息 週一公休": "Mo closed; Tu-Su 11:00–14:00, 17:00–21:00",
+});
+
+test("one meal's hours do not close the rest of a day that runs without a break", () => {
+    assertStates("午餐11:00-16:00 晚餐16:00-21:00 假日午餐11:30-15:00", {
+        "2027-01-16 12:00": "open",
+        "2027-01-16 18:00": "unknown",
+    });
+});

@@ -25,6 +25,8 @@ const MEALS = {
     lateNight: { doubt: [21 * HOUR, END_OF_NIGHT] },
 };
 
+const LONGEST_MEAL = 7 * HOUR;
+
 const reshape = (day, change) => {
     const open = change(day.open);
     return { open, possible: unite(open, change(day.possible)) };
@@ -41,7 +43,9 @@ const hours = (day, rule, { heading }) => {
     if (clashes && rule.otherShifts === "possible" && !heading?.isMeal) return both(rule.hours, possibly(day.possible));
     const others = reshape(day, (spans) => spans.filter((span) => !overlaps([span], rule.hours.possible)));
     const areKept = rule.otherShifts === "kept" || (!clashes && (isEqual || rule.isMeal || heading?.isMeal));
-    return both(rule.hours, areKept ? others : possibly(others.possible));
+    // One meal's hours replace that meal, but not the whole of a long day that it is part of.
+    const longDay = rule.isMeal ? day.possible.filter(([from, to]) => to - from > LONGEST_MEAL) : [];
+    return [rule.hours, areKept ? others : possibly(others.possible), possibly(longDay)].reduce(both);
 };
 
 const closesAt = (day, { minutes, keepsLaterShifts }) =>

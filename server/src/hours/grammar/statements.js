@@ -129,7 +129,10 @@ const DAYS_OFF = [
 const HOURS = [
     ["meal? range gap? off stop? meal? range (?! off)", hoursAroundBreak],
     // 14:00-17:00休息
-    ["meal? (range meal? closed (?= end | days staysOpen | manyDays hoursAhead) | off range)", hours],
+    [
+        "meal? (range meal? closed (?= end | days (staysOpen | closed (?! days)) | manyDays hoursAhead) | off range)",
+        hours,
+    ],
     // 午餐11:00-14:00, or a range alone
     ["meal (gap | open | lastOrder){0,2} range | range (meal (?= end) (?! gap? (range | days)))?", hours],
 ];
