@@ -98,7 +98,7 @@ browserTest("a badge names its guide and run of years, and winners with no place
     const { id: editionId } = (await app.sync()).editions.find(({ isLatest }) => isLatest);
     await app.create("unplacedWinners", { editionId, name: "Hill Stall", county: "nantou", category: "snack" });
     const { page } = await app.open("/awards", { position: TAIPEI });
-    await button(page, "1 more winner has no confirmed location").click();
+    await button(page, "1 more with no pin yet").click();
     await expectText(shown(page, "unplaced-row"), /Hill Stall.*Nantou.*Location not confirmed/);
     await button(page, "Close").click();
 

@@ -190,6 +190,10 @@ test("a place is a result by either name, once, and a district needs no landmark
 
 test("of two stations with one name, the one that fits the rest of the query is meant", () => {
     assert.equal(searchNear("市政府站拉麵").origin.id, "hall-central");
+    assert.deepEqual(
+        searchNear("市政府站拉麵").places.map(({ district }) => district.county),
+        ["taichung", "taipei"],
+    );
     assert.equal(searchNear("台中市政府站", TAIPEI).origin.id, "hall-central");
 });
 

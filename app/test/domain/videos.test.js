@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { makeOrderedId } from "@foodmap/core/orderedIds";
 import { videoKey } from "@foodmap/core/videoLinks";
 import { findAdditions, noteRestaurants } from "../../src/domain/catalogue/following.js";
 import { EMPTY_CATALOGUE } from "../../src/domain/catalogue/mergeCatalogue.js";
@@ -36,6 +37,22 @@ test("a video has each of its shops once, in its own order, and its products, wh
     );
     assert.deepEqual([idsOf(products), date], [["tea"], "2026-05-01"]);
     assert.equal(countStops(catalogue, catalogue.products[0]), 3);
+});
+
+test("shops without a minute keep an import's order, also after an edit, and later ones follow", () => {
+    const series = "f0000000-0000-4000-8000-123456789abc";
+    const stop = (restaurantId, id, updatedAt) =>
+        video(restaurantId, "one", { id, updatedAt, videoUrl: "https://youtu.be/walk" });
+    const recommendations = [
+        stop("a", "00000000-0000-4000-8000-000000000000", "2027-01-02"),
+        stop("b", makeOrderedId(series, 16), "2027-01-01"),
+        stop("c", makeOrderedId(series, 9), "2027-01-03"),
+    ];
+    const { stops } = findVideo({ ...catalogue, recommendations }, "walk");
+    assert.deepEqual(
+        stops.map(({ restaurant }) => restaurant.id),
+        ["c", "b", "a"],
+    );
 });
 
 test("another site's video is found by its key, and an unknown key finds nothing", () => {

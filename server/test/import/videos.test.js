@@ -182,3 +182,17 @@ test("a reply stays small however many rows are refused, and the rows can be fet
     assert.deepEqual([refused.length, refusedCount, refusedCsv], [500, 3000, null]);
     assert.equal((await send("refusedOnly=true")).trim().split("\n").length, 3001);
 });
+
+test("the ids of a video's recommendations keep the order of its rows", async (t) => {
+    const { run, sync } = await testImporter(t);
+    const names = ["丁", "甲", "己", "乙", "戊", "丙"].map((name) => `阿${name}食堂`);
+    const rows = names.map((name, at) => ({ name, lat: 23 + at / 100, lng: 120.2, channel: "吃遍", ...VIDEO }));
+    await run("restaurants", jsonLines(rows), { ...OPTIONS, cuisine: "rice" });
+
+    const { restaurants, recommendations } = await sync();
+    const inOrder = recommendations.sort((a, b) => (a.id < b.id ? -1 : 1));
+    assert.deepEqual(
+        inOrder.map(({ restaurantId }) => restaurants.find(({ id }) => id === restaurantId).name),
+        names,
+    );
+});

@@ -1,3 +1,4 @@
+import { readSeries } from "@foodmap/core/orderedIds";
 import { readStartSeconds, videoKey } from "@foodmap/core/videoLinks";
 import { newestFirst } from "../collections/order.js";
 import { recordsById } from "./lookups.js";
@@ -28,15 +29,24 @@ const withStart = (recommendation) => ({
     startSeconds: recommendation.startSeconds ?? readStartSeconds(recommendation.videoUrl),
 });
 
-const inVideoOrder = (a, b) =>
-    (a.startSeconds ?? Number.MAX_SAFE_INTEGER) - (b.startSeconds ?? Number.MAX_SAFE_INTEGER) ||
-    newestFirst(b.updatedAt, a.updatedAt);
+const ascending = (a, b) => newestFirst(b, a);
+
+/** By their minute. Those without one follow as they were entered, an import's rows together and in their order. */
+const sortInVideoOrder = (recommendations) => {
+    const enteredAt = new Map();
+    for (const { id, updatedAt } of [...recommendations].sort((a, b) => newestFirst(a.updatedAt, b.updatedAt))) {
+        enteredAt.set(readSeries(id), updatedAt);
+    }
+    const readStart = ({ startSeconds }) => startSeconds ?? Number.MAX_SAFE_INTEGER;
+    const readEntry = ({ id }) => enteredAt.get(readSeries(id));
+    return recommendations
+        .map(withStart)
+        .sort((a, b) => readStart(a) - readStart(b) || ascending(readEntry(a), readEntry(b)) || ascending(a.id, b.id));
+};
 
 const buildVideo = ({ restaurants }, id, recommendations, products) => {
     const seen = new Set();
-    const stops = recommendations
-        .map(withStart)
-        .sort(inVideoOrder)
+    const stops = sortInVideoOrder(recommendations)
         .map((recommendation) => ({
             restaurant: recordsById(restaurants).get(recommendation.restaurantId),
             recommendation,

@@ -11,8 +11,8 @@ import { COUNTY_WORDS } from "./vocabulary.js";
  * @property {{ county: string, addressWords?: string[], place?: import("./places.js").Place }[]} members
  */
 
-// A full name is surer than a shop's name that has it. A short one is less so: 永和豆漿 is not only in 永和.
-const POINTS = { sure: 9, short: 7 };
+// A full name is surer than a shop's name that has it, and a short one only as sure: 永和豆漿 is not only in 永和.
+const POINTS = { sure: 9, short: 8 };
 
 const SUFFIX = /[市縣區鄉鎮]$| (?:City|County|District|Township)$/;
 

@@ -14,12 +14,14 @@ import { STATION_PREFIXES, STATION_SUFFIXES } from "./vocabulary.js";
  * @property {string | null} nameEn
  * @property {number} lat
  * @property {number} lng
+ * @property {Place} [district] The nearest, for a landmark whose name is not enough
  *
  * A landmark's name within a query. It is plain when it can be nothing else: 中山站 is, and 中山 is not.
  * @typedef {{ start: number, end: number, places: Place[], isPlain: boolean }} Mention
  */
 
 const KIND_ORDER = ["district", "station", "night_market", "sight"];
+const MOST_PLACES = 4;
 const SAME_PLACE_METRES = 600;
 const UNTELLING_NAME = /^(?:.?|夜市|nightmarket)$/;
 const BRACKETS_AND_SLASHES = /[/／(（)）]/;
@@ -33,22 +35,24 @@ const listNames = ({ kind, name, nameEn }) => {
     return kind === "station" ? names.flatMap((one) => [one, ...one.split(BRACKETS_AND_SLASHES)]) : names;
 };
 
-/**
- * Leaves out each place that repeats an earlier one: a station has a row for each of its lines.
- * @param {Place[]} places
- * @param {number} limit
- */
-export const dropRepeats = (places, limit) => {
+const areAlike = (one, other) =>
+    one.kind === other.kind && foldText(one.name).startsWith(foldText(other.name).slice(0, 2));
+
+/** Leaves out each place that repeats an earlier one, as a station does for each of its lines. */
+const dropRepeats = (places) => {
     const kept = [];
-    for (const place of places) {
-        const isRepeat = (other) =>
-            other.kind === place.kind &&
-            foldText(other.name).startsWith(foldText(place.name).slice(0, 2)) &&
-            metresBetween(other, place) < SAME_PLACE_METRES;
-        if (kept.length < limit && !kept.some(isRepeat)) kept.push(place);
+    for (let at = 0; at < places.length && kept.length < MOST_PLACES; at++) {
+        const isRepeat = (other) => metresBetween(other, places[at]) < SAME_PLACE_METRES && areAlike(other, places[at]);
+        if (!kept.some(isRepeat)) kept.push(places[at]);
     }
     return kept;
 };
+
+const findNearest = (places, point) =>
+    places.reduce(
+        (best, place) => (metresBetween(point, place) < metresBetween(point, best) ? place : best),
+        places[0],
+    );
 
 /**
  * Knows landmarks and districts by either of their names.
@@ -135,6 +139,19 @@ export const createPlaces = (fold, areas, landmarks) => {
             const wantsHighSpeed = highSpeed.length > 0 && HIGH_SPEED.test(query.text.slice(best.start, best.end));
             return { ...best, places: wantsHighSpeed ? highSpeed : places };
         },
+
+        /**
+         * The first few places to show. Landmarks that share a name get their district.
+         * @param {Place[]} places
+         */
+        shortlist: (places) =>
+            dropRepeats(places).map((place, _, shown) => {
+                const isNamesake = (other) =>
+                    other !== place && other.kind === place.kind && foldText(other.name) === foldText(place.name);
+                return place.kind !== "district" && shown.some(isNamesake)
+                    ? { ...place, district: findNearest(areas.districts, place) }
+                    : place;
+            }),
 
         /**
          * The places with a text in their name: whole names first, then those that start with it. Sights are

@@ -3,7 +3,7 @@ import { pick } from "../collections/order.js";
 import { createAreas } from "./areas.js";
 import { createFolder } from "./folding.js";
 import { matchRows } from "./matchRows.js";
-import { createPlaces, dropRepeats } from "./places.js";
+import { createPlaces } from "./places.js";
 import { createWording, parseQuery, removeStretch } from "./query.js";
 import { listWithinWalk, rankByScore, rankFrom, rankNamesakes } from "./ranking.js";
 import { createRecordTables } from "./recordTables.js";
@@ -23,7 +23,6 @@ import { createRecordTables } from "./recordTables.js";
 /** @type {Results} */
 export const NO_RESULTS = { restaurants: [], places: [], channels: [], products: [], unplacedWinners: [] };
 
-const MAX_PLACES = 4;
 const NO_LANDMARKS = [];
 
 /**
@@ -46,19 +45,19 @@ export const createSearch = ({ CHARACTER_PAIRS = "", DISTRICTS = [] } = {}) => {
         const asTyped = () => rankByScore(table, literal, query, position);
         const named = placeIndex.findNamed(query.text, position);
         const mention = placeIndex.findMention(query);
-        if (!mention) return { restaurants: asTyped(), places: dropRepeats(named, MAX_PLACES) };
+        if (!mention) return { restaurants: asTyped(), places: placeIndex.shortlist(named) };
 
         const rest = removeStretch(query, mention);
         const restLength = wording.countTelling(rest);
         const wanted = restLength > 0 ? match(table, rest) : undefined;
         if (wanted?.rows.length === 0) {
             const places = mention.isPlain ? [...named, ...rankNamesakes(mention.places, records, position)] : named;
-            return { restaurants: asTyped(), places: dropRepeats(places, MAX_PLACES) };
+            return { restaurants: asTyped(), places: placeIndex.shortlist(places) };
         }
 
         const wantedAtPlace = wanted && pick(records, wanted.rows);
         const meant = rankNamesakes(mention.places, wantedAtPlace ?? records, position);
-        const places = dropRepeats(wanted ? meant : [...meant, ...named], MAX_PLACES);
+        const places = placeIndex.shortlist(wanted ? meant : [...meant, ...named]);
         const [origin] = meant;
         // 幸福豆花 is a shop when there is one, and otherwise 豆花 near 幸福 station.
         const meansNearby = literal.rows.length === 0 || (!wanted && rest.text !== "");

@@ -23,7 +23,7 @@ export const cameraFor = (target, { width, height }) => {
     const [top, bottom] = [toNorthing(north), toNorthing(south)];
     const zoom = Math.min(
         zoomShowing(east - west, Math.max(1, width - sizes.target)),
-        zoomShowing(top - bottom, Math.max(1, height - 3 * sizes.target)),
+        zoomShowing(top - bottom, Math.max(1, height - Math.min(3 * sizes.target, height / 3))),
         CLOSEST_FIT,
     );
     return {

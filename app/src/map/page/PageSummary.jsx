@@ -4,6 +4,9 @@ import AppText from "../../components/atoms/AppText/AppText";
 import SectionCard from "../../components/molecules/SectionCard/SectionCard";
 import { styles } from "./styles";
 
+// A video's title often ends in lines of keywords.
+const MOST_TITLE_LINES = 3;
+
 /**
  * The first card of a `MapPage`.
  * @param {object} props
@@ -15,7 +18,7 @@ import { styles } from "./styles";
 const PageSummary = ({ title, facts, link, children }) => (
     <SectionCard>
         <View>
-            <AppText role="heading" selectable variant="title">
+            <AppText role="heading" selectable variant="title" numberOfLines={MOST_TITLE_LINES}>
                 {title}
             </AppText>
             <View style={styles.facts}>

@@ -5,8 +5,8 @@ import { statusPhrase } from "../../domain/status/statusPhrase";
 import { useChosenAt } from "../chosenTime/useChosenAt";
 
 /**
- * The statuses of a page's restaurants. `getRowProps(restaurant)` gives a `RestaurantRow` its own, and `facts` says
- * how many places there are and how many are open.
+ * The statuses of a page's restaurants. `getRowProps(restaurant)` gives a `RestaurantRow` its own, and `openFact` says
+ * how many are open, if any.
  * @param {object[]} restaurants
  */
 export const usePageStatuses = (restaurants) => {
@@ -16,10 +16,7 @@ export const usePageStatuses = (restaurants) => {
     const statusOf = useStatuses(restaurants.map(({ placeId }) => placeId));
     const open = restaurants.filter(({ placeId }) => statusPhrase(statusOf(placeId), now, at).state === "open").length;
     return {
-        facts: [
-            restaurants.length > 0 && t("places", { count: restaurants.length }),
-            open > 0 && t("openCount", { count: open }),
-        ],
+        openFact: open > 0 && t("openCount", { count: open }),
         getRowProps: (restaurant) => {
             const { placeId } = restaurant;
             return { restaurant, status: statusOf(placeId), isPending: statusOf.isPending(placeId), now, at };

@@ -28,7 +28,8 @@ const PlaceRow = ({ place, onPress }) => {
         enabled: !place.county,
         staleTime: Infinity,
     });
-    const facts = [t(`search.kind.${place.kind}`), county && t(`common:county.${county}`), otherName];
+    const near = place.district && t("search.near", { name: listPlaceNames(t, i18n.language, place.district)[0] });
+    const facts = [t(`search.kind.${place.kind}`), county && t(`common:county.${county}`), near ?? otherName];
     return (
         <Touchable isCard testID="place-row" style={styles.place} onPress={onPress}>
             <View style={styles.tile}>

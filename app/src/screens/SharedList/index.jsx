@@ -35,7 +35,7 @@ const SharedList = ({ route }) => {
 
     const found = useMemo(() => findEach(catalogue, ids), [catalogue, ids]);
     const restaurants = useMemo(() => [...new Set(found.filter(Boolean))], [found]);
-    const { facts, getRowProps } = usePageStatuses(restaurants);
+    const { openFact, getRowProps } = usePageStatuses(restaurants);
     const heading = t("list.title");
     if (restaurants.length === 0)
         return <MissingPage heading={heading} linked={linked} icon="list-outline" message={t("list.removed")} />;
@@ -51,7 +51,7 @@ const SharedList = ({ route }) => {
             path={writeListPath(shownIds)}
             restaurants={restaurants}
         >
-            <PageSummary title={title} facts={[...facts, missing]}>
+            <PageSummary title={title} facts={[openFact, missing]}>
                 <SaveAllButton restaurants={restaurants} />
                 <Button
                     variant="quiet"

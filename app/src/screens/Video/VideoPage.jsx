@@ -26,7 +26,7 @@ const VideoPage = ({ video }) => {
     const title = useVideoTitle(video);
     const channel = guideOf(useCatalogue().catalogue).channelById(video.channelId);
     const restaurants = useMemo(() => stops.map(({ restaurant }) => restaurant), [stops]);
-    const { facts, getRowProps } = usePageStatuses(restaurants);
+    const { openFact, getRowProps } = usePageStatuses(restaurants);
 
     return (
         <MapPage
@@ -39,7 +39,12 @@ const VideoPage = ({ video }) => {
         >
             <PageSummary
                 title={title}
-                facts={[date, ...facts, products.length > 0 && t("products", { count: products.length })]}
+                facts={[
+                    date,
+                    stops.length > 0 && t("places", { count: stops.length }),
+                    openFact,
+                    products.length > 0 && t("products", { count: products.length }),
+                ]}
                 link={
                     channel && (
                         <TextLink

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+import { makeOrderedId } from "../../../../core/src/orderedIds.js";
 import { videoKey } from "../../../../core/src/videoLinks.js";
 import { Groups } from "../../groups.js";
 import { channelStager } from "./channels.js";
@@ -28,6 +30,13 @@ export const restaurantStager = (plan) => {
         remember(each, identifyVideo(each.restaurantId, each.videoUrl));
     const seenIds = new Set();
 
+    const seriesByLink = new Map();
+    let idsMade = 0;
+    const makeId = (videoUrl) => {
+        if (!seriesByLink.has(videoUrl)) seriesByLink.set(videoUrl, randomUUID());
+        return makeOrderedId(seriesByLink.get(videoUrl), idsMade++);
+    };
+
     const findRecommendation = (fields, video) => {
         const same = byVideo.of(`${video} ${fields.channelId}`);
         const hasSameWords = ({ videoTitle, dish }) =>
@@ -53,7 +62,10 @@ export const restaurantStager = (plan) => {
         if (!stored && !options.publish && restaurant.published) throw refusal("recommendationWouldShow");
         const recommendation = stored
             ? draft.update("recommendations", stored, fields)
-            : draft.create("recommendations", Object.assign(fields, { videoTitle: videoTitle ?? restaurant.name }));
+            : draft.create(
+                  "recommendations",
+                  Object.assign(fields, { id: makeId(videoUrl), videoTitle: videoTitle ?? restaurant.name }),
+              );
         draft.whenKept(() => {
             seenIds.add(recommendation.id);
             if (!stored) remember(recommendation, video);

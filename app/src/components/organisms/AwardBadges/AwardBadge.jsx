@@ -20,13 +20,10 @@ const AwardBadge = ({ award }) => {
     const mark = award.categoryLabel
         ? CUSTOM_MARKS[listCustomCategories(awardEntries).indexOf(category) % CUSTOM_MARKS.length]
         : MARKS[category];
-    return (
-        <Tag
-            tone="award"
-            icon={mark ?? MARKS.other}
-            title={`${nameEdition(award.edition)} ${categoryName(t, category)}`}
-        />
-    );
+    const [edition, name] = [nameEdition(award.edition), categoryName(t, category)];
+    // A list of several awards may give a guide's own name as the category.
+    const title = name === award.edition.guide ? edition : `${edition} ${name}`;
+    return <Tag tone="award" icon={mark ?? MARKS.other} title={title} />;
 };
 
 export default AwardBadge;
