@@ -12,7 +12,7 @@ import {
     startGuide,
     TAIPEI,
 } from "./support/diner.js";
-import { eventually } from "./support/page.js";
+import { eventually, VIEWPORTS } from "./support/page.js";
 
 const twoEditions = async (t) => {
     const app = await startGuide(t);
@@ -52,10 +52,9 @@ browserTest("check 7: Awards shows the latest edition, and picking another switc
 });
 
 browserTest("categories, the curator's own too, and prices are one tap", async (t) => {
-    // Wide enough for every category's pill.
-    const viewport = { width: 590, height: 844 };
+    // Wide enough for every pill, and for the list beside the map.
+    const viewport = VIEWPORTS.desktop;
     const { page } = await (await twoEditions(t)).open("/awards", { position: TAIPEI, viewport });
-    await shown(page, "list-toggle").click();
     await checkbox(page, "Snack").click();
     await expectRows(page, ["Snack stall"]);
     await checkbox(page, "Rising star").click();

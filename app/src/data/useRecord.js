@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
 import { recordsById } from "../domain/catalogue/lookups";
 import { findRestaurant } from "../domain/catalogue/merges";
 import { refreshCatalogue, useCatalogue } from "./useCatalogue";
@@ -14,7 +15,7 @@ import { useHasSyncFailed } from "./useIsDegraded";
  */
 export const useLinked = (id, find, options) => {
     const { catalogue, phase, refresh, isRefreshing } = useCatalogue(options);
-    const record = find(catalogue, id);
+    const record = useMemo(() => find(catalogue, id), [find, catalogue, id]);
     const hasSyncFailed = useHasSyncFailed();
     const { isSuccess: isChecked } = useQuery({
         queryKey: ["missing", id],

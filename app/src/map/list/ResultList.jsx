@@ -80,7 +80,7 @@ const ResultList = ({ mode, selection, filters, isOpenOnly, at, isBesideMap, has
                 ListFooterComponent={
                     <View style={styles.end}>
                         {isChecking && <Spinner />}
-                        {mode === "awards" && !isOpenOnly && <UnplacedWinners style={styles.unplaced} />}
+                        {mode === "awards" && !isChecking && <UnplacedWinners style={styles.unplaced} />}
                     </View>
                 }
                 {...(isBesideMap && { numColumns: 1 })}
