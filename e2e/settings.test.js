@@ -17,7 +17,7 @@ browserTest("usage reaches the server with a county, and no search text or coord
     await page.goto("/");
     await page.getByTestId("price-1").click();
     await page.getByRole("button", { name: "Search" }).click();
-    await page.getByPlaceholder(/Name, address/).fill("Secret");
+    await page.getByRole("searchbox").fill("Secret");
     await page.getByText("1 result", { exact: true }).waitFor();
     await page.getByTestId("restaurant-row").last().click();
 

@@ -5,14 +5,14 @@ import { sizes } from "../../../theme/theme";
 import Icon from "../../atoms/Icon/Icon";
 import { useStyles } from "./styles";
 
-const ICON_SIZES = { small: sizes.icon, medium: sizes.iconTile, large: sizes.iconEmpty };
+const ICON_SIZES = { medium: sizes.iconTile, large: sizes.iconEmpty };
 
 /**
  * A product's picture, or a placeholder while it has none that loads. The name is always beside it,
  * so screen readers skip it.
  * @param {object} props
  * @param {string | null} props.url
- * @param {"small" | "medium" | "large"} props.size
+ * @param {"medium" | "large"} props.size
  */
 const ProductImage = ({ url, size }) => {
     const styles = useStyles();

@@ -9,7 +9,6 @@ export const useStyles = makeStyles(({ colors }) => ({
         borderRadius: radii.input,
         backgroundColor: colors.selectionTint,
     },
-    small: { width: sizes.avatar, height: sizes.avatar },
     medium: { width: sizes.thumbnail, height: sizes.thumbnail },
     large: { height: sizes.picture / 2 },
     tall: { height: sizes.picture },

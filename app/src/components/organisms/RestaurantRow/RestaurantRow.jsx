@@ -73,7 +73,7 @@ const RestaurantRow = ({
             <AppText variant="caption" color="muted">
                 {[describeCuisine(t, cuisine), priceSigns(priceLevel), area].filter(Boolean).join(" · ")}
             </AppText>
-            <View style={styles.status}>
+            <View style={styles.wrapping}>
                 <View style={styles.statusLine}>
                     <StatusLine status={status} now={now} at={at} isPending={isPending} />
                 </View>
@@ -82,9 +82,14 @@ const RestaurantRow = ({
                         {t("closesBeforeArrival")}
                     </AppText>
                 )}
-                <AwardBadges restaurantId={id} isBrief />
             </View>
-            <DishLine restaurantId={id} recommendation={recommendation} />
+            <View style={styles.wrapping}>
+                {" "}
+                <AwardBadges restaurantId={id} isBrief />
+                <View style={styles.dish}>
+                    <DishLine restaurantId={id} recommendation={recommendation} />
+                </View>
+            </View>
         </ListCard>
     );
 };

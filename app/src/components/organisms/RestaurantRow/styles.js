@@ -4,7 +4,8 @@ import { spacing } from "../../../theme/theme";
 export const styles = StyleSheet.create({
     top: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.xs },
     name: { flexGrow: 1, flexBasis: "55%" },
-    status: {
+    dish: { flexGrow: 1, flexBasis: "30%" },
+    wrapping: {
         flexDirection: "row",
         flexWrap: "wrap",
         alignItems: "center",
