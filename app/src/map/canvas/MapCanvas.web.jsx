@@ -1,4 +1,5 @@
-import { useEffect, useImperativeHandle, useLayoutEffect, useRef } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useImperativeHandle, useLayoutEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useCatalogue } from "../../data/useCatalogue";
@@ -18,8 +19,11 @@ const MapCanvas = ({ ref, style, ...props }) => {
     const { t, i18n } = useTranslation();
     const { language } = i18n;
     const config = useConfig();
-    // The background would take the network and the processor from the first pins.
-    const isBackgroundDue = useCatalogue().phase !== "loading";
+    // The background would take the network and the processor from the first pins, or from a shared link's page.
+    const isInSight = useIsFocused();
+    const isLoaded = useCatalogue().phase !== "loading";
+    const [isBackgroundDue, setIsBackgroundDue] = useState(false);
+    if (isInSight && isLoaded && !isBackgroundDue) setIsBackgroundDue(true);
     const latest = useLatest(props);
     const element = useRef(null);
     const map = useRef(null);

@@ -13,7 +13,7 @@ import { useStatuses } from "../../data/useStatuses";
 import { readDistrict } from "../../domain/catalogue/district";
 import { guideOf } from "../../domain/catalogue/guide";
 import { useDistance } from "../../hooks/useDistance";
-import { priceSigns } from "../../i18n/filterText";
+import { describeCuisine, priceSigns } from "../../i18n/filterText";
 import { useStyles } from "./styles";
 import { SWIPE_START } from "./useSwipe";
 
@@ -68,7 +68,7 @@ const PinSummary = ({ restaurant, at, onPress }) => {
     const now = useNow();
     const statusOf = useStatuses([placeId]);
     const distance = useDistance(restaurant);
-    const facts = [t(`cuisine.${cuisine}`), priceSigns(priceLevel), readDistrict(address), distance?.text];
+    const facts = [describeCuisine(t, cuisine), priceSigns(priceLevel), readDistrict(address), distance?.text];
 
     // Spares a keyboard the way through every other pin. The Next button keeps the focus, to be pressed again.
     const summary = useRef(null);
