@@ -99,6 +99,7 @@ browserTest("this year's new winners near me that I have not been to", async (t)
 
     await expectShown(page, /^pin-(open|closed|unknown)$/, 1);
     await pinOf(page, "Fresh").waitFor();
+    assert.equal(await button(page, /^Remove filter/).count(), 0);
     await expectText(shown(page, "award-progress"), /Been to 1 \/ 4/);
     await checkTaps();
 });

@@ -4,7 +4,13 @@ import { select } from "../../src/domain/filters/filters.js";
 import { EMPTY_CATALOGUE } from "../../src/domain/catalogue/mergeCatalogue.js";
 import { toY } from "../../src/domain/geometry/projection.js";
 import { restaurantSource } from "../../src/domain/catalogue/sources.js";
-import { aroundDiner, chooseStart, clearOfSheet, keepInSight } from "../../src/map/domain/surroundings.js";
+import {
+    aroundDiner,
+    cameraAtPlace,
+    chooseStart,
+    clearOfSheet,
+    keepInSight,
+} from "../../src/map/domain/surroundings.js";
 import { restaurant, TAINAN } from "./support/catalogues.js";
 
 const METRES_PER_DEGREE = 111_195;
@@ -56,4 +62,12 @@ test("a tapped pin is moved only when its sheet would cover it, and on a small p
         return Math.round(height / 2 - (place.lat - camera.lat) / degreesPerPoint);
     };
     assert.deepEqual([pointsFromTop(680, 200), pointsFromTop(680, 500), pointsFromTop(410, 200)], [200, 260, 50]);
+});
+
+test("a picked place's map takes in the nearest result, unless that is in another city", () => {
+    const zooms = [300, 5000, 90_000].map((metres) => {
+        const restaurants = [restaurant("only", { lat: TAINAN.lat + metres / METRES_PER_DEGREE })];
+        return cameraAtPlace(select(restaurantSource({ ...EMPTY_CATALOGUE, restaurants }), {}), TAINAN).zoom;
+    });
+    assert.deepEqual(zooms, [16, 12, 13]);
 });

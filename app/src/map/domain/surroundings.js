@@ -1,5 +1,5 @@
 import { TAIWAN_BOUNDS } from "@foodmap/core/geo";
-import { findBounds, itemsIn } from "./area.js";
+import { findBounds, itemsIn, nearestTo } from "./area.js";
 
 /**
  * @typedef {import("../../domain/filters/filters.js").Selection} Selection
@@ -12,6 +12,7 @@ const ENOUGH_CHOICES = 12;
 // From the middle of a small phone's map to a pin at its edge.
 const REACH_PIXELS = { across: 145, along: 220 };
 const [FURTHEST_ZOOM, CLOSEST_ZOOM, ROUGH_ZOOM] = [13, 16, 12];
+const WHOLE_CITY_ZOOM = 11;
 const ABOVE_SHEET_PIXELS = 80;
 // On a map that is shorter than this, the sheet reaches past the middle.
 const SHORT_MAP_PIXELS = 560;
@@ -47,6 +48,19 @@ export const cameraAround = (selection, { lat, lng }) => {
     const zooms = zoomsShowingNearby(selection, { lat, lng }).sort((a, b) => b - a);
     const zoom = Math.floor(zooms.slice(0, ENOUGH_CHOICES).at(-1) ?? FURTHEST_ZOOM);
     return { lat, lng, zoom: Math.max(FURTHEST_ZOOM, zoom) };
+};
+
+/**
+ * `cameraAround` a place that the diner picked, drawn back to take in the nearest result if that is in the same city.
+ * @param {Selection} selection
+ * @param {{ lat: number, lng: number }} place
+ * @returns {Camera}
+ */
+export const cameraAtPlace = (selection, place) => {
+    const camera = cameraAround(selection, place);
+    const nearest = nearestTo(selection, place);
+    const zoom = nearest ? Math.floor(closestZoomShowing(place, nearest)) : camera.zoom;
+    return zoom >= WHOLE_CITY_ZOOM && zoom < camera.zoom ? { ...camera, zoom } : camera;
 };
 
 /**

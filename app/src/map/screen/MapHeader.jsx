@@ -57,7 +57,11 @@ const EditionTitle = ({ edition: { guide, title, year }, onPress }) => {
  * @param {ReturnType<import("./useResults").useResults>} props.results
  * @param {(sheet: "filters" | "edition" | "time") => void} props.onOpenSheet
  */
-const MapHeader = ({ mode, results: { edition, subset, source, filters, changeFilters, open }, onOpenSheet }) => {
+const MapHeader = ({
+    mode,
+    results: { edition, subset, source, selection, filters, changeFilters, open },
+    onOpenSheet,
+}) => {
     const { t } = useTranslation("map");
     const navigation = useNavigation();
     const { isShort } = useLayout();
@@ -103,6 +107,7 @@ const MapHeader = ({ mode, results: { edition, subset, source, filters, changeFi
                 source={source}
                 filters={filters}
                 quickGroups={QUICK_GROUPS[mode]}
+                groupsOnCards={mode === "awards" && selection.count > 0 ? ["notVisited"] : []}
                 firstPill={openPill}
                 chips={chips}
                 onChange={changeFilters}

@@ -6,7 +6,7 @@ import { select } from "../../domain/filters/filters";
 import { clearFilters } from "../../domain/filters/looserFilters";
 import { withToggles } from "../../domain/filters/toggles";
 import { findBounds } from "../domain/area";
-import { cameraAround } from "../domain/surroundings";
+import { cameraAtPlace } from "../domain/surroundings";
 import { findEdition, sourceFor, TABS, updateMap, useMapStore } from "./mapState";
 import { useToggles } from "./useToggles";
 
@@ -39,7 +39,7 @@ export const useShowResults = () => {
 
             const selection = select(source, filters);
             const bounds = origin ? origin.bounds : findBounds(selection);
-            const target = bounds ? { bounds } : origin && cameraAround(selection, origin);
+            const target = bounds ? { bounds } : origin && cameraAtPlace(selection, origin);
             updateMap(mode, { subset, origin, isListShown: list, selectedId: null, ...(target && { target }) });
             navigation.popTo("Tabs", { screen: TABS[mode] });
         },

@@ -49,7 +49,7 @@ const Search = ({ navigation, route }) => {
                     <Input
                         ref={box}
                         autoFocus
-                        selectTextOnFocus
+                        selectTextOnFocus={firstText !== ""}
                         role="searchbox"
                         label={t("search.title")}
                         placeholder={t("search.placeholder")}

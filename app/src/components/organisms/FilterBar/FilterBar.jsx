@@ -22,11 +22,21 @@ const MOST_CHIPS = 3;
  * @param {(filters: object) => void} props.onChange
  * @param {() => void} props.onOpenSheet
  * @param {string[]} [props.quickGroups] Groups whose values get a pill each, the most wanted first
+ * @param {string[]} [props.groupsOnCards] Groups that the screen shows itself, and so need no chip
  * @param {object} [props.firstPill] The props of a `Pill` that follows the filter button
  * @param {{ title: string, name?: string, icon?: string, onRemove: () => void }[]} [props.chips] Filters that are
  *     not among the source's groups
  */
-const FilterBar = ({ source, filters, onChange, onOpenSheet, quickGroups = [], firstPill, chips = [] }) => {
+const FilterBar = ({
+    source,
+    filters,
+    onChange,
+    onOpenSheet,
+    quickGroups = [],
+    firstPill,
+    chips = [],
+    groupsOnCards = [],
+}) => {
     const { t } = useTranslation("filters");
     const { width, fontScale } = useWindowDimensions();
     const { isWide, isShort } = useLayout();
@@ -51,6 +61,7 @@ const FilterBar = ({ source, filters, onChange, onOpenSheet, quickGroups = [], f
     const { pills, narrowWidth, isFull } = fitPills(offered, { rowWidth, fontScale, firstTitle: firstPill?.title });
 
     const groupChips = source.groups.flatMap((group) => {
+        if (groupsOnCards.includes(group)) return [];
         const hasPill = (value) => pills.some((pill) => pill.group === group && pill.value === value);
         const [shown, rest] = [true, false].map((has) => (filters[group] ?? []).filter((one) => hasPill(one) === has));
         if (rest.length <= MOST_CHIPS) {
