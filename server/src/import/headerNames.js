@@ -40,8 +40,8 @@ const PLACE = {
         開放時間 營業時段 服務時間 servicetime servicetimeinfo 营业时间 weekdaytext weekdaydescriptions 供餐時間
         openinghoursspecification 午餐時間 晚餐時間 午餐時段 晚餐時段 lunchhours dinnerhours
         | 時間 time opening schedule periods`,
-    opens: "開始營業時間 營業開始時間 開店時間 開門時間 opens opensat | 開始時間 starttime",
-    closes: "結束營業時間 營業結束時間 打烊時間 關店時間 關門時間 closes closesat closetime closingtime | 結束時間 endtime",
+    opens: "開始營業時間 營業開始時間 開店時間 開門時間 opens opensat hoursopen openinghoursopen | 開始時間 starttime",
+    closes: "結束營業時間 營業結束時間 打烊時間 關店時間 關門時間 closes closesat hoursclose openinghoursclose closetime closingtime | 結束時間 endtime",
     daysOff: `公休日 公休 店休日 店休 休息日 休假日 定休日 休業日 公休時間 休息時間 固定公休 dayoff daysoff closedon closeddays closedday
         closingday closingdays restday restdays offday 午休 午休時間 中午休息 中間休息 休息時段 breaktime`,
     openDays: "營業日 營業星期 開放日 opendays openingdays businessdays dayofweek | 星期 day days",
@@ -58,7 +58,7 @@ const PLACE = {
     closedUntil: "closeduntil 暫停至 暫停營業至 休息至",
     isPaused: "temporarilyclosed 暫停營業",
     closed: "| closed isclosed",
-    note: "備註 營業備註 備考 附註 註記 note notes remark remarks memo layeranddescription",
+    note: "備註 營業備註 備考 附註 註記 note notes remark remarks memo hoursnote openinghoursnote layeranddescription",
     updatedAt: `hoursupdatedat updatetime updatedat updated lastupdated lastupdate changetime modified lastmodified 更新時間 更新日期
         最後更新時間 最後更新日期 資料更新時間 資料更新日期 異動時間 異動日期`,
 };

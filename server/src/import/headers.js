@@ -60,11 +60,7 @@ const FIELDS = Object.fromEntries(
     ]),
 );
 
-/**
- * Whether a header or a path in JSON is about something beside the shops, such as their menus or car parks.
- * @param {string} header
- */
-export const isAboutSomethingElse = (header) => OF_SOMETHING_ELSE.test(foldText(header));
+const isAboutSomethingElse = (header) => OF_SOMETHING_ELSE.test(foldText(header));
 
 // 營業時間（週一至週五）, "hours.Sat/Sun" and 週一(午) hold the hours of some days.
 const findDayFields = (folded) => {

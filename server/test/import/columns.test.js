@@ -84,6 +84,13 @@ test("the list is wherever the objects with names and spots are", async () => {
         shops("A", "B").map((shop) => ({ ...shop, dishes: named("x"), nearby: shops("y") })),
         both,
     );
+    const layer = (name) => ({
+        features: [{ type: "Feature", geometry: { coordinates: [120.68, 24.15] }, properties: { name } }],
+    });
+    const map = { type: "map", properties: { name: "口袋名單" }, geometry: { coordinates: [121, 24] } };
+    await assertRows({ ...map, layers: [layer("A"), layer("B")] }, shops("A", "B"));
+    await assertRows({ shops: shops("A"), parking: shops("x", "y") }, named("A"));
+    await assertRows({ hotelRestaurants: shops("A", "B") }, both);
     await assertRows({ north: shops("A"), south: shops("B") }, named("B"), { sheet: "south" });
 });
 

@@ -114,7 +114,12 @@ test("hours that JSON gives as objects keep each day with its times", async () =
 
 test("hours under numbered or unnamed days are left out, and the row says so", async () => {
     const unnamedWeek = [[], ...Array(6).fill(["11:00", "20:00"])];
-    for (const openingHours of [[{ day: 0, hours: DAY }], unnamedWeek, ["closed", ...Array(6).fill(DAY)]]) {
+    for (const openingHours of [
+        [{ day: 0, hours: DAY }],
+        { 1: [["11:00", "20:00"]] },
+        unnamedWeek,
+        ["closed", ...Array(6).fill(DAY)],
+    ]) {
         const { values, warnings } = await firstItem([{ openingHours }], JSON.stringify);
         assert.deepEqual([values.hours, warnings.map(({ code }) => code)], [undefined, ["hoursDataLeftOut"]]);
     }
@@ -165,6 +170,10 @@ test("pairs of times are shifts", async () => {
         ["17:00", "20:00"],
     ];
     assert.deepEqual(await weekOfJson({ hours: pairs }), Array(7).fill(SPLIT));
+    assert.deepEqual(
+        await weekOfJson({ hours: { open: "11:00", close: "20:00", note: "週一公休" } }),
+        mondayAndRest("closed", DAY),
+    );
     assert.deepEqual(await weekOfJson({ hours: ["11:00", "20:00"] }), Array(7).fill(DAY));
     assert.deepEqual(
         await weekOfJson({ week: { mon: pairs, "tue-sun": ["1100", "2000"] } }),

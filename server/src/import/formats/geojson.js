@@ -27,7 +27,7 @@ export const findCentre = (positions) => {
 
 /** @param {unknown} value */
 export const isFeature = (value) =>
-    isObject(value) && !value.features && (value.type === "Feature" || isObject(value.properties));
+    isObject(value) && !value.features && (value.type === "Feature" || (!value.type && isObject(value.properties)));
 
 /**
  * A GeoJSON feature as a record: its properties, and its spot under `geometry`.

@@ -1,5 +1,4 @@
 import { countiesNamed } from "../../../../core/src/counties.js";
-import { isAboutSomethingElse } from "../headers.js";
 import { checkLimit } from "../limits.js";
 import { featureRecord, isFeature } from "./geojson.js";
 import { isObject, recordsTable } from "./records.js";
@@ -9,6 +8,9 @@ import { isObject, recordsTable } from "./records.js";
 const SAMPLE_SIZE = 10;
 // A name with a spot outranks any number of other fields.
 const SPOT_BONUS = 1000;
+// Lists of other things that have names, and even spots. They are searched only when nothing else is found.
+const BESIDE_SHOPS = /menu|dish|review|comment|nearby|parking|hotel|photo|停車|附近|菜單|住宿/i;
+const WRAPPER = /(^|\.)(result|data|item|record|place|restaurant|shop|store)$/i;
 
 /**
  * @typedef {object} FoundList
@@ -39,10 +41,12 @@ const pickEvenly = (items) => {
 
 class ListFinder {
     #rules;
+    #skipped;
     #verdicts = new Map();
     #listCount = 0;
 
-    constructor(rules) {
+    constructor(rules, skipped) {
+        this.#skipped = skipped;
         this.#rules = rules;
     }
 
@@ -61,7 +65,7 @@ class ListFinder {
         const isShared = ([key, value]) => !isContainer(value) && this.#rules.isSharedHeader(key);
         const shared = { ...outerShared, ...Object.fromEntries(Object.entries(object).filter(isShared)) };
         return Object.entries(object).flatMap(([key, value]) => {
-            if (!isContainer(value) || isAboutSomethingElse(key)) return [];
+            if (!isContainer(value) || this.#skipped?.test(key)) return [];
             if (countiesNamed(key).length > 0) return this.find(value, name, { ...shared, county: key });
             return this.find(value, name ? `${name}.${key}` : key, shared);
         });
@@ -92,7 +96,8 @@ class ListFinder {
         if (isFeature(object)) return [own];
         const inner = this.#inMembers(object, name, shared);
         const isShopItself = own.rank > SPOT_BONUS && !own.nameHeader.includes(".");
-        const isBetter = ({ rank, isLone }) => rank >= own.rank || (!isLone && rank >= 1 && !isShopItself);
+        const isBetter = (list) =>
+            list.rank >= own.rank || (list.rank >= 1 && !isShopItself && (!list.isLone || WRAPPER.test(list.name)));
         const isWrapper = Array.isArray(object.features) || inner.some(isBetter) || (own.rank < 1 && inner.length > 0);
         return isWrapper ? inner : [own];
     }
@@ -115,7 +120,8 @@ class ListFinder {
  */
 export const findLists = (json, rules) => {
     const groups = new Map();
-    for (const list of new ListFinder(rules).find(json, "", {})) {
+    const likely = new ListFinder(rules, rules.sheet === undefined ? BESIDE_SHOPS : undefined).find(json, "", {});
+    for (const list of likely.some(({ rank }) => rank >= 1) ? likely : new ListFinder(rules).find(json, "", {})) {
         const isJoined = list.rank > SPOT_BONUS && !list.isLone && rules.sheet === undefined;
         const key = isJoined ? `spots ${list.nameHeader}` : `${isGrid(list.items)} ${list.name}`;
         const group = groups.get(key) ?? { names: new Set(), items: [], rank: 0, isGrid: isGrid(list.items) };

@@ -27,7 +27,9 @@ const readWhole = (value, path, isKnownHeader) => {
     if (hours && isKnownHeader(path)) return [path, hours];
     if (hours && DAY_LINES.test(hours)) return [`${path}.hours`, hours];
     // Its times must not reach a column without their days. Kept as JSON, the row says that they were left out.
-    return Array.isArray(value) && value.length > 0 && HOURS_KEY.test(path) ? [path, JSON.stringify(value)] : undefined;
+    const keys = Object.keys(value);
+    const isNumbered = keys.length > 0 && keys.every((key) => /^\d+$/.test(key));
+    return isNumbered && HOURS_KEY.test(path) ? [path, JSON.stringify(value)] : undefined;
 };
 
 // `{ a: { b: [1, 2] } }` gives the column "a.b" the values 1 and 2.
