@@ -1,7 +1,6 @@
-import { inBatches } from "../db/batches.js";
 import { followPlace, markStatusChanged } from "../facts/followPlaces.js";
 import { resolvePlace } from "../facts/resolve.js";
-import { toStatementRow } from "../facts/statements.js";
+import { insertStatements } from "../facts/statements.js";
 import { findRecord, findRecords } from "../records/read.js";
 import { storeRecords } from "../records/store.js";
 
@@ -22,8 +21,7 @@ export const restorePlace = async (writing, statements) => {
     const place = resolvePlace(standing);
     if (await findRecord(db, "places", place.placeId)) return;
     await storeRecords(writing, "places", [place]);
-    for await (const batch of inBatches(standing))
-        await db.insertInto("placeFacts").values(batch.map(toStatementRow)).execute();
+    await insertStatements(db, standing);
     await markStatusChanged(writing, [place.placeId]);
 };
 

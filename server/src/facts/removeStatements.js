@@ -14,8 +14,8 @@ const findFollowedIds = async (db, placeIds) => {
     return new Set(restaurants.filter(follows).map(({ placeId }) => placeId));
 };
 
-// A place that something later was built on keeps its name, address and spot, as the weakest of sources.
-const toRemnant = (place) => ({
+/** The statement by which a place that is still needed keeps its name, address and spot, as the weakest of sources. */
+export const toRemnant = (place) => ({
     placeId: place.placeId,
     source: "undone import",
     sourceKind: "undone",

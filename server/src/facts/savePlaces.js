@@ -1,5 +1,4 @@
 import { inBatches } from "../db/batches.js";
-import { insertRows } from "../db/insertRows.js";
 import { Groups } from "../groups.js";
 import { findRecords } from "../records/read.js";
 import { storeRecords } from "../records/store.js";
@@ -7,7 +6,7 @@ import { followPlace, markStatusChanged } from "./followPlaces.js";
 import { isSameValue } from "./history.js";
 import { pruneRefreshes } from "./pruneRefreshes.js";
 import { resolvePlace } from "./resolve.js";
-import { readStatements, toStatementRow } from "./statements.js";
+import { insertStatements, readStatements } from "./statements.js";
 
 const STATUS_FIELDS = ["hours", "hoursUpdatedAt", "permanentlyClosed", "closure", "closedUntil"];
 
@@ -69,9 +68,10 @@ export const addStatements = async (writing, statements, onSaved = () => {}) => 
     for await (const placeIds of inBatches([...added.keys()].sort())) {
         const earlier = await readStatements(writing.db, placeIds);
         await storeResolved(writing, placeIds, (placeId) => [...earlier.of(placeId), ...added.of(placeId)]);
-        for await (const batch of inBatches(placeIds.flatMap((placeId) => added.of(placeId)))) {
-            await insertRows(writing.db, "placeFacts", batch.map(toStatementRow));
-        }
+        await insertStatements(
+            writing.db,
+            placeIds.flatMap((placeId) => added.of(placeId)),
+        );
         await pruneRefreshes(writing, earlier.values());
         writing.hasChanges = true;
         onSaved(placeIds.length);

@@ -1,4 +1,5 @@
 import { inBatches } from "../db/batches.js";
+import { insertRows } from "../db/insertRows.js";
 import { Groups } from "../groups.js";
 
 /**
@@ -83,4 +84,13 @@ export const readStatements = async (db, placeIds) => {
         for (const row of rows) byPlace.add(row.placeId, toStatement(row));
     }
     return byPlace;
+};
+
+/**
+ * Stores statements as they are. Their places must exist, and are not resolved again.
+ * @param {import("kysely").Kysely} db
+ * @param {Statement[]} statements
+ */
+export const insertStatements = async (db, statements) => {
+    for await (const batch of inBatches(statements)) await insertRows(db, "placeFacts", batch.map(toStatementRow));
 };

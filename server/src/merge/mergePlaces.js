@@ -1,12 +1,12 @@
 import { restorePlace } from "../bin/restorePlace.js";
-import { inBatches } from "../db/batches.js";
 import { markStatusChanged } from "../facts/followPlaces.js";
 import { movePlaceFacts } from "../facts/move.js";
+import { toRemnant } from "../facts/removeStatements.js";
 import { resolvePlace } from "../facts/resolve.js";
-import { resolvePlaces } from "../facts/savePlaces.js";
-import { readStatements, toStatementRow } from "../facts/statements.js";
+import { addStatements, resolvePlaces } from "../facts/savePlaces.js";
+import { insertStatements, readStatements, sourceKey } from "../facts/statements.js";
 import { dropInheritedLink } from "../places/links.js";
-import { findRecords } from "../records/read.js";
+import { findRecord, findRecords } from "../records/read.js";
 
 /**
  * @typedef {object} PlaceMerge What a merge takes from the loser's place.
@@ -16,7 +16,8 @@ import { findRecords } from "../records/read.js";
  * @property {number} mergedAt
  */
 
-const identify = (statement) => JSON.stringify(toStatementRow({ ...statement, placeId: "" }));
+// Without its source, which an import fills in for a statement from 1.0.0.
+const identify = ({ storedAt, rowKeys, said }) => JSON.stringify([storedAt, rowKeys, said]);
 
 const moveReports = async (db, ids, placeId) => {
     if (ids.length > 0) await db.updateTable("reports").set({ placeId }).where("id", "in", ids).execute();
@@ -41,23 +42,44 @@ export const mergePlaces = async (writing, { placeId, reportIds }, intoPlaceId) 
     await moveReports(writing.db, reportIds, intoPlaceId);
 };
 
-const takeBackStatements = async (writing, { statements, mergedAt }, placeId) => {
-    const { db } = writing;
-    const moved = new Set(statements.map(identify));
+const listRowKeys = (statements, statement) => {
+    const ofSource = statements.filter((each) => sourceKey(each) === sourceKey(statement));
+    return ofSource.length > 0 ? ofSource.flatMap(({ rowKeys }) => rowKeys) : undefined;
+};
+
+// What a list has said since the merge goes with the row that said it. Of several rows, the first decided.
+const divideStatements = (all, { statements, mergedAt }) => {
+    const movedIds = new Set(statements.map(identify));
+    const moved = all.filter((each) => movedIds.has(identify(each)));
     // What was stored at `mergedAt` is the merge's own, which kept the survivor's name and spot.
-    const own = (await readStatements(db, [placeId]))
-        .of(placeId)
-        .filter((each) => !moved.has(identify(each)) && each.storedAt !== mergedAt);
-    if (!resolvePlace(own)) {
-        // The survivor had no place before the merge. It keeps this one if anything has been said of it since.
-        if (own.length > 0) return undefined;
-        await db.deleteFrom("places").where("placeId", "=", placeId).execute();
-        return markStatusChanged(writing, [placeId]);
+    const earlier = all.filter((each) => !moved.includes(each) && each.storedAt < mergedAt);
+    const [survivors, losers] = [[...earlier], []];
+    for (const statement of all.filter(({ storedAt }) => storedAt > mergedAt)) {
+        const [loserKeys, survivorKeys] = [listRowKeys(moved, statement), listRowKeys(earlier, statement)];
+        const isEdit = ["curator", "export"].includes(statement.sourceKind);
+        const isLosers = !isEdit && loserKeys && (!survivorKeys || loserKeys.includes(statement.rowKeys[0]));
+        const rowKeys = statement.rowKeys.filter((rowKey) => !(isLosers ? survivorKeys : loserKeys)?.includes(rowKey));
+        (isLosers ? losers : survivors).push({ ...statement, rowKeys });
     }
-    await db.deleteFrom("placeFacts").where("placeId", "=", placeId).execute();
-    for await (const batch of inBatches(own))
-        await db.insertInto("placeFacts").values(batch.map(toStatementRow)).execute();
-    return resolvePlaces(writing, [placeId]);
+    return { survivors, losers };
+};
+
+/** Leaves the survivor's place its own statements, and gives the loser's that were stored since the merge. */
+const takeBackStatements = async (writing, placeMerge, placeId) => {
+    const { db } = writing;
+    const { survivors, losers } = divideStatements((await readStatements(db, [placeId])).of(placeId), placeMerge);
+    if (survivors.length === 0) {
+        await db.deleteFrom("places").where("placeId", "=", placeId).execute();
+        await markStatusChanged(writing, [placeId]);
+    } else {
+        await db.deleteFrom("placeFacts").where("placeId", "=", placeId).execute();
+        await insertStatements(db, survivors);
+        // The survivor had no place before the merge, but something has been said of this one since.
+        if (!resolvePlace(survivors))
+            await addStatements(writing, [toRemnant(await findRecord(db, "places", placeId))]);
+        else await resolvePlaces(writing, [placeId]);
+    }
+    return losers.map((statement) => ({ ...statement, placeId: placeMerge.placeId }));
 };
 
 /**
@@ -71,6 +93,8 @@ export const splitPlaces = async (writing, placeMerge, holderPlaceId) => {
     await moveReports(writing.db, reportIds, placeId);
     if (holderPlaceId) await dropInheritedLink(writing, holderPlaceId, placeMerge.mergedAt);
     if (statements.length === 0) return;
-    if (holderPlaceId) await takeBackStatements(writing, placeMerge, holderPlaceId);
+    const later = holderPlaceId ? await takeBackStatements(writing, placeMerge, holderPlaceId) : [];
     await restorePlace(writing, statements);
+    await insertStatements(writing.db, later);
+    await resolvePlaces(writing, [placeId]);
 };

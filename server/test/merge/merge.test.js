@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import test from "node:test";
 import { combineFields } from "../../src/merge/combine.js";
+import { spot, testImporter } from "../import/support/importer.js";
 import { listBin, restoreLast, withoutStamps } from "../support/bin.js";
 import { testServer } from "../support/server.js";
 
@@ -83,6 +84,34 @@ for (const hasPlace of [true, false]) {
         );
         await restoreLast(curator);
         assert.deepEqual(await read(), before);
+    });
+}
+
+for (const loserFile of ["list.csv", "other.csv"]) {
+    test(`what ${loserFile} said of a merged shop goes back to it when it is restored`, async (t) => {
+        const server = await testImporter(t);
+        const { run, all, curator } = server;
+        const importBoth = async (loserHours) => {
+            const rows = [
+                { id: "b-1", name: "冬雪", ...spot(10), hours: loserHours },
+                { id: "a-1", name: "春風樓", ...spot(), hours: "06:00-09:00" },
+            ];
+            const files = loserFile === "list.csv" ? [rows] : rows.map((row) => [row]);
+            for (const [index, content] of files.entries())
+                await run("restaurants", content, { price: 1, fileName: [loserFile, "list.csv"][index] });
+        };
+        const readPlaces = async () => (await all("places")).map(({ name, hours, reviews }) => [name, hours, reviews]);
+        await importBoth("10:00-20:00");
+        await merge(server, ...(await all("restaurants")));
+        await importBoth("12:00-22:00");
+        await restoreLast(curator);
+        const expected = (hours) => [
+            ["冬雪", hours, []],
+            ["春風樓", "06:00-09:00", []],
+        ];
+        assert.deepEqual(await readPlaces(), expected("12:00-22:00"));
+        await importBoth("13:00-22:00");
+        assert.deepEqual(await readPlaces(), expected("13:00-22:00"));
     });
 }
 
