@@ -62,6 +62,25 @@ export const recordImport = async ({ db, stamp }, row) => {
             .execute();
 };
 
+/**
+ * Counts records as the first that an import made, so that its undo removes them last.
+ * @param {import("kysely").Kysely} db
+ * @param {string} importId
+ * @param {keyof typeof KINDS} kind
+ * @param {object[]} contents From `describeCreated`
+ */
+export const addCreatedFirst = async (db, importId, kind, contents) => {
+    const { first } = await db
+        .selectFrom("importChanges")
+        .select(db.fn.min("position").as("first"))
+        .where("importId", "=", importId)
+        .executeTakeFirstOrThrow();
+    await db
+        .insertInto("importChanges")
+        .values({ importId, position: (first ?? 0) - 1, kind, action: "created", changes: JSON.stringify(contents) })
+        .execute();
+};
+
 const toInstant = (ms) => (ms === null ? null : new Date(ms).toISOString());
 
 /**

@@ -1,13 +1,15 @@
 import { problem } from "../../../core/src/problems.js";
 import { conflict, notFound } from "../errors.js";
 import { removeStatementsOfImport } from "../facts/removeStatements.js";
+import { Groups } from "../groups.js";
+import { findSurvivors } from "../merge/survivors.js";
 import { KINDS, pickFields } from "../records/kinds.js";
 import { settleLatestEdition } from "../records/latestEdition.js";
 import { findRecords } from "../records/read.js";
 import { removeRecords } from "../records/remove.js";
 import { saveRecords } from "../records/save.js";
 import { write } from "../records/write.js";
-import { describeCreated } from "./history.js";
+import { addCreatedFirst, describeCreated } from "./history.js";
 import { isCorrected } from "./plan/draft.js";
 
 const findReferenced = async (db, kind, ids) => {
@@ -26,22 +28,56 @@ const findReferenced = async (db, kind, ids) => {
     return referenced;
 };
 
-const removeCreated = async (writing, kind, created) => {
+/** For each of these restaurants that a later import from another source also lists, the first such import's id. */
+const findLaterImports = async (db, ids, { number, source }) => {
+    const rows = await db
+        .selectFrom("restaurants")
+        .innerJoin("placeFacts", "placeFacts.placeId", "restaurants.placeId")
+        .innerJoin("imports", "imports.id", "placeFacts.importId")
+        .select(["restaurants.id", "importId"])
+        .where("restaurants.id", "in", ids)
+        .where("imports.kind", "in", ["restaurants", "awards"])
+        .where("imports.number", ">", number)
+        .where("imports.source", "!=", source)
+        .orderBy("imports.number", "desc")
+        .execute();
+    return new Map(rows.map(({ id, importId }) => [id, importId]));
+};
+
+// The later import would have made them itself, so they stay until it is undone.
+const handOverRestaurants = async (db, created, undone) => {
+    const laterImports = await findLaterImports(
+        db,
+        created.map(({ id }) => id),
+        undone,
+    );
+    const byImport = new Groups();
+    for (const content of created)
+        if (laterImports.has(content.id)) byImport.add(laterImports.get(content.id), content);
+    for (const [importId, contents] of byImport) await addCreatedFirst(db, importId, "restaurants", contents);
+    return [...laterImports.keys()];
+};
+
+const removeCreated = async (writing, kind, created, undone) => {
+    const { db } = writing;
     const contents = new Map(created.map((content) => [content.id, content]));
     const ids = [...contents.keys()];
-    const referenced = await findReferenced(writing.db, kind, ids);
-    const records = await findRecords(writing.db, kind, ids);
+    const needed = await findReferenced(db, kind, ids);
+    if (kind === "restaurants") for (const id of await handOverRestaurants(db, created, undone)) needed.add(id);
+    const records = await findRecords(db, kind, ids);
+    // A record that a merge moved to another restaurant has not been edited.
+    const survivors = await findSurvivors(
+        db,
+        created.flatMap(({ restaurantId }) => restaurantId ?? []),
+    );
     const isAsCreated = (record) => {
         const [now, then] = [describeCreated(kind, record), contents.get(record.id)];
-        return Object.keys({ ...now, ...then }).every((field) => now[field] === then[field]);
+        const expected = { ...then, restaurantId: survivors.get(then.restaurantId) ?? then.restaurantId };
+        return Object.keys({ ...now, ...then }).every((field) => now[field] === expected[field]);
     };
-    const removed = records.filter((record) => isAsCreated(record) && !referenced.has(record.id));
-    await removeRecords(
-        writing,
-        kind,
-        removed.map(({ id }) => id),
-    );
-    return { removed: removed.length, kept: records.length - removed.length };
+    const removedIds = records.filter((record) => isAsCreated(record) && !needed.has(record.id)).map(({ id }) => id);
+    await removeRecords(writing, kind, removedIds);
+    return { removed: removedIds.length, kept: records.length - removedIds.length };
 };
 
 const revertUpdated = async (writing, kind, updated) => {
@@ -74,7 +110,7 @@ const undo = async (writing, importId) => {
     for (const row of await query.orderBy("position", "desc").execute()) {
         const changes = JSON.parse(row.changes);
         changedLatest ||= row.kind === "editions" && changes.some(({ id }) => id === latest?.id);
-        add(await UNDO_ACTIONS[row.action](writing, row.kind, changes));
+        add(await UNDO_ACTIONS[row.action](writing, row.kind, changes, found));
     }
     if (changedLatest && found.latestEditionId) await settleLatestEdition(writing, found.latestEditionId);
     add(await removeStatementsOfImport(writing, importId));

@@ -61,6 +61,31 @@ test("an undo keeps what was edited or built on since", async (t) => {
     );
 });
 
+test("a restaurant that another source has listed since stays until that import is undone too", async (t) => {
+    const { run, undo, names } = await withUndo(t);
+    const first = await run("restaurants", [shop("A", 0), shop("B", 500), shop("C", 1000)]);
+    const second = await run("restaurants", [shop("A", 0), shop("B", 500, { price: 2, ...VIDEO })], {
+        fileName: "other.csv",
+    });
+    await undo(first);
+    assert.deepEqual(await names("restaurants"), ["A", "B"]);
+    await undo(second);
+    assert.deepEqual([await names("restaurants"), await names("places")], [[], []]);
+});
+
+test("an undo removes the entries that a merge has moved, and so their edition", async (t) => {
+    const { run, undo, all, curator } = await withUndo(t);
+    await run("awards", [shop("A", 0)], { year: 2025, publish: true });
+    const second = await run("awards", [shop("春風樓", 10)], { year: 2026, publish: true, fileName: "other.csv" });
+    const [survivor, loser] = await all("restaurants");
+    await curator.post(`/curator/restaurants/${loser.id}/merge`, { into: survivor.id });
+    await undo(second);
+    assert.deepEqual(
+        [(await all("editions")).map(({ year }) => year), (await all("awardEntries")).length],
+        [[2025], 1],
+    );
+});
+
 test("an undo puts back the fields that an import changed, but not over a later edit", async (t) => {
     const { run, undo, all, update } = await withUndo(t);
     await run("restaurants", [shop("A", 0), shop("B", 500)]);
