@@ -68,6 +68,13 @@ test("an id under which both the name and the spot differ is another shop", asyn
     );
 });
 
+test("two sources that give one id to two neighbours have two shops", async (t) => {
+    const { run } = await testImporter(t);
+    await run("places", [{ id: "A001", ...SHOP }]);
+    const neighbour = { id: "A001", name: "港邊海產", ...spot(20) };
+    assert.deepEqual(countsOf(await run("places", [neighbour], { fileName: "other.csv" })), { created: 1 });
+});
+
 test("two shops of one name close together are branches when their addresses and phones differ", async (t) => {
     const { run } = await testImporter(t);
     const branch = (number, metres) => ({

@@ -81,7 +81,11 @@ const matchLikelyRowKey = (plan, item) => {
         const { nameAgrees, spotAgrees } = compareWith(plan, item, row);
         return nameAgrees || (spotAgrees && !plan.hasRowNamed(nameKey(plan.directory.placeRows.get(row.placeId).name)));
     };
-    const rows = isBareNumber(item.rowKey) ? own : [...own, ...others];
+    // Two sources may give one id to two neighbours, so another source's counts only with the name.
+    const renamedFile = isBareNumber(item.rowKey)
+        ? []
+        : others.filter((row) => compareWith(plan, item, row).nameAgrees);
+    const rows = [...own, ...renamedFile];
     return toKeyMatch(rows.filter(({ placeId }) => !plan.itemsByPlace.has(placeId)).find(fits));
 };
 
