@@ -147,3 +147,13 @@ for (const [name, open] of Object.entries({ database: openDatabaseOf100, backup:
         );
     });
 }
+
+test("an export of 1.0.0 does not date hours by their import again", async (t) => {
+    const { run } = await restoreBackupOf100(t);
+    const { name, address, lat, lng, phone, hours, hoursUpdatedAt, placeId } = PLACES.plain;
+    const exportAt = (date) => [
+        { name, address, lat, lng, phone, hours, permanentlyClosed: false, hoursUpdatedAt: date, placeId },
+    ];
+    assert.deepEqual(countsOf(await run("places", exportAt(new Date(hoursUpdatedAt).toISOString()))), { unchanged: 1 });
+    assert.deepEqual(countsOf(await run("places", exportAt("2026-01-15"))), { updated: 1 });
+});

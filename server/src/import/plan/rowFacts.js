@@ -81,6 +81,10 @@ export const readSource = (plan, { fromVideo, videoUrl }, hasPlace = false) => {
 export const listSetApart = (restaurant) =>
     [...IDENTITY_FIELDS, "phone"].filter((field) => isCorrected(restaurant, field === "spot" ? "lat" : field));
 
+// 1.0.0 exported undated hours with the time of their import, to the millisecond.
+const hasImportTime = ({ hoursDate }, { hoursStoredAt }) =>
+    hoursDate % 1000 !== 0 && hoursDate <= Date.parse(hoursStoredAt);
+
 // An export says only what someone has edited in it. A restaurant's own name and spot are not its place's.
 const readEdits = (plan, row, place) => {
     const restaurant = plan.draft.records.restaurants.get(row.restaurantId);
@@ -88,7 +92,8 @@ const readEdits = (plan, row, place) => {
     const own = !row.restaurantId ? [] : restaurant ? listSetApart(restaurant) : shared;
     const fields = [...shared.filter((field) => !own.includes(field)), "hours", "closure"];
     const said = pickDiffering(readSaid(plan, row), toSaid({ ...place, ...restaurant }), fields);
-    const [date, placeDate] = [readDate(plan, row), Date.parse(place.hoursUpdatedAt) || null];
+    const placeDate = Date.parse(place.hoursUpdatedAt) || null;
+    const date = placeDate === null && hasImportTime(row, place) ? null : readDate(plan, row);
     if (date > placeDate && row.hours) said.hours = row.hours;
     return { said, observedAt: date === placeDate ? null : date };
 };
