@@ -20,7 +20,9 @@ export const checkOutputFile = async (file, kind, isOfKind) => {
     const stats = statSync(file, { throwIfNoEntry: false });
     // A pipe or a device, such as /dev/stdout, holds nothing to lose.
     if (!stats || stats.isFIFO() || stats.isCharacterDevice()) return;
-    if (stats.isFile() && (stats.size === 0 || (await isOfKind(file)))) return;
+    // A running server's write-ahead log is often empty.
+    const isUnused = stats.size === 0 && !file.endsWith("-wal");
+    if (stats.isFile() && (isUnused || (await isOfKind(file)))) return;
     throw conflict("file_exists", `${file} exists and is not ${kind}. Choose another name`);
 };
 

@@ -4,6 +4,7 @@ import { once } from "node:events";
 import { readdir, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { test } from "node:test";
+import { checkOutputFile } from "../../src/outputFile.js";
 import { runCommand } from "../support/command.js";
 import { temporaryFolder } from "../support/database.js";
 import { testServer } from "../support/server.js";
@@ -59,4 +60,14 @@ test("a file whose writing is interrupted leaves nothing, and the older file sta
     assert.deepEqual(await once(child, "close"), [130, null]);
     assert.deepEqual(await readdir(folder), ["guide.backup"]);
     assert.equal(await readFile(file, "utf8"), "yesterday");
+});
+
+test("an empty file may be replaced, but not a database's empty log", async (t) => {
+    const folder = await temporaryFolder(t);
+    const check = async (name) => {
+        await writeFile(path.join(folder, name), "");
+        await checkOutputFile(path.join(folder, name), "an export", async () => false);
+    };
+    await check("places.csv");
+    await assert.rejects(check("foodmap.db-wal"), /is not an export/);
 });
