@@ -41,13 +41,17 @@ export const postgresJobs = (url) =>
         .filter(usesDatabase)
         .map((file) => fileJob(file, url));
 
-/** A job for each of jest-expo's presets, since each compiles the app for itself. */
+const JEST = createRequire(path.join(APP, "index.js")).resolve("jest/bin/jest");
+
+/** A job for each of Jest's projects. Rendering makes much short-lived garbage, which a larger young heap collects faster. */
 export const phoneJobs = () =>
-    ["ios", "android"].map((platform) => ({
-        name: `app/test/phone on ${platform}`,
-        args: [createRequire(path.join(APP, "index.js")).resolve("jest/bin/jest"), "-i", "--selectProjects", platform],
-        cwd: APP,
-    }));
+    Object.entries({ ios: "app/test/phone on iOS", android: "app/test/phone on Android", node: "app/test/node" }).map(
+        ([project, name]) => ({
+            name,
+            args: ["--max-semi-space-size=64", JEST, "-i", "--selectProjects", project],
+            cwd: APP,
+        }),
+    );
 
 /** What the browser tests wait for. */
 export const WEB_BUILD_JOB = { name: "the web build", args: ["scripts/build.js", "--if-changed"] };

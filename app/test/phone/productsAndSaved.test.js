@@ -33,7 +33,7 @@ test("a save that the disk refuses is reported, and is stored with the next chan
         catalogue: CATALOGUE,
     });
     const heart = await screen.findByRole("button", { name: "Save" });
-    require("@react-native-async-storage/async-storage").setItem.mockRejectedValueOnce(new Error("full"));
+    require("@react-native-async-storage/async-storage").default.setItem.mockRejectedValueOnce(new Error("full"));
 
     await fireEventAsync.press(heart);
     await screen.findByText(/could not be stored/);

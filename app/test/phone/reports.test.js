@@ -1,8 +1,6 @@
 import { renderApp } from "../support/renderApp";
 import { NOODLES } from "../support/savedApp";
 
-jest.mock("expo-crypto", () => ({ getRandomBytes: (length) => require("node:crypto").randomBytes(length) }));
-
 const LINK = { url: "foodmap://restaurant/r1", catalogue: { restaurants: [NOODLES] } };
 const refuseWith = (status) => ({
     "POST /reports": () => {

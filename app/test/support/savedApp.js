@@ -47,28 +47,11 @@ export const diskWithSaved = (...records) => {
  * Starts the app on the Saved tab, which shows a restaurant, its status and a product without needing the map.
  * @param {object} [options] For `renderApp`
  */
-export const renderSaved = async (options) => {
-    const app = await renderApp({
+export const renderSaved = (options) =>
+    renderApp({
         url: "foodmap://saved",
         catalogue: CATALOGUE,
         statuses: { p1: { state: "open" } },
         disk: diskWithSaved(NOODLES, PUDDING),
         ...options,
     });
-    const { AppState } = require("react-native");
-    const setAppState = (state) =>
-        app.act(async () =>
-            AppState.addEventListener.mock.calls.forEach(([name, listener]) => name === "change" && listener(state)),
-        );
-    return {
-        ...app,
-        setAppState,
-        requestsTo: (route) => app.server.requests.filter((request) => request.route === route),
-        /** With fake timers: lets time pass a second at a time, so that each render can set its own timers. */
-        pass: async (ms) => {
-            for (let left = ms; left > 0; left -= 1000) {
-                await app.act(() => jest.advanceTimersByTimeAsync(Math.min(left, 1000)));
-            }
-        },
-    };
-};

@@ -1,74 +1,5 @@
 import { Platform } from "react-native";
-import { renderApp } from "../../support/renderApp";
-
-jest.mock("expo-crypto", () => ({ getRandomBytes: (length) => require("node:crypto").randomBytes(length) }));
-jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
-jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
-jest.mock("expo-image-manipulator", () => {
-    const manipulate = () => {
-        let size = { width: 6048, height: 8064 };
-        const saveAsync = async ({ format }) => ({ uri: `file:///${size.width}x${size.height}.${format}` });
-        const context = {
-            resize: (to) => (size = to) && context,
-            renderAsync: async () => ({ ...size, saveAsync, release() {} }),
-            release() {},
-        };
-        return context;
-    };
-    return { ImageManipulator: { manipulate }, SaveFormat: { JPEG: "jpeg", PNG: "png" } };
-});
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
-jest.mock("expo-file-system", () => {
-    const written = new Map();
-    class File {
-        constructor(folder, name) {
-            this.uri = `${folder}/${name}`;
-        }
-        create() {}
-        write(content) {
-            written.set(this.uri, content);
-        }
-    }
-    return { File, Paths: { cache: "file:///cache" }, written };
-});
-
-// A phone's FormData, which takes a file by its uri.
-global.FormData = require("react-native/Libraries/Network/FormData").default;
-
-const TOKEN = "a-test-token";
-const emptyList = () => ({ items: [], total: 0 });
-const echo = ({ body }) => ({ ...body, updatedAt: "2027-01-01T00:00:00.000Z" });
-
-const ROUTES = {
-    "POST /auth/login": () => ({ token: TOKEN, expiresAt: "2099-01-01T00:00:00.000Z" }),
-    "GET /curator/channels": emptyList,
-    "GET /curator/products": emptyList,
-    "GET /curator/places": emptyList,
-    "POST /curator/channels": echo,
-};
-
-const openConsole = async (path, { routes, ...options } = {}) => {
-    const app = await renderApp({
-        url: `foodmap://console/${path}`,
-        routes: { ...ROUTES, ...routes },
-        prepare: () => {
-            // The timer that forgets a finished mutation would keep Jest from exiting.
-            require("../../../src/data/queryClient").queryClient.getDefaultOptions().mutations.gcTime = Infinity;
-        },
-        ...options,
-    });
-    const { screen, fireEventAsync, server } = app;
-    const press = async (name) => fireEventAsync.press(await screen.findByRole("button", { name, disabled: false }));
-    const type = async (label, text) => fireEventAsync.changeText(await screen.findByLabelText(label), text);
-    const signIn = async (words = ["Username", "Password", "Sign in"]) => {
-        await type(words[0], "editor");
-        await type(words[1], "a long test password");
-        await press(words[2]);
-    };
-    await signIn(options.words);
-    const sent = (route) => server.requests.filter((request) => request.route === route);
-    return { ...app, press, type, signIn, sent };
-};
+import { echo, openConsole, TOKEN } from "../../support/curatorApp";
 
 test("a draft survives a 401 and a restart, and its token stays out of plain storage", async () => {
     const expire = () => {
@@ -147,7 +78,7 @@ test("the form's and the server's messages are both translated", async () => {
 });
 
 test("a product's fields bring their keypads, and a photo from the library is uploaded as a small JPEG", async () => {
-    const { press, screen, sent } = await openConsole("products", {
+    const { press, screen, sent, closeDialog } = await openConsole("products", {
         routes: { "POST /curator/images": () => ({ url: "/images/one.webp" }) },
     });
     await press("New");
@@ -158,9 +89,8 @@ test("a product's fields bring their keypads, and a photo from the library is up
         { ios: "numbers-and-punctuation", android: undefined }[Platform.OS],
     );
 
-    const photo = { uri: "file:///photos/1.heic", fileName: "1.heic", mimeType: "image/heic" };
-    require("expo-image-picker").launchImageLibraryAsync.mockResolvedValue({ assets: [photo] });
     await press("Upload a photo");
+    await closeDialog({ fileName: "1.heic", mimeType: "image/heic", width: 6048, height: 8064 });
     await screen.findByDisplayValue("/images/one.webp");
     const [{ body, headers }] = sent("POST /curator/images");
     expect(body.getAll("file")).toEqual([{ uri: "file:///900x1200.jpeg", name: "photo.jpeg", type: "image/jpeg" }]);
@@ -168,7 +98,7 @@ test("a product's fields bring their keypads, and a photo from the library is up
 });
 
 test("the field being typed in is scrolled clear of the keyboard", async () => {
-    const { press, screen } = await openConsole("products");
+    const { press, screen, act } = await openConsole("products");
     await press("New");
     await screen.findByText("No channels yet");
     const { DeviceEventEmitter, ScrollView, TextInput, View } = require("react-native");
@@ -178,7 +108,9 @@ test("the field being typed in is scrolled clear of the keyboard", async () => {
     View.prototype.measureLayout.mockImplementation(function (_parent, onMeasured) {
         onMeasured(0, this.props.testID === "field-channelId" ? 480 : 0);
     });
-    DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates: { screenY: 500, height: 300 } });
+    await act(async () =>
+        DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates: { screenY: 500, height: 300 } }),
+    );
     expect(ScrollView.prototype.scrollTo.mock.calls).toEqual([[{ y: 480 }]]);
 });
 
@@ -194,17 +126,17 @@ test("a tap on the phone's map gives a place its coordinates", async () => {
 
 test("an export goes to the share sheet byte for byte, and an oversized import is refused unsent", async () => {
     const bytes = Uint8Array.from([0xef, 0xbb, 0xbf, 0x61]);
-    const { press, screen, waitFor } = await openConsole("import", {
+    const { press, screen, waitFor, phone, closeDialog } = await openConsole("import", {
         routes: { "GET /curator/export/places": () => bytes.buffer },
     });
     await press("Export Places");
     const uri = "file:///cache/places.csv";
-    await waitFor(() => expect(require("expo-sharing").shareAsync).toHaveBeenCalledWith(uri, expect.anything()));
-    expect(require("expo-file-system").written.get(uri)).toEqual(bytes);
+    await waitFor(() => expect(phone.dialog).toMatchObject({ name: "share", options: { uri, mimeType: "text/csv" } }));
+    expect(phone.files[uri]).toEqual(bytes);
+    await closeDialog();
 
-    const huge = { uri: "file:///huge.csv", name: "huge.csv", size: 60 * 1024 * 1024 };
-    require("expo-document-picker").getDocumentAsync.mockResolvedValue({ assets: [huge] });
     await press("Choose a file");
+    await closeDialog({ name: "huge.csv", size: 60 * 1024 * 1024 });
     await screen.findByText("That file is too large.");
     expect(screen.getByRole("button", { name: "Preview" })).toBeDisabled();
 });

@@ -1,8 +1,5 @@
 import { renderSaved } from "../../support/savedApp";
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 const start = async (options) => {
     const app = await renderSaved(options);
     const batches = () => app.requestsTo("POST /events").map(({ body }) => body.events);

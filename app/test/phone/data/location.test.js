@@ -2,9 +2,6 @@ import { renderSaved } from "../../support/savedApp";
 
 const TAIPEI = { lat: 25.041234, lng: 121.517654 };
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 const fix = ({ lat, lng }, accuracy = 20) => ({ coords: { latitude: lat, longitude: lng, accuracy } });
 
 /** Starts the app with location granted, and asks where the phone is. */
@@ -44,16 +41,15 @@ test("a fix that does not come ends in our own timeout, and is still taken if it
 });
 
 test("permission given in the system's settings is noticed on return, without asking again", async () => {
-    const { location, setAppState } = await locateWith(async () => fix(TAIPEI), null);
+    const { location, phone, setAppState } = await locateWith(async () => fix(TAIPEI), null);
     expect(location().phase).toBe("denied");
-    const Location = require("expo-location");
-    Location.getForegroundPermissionsAsync.mockResolvedValue({ status: "granted" });
+    phone.permission = "granted";
 
     await setAppState("background");
     await setAppState("active");
 
     expect(location().phase).toBe("found");
-    expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
+    expect(require("expo-location").requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
 });
 
 test("only the diner's own county leaves the phone, and nothing of the position is stored", async () => {

@@ -5,8 +5,7 @@ const MINUTE = 60_000;
 const NOON = Date.parse("2027-01-11T12:00:00+08:00");
 const STATUS = "POST /status";
 
-beforeEach(() => jest.useFakeTimers({ now: NOON }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(NOON));
 
 const openSince = (ms, fields) => ({ p1: { state: "open", fetchedAt: new Date(ms).toISOString(), ...fields } });
 

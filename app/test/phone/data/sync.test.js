@@ -6,9 +6,6 @@ import { CATALOGUE, NOODLES, PUDDING, renderSaved } from "../../support/savedApp
 
 const SYNC = "GET /catalogue";
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 const syncedDisk = async () => {
     const { screen, pass, disk } = await renderSaved();
     await screen.findByTestId("product-row");
@@ -48,7 +45,7 @@ test("products stay on disk until a screen needs them, and are not lost to a del
     const server = serverWith({ restaurants: [{ ...NOODLES, name: "New Noodles" }] });
     const first = await renderSaved({ server, disk, url: "foodmap://settings" });
     await first.pass(1000);
-    const { getItem } = require("@react-native-async-storage/async-storage");
+    const { getItem } = require("@react-native-async-storage/async-storage").default;
     expect(getItem).not.toHaveBeenCalledWith(chunkHolding(disk, PUDDING.name));
 
     const { screen } = await renderSaved({ server: unreachableServer(), disk });
@@ -78,7 +75,7 @@ test.each([
 
 test("with the disk full, the catalogue is still shown", async () => {
     const prepare = () =>
-        require("@react-native-async-storage/async-storage").setItem.mockRejectedValue(new Error("full"));
+        require("@react-native-async-storage/async-storage").default.setItem.mockRejectedValue(new Error("full"));
     const { screen } = await renderSaved({ prepare });
     expect(await screen.findByText("Open now")).toBeTruthy();
     expect(screen.queryByTestId("offline-banner")).toBeNull();

@@ -1,8 +1,8 @@
 import { RECORD_SCHEMAS } from "@foodmap/core/records";
-import { KINDS } from "../../../src/console/kinds";
-import { draftOfRecord, rebaseDraft, withAttempt } from "../../../src/console/saveDraft";
-import { blankValues, checkValues, mergeEdits } from "../../../src/console/values";
-import texts from "../../../src/i18n/en/console";
+import { KINDS } from "../../src/console/kinds";
+import { draftOfRecord, rebaseDraft, withAttempt } from "../../src/console/saveDraft";
+import { blankValues, checkValues, mergeEdits } from "../../src/console/values";
+import texts from "../../src/i18n/en/console";
 
 const check = (kind, values) => checkValues(kind, { ...blankValues(kind), ...values });
 

@@ -1,6 +1,6 @@
-import { createStoredCopy } from "../../../src/data/catalogue/storedCopy";
-import { DEVICE_KINDS, EMPTY_CATALOGUE, mergeCatalogue } from "../../../src/domain/catalogue/mergeCatalogue";
-import { androidStorage } from "../../support/androidStorage";
+import { createStoredCopy } from "../../src/data/catalogue/storedCopy";
+import { DEVICE_KINDS, EMPTY_CATALOGUE, mergeCatalogue } from "../../src/domain/catalogue/mergeCatalogue";
+import { androidStorage } from "../support/androidStorage";
 
 const FIRST = { cursor: "1", epoch: "a" };
 const SECOND = { cursor: "2", epoch: "a" };

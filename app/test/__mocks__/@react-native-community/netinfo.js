@@ -1,0 +1,4 @@
+export const configure = jest.fn();
+export const addEventListener = jest.fn(() => () => {});
+
+export default { configure, addEventListener };

@@ -1,0 +1,17 @@
+// babel-jest as jest-expo sets it up, except that a file is compiled once for both platforms. Outside a release build,
+// babel-preset-expo's output differs between iOS and Android only where it fills in `process.env.EXPO_OS`.
+const { createTransformer } = require("babel-jest").default;
+
+const compileFor = (platform) => createTransformer({ caller: { name: "metro", bundler: "jest", platform } });
+const COMPILERS = { ios: compileFor("ios"), android: compileFor("android") };
+
+const choosePlatform = (source, { config }) => (source.includes("EXPO_OS") && config.haste.defaultPlatform) || "ios";
+
+module.exports = {
+    canInstrument: true,
+    getCacheKey: (source, file, options) => {
+        const platform = choosePlatform(source, options);
+        return COMPILERS[platform].getCacheKey(source, file, { ...options, configString: platform });
+    },
+    process: (source, file, options) => COMPILERS[choosePlatform(source, options)].process(source, file, options),
+};
