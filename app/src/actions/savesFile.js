@@ -1,10 +1,10 @@
-import { getDocumentAsync } from "expo-document-picker";
 import { showToast } from "../components/molecules/Toast/Toast";
 import { followedChannels, savedItems, visits } from "../data/savedItems";
 import { addItems } from "../domain/catalogue/savedLists";
 import { MAX_FILE_BYTES, readSavesFile, writeSavesFile } from "../domain/catalogue/savesFile";
 import i18n from "../i18n/i18n";
 import { readPickedFile, saveFile } from "../platform/files";
+import { pickFile } from "../platform/pickFile";
 
 // Neither of these rejects: each says in a toast what went wrong.
 
@@ -21,8 +21,7 @@ export const exportSaves = () => {
 };
 
 const addFromFile = async () => {
-    // Chat apps and cloud drives change a file's type, so any may be picked.
-    const [asset] = (await getDocumentAsync({ base64: false })).assets ?? [];
+    const asset = await pickFile();
     if (!asset) return;
     if (asset.size > MAX_FILE_BYTES) return say("tooLarge");
     const { lists, problem } = readSavesFile(await readPickedFile(asset));

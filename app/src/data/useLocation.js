@@ -1,6 +1,7 @@
 import { isInTaiwan } from "@foodmap/core/geo";
 import * as Location from "expo-location";
 import { useEffect } from "react";
+import { Platform } from "react-native";
 import { create } from "zustand";
 import { onForeground } from "./useConnection";
 
@@ -14,7 +15,7 @@ export const useLocationStore = create(() => ({ phase: "locating", position: nul
 const { getState, setState } = useLocationStore;
 const without = (phase) => ({ phase, position: null, isApproximate: false });
 
-const readPosition = async (mayAsk) => {
+const readPosition = async (mayAsk, onAllowed) => {
     const permission = await (mayAsk
         ? Location.requestForegroundPermissionsAsync()
         : Location.getForegroundPermissionsAsync());
@@ -22,6 +23,7 @@ const readPosition = async (mayAsk) => {
     // A permission given for one time only has lapsed. The position that it gave is still the best that we have.
     if (permission.status !== "granted") return getState().position ? undefined : without("unasked");
 
+    onAllowed();
     const { coords } =
         (await Location.getLastKnownPositionAsync({ maxAge: MAX_FIX_AGE_MS })) ??
         (await Location.getCurrentPositionAsync({
@@ -40,6 +42,7 @@ const isSameSpot = (a, b) => a?.lat === b?.lat && a?.lng === b?.lng;
 // A fix may never come, so callers get an answer by our own time limit. One that comes later is still taken.
 const update = (mayAsk) =>
     new Promise((resolve) => {
+        let timer;
         const settle = (found) => {
             const known = getState();
             const next = found ?? (known.position ? known : without("unavailable"));
@@ -47,8 +50,10 @@ const update = (mayAsk) =>
             clearTimeout(timer);
             resolve(getState());
         };
-        const timer = setTimeout(settle, FIX_TIMEOUT_MS);
-        readPosition(mayAsk).then(settle, () => settle());
+        const startTimer = () => (timer ??= setTimeout(settle, FIX_TIMEOUT_MS));
+        // A browser's prompt can be ignored for good. A phone's dialog must be answered, and reading it takes time.
+        if (Platform.OS === "web") startTimer();
+        readPosition(mayAsk, startTimer).then(settle, () => settle());
     });
 
 let hasAsked = false;

@@ -13,7 +13,10 @@ export const saveFile = async (name, content, mimeType) => {
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });
     file.write(content);
-    await shareAsync(file.uri, { mimeType, UTI: APPLE_TYPES[mimeType] });
+    await shareAsync(file.uri, { mimeType, UTI: APPLE_TYPES[mimeType] }).catch((error) => {
+        // The second tap of a double tap.
+        if (error.code !== "ERR_SHARING_IN_PROGRESS") throw error;
+    });
 };
 
 /**

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 import CatalogueWait from "../../components/molecules/CatalogueWait/CatalogueWait";
 import EmptyState from "../../components/molecules/EmptyState/EmptyState";
 import VideoRow from "../../components/organisms/VideoRow/VideoRow";
@@ -19,9 +18,7 @@ const LinkResult = ({ videoId }) => {
     const foundId = video?.id;
 
     useEffect(() => {
-        if (!foundId) return;
-        Keyboard.dismiss();
-        navigation.navigate("Video", { id: foundId });
+        if (foundId) navigation.navigate("Video", { id: foundId });
     }, [navigation, foundId]);
 
     if (video) return <VideoRow video={video} />;

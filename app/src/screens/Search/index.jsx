@@ -1,5 +1,6 @@
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 import IconButton from "../../components/atoms/IconButton/IconButton";
 import Input from "../../components/atoms/Input/Input";
 import Spinner from "../../components/atoms/Spinner/Spinner";
@@ -31,6 +32,8 @@ const Search = ({ navigation, route }) => {
     const box = useRef(null);
 
     useEffect(() => navigation.setOptions({ title: t("search.title") }), [navigation, t]);
+    // Android keeps a covered screen on the window, and its keyboard up.
+    useEffect(() => navigation.addListener("blur", () => Keyboard.dismiss()), [navigation]);
 
     const clear = () => {
         box.current.clear();

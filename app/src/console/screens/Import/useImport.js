@@ -1,7 +1,6 @@
 import { MAX_IMPORT_BYTES } from "@foodmap/core/limits";
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { getDocumentAsync } from "expo-document-picker";
 import { useEffect } from "react";
 import { create } from "zustand";
 import { saveFile } from "../../../platform/files";
@@ -10,15 +9,15 @@ import { useWrite } from "../../queries";
 import { upload } from "../../requests";
 import { useSingleRun } from "../../useSingleRun";
 import { ApiError } from "../../../data/api";
+import { pickFile } from "../../../platform/pickFile";
 import { FILE_ANSWERS, FIRST_OPTIONS, toQuery } from "./options";
 
 // Kept outside the page, which sign-in replaces after a 401.
 const useChoices = create(() => ({ options: FIRST_OPTIONS, file: null }));
 const forgetChoices = () => useChoices.setState(useChoices.getInitialState());
 
-// Any type is offered, since phones label CSV and KML files in many ways. The server goes by the content.
-const pickFile = async () => {
-    const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
+const pickList = async () => {
+    const asset = await pickFile();
     if (asset?.size > MAX_IMPORT_BYTES) throw new ApiError("tooLarge");
     return asset ? { name: asset.name, part: await formPartOf(asset) } : null;
 };
@@ -53,7 +52,7 @@ export const useImport = () => {
     };
 
     const picking = useMutation({
-        mutationFn: pickFile,
+        mutationFn: pickList,
         onSuccess: (picked) => {
             if (!picked) return;
             useChoices.setState((choices) => ({ file: picked, options: { ...choices.options, ...FILE_ANSWERS } }));
