@@ -74,6 +74,8 @@ browserTest(`a video of six shops is published in at most ${MAX_ACTIONS} actions
         recommendations.map(({ startSeconds, videoDate }) => [startSeconds, videoDate]).sort(([a], [b]) => a - b),
         NAMES.map((_, n) => [60 * n + 30, "2026-03-04"]),
     );
+    await ui.press("See it as diners do");
+    await page.getByTestId("video-page").getByText("湖邊牛肉麵").first().waitFor();
 });
 
 browserTest("cards are fixed, unticked and kept past a 401, and a double click publishes once", async (t) => {

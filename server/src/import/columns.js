@@ -21,8 +21,8 @@ const SHARED_FIELDS =
     /^(county|year|guide|category|cuisine|channel|channelUrl|videoUrl|videoTitle|videoDate|chain|month)$/;
 
 const isSameHeader = (a, b) => foldText(a).replace(/\s+/g, "") === foldText(b).replace(/\s+/g, "");
-const gradeOf = ({ rank }) => Math.floor(rank / GRADE.part);
-const bySureness = (a, b) => gradeOf(a) - gradeOf(b) || a.order - b.order || a.rank - b.rank || a.depth - b.depth;
+const toGrade = ({ rank }) => Math.floor(rank / GRADE.part);
+const bySureness = (a, b) => toGrade(a) - toGrade(b) || a.order - b.order || a.rank - b.rank || a.depth - b.depth;
 
 const matchColumn = (kind, header) => {
     if (!header.endsWith(LINK_SUFFIX)) return matchHeader(kind, header);

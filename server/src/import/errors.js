@@ -27,6 +27,3 @@ export const excerpt = (value) => {
     const shown = text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
     return shown.replace(/[\p{Control}\p{Surrogate}]+/gu, " ");
 };
-
-/** @param {unknown} value */
-export const quoted = (value) => `"${excerpt(value)}"`;

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import { problem } from "../../../core/src/problems.js";
 import { tidyText } from "../../../core/src/text.js";
-import { dateOrderOf } from "./cells/dates.js";
+import { detectDateOrder } from "./cells/dates.js";
 import { joinHours } from "./cells/hours.js";
 import { filledText, oneLine } from "./cells/plain.js";
 import { excerpt, RowRefusal } from "./errors.js";
@@ -107,14 +107,15 @@ export const isOwnExport = ({ headers }) =>
 export const readItems = (table, columns, readValues, now) => {
     const isExport = isOwnExport(table);
     const clean = isExport ? (cell) => tidyText(cell ?? "") || undefined : filledText;
-    const columnOf = (cells, field) => {
+    const findColumn = (cells, field) => {
         const own = columns[field] ?? [];
         return (own.length > 1 ? own.find((column) => clean(cells[column])) : undefined) ?? own[0];
     };
-    const cellOf = (cells, field) => cells[columnOf(cells, field)];
+    const readCell = (cells, field) => cells[findColumn(cells, field)];
     const orders = new Map();
     const dateOrder = (field) => {
-        if (!orders.has(field)) orders.set(field, dateOrderOf(table.rows.map(({ cells }) => cellOf(cells, field))));
+        if (!orders.has(field))
+            orders.set(field, detectDateOrder(table.rows.map(({ cells }) => readCell(cells, field))));
         return orders.get(field);
     };
     const has = (field) => field in columns;
@@ -123,7 +124,7 @@ export const readItems = (table, columns, readValues, now) => {
     const items = table.rows.map(({ number, cells }) => {
         const warnings = [];
         const warn = (reason) => warnings.push(reason);
-        const raw = (field) => cellOf(cells, field);
+        const raw = (field) => readCell(cells, field);
         const textAt = (column) => {
             const refusal = (code) => new RowRefusal(problem(code, { header: excerpt(table.headers[column]) }));
             const value = clean(cells[column]);
@@ -132,7 +133,7 @@ export const readItems = (table, columns, readValues, now) => {
             if (isExport || !value?.includes("\ufffd")) return value;
             throw refusal("damagedCharacters");
         };
-        const text = (field) => (has(field) ? textAt(columnOf(cells, field)) : undefined);
+        const text = (field) => (has(field) ? textAt(findColumn(cells, field)) : undefined);
         const texts = (field) => (has(field) ? [...new Set(columns[field].map(textAt))].filter(Boolean) : []);
         const line = isExport ? text : (field) => oneLine(text(field));
         const row = { text, line, texts, raw, has, header, dateOrder, isExport, now, warn };

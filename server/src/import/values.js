@@ -14,19 +14,19 @@ import { excerpt, RowRefusal } from "./errors.js";
 
 const ownId = (text) => text && id.safeParse(text).data;
 
-const nameOf = ({ line }) => {
+const readName = ({ line }) => {
     const [name, branch] = [line("name"), line("branch")];
     return branch && !name.includes(branch) ? `${name} ${branch}` : name;
 };
 
-const phoneOf = ({ text, isExport, warn }) => {
+const readCheckedPhone = ({ text, isExport, warn }) => {
     const number = isExport ? text("phone") : readPhone(text("phone"));
     if (number === undefined || phone.safeParse(number).success) return number;
     warn(problem("phoneLeftOut", { value: excerpt(number) }));
     return undefined;
 };
 
-const hoursDateOf = ({ text, dateOrder, warn }) => {
+const readHoursDate = ({ text, dateOrder, warn }) => {
     try {
         return text("updatedAt") && readInstant(text("updatedAt"), dateOrder("updatedAt"));
     } catch (error) {
@@ -50,16 +50,16 @@ const place = (row) => {
     return {
         placeId: row.text("placeId"),
         sourceId: row.text("sourceId"),
-        name: nameOf(row),
+        name: readName(row),
         lat,
         lng,
         address,
         counties,
-        phone: phoneOf(row),
+        phone: readCheckedPhone(row),
         hours: readHours(row),
         closure,
         closedUntil,
-        hoursDate: hoursDateOf(row),
+        hoursDate: readHoursDate(row),
     };
 };
 

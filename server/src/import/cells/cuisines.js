@@ -36,12 +36,12 @@ const WORDS = {
         hunan* shanghai* jiangzhe zhejiang beijing yunnan* huaiyang hang.?zhou dim.sum`,
 };
 
-const patternOf = (words) => {
+const toPattern = (words) => {
     const forms = words.split(/\s+/).map((word) => (/^[a-z]/.test(word) ? `\\b${word}\\b`.replace("*\\b", "") : word));
     return new RegExp(forms.join("|"));
 };
 
-const PATTERNS = Object.entries(WORDS).map(([cuisine, words]) => [cuisine, patternOf(words)]);
+const PATTERNS = Object.entries(WORDS).map(([cuisine, words]) => [cuisine, toPattern(words)]);
 const BY_LABEL = new Map(
     CUISINES.flatMap((id) => [id, ...Object.values(CUISINE_LABELS[id])].map((label) => [wordKey(label), id])),
 );
@@ -79,7 +79,7 @@ const NAME_WORDS = {
     chinese: "烤鴨 小籠 湯包 茶餐廳 點心 酸菜魚",
 };
 const NAME_PATTERNS = Object.entries(WORDS)
-    .map(([cuisine, words]) => [cuisine, patternOf(`${NAME_WORDS[cuisine] ?? ""} ${words}`.trim())])
+    .map(([cuisine, words]) => [cuisine, toPattern(`${NAME_WORDS[cuisine] ?? ""} ${words}`.trim())])
     .map(([cuisine, { source }]) => [cuisine, new RegExp(source, "g")]);
 // These say where a shop is or comes from, and not what it sells.
 const NOT_FOOD = /[(【].*|\S*夜市|台灣|中華|中國|部落|北京|上海|杭州|潮州|飯店|_/g;

@@ -13,7 +13,7 @@ const YEAR_LAST = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4})\b/;
 
 const fullYear = (digits) => Number(digits) + (digits.length === 3 ? ROC_YEAR_ZERO : 0);
 
-const partsOfDay = (day) => isoDateOf(day).split("-").map(Number);
+const splitDay = (day) => isoDateOf(day).split("-").map(Number);
 
 const partsWithMonthName = (text) => {
     const month = text
@@ -35,13 +35,13 @@ const partsWithYearLast = ([first, second, year], order) => {
 };
 
 // The year, the month and, when there is one, the day.
-const partsOf = (cell, order) => {
+const splitDate = (cell, order) => {
     const whole = foldText(cell);
     if (whole.length > MAX_DATE_LENGTH) return [];
-    if (ZONED.test(whole)) return Number.isNaN(Date.parse(cell)) ? [] : partsOfDay(dayOf(Date.parse(cell)));
+    if (ZONED.test(whole)) return Number.isNaN(Date.parse(cell)) ? [] : splitDay(dayOf(Date.parse(cell)));
     const text = whole.replace(TIME_OF_DAY, "").replace(/^民國 ?/, "");
-    if (/^[3-6]\d{4}(\.\d+)?$/.test(text)) return partsOfDay(Math.floor(text) - SPREADSHEET_DAY_OF_1970);
-    if (/^1\d{9}(\d{3})?$/.test(text)) return partsOfDay(dayOf(Number(text.padEnd(13, "0"))));
+    if (/^[3-6]\d{4}(\.\d+)?$/.test(text)) return splitDay(Math.floor(text) - SPREADSHEET_DAY_OF_1970);
+    if (/^1\d{9}(\d{3})?$/.test(text)) return splitDay(dayOf(Number(text.padEnd(13, "0"))));
     if (/[a-z]{3}/.test(text)) return partsWithMonthName(text);
     if (YEAR_LAST.test(text)) return partsWithYearLast(text.match(YEAR_LAST).slice(1).map(Number), order);
     const [, year, ...rest] =
@@ -63,7 +63,7 @@ const isoDateFrom = ([year, month, day]) => {
  * @param {(string | undefined)[]} cells
  * @returns {"dayFirst" | "monthFirst" | undefined}
  */
-export const dateOrderOf = (cells) => {
+export const detectDateOrder = (cells) => {
     const matches = cells.map((cell) => cell?.trim().match(YEAR_LAST)).filter(Boolean);
     const [dayFirst, monthFirst] = [1, 2].map((group) => matches.some((match) => match[group] > 12));
     if (dayFirst === monthFirst) return undefined;
@@ -73,10 +73,10 @@ export const dateOrderOf = (cells) => {
 /**
  * A date as `YYYY-MM-DD`, in Taipei. A year of three digits is of the Republic of China's calendar.
  * @param {string | undefined} text
- * @param {ReturnType<typeof dateOrderOf>} [order]
+ * @param {ReturnType<typeof detectDateOrder>} [order]
  */
 export const readDate = (text, order) => {
-    const date = text && isoDateFrom(partsOf(text, order));
+    const date = text && isoDateFrom(splitDate(text, order));
     if (date || !text) return date;
     throw new RowRefusal(problem("unclearDate", { value: excerpt(text) }));
 };
@@ -84,17 +84,17 @@ export const readDate = (text, order) => {
 /**
  * The last day of a date or of a month, as text that sorts with `YYYY-MM-DD`. Undefined when it is neither.
  * @param {string} text
- * @param {ReturnType<typeof dateOrderOf>} [order]
+ * @param {ReturnType<typeof detectDateOrder>} [order]
  */
 export const readLastDay = (text, order) => {
-    const [year, month, day] = partsOf(text, order);
+    const [year, month, day] = splitDate(text, order);
     return day ? isoDateFrom([year, month, day]) : isoDateFrom([year, month, 1])?.replace(/01$/, "31");
 };
 
 /**
  * An instant in Unix milliseconds. One with no zone is in Taipei, and a date alone is its first moment.
  * @param {string} text
- * @param {ReturnType<typeof dateOrderOf>} [order]
+ * @param {ReturnType<typeof detectDateOrder>} [order]
  */
 export const readInstant = (text, order) => {
     const date = readDate(text, order);
@@ -106,11 +106,11 @@ export const readInstant = (text, order) => {
 /**
  * A month as `YYYY-MM`, from a month or a date.
  * @param {string | undefined} text
- * @param {ReturnType<typeof dateOrderOf>} [order]
+ * @param {ReturnType<typeof detectDateOrder>} [order]
  */
 export const readMonth = (text, order) => {
     if (text === undefined) return undefined;
-    const [year, month, day = 1] = partsOf(text, order);
+    const [year, month, day = 1] = splitDate(text, order);
     const date = isoDateFrom([year, month, day]);
     if (date) return date.slice(0, 7);
     throw new RowRefusal(problem("unclearMonth", { value: excerpt(text) }));

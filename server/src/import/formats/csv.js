@@ -30,7 +30,7 @@ const checkRowCount = (text, titleRows) => {
 };
 
 // The delimiter is the one that gives the best header.
-const dialectOf = (text, scoreHeaders) => {
+const detectDialect = (text, scoreHeaders) => {
     const [best] = DELIMITERS.map((delimiter) => {
         const options = { ...LENIENT, delimiter, to: HEADER_SEARCH_ROWS, skip_records_with_error: true };
         const rows = parse(text.slice(0, SAMPLE_LENGTH), options);
@@ -49,7 +49,7 @@ const dialectOf = (text, scoreHeaders) => {
  * @returns {import("./readTable.js").Table}
  */
 export const readCsv = (text, scoreHeaders) => {
-    const { titleRows, ...dialect } = dialectOf(text, scoreHeaders);
+    const { titleRows, ...dialect } = detectDialect(text, scoreHeaders);
     checkRowCount(text, titleRows);
     const rows = [];
     let [records, cellCount] = [0, 0];

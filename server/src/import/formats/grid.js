@@ -31,7 +31,7 @@ export const gridTable = (rows, scoreHeaders) => {
     return { headers, rows: rows.slice(index + 1).filter((row, position) => !isHeader(row, position)) };
 };
 
-const textOf = (value) => {
+const toText = (value) => {
     if (!(value instanceof Date)) return String(value ?? "");
     if (Number.isNaN(value.getTime())) return "";
     // A spreadsheet's date has no zone, and a time of day alone is a date in 1899.
@@ -46,7 +46,7 @@ const textOf = (value) => {
 export const valuesTable = (values, scoreHeaders) =>
     gridTable(
         values
-            .map((row, index) => ({ number: index + 1, cells: row.map(textOf) }))
+            .map((row, index) => ({ number: index + 1, cells: row.map(toText) }))
             .filter(({ cells }) => !isBlankRow(cells)),
         scoreHeaders,
     );

@@ -13,7 +13,7 @@ const EXCEL_ROWS = 2 ** 20;
 const MERGED_RANGE = /<(?:\w+:)?mergeCell\s+ref\s*=\s*["']([A-Z]{1,3})(\d{1,7}):([A-Z]{1,3})(\d{1,7})/g;
 
 // The reader fills every gap up to a sheet's furthest cell, so that cell decides how much memory it takes.
-const areaOf = (part) => {
+const countCells = (part) => {
     const xml = part.toString("latin1");
     let [rows, columns, lastRow] = [0, 0, 0];
     for (const [tag, name] of xml.matchAll(ROW_OR_CELL)) {
@@ -69,7 +69,7 @@ const spreadMergedCells = (rows, part) => {
 export const readSheets = async (parts, scoreHeaders) => {
     checkLimit(
         "cells",
-        Object.values(parts).reduce((cells, part) => cells + areaOf(part), 0),
+        Object.values(parts).reduce((cells, part) => cells + countCells(part), 0),
     );
     // Packed again, so that the reader gets only the bytes that were checked.
     const checked = Buffer.from(zipSync(parts, { level: 0 }).buffer);

@@ -1,6 +1,6 @@
 import { problem } from "../../../../core/src/problems.js";
 import { Groups } from "../../groups.js";
-import { dateOrderOf, readDate } from "../cells/dates.js";
+import { detectDateOrder, readDate } from "../cells/dates.js";
 import { filledText, readLink } from "../cells/plain.js";
 import { readShops } from "../descriptions/readShops.js";
 import { attempt } from "../rows.js";
@@ -60,7 +60,7 @@ const withoutFooters = (videos) => {
  */
 export const readVideoList = (table, columns, now) => {
     checkLimit("videos", table.rows.length);
-    const dateOrder = dateOrderOf(table.rows.map(({ cells }) => cells[columns.videoDate?.[0]]));
+    const dateOrder = detectDateOrder(table.rows.map(({ cells }) => cells[columns.videoDate?.[0]]));
     const videos = withoutFooters(table.rows.map((row) => readVideo(row, columns, dateOrder)));
     const entries = videos.flatMap(({ number, video, shops }) => shops.map((shop) => ({ number, video, shop })));
     checkLimit("rows", entries.length);
