@@ -52,7 +52,7 @@ for (const [behaviour, queries, ids] of [
     ["splits a cuisine, a channel or a street from a name", ["火鍋魚羹", "深夜魚羹", "建國北路魚羹"], ["fish"]],
     ["splits a name from its dish", ["範例肉燥飯", "溫體牛肉湯"], ["soup"]],
     ["keeps a name that starts with another county whole", ["台南阿雄", "台南阿雄滷肉飯", "台北滷肉飯"], ["north"]],
-    ["passes over filler words", ["台南好吃的牛肉湯店推薦", "best 牛肉湯 in tainan"], ["soup"]],
+    ["passes over filler words", ["台南好吃的牛肉湯店推薦", "我想吃牛肉湯", "best beef soup in tainan"], ["soup"]],
     ["ignores apostrophes", ["Amy’s", "amys", "AMY'S"], ["amy"]],
     ["ignores punctuation and spaces", ["好味食堂", "好味·食堂", "「好味」 食堂"], ["dot"]],
     ["splits Latin from Chinese", ["togo咖啡", "咖啡togo", "to go"], ["togo"]],
@@ -71,6 +71,10 @@ for (const [behaviour, queries, ids] of [
     ["finds New Taipei", ["New Taipei", "new taipei city", "新北"], ["togo"]],
     ["does not take a street for a county", ["基隆路"], ["north"]],
     ["does not take a street for a district", ["中山北路"], ["fried"]],
+    ["splits part of an address from a food", ["建國魚羹", "魚羹建國"], ["fish"]],
+    ["splits a guide from a food", ["金碗獎湯包", "湯包金碗獎"], ["bun"]],
+    ["knows a district's former name", ["臺南縣西港鄉"], ["pork"]],
+    ["finds a Chinese name by a food's English one", ["braised pork rice"], ["north", "pork"]],
     ["does not take a county for a street", ["基隆"], ["dot"]],
     ["finds a district in Chinese and English addresses", ["大安區", "Da'an District", "daan"], ["amy", "north"]],
     ["matches Latin words at their start only", ["the", "good tas"], ["dot"]],
@@ -126,6 +130,17 @@ test("a name ranks over a dish, a cuisine, a channel, an address and a video's t
     assert.deepEqual(rank(restaurants, "拉麵", {}, rest), idsOf(restaurants).reverse());
 });
 
+test("a county may be followed by a name that starts like a street's ending", () => {
+    const restaurants = [
+        restaurant("alley", { name: "巷口麵店" }),
+        restaurant("roadside", { name: "路邊烤肉", address: "臺南市範例路一段" }),
+        restaurant("street", { name: "麵店", address: "臺北市台南路一段", ...inTaipei }),
+    ];
+    const wanted = { 台南巷口麵店: "alley", 台南路邊烤肉: "roadside", 台南路: "street", 台南路一段: "street" };
+    for (const [query, id] of Object.entries(wanted)) assert.deepEqual(rank(restaurants, query), [id], query);
+    assert.deepEqual(rank(restaurants.slice(0, 2), "台南路一段"), []);
+});
+
 test("a name with the words together ranks over one with them apart", () => {
     const restaurants = [restaurant("Moon Old Gate"), restaurant("Moon Gate Kitchen")];
     assert.deepEqual(rank(restaurants, "moon gate"), ["Moon Gate Kitchen", "Moon Old Gate"]);
@@ -147,7 +162,11 @@ const landmarks = [
     landmark("hall-central", "station", "市政府", "Taichung City Hall", TAICHUNG),
     landmark("rail", "station", "臺南", "Tainan", TAINAN),
     landmark("happy", "station", "幸福", "Xingfu", { lat: 25.05, lng: 121.46 }),
-    landmark("market", "night_market", "範例觀光夜市", null, TAICHUNG),
+    landmark("market", "night_market", "範例街觀光夜市", null, TAICHUNG),
+    landmark("fast", "station", "高鐵臺中站", null, TAICHUNG),
+    landmark("main", "station", "台北車站", null, TAIPEI),
+    landmark("quarter", "sight", "樣本町商圈", null, TAIPEI),
+    landmark("road", "sight", "樣本路", null, TAIPEI),
 ];
 const ramenShops = catalogueWith({
     restaurants: [
@@ -176,6 +195,15 @@ test("a station and a food list that food from the station, however they are typ
 test("a landmark alone lists what is within a walk of it", () => {
     assert.deepEqual(idsOf(searchNear("中山站").restaurants), ["north", "tofu"]);
     assert.deepEqual(idsOf(searchNear("範例夜市").restaurants), ["central"]);
+});
+
+test("a landmark is known as people say it, and an address is no landmark", () => {
+    const wanted = { 範例夜市: "market", 範例街夜市: "market", 台中高鐵: "fast", 北車: "main", 樣本町: "quarter" };
+    for (const [name, id] of Object.entries(wanted)) assert.equal(searchNear(`${name}豆花`).origin?.id, id, name);
+    const namesake = landmark("exact", "night_market", "範例夜市", null, TAIPEI);
+    assert.equal(search(ramenShops, "範例夜市", { landmarks: [...landmarks, namesake] }).origin.id, "exact");
+    const restaurants = [restaurant("elsewhere", { address: "範例路100號" })];
+    assert.deepEqual(rank(restaurants, "樣本路100號", { landmarks }), []);
 });
 
 test("a place is a result by either name, once, and a district needs no landmarks", () => {

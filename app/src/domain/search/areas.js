@@ -1,7 +1,7 @@
 import { COUNTY_LABELS } from "@foodmap/core/labels";
 import { foldEach } from "./folding.js";
-import { findWords, startsStreet } from "./query.js";
-import { COUNTY_WORDS } from "./vocabulary.js";
+import { endsEnglishStreet, findWords, startsStreet } from "./query.js";
+import { COUNTY_WORDS, PLACE_NICKNAMES } from "./vocabulary.js";
 
 /**
  * What the name of a county or district means. 新竹 is two counties, and 東區 four districts.
@@ -9,6 +9,9 @@ import { COUNTY_WORDS } from "./vocabulary.js";
  * @property {boolean} isCounty
  * @property {number} points What each of its characters earns a row that lies there
  * @property {{ county: string, addressWords?: string[], place?: import("./places.js").Place }[]} members
+ *
+ * An area's name within a query. 台南 may be a street's in 台南路邊攤, as 基隆 is in 基隆路.
+ * @typedef {{ start: number, end: number, meaning: Area, mayBeStreet: boolean }} AreaWord
  */
 
 // A full name is surer than a shop's name that has it, and a short one only as sure: 永和豆漿 is not only in 永和.
@@ -48,28 +51,33 @@ export const createAreas = (fold, districtRows) => {
     districts.forEach((place, at) => {
         const shortName = names[at].slice(0, -1);
         // Older addresses have 板橋市 and 淡水鎮 for what are now districts.
-        const formerNames = shortName.length > 1 && place.name.endsWith("區") ? ["市", "鎮", "鄉"] : [];
+        const formerSuffixes = shortName.length > 1 && place.name.endsWith("區") ? ["市", "鎮", "鄉"] : [];
+        const formerNames = formerSuffixes.map((suffix) => place.name.slice(0, -1) + suffix);
         const member = {
             county: place.county,
             place,
-            addressWords: [place.name, place.nameEn.replace(/District$/, "Dist")].concat(
-                formerNames.map((suffix) => place.name.slice(0, -1) + suffix),
-            ),
+            addressWords: [place.name, place.nameEn.replace(/District$/, "Dist"), ...formerNames],
         };
         for (const name of [names[at], englishNames[at]]) add(name, false, POINTS.sure, member);
+        for (const name of foldEach(fold, formerNames.concat(PLACE_NICKNAMES[place.name] ?? [])))
+            add(name, false, POINTS.short, member);
         if (shortName.length > 1)
             for (const name of [shortName, shortEnglishNames[at]]) add(name, false, POINTS.short, member);
     });
 
     return {
         districts,
+        has: (foldedName) => byName.has(foldedName),
         /**
-         * The counties and districts that a query names: not the 中山 of 中山北路, nor the 西區 of 中西區.
+         * The counties and districts that a query names: not the Keelung of Keelung Road, nor the 西區 of 中西區.
          * @param {import("./query.js").Query} query
+         * @returns {AreaWord[]}
          */
         findIn: (query) => {
-            const words = findWords(query, byName).filter(({ end }) => !startsStreet(query, end));
-            return words.filter(({ start, end }) => !words.some((other) => other.start < start && other.end >= end));
+            const words = findWords(query, byName).filter(({ end }) => !endsEnglishStreet(query, end));
+            return words
+                .filter(({ start, end }) => !words.some((other) => other.start < start && other.end >= end))
+                .map((word) => ({ ...word, mayBeStreet: startsStreet(query, word.end) }));
         },
     };
 };

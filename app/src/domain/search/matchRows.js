@@ -45,7 +45,7 @@ const listSpellings = (text, start, end, variants) =>
  * @param {Table} table
  * @param {import("./query.js").Query} query
  * @param {ReturnType<import("./query.js").createWording>} wording
- * @param {{ start: number, end: number, meaning: import("./areas.js").Area }[]} [areaWords]
+ * @param {import("./areas.js").AreaWord[]} [areaWords]
  * @returns {Matches}
  */
 export const matchRows = ({ records, fields, findRowsIn }, query, wording, areaWords = []) => {
@@ -57,7 +57,11 @@ export const matchRows = ({ records, fields, findRowsIn }, query, wording, areaW
         cut === CUT.possible && wording.endsStreet(text[at - 1]) ? CUT.likely : cut,
     );
     raiseCuts(cuts, fillers, CUT.likely);
-    raiseCuts(cuts, areaWords, CUT.besideArea);
+    raiseCuts(
+        cuts,
+        areaWords.filter(({ mayBeStreet }) => !mayBeStreet),
+        CUT.besideArea,
+    );
 
     const isWord = (start, end) =>
         Math.min(cuts[start], cuts[end]) >= (end - start > 1 ? CUT.possible : CUT.besideArea);

@@ -1,9 +1,9 @@
 import { metresBetween } from "@foodmap/core/geo";
 import { foldText } from "@foodmap/core/text";
 import { foldEach, SEPARATOR } from "./folding.js";
-import { findWords, startsStreet } from "./query.js";
+import { findWords, startsHouseNumber, startsStreet } from "./query.js";
 import { createColumn } from "./textColumn.js";
-import { STATION_PREFIXES, STATION_SUFFIXES } from "./vocabulary.js";
+import { PLACE_NICKNAMES, STATION_PREFIXES, STATION_SUFFIXES } from "./vocabulary.js";
 
 /**
  * Somewhere to look from.
@@ -21,19 +21,24 @@ import { STATION_PREFIXES, STATION_SUFFIXES } from "./vocabulary.js";
  */
 
 const KIND_ORDER = ["district", "station", "night_market", "sight"];
+const NICKNAMES = new Map(Object.entries(PLACE_NICKNAMES));
 const MOST_PLACES = 4;
 const SAME_PLACE_METRES = 600;
 const UNTELLING_NAME = /^(?:.?|夜市|nightmarket)$/;
 const BRACKETS_AND_SLASHES = /[/／(（)）]/;
 const HIGH_SPEED = /高[鐵铁]|hsr/i;
-const OPTIONAL_WORDS = /觀光|國際|\btourist\b/gi;
+const MARKET_EXTRAS = /[觀観]光|國際|\btourist\b|[(（].*/gi;
+const LOOSE_EXTRAS = /[街路](?=夜市)|(?:商圈|老街)$/;
 
 /** A place's names, with the parts of 台北101/世貿, and 士林觀光夜市 as people say it. */
 const listNames = ({ kind, name, nameEn }) => {
-    const names = nameEn ? [name, nameEn] : [name];
-    if (kind === "night_market") return names.flatMap((one) => [one, one.replace(OPTIONAL_WORDS, "")]);
+    const names = [name, nameEn, NICKNAMES.get(name)].filter(Boolean);
+    if (kind === "night_market") return names.flatMap((one) => [one, one.replace(MARKET_EXTRAS, "")]);
     return kind === "station" ? names.flatMap((one) => [one, ...one.split(BRACKETS_AND_SLASHES)]) : names;
 };
+
+/** 饒河夜市 for 饒河街觀光夜市, and 西門町 for 西門町商圈. */
+const shortenName = ({ name }) => name.replace(MARKET_EXTRAS, "").replace(LOOSE_EXTRAS, "");
 
 const areAlike = (one, other) =>
     one.kind === other.kind && foldText(one.name).startsWith(foldText(other.name).slice(0, 2));
@@ -86,6 +91,12 @@ export const createPlaces = (fold, areas, landmarks) => {
         if (owners[at].kind === "station") add(name.replace(stationWords, ""), owners[at]);
     });
 
+    // A shortened name counts only where no other place has it.
+    const shortened = landmarks.filter((place) => LOOSE_EXTRAS.test(place.name.replace(MARKET_EXTRAS, "")));
+    const shortNames = foldEach(fold, shortened.map(shortenName));
+    const taken = new Set(shortNames.filter((name) => byName.has(name) || areas.has(name)));
+    shortNames.forEach((name, at) => taken.has(name) || add(name, shortened[at]));
+
     /** Takes in the 捷運 and 站 around a name. */
     const readMention = ({ text }, { start, end, meaning }) => {
         const stations = meaning.filter(({ kind }) => kind === "station");
@@ -108,7 +119,7 @@ export const createPlaces = (fold, areas, landmarks) => {
          * @returns {Mention | undefined}
          */
         findMention: (query) => {
-            const areaWords = areas.findIn(query);
+            const areaWords = areas.findIn(query).filter(({ mayBeStreet }) => !mayBeStreet);
             // 臺南 is the city unless 站 follows.
             const isCounty = ({ start, end }) =>
                 areaWords.some(
@@ -126,7 +137,9 @@ export const createPlaces = (fold, areas, landmarks) => {
                     places: meaning.members.map(({ place }) => place),
                     isPlain: false,
                 }));
+            // Some sights and stations are named for their street.
             const mentions = findWords(query, byName)
+                .filter(({ end }) => !startsHouseNumber(query, end))
                 .map((word) => readMention(query, word))
                 .filter((mention) => mention.isPlain || !(isCounty(mention) || startsStreet(query, mention.end)));
 

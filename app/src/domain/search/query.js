@@ -15,6 +15,7 @@ const POSTCODE = /(?:^|\s)\d{3,6}\s*(?=..[市縣县])|(..[市縣县])\s*\d{3,6}\
 const LETTER = /[a-z\u00c0-\u052f]/;
 const STREET_ENDING = /^(?:[东東西南北中]?\d?[路街巷]|大道)/;
 const ENGLISH_STREET_ENDING = /^(?:[nsew]|north|south|east|west)?(?:road|rd|street|st)$/;
+const HOUSE_NUMBER = /^\d+(?:之\d+)?[段巷弄號号]/;
 const SECOND_HALF = /[\udc00-\udfff]/;
 
 /**
@@ -53,12 +54,36 @@ export const findWords = ({ text, cuts }, dictionary) => {
 };
 
 /**
+ * Whether all that follows a position is a word such as Road.
+ * @param {Query} query
+ * @param {number} at
+ */
+export const endsEnglishStreet = ({ text }, at) => ENGLISH_STREET_ENDING.test(text.slice(at));
+
+/**
  * Whether what follows a position makes a street of the name before it, as 北路 does of 中山.
  * @param {Query} query
  * @param {number} at
  */
-export const startsStreet = ({ text, cuts }, at) =>
-    (cuts[at] !== CUT.typed && STREET_ENDING.test(text.slice(at))) || ENGLISH_STREET_ENDING.test(text.slice(at));
+export const startsStreet = (query, at) =>
+    (query.cuts[at] !== CUT.typed && STREET_ENDING.test(query.text.slice(at))) || endsEnglishStreet(query, at);
+
+/**
+ * Whether a section, lane or house number follows a position.
+ * @param {Query} query
+ * @param {number} at
+ */
+export const startsHouseNumber = ({ text }, at) => HOUSE_NUMBER.test(text.slice(at));
+
+/**
+ * A query in which any two characters may be a word, as if it had been typed with spaces. A street stays whole.
+ * @param {Query} query
+ * @returns {Query}
+ */
+export const loosenCuts = (query) => ({
+    text: query.text,
+    cuts: query.cuts.map((cut, at) => (cut === CUT.possible && !startsStreet(query, at) ? CUT.likely : cut)),
+});
 
 /**
  * A query less one stretch.
@@ -78,7 +103,8 @@ export const removeStretch = ({ text, cuts }, { start, end }) => ({
 export const createWording = (fold) => {
     const fillers = new Map(foldEach(fold, FILLER_WORDS).map((word) => [word, true]));
     const sameWords = SAME_WORDS.map((group) => foldEach(fold, group));
-    const variantPattern = new RegExp(sameWords.flat().join("|"), "g");
+    const longestFirst = sameWords.flat().sort((a, b) => b.length - a.length);
+    const variantPattern = new RegExp(longestFirst.join("|"), "g");
     const [addressUnits] = foldEach(fold, ["路街道段巷弄號里村"]);
     const findFillers = (query) => findWords(query, fillers);
 

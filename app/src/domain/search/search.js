@@ -4,7 +4,7 @@ import { createAreas } from "./areas.js";
 import { createFolder } from "./folding.js";
 import { matchRows } from "./matchRows.js";
 import { createPlaces } from "./places.js";
-import { createWording, parseQuery, removeStretch } from "./query.js";
+import { createWording, loosenCuts, parseQuery, removeStretch } from "./query.js";
 import { listWithinWalk, rankByScore, rankFrom, rankNamesakes } from "./ranking.js";
 import { createRecordTables } from "./recordTables.js";
 
@@ -39,17 +39,20 @@ export const createSearch = ({ CHARACTER_PAIRS = "", DISTRICTS = [] } = {}) => {
 
     const match = (table, query) => matchRows(table, query, wording, table.findRowsIn && areas.findIn(query));
 
+    /** Words that only an address or a title has are looked for when nothing else is found: the 墾丁 of 墾丁海鮮. */
+    const orLooser = (table, query, matches) => (matches.rows.length > 0 ? matches : match(table, loosenCuts(query)));
+
     const searchMap = (table, placeIndex, query, position) => {
         const { records, names } = table;
         const literal = match(table, query);
-        const asTyped = () => rankByScore(table, literal, query, position);
+        const asTyped = () => rankByScore(table, orLooser(table, query, literal), query, position);
         const named = placeIndex.findNamed(query.text, position);
         const mention = placeIndex.findMention(query);
         if (!mention) return { restaurants: asTyped(), places: placeIndex.shortlist(named) };
 
         const rest = removeStretch(query, mention);
         const restLength = wording.countTelling(rest);
-        const wanted = restLength > 0 ? match(table, rest) : undefined;
+        const wanted = restLength > 0 ? orLooser(table, rest, match(table, rest)) : undefined;
         if (wanted?.rows.length === 0) {
             const places = mention.isPlain ? [...named, ...rankNamesakes(mention.places, records, position)] : named;
             return { restaurants: asTyped(), places: placeIndex.shortlist(places) };
