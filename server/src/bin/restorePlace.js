@@ -10,21 +10,6 @@ const withoutUndoneImports = async (db, statements) => {
     return resolvePlace(standing) ? standing : statements;
 };
 
-/**
- * Makes a deleted place again from what was said of it, with the dates that it was said on.
- * @param {import("../records/write.js").Writing} writing
- * @param {import("../facts/statements.js").Statement[]} statements
- */
-export const restorePlace = async (writing, statements) => {
-    const { db } = writing;
-    const standing = await withoutUndoneImports(db, statements);
-    const place = resolvePlace(standing);
-    if (await findRecord(db, "places", place.placeId)) return;
-    await storeRecords(writing, "places", [place]);
-    await insertStatements(db, standing);
-    await markStatusChanged(writing, [place.placeId]);
-};
-
 /** Restaurants from the bin, each in step with its place, which may have changed meanwhile. */
 export const catchUpWithPlaces = async (db, restaurants) => {
     const places = await findRecords(
@@ -38,4 +23,22 @@ export const catchUpWithPlaces = async (db, restaurants) => {
         const before = hasMoved ? restaurant : place;
         return place ? { ...restaurant, ...followPlace(restaurant, before, place) } : restaurant;
     });
+};
+
+/**
+ * Makes a deleted place again from what was said of it, with the dates that it was said on, and brings the
+ * restaurants there into step.
+ * @param {import("../records/write.js").Writing} writing
+ * @param {import("../facts/statements.js").Statement[]} statements
+ */
+export const restorePlace = async (writing, statements) => {
+    const { db } = writing;
+    const standing = await withoutUndoneImports(db, statements);
+    const place = resolvePlace(standing);
+    if (await findRecord(db, "places", place.placeId)) return;
+    await storeRecords(writing, "places", [place]);
+    await insertStatements(db, standing);
+    const restaurants = await findRecords(db, "restaurants", [place.placeId], "placeId");
+    if (restaurants.length > 0) await storeRecords(writing, "restaurants", await catchUpWithPlaces(db, restaurants));
+    await markStatusChanged(writing, [place.placeId]);
 };

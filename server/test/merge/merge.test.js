@@ -115,6 +115,21 @@ for (const loserFile of ["list.csv", "other.csv"]) {
     });
 }
 
+test("a restored shop leaves the spot that an import, undone meanwhile, had given it", async (t) => {
+    const server = await testImporter(t);
+    const { run, all, curator } = server;
+    const listAt = (metres) => [
+        { id: "b-1", name: "冬雪", ...spot(metres) },
+        { id: "a-1", name: "春風樓", ...spot() },
+    ];
+    await run("restaurants", listAt(10), { price: 1 });
+    const { importId } = await run("restaurants", listAt(20));
+    await merge(server, ...(await all("restaurants")));
+    await curator.post(`/curator/imports/${importId}/undo`);
+    await restoreLast(curator);
+    assert.equal((await all("restaurants"))[0].lat, spot(10).lat);
+});
+
 test("a chain of merges maps every old id straight to the last survivor", async (t) => {
     const server = await testServer(t);
     const [a, b, c] = [
