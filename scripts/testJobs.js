@@ -43,15 +43,13 @@ export const postgresJobs = (url) =>
 
 const JEST = createRequire(path.join(APP, "index.js")).resolve("jest/bin/jest");
 
-/** A job for each of Jest's projects. Rendering makes much short-lived garbage, which a larger young heap collects faster. */
-export const phoneJobs = () =>
-    Object.entries({ ios: "app/test/phone on iOS", android: "app/test/phone on Android", node: "app/test/node" }).map(
-        ([project, name]) => ({
-            name,
-            args: ["--max-semi-space-size=64", JEST, "-i", "--selectProjects", project],
-            cwd: APP,
-        }),
-    );
+/**
+ * One job for both presets, so that each file is compiled once. Rendering makes much short-lived garbage, which a larger
+ * young heap collects faster.
+ */
+export const phoneJobs = () => [
+    { name: "app/test/phone and app/test/node", args: ["--max-semi-space-size=64", JEST, "-i"], cwd: APP },
+];
 
 /** What the browser tests wait for. */
 export const WEB_BUILD_JOB = { name: "the web build", args: ["scripts/build.js", "--if-changed"] };
