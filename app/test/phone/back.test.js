@@ -1,4 +1,4 @@
-import { BackHandler, Platform } from "react-native";
+import { BackHandler, Modal, Platform, ScrollView } from "react-native";
 import { openConsole } from "../support/curatorApp";
 import { renderMap } from "../support/mapApp";
 
@@ -38,6 +38,9 @@ test("the system's Back asks before it drops what a curator has typed", async ()
     await app.press("New");
     await app.type("Name", "Unsaved");
     await goBack(app);
+    // With the keyboard still up, a scroll view would otherwise spend the first tap on closing it.
+    const dialog = app.screen.UNSAFE_getByType(Modal).findByType(ScrollView);
+    expect(dialog.props.keyboardShouldPersistTaps).toBe("handled");
     await app.press("Keep editing");
     await app.screen.findByDisplayValue("Unsaved");
     await goBack(app);

@@ -38,7 +38,7 @@ const ConfirmDialog = ({
     if (!isOpen) return null;
     return (
         <Overlay label={title} onDismiss={onCancel}>
-            <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+            <ScrollView keyboardShouldPersistTaps="handled" style={styles.scrim} contentContainerStyle={styles.centre}>
                 <View style={styles.dialog}>
                     <View style={styles.iconCircle}>
                         <Icon name={icon} size={sizes.avatar} color="danger" />
