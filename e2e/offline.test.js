@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { setTimeout } from "node:timers/promises";
 import { cp, readFile, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { writeServiceWorker } from "../scripts/serviceWorker.js";
@@ -75,10 +76,20 @@ browserTest("a first launch with no server offers Retry, and recovers by itself"
     const app = await startWithTwo(t);
     const { page, requests } = await app.open(null);
     await page.route(/\/(catalogue|health)/, (route) => route.abort());
+    await page.clock.install();
     await page.goto("/");
+    const retry = page.getByRole("button", { name: "Retry" });
+    await retry.waitFor();
 
-    await page.getByRole("button", { name: "Retry" }).click();
-    await eventually(() => assert.ok(requests.filter((request) => request.path === "/catalogue").length > 1));
+    // With its timers stopped, the app cannot retry by itself.
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+    // The last of its own retries is on its way.
+    await setTimeout(1500);
+    const countSyncs = () => requests.filter((request) => request.path === "/catalogue").length;
+    const before = countSyncs();
+    await retry.dispatchEvent("click");
+    await eventually(() => assert.ok(countSyncs() > before));
+    await page.clock.resume();
     assert.equal(await page.getByText("No restaurants yet").count(), 0);
 
     await page.unrouteAll();
