@@ -68,6 +68,16 @@ browserTest("categories, the curator's own too, and prices are one tap", async (
     await button(page, "Remove filter: Rising star").waitFor();
 });
 
+browserTest("a filter with no pill takes a pill's place, so the header keeps its two rows", async (t) => {
+    const { page } = await (await twoEditions(t)).open("/awards", { position: TAIPEI });
+    await button(page, "Filters").click();
+    await page.getByRole("dialog").getByRole("checkbox", { name: /^Taipei/ }).click();
+    await button(page, /^Show \d/).click();
+    const readTop = async (pill) => (await pill.boundingBox()).y;
+    assert.equal(await readTop(button(page, /^Remove filter: Taipei/)), await readTop(shown(page, "open-now")));
+    await checkbox(page, "New").waitFor();
+});
+
 browserTest("winners have a live status, and a badge for every year in both modes", async (t) => {
     const app = await twoEditions(t);
     const badges = /2026 Bowl.*2025 Snack/;
@@ -97,7 +107,8 @@ browserTest("a badge names its guide and run of years, and winners with no place
     const { id: editionId } = (await app.sync()).editions.find(({ isLatest }) => isLatest);
     await app.create("unplacedWinners", { editionId, name: "Hill Stall", county: "nantou", category: "snack" });
     const { page } = await app.open("/awards", { position: TAIPEI });
-    await button(page, "1 more with no pin yet").click();
+    await expectText(shown(page, "award-progress"), /Been to 0 \/ 4/);
+    await button(page, "1 with no pin yet").click();
     await expectText(shown(page, "unplaced-row"), /Hill Stall.*Nantou.*Location not confirmed/);
     await button(page, "Close").click();
 

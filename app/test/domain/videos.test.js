@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { makeOrderedId } from "@foodmap/core/orderedIds";
+import { makeOrderedId } from "@foodmap/core/videoOrder";
 import { videoKey } from "@foodmap/core/videoLinks";
 import { findAdditions, noteRestaurants } from "../../src/domain/catalogue/following.js";
 import { EMPTY_CATALOGUE } from "../../src/domain/catalogue/mergeCatalogue.js";

@@ -3,7 +3,7 @@ import { writeCsv } from "../import/formats/csv.js";
 import { TABLES } from "./tables.js";
 
 // The same records give the same file, whatever database they are in.
-const ORDER = ["year", "name", "address", "placeId", "productId", "videoUrl", "channel", "county", "editionId"];
+const ORDER = ["video", "position", "year", "name", "address", "placeId", "productId", "county", "editionId"];
 
 const readCell = (records, column) => records.find((record) => record && column in record)?.[column];
 

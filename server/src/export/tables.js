@@ -1,3 +1,5 @@
+import { videoKey } from "../../../core/src/videoLinks.js";
+import { sortInVideoOrder } from "../../../core/src/videoOrder.js";
 import { Groups } from "../groups.js";
 import { allRecords } from "../records/read.js";
 
@@ -26,16 +28,30 @@ const editionCells = ({ year, guide, title, published }) => ({
     editionPublished: published,
 });
 
+/** By a recommendation's id, its video and its position there. An import keeps the order of the rows. */
+const listPositions = (recommendations) => {
+    const byVideo = new Groups();
+    for (const each of recommendations) byVideo.add(videoKey(each.videoUrl), each);
+    const positions = new Map();
+    for (const [video, stops] of byVideo) {
+        sortInVideoOrder(stops).forEach(({ id }, position) => positions.set(id, { video, position }));
+    }
+    return positions;
+};
+
 const readRestaurants = async (db) => {
     const [places, channels] = [await readById(db, "places"), await readById(db, "channels", channelCells)];
+    const all = await allRecords(db, "recommendations");
+    const positions = listPositions(all);
     const recommendations = new Groups();
-    for (const each of await allRecords(db, "recommendations")) recommendations.add(each.restaurantId, each);
+    for (const each of all) recommendations.add(each.restaurantId, each);
     return (await allRecords(db, "restaurants")).flatMap((restaurant) =>
         (recommendations.get(restaurant.id) ?? [{ restaurantId: restaurant.id }]).map((recommendation) => [
             restaurant,
             places.get(restaurant.placeId),
             recommendation,
             channels.get(recommendation.channelId),
+            positions.get(recommendation.id),
         ]),
     );
 };

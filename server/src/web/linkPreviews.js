@@ -3,6 +3,7 @@ import { CHAIN_LABELS, CUISINE_LABELS } from "../../../core/src/labels.js";
 import { videoKey } from "../../../core/src/videoLinks.js";
 import { inPages } from "../db/batches.js";
 import { promptly } from "../db/outage.js";
+import { findSurvivors } from "../merge/survivors.js";
 
 // Previews are in Chinese: a chat app fetches one for all its readers, and says nothing of their language.
 const SITE_NAME = "美食地圖指南";
@@ -17,9 +18,9 @@ const findShown = (db, kind, id) => selectShown(db, kind).selectAll().where("id"
 const selectRecommended = (db) =>
     selectShown(db, "recommendations").innerJoin("restaurants", "restaurants.id", "restaurantId");
 
-const listNames = async (query) => {
+const listNames = async (query, column = "restaurants.name") => {
     const rows = await query
-        .select("restaurants.name")
+        .select(column)
         .distinct()
         .limit(NAMES_LISTED + 1)
         .execute();
@@ -28,7 +29,7 @@ const listNames = async (query) => {
 };
 
 const restaurantPreview = async (db, id) => {
-    const restaurant = await findShown(db, "restaurants", id);
+    const restaurant = await findShown(db, "restaurants", (await findSurvivors(db, [id])).get(id) ?? id);
     if (!restaurant) return undefined;
     const { name, cuisine, priceLevel, address } = restaurant;
     return { title: name, description: joinParts(CUISINE_LABELS[cuisine].zh, "$".repeat(priceLevel), address) };
@@ -46,24 +47,31 @@ const channelPreview = async (db, id) => {
     return { title: channel.name, description: joinParts("頻道推薦", names) };
 };
 
-/** The ids of each video's first few recommendations, by its key. */
+/** By a video's key, the ids of its first few recommendations, or of its products when it has none. */
 const listVideos = async (db) => {
     const videos = new Map();
-    for await (const rows of inPages(selectShown(db, "recommendations").select(["id", "videoUrl"]), "id")) {
-        for (const { id, videoUrl } of rows) {
-            const key = videoKey(videoUrl);
-            if (!videos.has(key)) videos.set(key, []);
-            if (videos.get(key).length <= NAMES_LISTED) videos.get(key).push(id);
+    for (const kind of ["recommendations", "products"]) {
+        for await (const rows of inPages(selectShown(db, kind).select(["id", "videoUrl"]), "id")) {
+            for (const { id, videoUrl } of rows) {
+                const key = videoKey(videoUrl);
+                if (!videos.has(key)) videos.set(key, { kind, ids: [] });
+                const video = videos.get(key);
+                if (video.kind === kind && video.ids.length <= NAMES_LISTED) video.ids.push(id);
+            }
         }
     }
     return videos;
 };
 
-const videoPreview = async (db, recommendationIds) => {
-    const first = recommendationIds && (await findShown(db, "recommendations", recommendationIds[0]));
+const videoPreview = async (db, { kind, ids }) => {
+    const first = await findShown(db, kind, ids[0]);
     if (!first) return undefined;
     const channel = await findShown(db, "channels", first.channelId);
-    const names = await listNames(selectRecommended(db).where("recommendations.id", "in", recommendationIds));
+    if (kind === "products") {
+        const description = await listNames(selectShown(db, kind).where("id", "in", ids), "name");
+        return { title: joinParts(channel?.name, "商品推薦"), description };
+    }
+    const names = await listNames(selectRecommended(db).where("recommendations.id", "in", ids));
     return { title: first.videoTitle, description: joinParts(channel?.name, names) };
 };
 
@@ -82,7 +90,7 @@ export const previewFinder = ({ db, currentVersion }) => {
             videos = undefined;
             throw error;
         });
-        return videoPreview(db, byKey.get(key));
+        return byKey.has(key) ? videoPreview(db, byKey.get(key)) : undefined;
     };
 
     const finders = { restaurant: restaurantPreview, product: productPreview, channel: channelPreview };

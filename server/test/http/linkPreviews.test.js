@@ -28,7 +28,13 @@ test("a shared restaurant, video, channel or product has a title and a descripti
     const video = { videoTitle: "深夜吃麵", videoUrl: "https://youtu.be/abcDEF12345?si=x" };
     assert.deepEqual(await previewAt("/video/abcDEF12345"), []);
     await create("recommendations", { restaurantId, channelId, ...video });
-    const product = await create("products", { channelId, name: "布丁", chain: "family", quote: "很滑" });
+    const product = await create("products", {
+        channelId,
+        name: "布丁",
+        chain: "family",
+        quote: "很滑",
+        videoUrl: "https://youtu.be/puddingOnly",
+    });
 
     const restaurantPreview = ["巷口拉麵", "拉麵 · $$ · 臺北市中山區測試路1號"];
     assert.deepEqual(await previewAt(`/restaurant/${restaurantId}`), restaurantPreview);
@@ -36,6 +42,7 @@ test("a shared restaurant, video, channel or product has a title and a descripti
     assert.deepEqual(await previewAt("/video/abcDEF12345"), ["深夜吃麵", "宵夜筆記 · 巷口拉麵"]);
     assert.deepEqual(await previewAt(`/channel/${channelId}`), ["宵夜筆記", "頻道推薦 · 巷口拉麵"]);
     assert.deepEqual(await previewAt(`/product/${product.id}`), ["布丁", "全家 · 很滑"]);
+    assert.deepEqual(await previewAt("/video/puddingOnly"), ["宵夜筆記 · 商品推薦", "布丁"]);
 });
 
 test("a draft has no preview, and shows in no other", async (t) => {
@@ -51,6 +58,13 @@ test("a draft has no preview, and shows in no other", async (t) => {
         assert.equal(await pageAt(url), PAGE, url);
     }
     assert.doesNotMatch(await pageAt(`/channel/${channelId}`), /還沒公開/);
+});
+
+test("a link to a merged restaurant has its survivor's preview", async (t) => {
+    const { create, curator, previewAt } = await withPreviews(t);
+    const [twin, survivor] = [await create("restaurants"), await create("restaurants", { name: "本店" })];
+    await curator.post(`/curator/restaurants/${twin.id}/merge`, { into: survivor.id });
+    assert.equal((await previewAt(`/restaurant/${twin.id}`))[0], "本店");
 });
 
 test("a name stays text in the page", async (t) => {

@@ -1,5 +1,5 @@
-import { readSeries } from "@foodmap/core/orderedIds";
-import { readStartSeconds, videoKey } from "@foodmap/core/videoLinks";
+import { videoKey } from "@foodmap/core/videoLinks";
+import { sortInVideoOrder } from "@foodmap/core/videoOrder";
 import { newestFirst } from "../collections/order.js";
 import { recordsById } from "./lookups.js";
 
@@ -22,26 +22,6 @@ const keysByLink = new Map();
 const readKey = ({ videoUrl }) => {
     if (!keysByLink.has(videoUrl)) keysByLink.set(videoUrl, videoKey(videoUrl));
     return keysByLink.get(videoUrl);
-};
-
-const withStart = (recommendation) => ({
-    ...recommendation,
-    startSeconds: recommendation.startSeconds ?? readStartSeconds(recommendation.videoUrl),
-});
-
-const ascending = (a, b) => newestFirst(b, a);
-
-/** By their minute. Those without one follow as they were entered, an import's rows together and in their order. */
-const sortInVideoOrder = (recommendations) => {
-    const enteredAt = new Map();
-    for (const { id, updatedAt } of [...recommendations].sort((a, b) => newestFirst(a.updatedAt, b.updatedAt))) {
-        enteredAt.set(readSeries(id), updatedAt);
-    }
-    const readStart = ({ startSeconds }) => startSeconds ?? Number.MAX_SAFE_INTEGER;
-    const readEntry = ({ id }) => enteredAt.get(readSeries(id));
-    return recommendations
-        .map(withStart)
-        .sort((a, b) => readStart(a) - readStart(b) || ascending(readEntry(a), readEntry(b)) || ascending(a.id, b.id));
 };
 
 const buildVideo = ({ restaurants }, id, recommendations, products) => {

@@ -21,14 +21,16 @@ import { useUnplacedWinners } from "./useUnplacedWinners";
 const AwardProgress = ({ style }) => {
     const { t } = useTranslation("discover");
     const styles = useStyles();
-    const { items: winners } = awardSource(useCatalogue().catalogue, useShownEdition()?.id);
+    const { catalogue } = useCatalogue();
+    const editionId = useShownEdition()?.id;
+    const { items: winners } = awardSource(catalogue, editionId);
     const { items: ticks } = visits.useValue();
     const [filters, setFilters] = useFilters("awards");
     const unplaced = useUnplacedWinners();
     const [isListingUnplaced, setIsListingUnplaced] = useState(false);
 
     const visited = useMemo(() => ticks.filter(({ refId }) => rowsById(winners).has(refId)).length, [ticks, winners]);
-    const total = winners.length;
+    const total = winners.length + catalogue.unplacedWinners.filter((one) => one.editionId === editionId).length;
     const isHiding = filters.notVisited?.length > 0;
     if (total === 0) return null;
 
@@ -77,7 +79,7 @@ const AwardProgress = ({ style }) => {
             {unplaced.length > 0 && (
                 <TextLink
                     role="button"
-                    title={t("awards.unplacedCount", { count: unplaced.length })}
+                    title={t("awards.unplacedAmong", { count: unplaced.length })}
                     style={styles.unplacedLink}
                     onPress={() => setIsListingUnplaced(true)}
                 />

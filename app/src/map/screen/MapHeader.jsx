@@ -108,6 +108,7 @@ const MapHeader = ({
                 filters={filters}
                 quickGroups={QUICK_GROUPS[mode]}
                 groupsOnCards={mode === "awards" && selection.count > 0 ? ["notVisited"] : []}
+                keepsOneRow={mode === "awards"}
                 firstPill={openPill}
                 chips={chips}
                 onChange={changeFilters}

@@ -61,6 +61,7 @@ const VideoPage = ({ video }) => {
                 <RestaurantRow
                     key={restaurant.id}
                     {...getRowProps(restaurant)}
+                    hasDistance={recommendation.startSeconds === null}
                     number={index + 1}
                     recommendation={recommendation}
                     trailing={

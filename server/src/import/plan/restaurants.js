@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { makeOrderedId } from "../../../../core/src/orderedIds.js";
 import { videoKey } from "../../../../core/src/videoLinks.js";
+import { makeOrderedId } from "../../../../core/src/videoOrder.js";
 import { Groups } from "../../groups.js";
 import { channelStager } from "./channels.js";
 import { isCorrected } from "./draft.js";
@@ -30,11 +30,13 @@ export const restaurantStager = (plan) => {
         remember(each, identifyVideo(each.restaurantId, each.videoUrl));
     const seenIds = new Set();
 
-    const seriesByLink = new Map();
-    let idsMade = 0;
-    const makeId = (videoUrl) => {
-        if (!seriesByLink.has(videoUrl)) seriesByLink.set(videoUrl, randomUUID());
-        return makeOrderedId(seriesByLink.get(videoUrl), idsMade++);
+    const seriesByVideo = new Map();
+    // Rows are not staged in the file's order.
+    const positions = new Map(plan.items.map((item, position) => [item, position]));
+    const makeId = (videoUrl, item) => {
+        const key = videoKey(videoUrl);
+        if (!seriesByVideo.has(key)) seriesByVideo.set(key, randomUUID());
+        return makeOrderedId(seriesByVideo.get(key), positions.get(item));
     };
 
     const findRecommendation = (fields, video) => {
@@ -51,7 +53,8 @@ export const restaurantStager = (plan) => {
         );
     };
 
-    const stageRecommendation = (restaurant, row) => {
+    const stageRecommendation = (restaurant, item) => {
+        const row = item.values;
         const { videoUrl, videoTitle, videoDate, dish, startSeconds } = row;
         const video = identifyVideo(restaurant.id, videoUrl);
         const channelId = stageChannel(row, channelsByVideo.get(video)).id;
@@ -64,7 +67,7 @@ export const restaurantStager = (plan) => {
             ? draft.update("recommendations", stored, fields)
             : draft.create(
                   "recommendations",
-                  Object.assign(fields, { id: makeId(videoUrl), videoTitle: videoTitle ?? restaurant.name }),
+                  Object.assign(fields, { id: makeId(videoUrl, item), videoTitle: videoTitle ?? restaurant.name }),
               );
         draft.whenKept(() => {
             seenIds.add(recommendation.id);
@@ -75,7 +78,7 @@ export const restaurantStager = (plan) => {
     return (item) => {
         const { restaurant, earlierRow } = stageRestaurant(plan, item);
         const { videoUrl, channel = options.channel } = item.values;
-        if (videoUrl) stageRecommendation(restaurant, item.values);
+        if (videoUrl) stageRecommendation(restaurant, item);
         else if (channel) warn(item, "noRecommendationMade");
         else warnOfRepeat(item, earlierRow);
     };

@@ -33,6 +33,7 @@ const describeArea = (t, { address, county }, distance) => {
  * @param {boolean} [props.isPending] The status has been asked for and has not come yet
  * @param {{ lat: number, lng: number } | null} [props.origin] Where the distance is from, in place of the diner
  * @param {boolean} [props.hasAddress] Shows the address, which tells branches apart, in place of the district
+ * @param {boolean} [props.hasDistance]
  * @param {number} [props.number] Its place in a video, before the name
  * @param {object} [props.recommendation] Shows this one's dish
  */
@@ -45,6 +46,7 @@ const RestaurantRow = ({
     isPending,
     origin,
     hasAddress = false,
+    hasDistance = true,
     number,
     recommendation,
     ...rest
@@ -64,7 +66,7 @@ const RestaurantRow = ({
                 <AppText variant="subtitle" numberOfLines={3} style={styles.name}>
                     {number ? `${number} ${name}` : name}
                 </AppText>
-                {distance && (
+                {hasDistance && distance && (
                     <AppText variant="caption" color="muted">
                         {distance.text}
                     </AppText>
@@ -84,7 +86,6 @@ const RestaurantRow = ({
                 )}
             </View>
             <View style={styles.wrapping}>
-                {" "}
                 <AwardBadges restaurantId={id} isBrief />
                 <View style={styles.dish}>
                     <DishLine restaurantId={id} recommendation={recommendation} />
