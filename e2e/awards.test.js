@@ -71,7 +71,10 @@ browserTest("categories, the curator's own too, and prices are one tap", async (
 browserTest("a filter with no pill takes a pill's place, so the header keeps its two rows", async (t) => {
     const { page } = await (await twoEditions(t)).open("/awards", { position: TAIPEI });
     await button(page, "Filters").click();
-    await page.getByRole("dialog").getByRole("checkbox", { name: /^Taipei/ }).click();
+    await page
+        .getByRole("dialog")
+        .getByRole("checkbox", { name: /^Taipei/ })
+        .click();
     await button(page, /^Show \d/).click();
     const readTop = async (pill) => (await pill.boundingBox()).y;
     assert.equal(await readTop(button(page, /^Remove filter: Taipei/)), await readTop(shown(page, "open-now")));
