@@ -75,7 +75,7 @@ browserTest("a filter with no pill takes a pill's place, so the header keeps its
         .getByRole("dialog")
         .getByRole("checkbox", { name: /^Taipei/ })
         .click();
-    await button(page, /^Show \d/).click();
+    await button(page, /^Apply/).click();
     const readTop = async (pill) => (await pill.boundingBox()).y;
     assert.equal(await readTop(button(page, /^Remove filter: Taipei/)), await readTop(shown(page, "open-now")));
     await checkbox(page, "New").waitFor();

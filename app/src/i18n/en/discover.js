@@ -62,7 +62,7 @@ export default {
         progressLabel: "Been to {{visited}} of {{total}} winners",
         hideVisited: "Hide been there",
         unplaced: "Location not confirmed",
-        unplacedAmong: "{{count}} with no pin yet",
+        unplacedLink: "{{count}} with no pin yet",
         unplacedCount: "{{count}} more with no pin yet",
     },
     list: {

@@ -56,7 +56,7 @@ export default {
         progressLabel: "{{total}} 家得獎店家中吃過 {{visited}} 家",
         hideVisited: "隱藏吃過的",
         unplaced: "位置未確認",
-        unplacedAmong: "其中 {{count}} 家位置未確認",
+        unplacedLink: "{{count}} 家位置未確認",
         unplacedCount: "另有 {{count}} 家位置未確認",
     },
     list: {

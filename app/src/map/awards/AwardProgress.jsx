@@ -79,7 +79,7 @@ const AwardProgress = ({ style }) => {
             {unplaced.length > 0 && (
                 <TextLink
                     role="button"
-                    title={t("awards.unplacedAmong", { count: unplaced.length })}
+                    title={t("awards.unplacedLink", { count: unplaced.length })}
                     style={styles.unplacedLink}
                     onPress={() => setIsListingUnplaced(true)}
                 />
