@@ -28,6 +28,9 @@ export const countWeekdays = ({ mask = 0 }) => {
 /** The weekdays that a list of selectors names outright. */
 export const namedWeekdays = (selectors) => selectors.reduce((mask, selector) => mask | (selector.mask ?? 0), 0);
 
+/** How many weekdays a list of selectors names outright. */
+export const countNamedDays = (selectors) => countWeekdays({ mask: namedWeekdays(selectors) });
+
 export const EVERY_DAY = weekdays(WHOLE_WEEK);
 export const HOLIDAY = { kind: "holiday" };
 export const LONG_WEEKEND = { kind: "longWeekend" };

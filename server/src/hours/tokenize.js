@@ -46,10 +46,10 @@ const DIGIT_SHAPES = [
     [/(?<=(?:電話|專線|傳真|tel|phone|fax)[.: ]{0,3})[2-9]\d{2,3}[- ]?\d{4}(?![\d:])/y, () => CONTACT],
     // 11:0014:30 is two times whose dash was lost, but 14:300 is a slip.
     [/(\d\d?) ?:[ :.~]?([0-5]\d|0)(?=\d\d? ?:|\d{4}|[^\d:]|:(?!\d)|$)/y, clock],
-    [/\d{1,4}:\d{1,3}(?![\d:])/y, () => ({ kind: "clock", hour: NaN, minute: NaN })],
-    // The keys beside the colon are typed for it.
+    [/\d+:\d{1,3}(?![\d:])/y, () => ({ kind: "clock", hour: NaN, minute: NaN })],
+    // The keys beside the colon are typed for it, but 5.15.25 is a list.
     [
-        /(\d\d?)(?:\.([0-5][05])|[;l]([03]0))(?![\d:])/y,
+        /(?<!(?:^|[^\d:.])\d\d?\.(?:\d\d?\.){0,9})(\d\d?)(?:\.([0-5][05])(?!\.\d)|[;l]([03]0))(?![\d:])/y,
         ([all, hour, dotted, other]) => clock([all, hour, dotted ?? other]),
     ],
     [/(?<!(?:^|[^/\d])\d\d?[-~])()(1[0-2]|0?[1-9])\/(3[01]|[12]\d|0?[1-9])(?![\d:])/y, date],
@@ -70,7 +70,7 @@ const OTHER_SHAPES = [
     ],
     [/廿([一二三四五六七八九])?/y, ([, ones]) => numeral(20 + hanValue(ones))],
     [/[一二三四五六七八九]/y, ([digit]) => numeral(hanValue(digit))],
-    [/零/y, () => ({ kind: "numeral", value: 0 })],
+    [/[零〇○]/y, () => ({ kind: "numeral", value: 0 })],
     [/(?:https?:|www\.)[\w./:?=&%#@+~-]+/y, () => CONTACT],
     [/[a-z]+|\p{L}/uy, () => OTHER],
 ];

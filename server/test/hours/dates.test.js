@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { assertStates, statusAt, testWeek } from "./support.js";
+import { assertStates, statusAt, testWeek, testWeeks } from "./support.js";
 
 /** Asserts the state at noon, on each date, of a shop that is open from 11:00 to 20:00 apart from a clause. */
 const assertAtNoon = (clauses, datesByState) => {
@@ -164,3 +164,24 @@ test("a day off that a holiday displaces may be named in a later clause", () => 
         "2027-03-02 12:00": "closed",
     });
 });
+
+testWeek("a day off is found however its date is written", "Mo-Tu 11:00–21:00; We closed; Th-Su 11:00–21:00", [
+    "11:00-21:00 1月休6.13.20.27",
+    "11:00-21:00 元月十三日休息一天",
+    "11:00-21:00 1月13日(三)尾牙公休",
+    "11:00-21:00 1/13 包場不對外開放",
+    "11:00-21:00 本月13、27號休",
+    "11:00-21:00 13日公休",
+]);
+
+testWeeks("a change holds from its date, or on it", {
+    "11:00-21:00 單月週一休、雙月週二休": "Mo closed; Tu-Su 11:00–21:00",
+    "11:00-21:00 2月起週一公休": "11:00–21:00",
+    "11:00-21:00 1月起每週一公休": "Mo closed; Tu-Su 11:00–21:00",
+    "11:00-21:00 1/13營業時間改為17:00-21:00": "Mo-Tu 11:00–21:00; We 17:00–21:00; Th-Su 11:00–21:00",
+});
+
+testWeek("a pause with a vague end is not open meanwhile", "unknown", [
+    "11:00-21:00 休息到月底",
+    "11:00-21:00 休息到過年後",
+]);

@@ -137,3 +137,15 @@ testWeeks("a word's place in its clause decides what it is about", {
     "11:00-20:00 不定休週一": "Mo unknown; Tu-Su 11:00–20:00",
     "午餐(11:00-14:00) 晚餐(17:00-20:00)": "11:00–14:00, 17:00–20:00",
 });
+
+testWeeks("a day off that has ended or moved is not taken as closed", {
+    "11:00-21:00 取消週一公休": "Mo unknown; Tu-Su 11:00–21:00",
+    "11:00-21:00 以前週一公休": "Mo unknown; Tu-Su 11:00–21:00",
+    "11:00-21:00 週一公休改為週二公休": "Mo-Tu unknown; We-Su 11:00–21:00",
+});
+
+testWeek(
+    "days and hours pasted from a map on one line keep their pairs",
+    "Mo 11:00–20:00; Tu closed; We 12:00–20:00; Th-Su closed",
+    ["星期一、11:00–20:00 星期二、休息 星期三、12:00–20:00", "星期一, 11:00–20:00 星期二, 休息 星期三, 12:00–20:00"],
+);

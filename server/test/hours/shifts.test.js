@@ -90,3 +90,28 @@ test("one meal's hours do not close the rest of a day that runs without a break"
         "2027-01-16 18:00": "unknown",
     });
 });
+
+testWeek(
+    "a shift that is marked for some days is kept on those alone",
+    "Mo-Fr 17:30–21:00; Sa-Su 11:30–14:00, 17:30–21:00",
+    [
+        "11:30-14:00(假日限定) 17:30-21:00",
+        "午餐11:30-14:00(僅週六日) 晚餐17:30-21:00",
+        "Lunch 11:30-14:00 (Sat, Sun only) Dinner 17:30-21:00",
+    ],
+);
+
+testWeeks("a meal that is not served is left out", {
+    "11:30-14:00 17:30-21:00 (午餐暫停供應)": "17:30–21:00",
+    "11:30-14:00 17:30-21:00 目前僅供應晚餐": "17:30–21:00",
+    "11:30-14:00 17:30-21:00 週日無晚餐": "Mo-Sa 11:30–14:00, 17:30–21:00; Su 11:30–14:00",
+    "11:30-14:00 17:30-21:00 週一整天、週二中午休": "Mo closed; Tu 17:30–21:00; We-Su 11:30–14:00, 17:30–21:00",
+});
+
+test("afternoon tea alone says nothing of the other hours and days", () => {
+    assertStates("平日下午茶14:00-17:00", {
+        "2027-01-12 12:00": "unknown",
+        "2027-01-12 15:00": "open",
+        "2027-01-16 15:00": "unknown",
+    });
+});

@@ -129,3 +129,12 @@ test("where two accounts of the hours differ, only what they share is sure", () 
         "2027-01-11 12:00": "open",
     });
 });
+
+test("a second time in brackets leaves the minutes between them unknown", () => {
+    for (const text of ["6:00~13:30(or 14:00)", "06:00-13:30(14:00)", "06:00-13:30/14:00"]) {
+        assertStates(text, { "2027-01-12 13:15": "open", "2027-01-12 13:45": "unknown", "2027-01-12 14:15": "closed" });
+    }
+    assertStates("11:00(或11:30)-20:00", { "2027-01-12 11:15": "unknown", "2027-01-12 12:00": "open" });
+});
+
+testWeek("a time whose hour cannot be told is unknown", "unknown", ["02-2345000111:00~22:30", "am12:00~am02:00"]);

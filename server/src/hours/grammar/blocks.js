@@ -7,7 +7,7 @@ import { namedWeekdays, SOME_DAYS } from "../selectors.js";
  * @property {object[]} shifts Its `hours` statements
  * @property {Block} [parent] The block inside which it stands in brackets
  * @property {number} [position] How many shifts of the parent come before it
- * @property {boolean} [isAddition] Its ranges come on top of the usual hours, as in 週六另有午餐
+ * @property {object} [heading] The statement that gave its days
  */
 
 const SEPARATORS = new Set(["and", "comma", "stop"]);
@@ -54,7 +54,7 @@ export const readBlocks = (statements) => {
                 shifts: [],
                 parent,
                 position,
-                isAddition: heading?.isAddition,
+                heading,
             };
             blocks.push(scope.block);
         }

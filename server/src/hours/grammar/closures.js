@@ -18,12 +18,12 @@ const upToDate = (tokens) => [
     ...allIn(tokens, "closed", "ceased", "gone"),
 ];
 
-const fromDate = (tokens) => {
+const fromDate = (tokens, _previous, next) => {
     const dates = firstIn(tokens, "dates");
     if (firstIn(tokens, "opens")?.isOpening && dates.isExact) return { kind: "reopening", day: dates.from };
-    // 4月起 may be every April's, unless the shop shuts then.
-    const isShut = firstIn(tokens, "closed", "ceased", "gone");
-    if (!dates.isExact && !isShut) return null;
+    // 4月起 may be every April's, unless the shop shuts then or changes its days.
+    const isChange = firstIn(tokens, "closed", "ceased", "gone") || ["days", "every"].includes(next?.kind);
+    if (!dates.isExact && !isChange) return null;
     return [widened(dates, { to: Infinity, earliestTo: Infinity }), ...allIn(tokens, "closed", "ceased", "gone")];
 };
 

@@ -26,7 +26,8 @@ const rewriteDates = rewriter(
         dateList: "n (dateUnit? (listed | dash) n notTime){0,15}",
         markedDates: "dateList dateMark | number (and number){1,15} dayMark",
         inMonth: "monthPart | first n? | period (?! n | clock) | n dateUnit",
-        dated: "date (weekday | left weekday right)? | year? n month inMonth? | year? monthName (number notTime (?! dash number))?",
+        dated: `(date | year? (n month | monthName) n dateUnit) (weekday | left weekday right)? | year? n month inMonth?
+            | (?<= closed) monthName number notTime | year? monthName (number notTime (?! dash number))?`,
         position: "(ordinal n (listed? n){0,4} | last n? | nth) (counter | week){0,2}",
     },
     // 初一、十五 and 除夕至初五
@@ -59,7 +60,10 @@ const rewriteDates = rewriter(
         // 4-9月
         ["lunar? n dash dated (?<! date)", runOfDates],
         // 1/12-1/14 and 3月中旬至10月底
-        ["lunar? dated (through lunar? (dated | n dateUnit | (?<= date dash) number notTime))?", runOfDates],
+        [
+            "lunar? dated (through lunar? (dated | n dateUnit | (?<= (date | monthName number) dash) number notTime))?",
+            runOfDates,
+        ],
         // 每月逢5、10休
         ["monthly? upon n (listed n){0,3}", datesEndingAlike],
         // 每月5、20號

@@ -1,5 +1,5 @@
 // Whether days belong to the range before them or to the range after them.
-import { countWeekdays, EVERY_DAY, FEW_DAYS, namedWeekdays, SOME_DAYS, weekdays, WHOLE_WEEK } from "../selectors.js";
+import { countNamedDays, EVERY_DAY, FEW_DAYS, namedWeekdays, SOME_DAYS, weekdays, WHOLE_WEEK } from "../selectors.js";
 import { areJoined } from "./productions.js";
 
 const DAYS = new Set(["fewDays", "manyDays", "bracketedDays", "season"]);
@@ -7,8 +7,6 @@ const MARKS = new Set(["and", "comma", "stop"]);
 const REMARKS = new Set(
     "other irregular hedge caveat advice lastOrder booking mustBook otherService takeaway".split(" "),
 );
-
-const countNamedDays = (selectors) => countWeekdays({ mask: namedWeekdays(selectors) });
 
 const followsRange = (tokens, index) =>
     tokens[index - 1]?.kind === "range" ||
@@ -28,13 +26,8 @@ const endsClause = ({ kind, meaning }, next, { isOneOfSeveral, isJoined }) => {
  * @param {import("../tokenize.js").Token[]} tokens
  */
 export const partTrailingDays = (tokens) => {
-    const beforeHours = tokens.slice(
-        0,
-        Math.max(
-            0,
-            tokens.findIndex(({ kind }) => kind === "range"),
-        ),
-    );
+    const firstRange = tokens.findIndex(({ kind }) => kind === "range");
+    const beforeHours = tokens.slice(0, firstRange);
     const isHeaded = DAYS.has(beforeHours.findLast(({ kind }) => !MARKS.has(kind) && kind !== "meal")?.kind);
     const trailing = tokens.filter((token, index) => DAYS.has(token.kind) && followsRange(tokens, index));
     const bracketed = trailing.filter(({ kind }) => kind === "bracketedDays");
@@ -56,7 +49,7 @@ export const partTrailingDays = (tokens) => {
 /** Which hours a heading between two ranges is for: `before`, `after` or `either`. */
 const sideBetween = (tokens, index, lastOneTrails) => {
     const [previous, token, next] = tokens.slice(index - 1, index + 2);
-    const isMarkedBefore = MARKS.has(previous.kind) || previous.kind === "left";
+    const isMarkedBefore = MARKS.has(previous.kind) || previous.kind === "left" || previous.kind === "mealHeading";
     const isMarkedAfter = MARKS.has(next.kind);
     const isException =
         token.kind === "heading" && !token.meaning.isBracketed && countNamedDays(token.meaning.days) <= FEW_DAYS;

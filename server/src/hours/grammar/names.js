@@ -14,6 +14,8 @@ const placeName = (tokens, previous) => {
 
 const joinNames = rewriter({ letter: "other | digit | numeral | dayMark | month | period | season | and | first" }, [
     ["letter{0,4} place", placeName],
+    // 一六○號
+    ["(?<! first | monthly | month | weekday) digit (digit | numeral){1,3} dateMark", () => PLACE_NAME],
 ]);
 
 /**

@@ -2,7 +2,7 @@ import {
     after,
     allOf,
     anyOf,
-    countWeekdays,
+    countNamedDays,
     EVERY_DAY,
     FEW_DAYS,
     namedWeekdays,
@@ -20,6 +20,7 @@ import { allIn, areJoined, firstIn, rewriter } from "./productions.js";
 import { joinHalves } from "./times.js";
 
 const NEARBY_DAYS = 7;
+const LONG_PAUSE_DAYS = 45;
 const AROUND_NEW_YEAR = someOf(newYearDays(-14, 15));
 
 /** Pieces of a date or a time that turned out to be part of none. */
@@ -75,12 +76,13 @@ const runOfNamedDays = (tokens) => {
     return days([firstIn(tokens, "newYear", "newYearDays") ? AROUND_NEW_YEAR : SOME_DAYS]);
 };
 
-/** 除夕起休 and 休到初五 give one end of a few days off, so the days near it are in doubt. */
-const closedFromOrUntil = (tokens) => {
-    const selectors = selectorsIn(tokens, "days", "season", "newYear", "newYearDays");
+/** 除夕起休 and 過年休到初五 give one end of a few days off, so the days near it are in doubt. 休到過年 may be long. */
+const closedFromOrUntil = (tokens, previous) => {
+    const selectors = selectorsIn(tokens, "days", "season", "newYear", "newYearDays", "qualifier");
     if (namedWeekdays(selectors) !== 0) return null;
     const named = anyOf(...selectors);
-    const beyond = tokens[0].meaning.selectors ? after(named, 1, NEARBY_DAYS) : after(named, -NEARBY_DAYS, -1);
+    const longest = previous?.meaning.selectors ? NEARBY_DAYS : LONG_PAUSE_DAYS;
+    const beyond = tokens[0].meaning.selectors ? after(named, 1, NEARBY_DAYS) : after(named, -longest, -1);
     return [days([named, someOf(beyond)]), ...allIn(tokens, "closed", "ceased").map(() => ({ kind: "closed" }))];
 };
 
@@ -89,6 +91,8 @@ const ceasedAtTimes = ([token], previous) => {
     const isAboutShop = previous.kind === "range" && !areJoined(previous, token);
     return isAboutShop ? null : { ...token.meaning, kind: "closed" };
 };
+
+const eventAlone = (tokens) => (tokens.at(-1).meaning.isEvent ? tokens.at(-1).meaning : null);
 
 const joinPhrases = rewriter(
     { dated: "days | season | newYear | newYearDays", quiet: "(filler | every | monthly | week | colon){0,4}" },
@@ -110,11 +114,11 @@ const joinPhrases = rewriter(
         ["season quiet (season | left season right)", (tokens) => allIn(tokens, "season").at(-1)],
         ["days (left quiet days right | quiet days (?! quiet closed))", defined],
         ["dated (before | later)? other? dayCount? opens? dash nextYear? quiet dated", runOfNamedDays],
-        ["dated opens (?= quiet (closed | ceased)) | (closed | ceased) dash dated", closedFromOrUntil],
+        ["dated opens (?= quiet (closed | ceased)) | (closed | ceased) dash (dated | qualifier)", closedFromOrUntil],
         ["(days | newYear | newYearDays) (before | later | nextDay (?! closed quiet days)) dayCount?", nearby],
         [
             `(open | opens) quiet time (and | comma | stop)? (closed | closes) quiet time
-                | time (opens | open){1,2} (and | comma | stop)? open? (until | time quiet (closes | closed) | closes quiet time)`,
+                | time quiet (opens | open){1,2} (and | comma | stop)? open? (until | time quiet (closes | closed) | closes quiet time)`,
             joinHalves,
         ],
         // 暫停營業 is about the whole shop, unless it follows days, times or a reason such as a typhoon.
@@ -128,6 +132,17 @@ const joinPhrases = rewriter(
             ([range, verb]) =>
                 verb.meaning.isCopula ? [{ ...range.meaning, isDescribed: true }, { kind: "other" }] : null,
         ],
+        // 19:00-21:00有爵士演出
+        ["(?<= range) (filler | other){1,3} advice", eventAlone],
+        // 訂位時間10:00-18:00 營業時間17:00-23:00
+        [
+            "(?<= otherService .{0,8} range (and | comma | stop)?) filler",
+            ([{ meaning }]) => (meaning.isHoursLabel ? [{ kind: "stop" }, { kind: "open" }] : null),
+        ],
+        // 以前週一公休
+        ["(?<= ^ | stop | comma | left | range) before (?= quiet days)", () => ({ kind: "hedge" })],
+        // 1/13改為17:00-21:00
+        ["(?<= days quiet) postponed (?= quiet range)", () => []],
         ["closed (filler{0,2} colon | filler (?= stop))", ([{ meaning }]) => ({ ...meaning, kind: "dayOff" })],
     ],
 );
@@ -142,7 +157,7 @@ const statementKind = ({ kind, meaning }) => {
     if (kind === "period") return meaning.word.length > 1 ? "meal" : "other";
     if (kind === "qualifier") return meaning.isVague ? "irregular" : "fewDays";
     if (meaning.selectors && kind !== "season") {
-        return countWeekdays({ mask: namedWeekdays(meaning.selectors) }) > FEW_DAYS ? "manyDays" : "fewDays";
+        return countNamedDays(meaning.selectors) > FEW_DAYS ? "manyDays" : "fewDays";
     }
     return LEFTOVERS.has(kind) ? "other" : kind;
 };

@@ -1,5 +1,5 @@
 // What the productions of statements.js build from the tokens that they match.
-import { allOf, countWeekdays, EVERY_DAY, involves, isWeekly, namedWeekdays, someOf, WEEKEND } from "../selectors.js";
+import { allOf, countNamedDays, EVERY_DAY, involves, isWeekly, namedWeekdays, someOf, WEEKEND } from "../selectors.js";
 import { allIn, areJoined, firstIn } from "./productions.js";
 
 const DAYS = ["fewDays", "manyDays", "bracketedDays"];
@@ -35,12 +35,17 @@ export const remark = (tokens) => ({
     isBranch: tokens.at(-1).meaning.isBranch,
 });
 
-export const heading = (tokens, _previous, next) => ({
+const isUnknown = (token) => token?.kind === "other" && !token.meaning.isHarmless;
+
+export const heading = (tokens, previous, next) => ({
     kind: "heading",
     days: daysIn(tokens),
     isOpen: firstIn(tokens, "open") !== undefined,
     isBracketed: tokens[0].kind === "bracketedDays",
-    isAddition: next?.meaning.isAddition,
+    isAddition: firstIn(tokens, "open")?.isAddition,
+    isLabelled: isUnknown(previous) || previous?.meaning.isEvent,
+    isInSentence:
+        (isUnknown(previous) && areJoined(previous, tokens[0])) || (isUnknown(next) && areJoined(tokens.at(-1), next)),
 });
 
 export const daysOff = (tokens) => {
@@ -52,7 +57,8 @@ export const daysOff = (tokens) => {
     const isOneOff = statement.days.every(
         (selector) => involves(selector, ({ kind }) => kind === "once") && !isWeekly(selector),
     );
-    const isPlain = (meaning) => isOneDay(meaning) || (isOneOff && ["irregular", "other"].includes(meaning.kind));
+    const isPlain = (meaning) =>
+        isOneDay(meaning) || (isOneOff && ["irregular", "other", "booking"].includes(meaning.kind));
     // 週三午休 names a pause, not a whole day.
     const isSure = allIn(tokens, ...DOUBTS).every(isPlain) && !tokens.at(-1).meaning.isPause;
     return isSure ? statement : { ...statement, days: statement.days.map(someOf) };
@@ -60,7 +66,7 @@ export const daysOff = (tokens) => {
 
 /** In `10:00-21:00 週六日 / 週三休` the slash parts the days of the hours from the day off. */
 export const daysOffAfterHours = (tokens) =>
-    tokens[1].meaning.word === "," || countWeekdays({ mask: namedWeekdays(tokens[0].meaning.selectors) }) === 1
+    tokens[1].meaning.word === "," || countNamedDays(tokens[0].meaning.selectors) === 1
         ? daysOff(tokens)
         : [heading(tokens.slice(0, 1)), daysOff(tokens.slice(2))];
 
@@ -74,6 +80,7 @@ export const hours = (tokens, previous, next) => {
     const closed = firstIn(tokens, "closed", "dayOff");
     const range = firstIn(tokens, "range");
     const isLabelled = previous?.kind === "other" || previous?.kind === "lastOrder";
+    const isJoinedAfter = areJoined(tokens.at(-1), next);
     return {
         kind: "hours",
         range,
@@ -81,8 +88,11 @@ export const hours = (tokens, previous, next) => {
         meal: firstIn(tokens, "meal"),
         isLabelled,
         hasUnknownLabel: previous?.kind === "other" && areJoined(previous, tokens[0]),
-        hasUnknownWordsAfter: next?.kind === "other" && !next.meaning.isHarmless && areJoined(tokens.at(-1), next),
-        isExplained: ["other", "takeaway", "open", "lastOrder"].includes(next?.kind),
+        hasUnknownWordsAfter: isUnknown(next) && isJoinedAfter,
+        isEvent: next?.meaning.isEvent,
+        isJoinedAfter,
+        isCommented: isUnknown(next),
+        isExplained: ["other", "takeaway", "open", "lastOrder"].includes(next?.kind) || next?.meaning.isEvent,
         isBesideClosed: closed !== undefined,
         mayBeHours: closed?.isWholeDay,
     };
@@ -90,6 +100,13 @@ export const hours = (tokens, previous, next) => {
 
 /** A range that carries its own days, whatever heading it stands under. */
 const hoursOnDays = (tokens) => ({ ...hours(tokens), days: daysIn(tokens) });
+
+/** One shift that is kept on some days only. A single day in brackets is as likely to be its day off. */
+export const hoursOfOneShift = (tokens) => {
+    const shift = hoursOnDays(tokens);
+    const isClear = firstIn(tokens, "open") || countNamedDays(shift.days) > 1;
+    return isClear ? { ...shift, meal: shift.meal ?? { kind: "meal" } } : null;
+};
 
 /** Hours for takeaway alone, after the shop's own. */
 export const takeawayHours = (tokens) => ({ ...about("takeawayHours")(tokens), ranges: allIn(tokens, "range") });
@@ -135,9 +152,7 @@ export const postponed = (tokens) => {
  */
 export const closedWithoutDays = (tokens) => {
     const isUnread = (token, index) =>
-        token.kind === "other" &&
-        !token.meaning.isHarmless &&
-        (areJoined(tokens[index - 1], token) || areJoined(token, tokens[index + 1]));
+        isUnknown(token) && (areJoined(tokens[index - 1], token) || areJoined(token, tokens[index + 1]));
     const isExplained = firstIn(tokens, ...CAVEATS, "dayCount", "meal", "time", "until", "booking");
     const isPause = firstIn(tokens, "closed")?.isPause;
     if (isPause && !isCaveatIn(tokens)) return { kind: "untimedBreak" };
@@ -149,7 +164,8 @@ export const closedWithoutDays = (tokens) => {
 /** Days with words that the grammar cannot place. */
 export const commented = (tokens, _previous, next) => {
     const changesHours = firstIn(tokens, "closed", "dayOff", "closes", "time", "until");
-    const isAdvice = (firstIn(tokens, "advice", "mustBook") || firstIn(tokens, "meal")?.isExtra) && !changesHours;
+    const isAdvice =
+        (firstIn(tokens, "advice", "mustBook", "otherService") || firstIn(tokens, "meal")?.isExtra) && !changesHours;
     const warning = firstIn(tokens, "caveat", "irregular");
     const isWarning = warning && (warning.isEarlyClose || !firstIn(tokens, "hedge")) && isManyDays(tokens);
     const hasOnlyUnknownWords = tokens.every(({ kind }) =>

@@ -10,6 +10,7 @@ import {
     heading,
     hours,
     hoursAroundBreak,
+    hoursOfOneShift,
     looseTime,
     mealOff,
     movedTime,
@@ -63,6 +64,8 @@ const OTHER_TIMES = [
 ];
 
 const EXCEPTIONS = [
+    // 週二公休改為週三公休
+    ["offList off gap? postponed offList off", about("unsettled")],
     // 遇假日順延一天
     [
         "list (asUsual | open | noDaysOff)? gap? other? (postponed | nextDay (?= closed | postponed)) (word | fewDays | off){0,6}",
@@ -77,7 +80,10 @@ const EXCEPTIONS = [
     // 國定假日照常營業
     ["list forNow? (asUsual | noDaysOff) (?! hoursAhead) open?", about("asUsual")],
     // 假日中午不休息
-    ["list open? noBreak (open | asUsual | noBreak){0,2} (?! gap? hoursAhead | off)", about("noBreak")],
+    [
+        "list open? noBreak (open | asUsual | noBreak){0,2} (?! gap? hoursAhead | off | and offList meal closed)",
+        about("noBreak"),
+    ],
 ];
 
 const MOVED_TIMES = [
@@ -97,7 +103,11 @@ const DAYS_OFF = [
     // 週日晚上休息
     ["offList meal (closed | (?= and? offList noBreak? closed)) | off stop? when meal (?! range)", mealOff],
     // 週一僅供應晚餐
-    ["offList onlyMeal open? (?! gap? hoursAhead)", mealOff],
+    ["offList onlyMeal open? (?! gap? hoursAhead) | onlyMeal offList (?= end) (?! gap? hoursAhead)", mealOff],
+    // 目前僅供應晚餐
+    ["(?<= range (gap | left){0,2}) forNow? onlyMeal open? (?= end) (?! gap? hoursAhead)", mealOff],
+    // 週一整天、週二中午休
+    ["offList noBreak (?= and offList meal closed)", daysOff],
     ["(?<= range) fewDays comma fewDays closed (?= end)", daysOffAfterHours],
     // 週一及颱風天公休: the first part is sure, whatever the rest is.
     ["offList (?= and doubt (and (when | doubt)){0,6} off)", daysOff],
@@ -109,17 +119,17 @@ const DAYS_OFF = [
     ],
     // 星期二、休息
     [
-        "(?<= stop | ^) days gap closed (?= stop | $) | (fewDays comma){0,6} fewDays gap closed (?= end) (?! gap? spareDays)",
+        `days gap closed (?= days (and | comma) (range | closed)) | (?<= stop | ^) days gap closed (?= stop | $)
+            | (fewDays comma){0,6} fewDays gap closed (?= end) (?! gap? spareDays)`,
         daysOff,
     ],
     // 不定休週一
     ["irregular closed spareDays dayCount?", daysOff],
     // 不定期公休
-    ["(irregular | hedge | caveat | forNow) off (?! spareDays | range)", closedWithoutDays],
     ["doubt{1,3} off (?! spareDays | range) doubt{0,3}", closedWithoutDays],
     // 公休日：週一、二
     [
-        `(dayOff (stop | comma (?= spareDays))? closed? | closed | cross) (hedge | irregular | dayCount (?= spareDays))? (?! days staysOpen) (fewDays | season (?! hoursAhead) | (manyDays | bracketedDays) (?! gap? hoursAhead))
+        `(dayOff (stop | (and | comma) (?= spareDays))? closed? | closed | cross) (hedge | irregular | dayCount (?= spareDays))? (?! days staysOpen) (fewDays | season (?! hoursAhead) | (manyDays | bracketedDays) (?! gap? hoursAhead))
             ((and | or) when (?! hoursAhead) | comma? fewDays (?! gap? hoursAhead | word | at)){0,12} (closed (?! days))?`,
         daysOff,
     ],
@@ -127,6 +137,12 @@ const DAYS_OFF = [
 
 // Whether a range beside 休息 is a break is settled once all ranges are known.
 const HOURS = [
+    // 午餐11:30-14:00(假日) 晚餐…, and 11:30-14:00(假日限定) 17:30-21:00
+    [
+        `meal range (?<! bracketedDays .{0,30}) bracketedDays (?= gap? meal range (?! .{0,30} bracketedDays))
+            | meal? range left list open right (?= gap? meal? range (?! left list open))`,
+        hoursOfOneShift,
+    ],
     ["meal? range gap? off stop? meal? range (?! off)", hoursAroundBreak],
     // 14:00-17:00休息
     [
@@ -145,7 +161,7 @@ const HEADINGS = [
     // 週一至週五、國定假日…
     [
         `days ((and | comma)? days ((?= hoursAhead | open end) | (?! off | word{1,3} (end | off)))){0,12}
-            ((?<= bracketedDays) | (?! and when)) (open? (?= end | days | dayOff | noDaysOff | season) | (?= hoursAhead))`,
+            ((?<= bracketedDays) | (?! and when)) open? (?= end | days | dayOff | noDaysOff | season | hoursAhead)`,
         heading,
     ],
 ];
@@ -163,7 +179,7 @@ const THE_REST = [
 
 const readBrackets = rewriter({}, [
     [
-        "left (fewDays | manyDays) (and? (fewDays | manyDays)){0,6} right",
+        "left (fewDays | manyDays) ((and | comma)? (fewDays | manyDays)){0,6} right",
         (tokens) => ({ kind: "bracketedDays", selectors: daysIn(tokens) }),
     ],
     ["left (season | meal | closed | dayOff) right", (tokens) => tokens[1].meaning],

@@ -18,6 +18,7 @@ import { allIn, areJoined, firstIn, rewriter } from "./productions.js";
 const DIGITS = new Set(["clock", "compact", "number", "digit", "numeral"]);
 const ALL_DAY = {
     kind: "range",
+    isAllDay: true,
     from: { hour: 0, minute: 0, isPadded: true },
     to: { hour: 24, minute: 0, isPadded: true },
 };
@@ -93,13 +94,14 @@ export const readTimes = rewriter(
         time: "lead digits | digits meridiem | digits left meridiem right | digits",
         // In `11:00-14:00 PM17:00-PM21:00` the first PM belongs to the time after it.
         endTime: "lead digits | digits meridiem (?! colon? digits dash lead) | digits left meridiem right | digits",
+        orTime: "or time | left or time right",
         clearTime:
             "lead? exact (meridiem (?! digits))? | number meridiem | meridiem number | compact (?= opens | closes)",
     },
     [
         ["allDay", () => ALL_DAY],
         [
-            `time (or time)? (and | opens | open | filler)? dash{1,3} filler? endTime (or time (?! dash))? (left nextDay right)?
+            `time orTime? (and | opens | open | filler){0,2} dash{1,3} filler? endTime (orTime (?! dash))? (left nextDay right)?
                 (?! counter | dayCount | minutes)`,
             range,
         ],

@@ -1,4 +1,4 @@
-import { namedWeekdays, WHOLE_WEEK } from "../selectors.js";
+import { EVERY_DAY, namedWeekdays, WHOLE_WEEK } from "../selectors.js";
 import { withoutGaps } from "../spans.js";
 import { buildUnnamedDayRules, buildBlockRules } from "./fromBlocks.js";
 import { buildStatementRules } from "./fromStatements.js";
@@ -13,13 +13,14 @@ import { readShifts } from "./shifts.js";
  */
 export const buildRules = ({ blocks, others }, moreRules) => {
     const rules = [...moreRules];
-    let usual = [];
+    const usual = { spans: [], mask: 0 };
     for (const block of blocks) {
-        const { hours, breaks, hasRivals } = readShifts(block.shifts, withoutGaps(usual));
+        const { hours, breaks, hasRivals } = readShifts(block.shifts, withoutGaps(usual.spans));
         block.hours = hours;
         block.hasRivals = hasRivals;
         rules.push(...buildBlockRules(block, breaks, usual));
-        if (hours.possible.length > 0) usual = hours.possible;
+        if (hours.possible.length > 0) usual.spans = hours.possible;
+        usual.mask |= namedWeekdays(block.days ?? [EVERY_DAY]);
     }
     rules.push(...buildStatementRules(others, blocks), ...buildUnnamedDayRules(blocks, others));
 

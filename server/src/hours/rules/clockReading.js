@@ -31,7 +31,8 @@ const readStart = (start, end, { meal, previous, isPlain }) => {
     const period = start.period ?? meal;
     if (isTwentyFourHour(start)) return from;
     if (period === "morning" && start.hour === 12) {
-        if (end?.period === "morning") return from - NOON;
+        // AM12:00~AM2:00 more likely starts at noon than lasts two hours.
+        if (end?.period === "morning") return end.hour < 4 ? NaN : from - NOON;
         return start.isSuffixed && !(end?.hour > 12) ? NaN : from;
     }
     // People write PM11:30 for a lunch that starts before noon.

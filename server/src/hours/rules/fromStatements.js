@@ -1,5 +1,5 @@
 import { DAY_MINUTES } from "../../../../core/src/taipeiTime.js";
-import { after, allOf, anyOf, countWeekdays, EVERY_DAY, isWeekly, namedWeekdays, not, someOf } from "../selectors.js";
+import { after, allOf, anyOf, countNamedDays, EVERY_DAY, isWeekly, namedWeekdays, not, someOf } from "../selectors.js";
 import { END_OF_NIGHT, HOUR, possibly, UNKNOWN_DAY, withoutGaps } from "../spans.js";
 import { readRange, minutesNear } from "./clockReading.js";
 import { daysOff, listNamedDays, findShiftsOff } from "./fromDaysOff.js";
@@ -10,10 +10,12 @@ const unsettled = ({ days }) => each(days, "unknown", RANK.adjustment);
 const commented = ({ days, hasOnlyUnknownWords, block }, { lastDaysOff }) => {
     const mask = namedWeekdays(days);
     if (!hasOnlyUnknownWords || !block || mask === 0) return unsettled({ days });
+    // 每日現做 sets no day apart.
+    if (days[0] === EVERY_DAY) return [];
     // 假日9:00-21:00(假日有早茶): the hours just given for those very days stand.
     if (block.days) return mask === namedWeekdays(block.days) ? [] : unsettled({ days });
     // Several days and an unknown verb, after hours with no days, may be the only days that it opens.
-    const mayBeOnlyDays = !lastDaysOff && countWeekdays({ mask }) > 2 && days.every(({ kind }) => kind === "weekdays");
+    const mayBeOnlyDays = !lastDaysOff && countNamedDays(days) > 2 && days.every(({ kind }) => kind === "weekdays");
     return unsettled({ days: mayBeOnlyDays ? [EVERY_DAY] : days });
 };
 
@@ -63,8 +65,9 @@ const looseTime = ({ time, isUntil, block }) => {
     if (spans.length === 0) return [];
     const [[opens, closes]] = withoutGaps(spans);
     const minutes = minutesNear(time, opens);
-    if (!(minutes > closes + HOUR) || minutes >= opens + DAY_MINUTES) return [];
-    const hours = possibly([isUntil ? [closes, minutes] : [minutes, Math.max(END_OF_NIGHT, minutes + HOUR)]]);
+    if (!(minutes > closes) || minutes >= opens + DAY_MINUTES) return [];
+    const isLaterEnd = isUntil || minutes <= closes + HOUR;
+    const hours = possibly([isLaterEnd ? [closes, minutes] : [minutes, Math.max(END_OF_NIGHT, minutes + HOUR)]]);
     return each(block.days ?? [EVERY_DAY], "add", RANK.adjustment, { hours });
 };
 
@@ -72,6 +75,12 @@ const looseTime = ({ time, isUntil, block }) => {
 const untimedBreak = ({ block }) => {
     const isHidden = block?.shifts.length === 1;
     return isHidden ? each(block.days ?? [EVERY_DAY], "mealOff", RANK.adjustment, { period: "midday" }) : [];
+};
+
+/** With no days, 僅供應晚餐 changes only hours that have several shifts. */
+const mealOff = ({ days, period, block }, { onlyHours }) => {
+    const ownDays = days.length === 0 && block?.shifts.length > 1 ? (block.days ?? [EVERY_DAY]) : days;
+    return [...orElse(days, onlyHours), ...each(ownDays, "mealOff", RANK.adjustment, { period })];
 };
 
 /** Outside its other hours, a shop that serves takeaway is neither plainly open nor closed. */
@@ -92,14 +101,11 @@ const RULE_BUILDERS = {
     closesAt: movedTime,
     mayOpen: ({ days }) => orElse(days, UNKNOWN_DAY),
     mentioned: ({ days, isOpen }) =>
-        isOpen || countWeekdays({ mask: namedWeekdays(days) }) > 1 ? orElse(days, UNKNOWN_DAY) : unsettled({ days }),
+        isOpen || countNamedDays(days) > 1 ? orElse(days, UNKNOWN_DAY) : unsettled({ days }),
     looseTime,
     untimedBreak,
     takeawayHours,
-    mealOff: ({ days, period }, { onlyHours }) => [
-        ...orElse(days, onlyHours),
-        ...each(days, "mealOff", RANK.adjustment, { period }),
-    ],
+    mealOff,
     noBreak: ({ days, block }) => [
         ...orElse(days, block?.hours.open.length > 1 ? block.hours : UNKNOWN_DAY),
         ...each(days, "noBreak", RANK.adjustment),

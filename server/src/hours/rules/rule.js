@@ -14,6 +14,7 @@ export const RANK = {
     seasonalHours: 10,
     datedHours: 20,
     fallback: 30,
+    addition: 31,
     adjustment: 40,
     monthlyOff: 50,
     weeklyException: 51,

@@ -29,7 +29,7 @@ const readEach = (shifts) => {
     });
 };
 
-/** Shifts that overlap a little are one day's; ranges that overlap more are rival rivals of it. */
+/** Shifts that overlap a little are one day's; ranges that overlap more are rival readings of it. */
 const followsOn = (day, hours) => {
     const [[from, to]] = hours.possible;
     return !overlaps(day.possible, [[Math.min(from + HOUR, to - 1), to]]);
@@ -46,6 +46,13 @@ const isStray = (shift, firstShift, hours, day) => {
     return (
         !firstShift.isLabelled && !firstShift.hasUnknownWordsAfter && (shift.hasUnknownLabel || (isEarlier && hasWords))
     );
+};
+
+/** 15:00-16:00開放預約 is too short for a shift, and 熬煮24小時 is no time of day. */
+const isAboutOtherThings = ({ shift, hours }) => {
+    const [[from, to]] = hours.possible;
+    if (shift.range.isAllDay) return shift.hasUnknownLabel || shift.hasUnknownWordsAfter;
+    return shift.isEvent && shift.isJoinedAfter && !shift.meal && to - from < 2 * HOUR;
 };
 
 const combine = (read) => {
@@ -84,7 +91,8 @@ const outerSpan = (read) => withoutGaps(read.reduce((day, { hours }) => both(day
  * @returns {{ hours: import("../spans.js").DayHours, breaks: import("../spans.js").Span[][], hasRivals: boolean }}
  */
 export const readShifts = (shifts, usualSpan) => {
-    const read = readEach(shifts);
+    const all = readEach(shifts);
+    const read = all.every(isAboutOtherThings) ? all : all.filter((range) => !isAboutOtherThings(range));
     if (!shifts.some(({ isBesideClosed }) => isBesideClosed)) return combine(read);
 
     const working = read.filter(({ shift }) => !shift.isBesideClosed || shift.mayBeHours);

@@ -38,6 +38,9 @@ const SUMMER_BREAK = yearly(701, 831);
 const WINTER_BREAK = someOf(yearly(120, 225));
 const DATES = Array.from({ length: 31 }, (_, index) => index + 1);
 
+const everyOtherMonth = (first) =>
+    anyOf(...[0, 2, 4, 6, 8, 10].map((step) => yearly((first + step) * 100 + 1, (first + step) * 100 + 31)));
+
 const days = (phrases, ...selectors) => words("days", phrases, { selectors });
 const season = (phrases, selector) => words("season", phrases, { selectors: [{ ...selector, isNamed: true }] });
 const qualifier = (phrases, selector) => words("qualifier", phrases, { selectors: [selector] });
@@ -50,7 +53,7 @@ const DAY_WORDS = [
         ...words("weekday", `{${WEEK}|w}${value + 1}`, { value, notBefore: /[\d:點]/y }),
         ...words("weekday", `${ENGLISH_DAYS[value]}, ${"月火水木金土日"[value]}曜{日|}`, { value }),
     ]),
-    ...words("weekday", `${WEEK}{天|七}`, { value: 6 }),
+    ...words("weekday", `${WEEK}{天|七}, 主日`, { value: 6 }),
     ...[..."一二三四五六"].flatMap((name, value) => words("weekday", `拜${name}`, { value })),
     ...words("weekday", "we", { value: 2, notBefore: /'| (?!off|close)[a-z]/y }),
     ...words("week", `${WEEK}, week{s|}`),
@@ -61,6 +64,7 @@ const DAY_WORDS = [
 
     ...days("每{日|天|一天}, 天天, 全週, 平{日|}假日, 一週七天, daily, every{ |}day, 7 days a week", EVERY_DAY),
     ...days("平{常| |}日, 平{時|常}, 週間, 非{例|}假日, {工作|上班}日, weekday{s|}, m{-|~}f", workdays(WORKING_WEEK)),
+    ...days("小週末", someOf(weekdays(1 << 2)), someOf(weekdays(1 << 4))),
     ...days("週{末|未}, 雙休日, weekend{s|}", weekdays(WEEKEND)),
     ...days(
         "{例|例休|星期|週休|節|國定例|放}假日, 假{ |}日, 例假, 假期, {見|逢}紅{字|}, 紅{字|字日|日|日子}",
@@ -99,7 +103,9 @@ const DAY_WORDS = [
     ...season("暑{假|期}", SUMMER_BREAK),
     ...season("寒假", WINTER_BREAK),
     ...season("寒暑假", anyOf(SUMMER_BREAK, WINTER_BREAK)),
-    ...season("{旺|淡|產}季", SOME_DAYS),
+    ...season("{單|單數|奇數}月{份|}", everyOtherMonth(1)),
+    ...season("{雙|雙數|偶數}月{份|}", everyOtherMonth(2)),
+    ...season("{旺|淡|產|雨}季", SOME_DAYS),
     ...words("otherDays", "其{他|它|餘}{日|天|日子|}, other days"),
     ...words("otherSeasons", "其{他|它|餘}{月份|季節}, 非{寒|}暑假"),
 
@@ -116,6 +122,7 @@ const DAY_WORDS = [
     ...words("monthly", "每{個|}月{份|}, {of |}{the|every|each} month, monthly"),
     ...words("month", "月{份|}"),
     ...ENGLISH_MONTHS.flatMap((name, index) => words("monthName", name, { value: index + 1 })),
+    ...words("monthName", "元月{份|}", { value: 1 }),
     ...words("monthPart", "上旬", { value: [1, 10] }),
     ...words("monthPart", "中旬", { value: [11, 20] }),
     ...words("monthPart", "下旬, 底, 尾, 末", { value: [21, 31] }),

@@ -10,7 +10,7 @@ const BEFORE_TIME = /:?\s*\d\d?:/y;
 
 /** The words that say something about days or times. */
 const REMARK_WORDS = [
-    ...words("closed", "{公|店|館|定|排|輪|連|特|臨}休, 休睏, 公 休, 休{館|園|市|店|攤}, 放假, 閉{館|園}", {
+    ...words("closed", "{公|店|館|定|排|輪|連|特|臨|例}休, 休睏, 公{ 休|修|体}, 休{館|園|市|店|攤}, 放假, 閉{館|園}", {
         isWholeDay: true,
     }),
     ...words("closed", "午休, {中間|中場}休息, 休息時{間|段}, 空班, 備料, 準備中, {清潔|清潔消毒|消毒}{時間|}, break", {
@@ -28,16 +28,20 @@ const REMARK_WORDS = [
         notBefore: BEFORE_TIME,
     }),
     ...words("ceased", "歇業, {結束|停止|終止}營業, 收店了", { closure: "permanent" }),
-    ...words("ceased", `{暫時|暫}{歇業|停業|休業|休息|關閉|停止營業|不營業|不開放|休}, 暫停{營業|營運|服務|開放}`, {
-        closure: "temporary",
-    }),
+    ...words(
+        "ceased",
+        `{暫時|暫}{歇業|停業|休業|休息|關閉|停止營業|不營業|不開放|休}, 暫停{對外|}{營業|營運|服務|開放}`,
+        {
+            closure: "temporary",
+        },
+    ),
     ...words("ceased", "停業, 休業", { closure: "temporary" }),
     ...words("gone", "{已|已經|永久}{歇業|結束營業|停止營業|停業|關閉|倒閉|收攤了}, 熄燈, permanently closed", {
         closure: "permanent",
     }),
     ...words(
         "gone",
-        "closed {permanently|for good|down}, out of business, no longer open, 不再營業, 沒開了, 已{頂讓|收掉|倒}",
+        "closed {permanently|for good|down}, out of business, no longer open, {不再|已經沒有|已沒有}營業, 沒開了, 已{頂讓|收掉|倒}",
         { closure: "permanent" },
     ),
     ...words(
@@ -59,16 +63,17 @@ const REMARK_WORDS = [
     ...words("lastTradingDay", "最後{一天|}營業{日|日期|}, last day{ of business|}"),
     ...words("already", "已{經|}{於|在}"),
     ...words("forNow", "即日{起|}, 目前, 暫時, 近期, 長期, 無限期, 整修, 裝修, 疫情, 搬{遷|家}"),
-    ...marks("cross", "❌❎✖✕✗✘×🚫⛔"),
+    ...marks("cross", "❌❎✖✕✗✘×🚫⛔💤"),
     ...words("weekendsOff", "週休二日"),
     ...words("noDaysOff", `{全年|年中|終年|}{無|沒有|沒}{休|${OFF}}{日|}, {全年|年中}不休, 365天, 全年`, {
         notBefore: /息|假日/y,
     }),
 
-    ...words("open", `${TRADE}{日|日期|中|}, 對外${TRADE}, 供應, 販售, 限定, {擺|出}攤, 開市, open{s|ing|}`, {
+    ...words("open", `${TRADE}{日|日期|中|}, 對外${TRADE}, 供應, 販售, 賣, 限定, {擺|出}攤, 開市, open{s|ing|}`, {
         notBefore: /[一二三四五六]?公休/y,
     }),
     ...words("open", "{另|另外}{有|供應|提供|營業|加開}, {加|增}{開|賣}, 增加", { isAddition: true }),
+    ...words("open", "做", { notBefore: /[^到至]|$/y }),
     ...words("opens", "開始{供餐|販售|}, 起, 開{門|賣|攤}, 開, start{s|}"),
     ...words("opens", `開始${TRADE}`, { isOpening: true }),
     ...words("closes", "打烊, 關{門|店}, 收{攤|店}, 閉店, 結束, {為|}止"),
@@ -79,7 +84,7 @@ const REMARK_WORDS = [
         "noBreak",
         "{中間|中午|下午|午間|中場|}{不休息|不間斷}, {中間|中午|下午}{無|不|沒有}休{息|}, {無|不}午休, 無空班",
     ),
-    ...words("noBreak", "全{天|日}{候|}{供餐|供應|}, 全時段{供餐|}, all day"),
+    ...words("noBreak", "整{天|日}, 全{天|日}{候|}{供餐|供應|}, 全時段{供餐|}, all day"),
     ...words("except", "除{了|}, 排除, 不含, except{ for|}, excluding"),
     ...words("excepted", "除外, 例外, 以外, 之外, 外, excepted"),
     ...words("postponed", "順延, 延{後|期}, 補休, 改{為|至|到|成|於|}, 擇日, 遞延"),
@@ -94,15 +99,22 @@ const REMARK_WORDS = [
     ...words("notServing", "不{供|出}餐, 廚房{休息|不供餐}"),
     ...words("otherService", "{訂|定|住|進|退|入}房, 入住, check{ |-|}{in|out}, 售票, 客服, 線上商店, 網購, 取貨"),
     ...words("otherService", `${BOOK}{專線|時間|電話}, 電話${BOOK}時間, 優惠{時段|日期}, happy hour{s|}, 發放號碼牌`),
-    ...words("otherService", "停車場{開放|}, {尖|離}峰{時段|時間|}, {人潮|客人|人}{最多|較多|最少}, 出爐"),
+    ...words("otherService", "停車場{開放|}, {尖|離}峰{時段|時間|}, {人潮|客人|人}{最多|較多|最少}, 出爐", {
+        isEvent: true,
+    }),
     ...words("takeaway", "外{帶|送}{服務|}, 自取, take{ |-|}{out|away}, delivery"),
     ...words(
         "advice",
-        `{建議|請|要|歡迎|可|可以|務必|最好|無須|不需|免|不接受|開放|不開放|不提供|恕不}{先|事先|提前|提早|}{來電|電話|}${BOOK}`,
+        `{建議|請|要|歡迎|可|可以|務必|最好|無須|不需|免|不接受|不開放|不提供|恕不}{先|事先|提前|提早|}{來電|電話|}${BOOK}`,
     ),
     ...words(
         "advice",
-        "人{潮|多}, {等|久}候, 等位, 加價, 客滿, 排隊, 候位, 低消, 限時, 服務費, 優惠, 半價, 折{扣|}, 特價, 會員日, 之夜, 買一送一, 停車, reservation{s|} recommended",
+        "人{潮|多|很多|超多|比較多}, 很多人, 大排長龍, {等|久}候, 等位, 加價, 客滿, 排隊, 候位, 低消, 限時, 服務費, 會員日, 停車, reservation{s|} recommended",
+    ),
+    ...words(
+        "advice",
+        `開放{電話|線上|}${BOOK}, 接聽電話, 優惠, 半價, 折{扣|}, 特價, 早鳥, 買一送一, 之夜, 演{出|唱}, 表演, 駐唱, 課程, 教室`,
+        { isEvent: true },
     ),
     ...words("booking", `{採|僅接受|完全|全|}{電話|}${BOOK}{制|}, 包場, by {appointment|reservation}`),
     ...words("mustBook", `{需|須|需要|接受}{先|事先|提前|}{來電|電話|}${BOOK}`),
@@ -115,6 +127,8 @@ const REMARK_WORDS = [
         "hedge",
         "不一定, 可能, 有時{候|}, {通|經|}常, 大多, 多{為|半}, 原{本|訂|先}, 未知, 未定, 不詳, 看{心情|天氣|情況}, unknown, sometimes",
     ),
+    ...words("hedge", "取消, 並非, 不是, 過去"),
+    ...words("hedge", "原", { notBefore: /[^週星禮每為]|$/y }),
     ...words("caveat", "{售|賣}{完|光|罄}{為止|即止|}, 完售{為止|}, sold{ |-}out, {sell|sells|selling} out", {
         isSoldOut: true,
     }),
@@ -126,13 +140,14 @@ const REMARK_WORDS = [
         "視{情況|狀況|現場}, 公{告|布|佈}, 異動, 調整, 另行通知, 粉{專|絲專頁|絲團|絲頁}, 臉書, fb, ig, facebook, instagram, 限動, 動態",
     ),
 
+    ...words("filler", "營業時間", { isHoursLabel: true }),
     ...words(
         "filler",
         `{${TRADE}|服務|用餐|供應|}時{間|段}, {business |opening |open |}hour{s|}, time{s|}, 期間, 當{日|天}, {本|今}日營業時間`,
     ),
     ...words(
         "filler",
-        "固定, 正常, 常態, 例行{性|}, 定期, 一律, 整{天|日}, 基本上, 原則上, 本{店|館|園|餐廳}, {中|西|}餐廳, 小店, 我們, 國曆",
+        "固定, 正常, 常態, 例行{性|}, 定期, 一律, 一直, 基本上, 原則上, 本{店|館|園|餐廳}, {中|西|}餐廳, 小店, 我們, 國曆",
     ),
     ...words(
         "filler",
@@ -159,7 +174,7 @@ const REMARK_WORDS = [
     // Everyday words that would otherwise be taken for one of the above.
     ...words(
         "other",
-        "休{閒|憩|旅}, 停歇, 休息{站|區|室}, 退休, {消毒|清潔}日, 吃到飽, 報到, 一{起|定|般|樓|位|人|份|律不}, 日{式|本|落|出|期}, 點心, 甜點",
+        "休{閒|憩|旅}, 停歇, 休息{站|區|室}, 退休, {消毒|清潔}日, 吃到飽, 報到, 一{起|定|般|樓|位|人|份|律不}, 日{式|本|落|出|期|夜}, 點心, 甜點",
     ),
     ...words(
         "other",

@@ -2,6 +2,8 @@ import { marks, words } from "./words.js";
 
 const ONLY = "{只|僅}{有|營業|供應|提供|賣|做|開|}";
 
+const without = (name) => `{無|沒有|不供應|不提供|不賣|暫停供應}${name}, ${name}{暫停{供應|}|不供應}`;
+
 const period = (value, phrases) => words("period", phrases, { value });
 const meal = (value, phrases) => words("meal", phrases, { value });
 
@@ -31,6 +33,7 @@ const TIME_WORDS = [
     ...words("meridiem", "am, a.m{.|}", { value: "morning" }),
     ...words("meridiem", "pm, p.m{.|}", { value: "afternoon" }),
     ...period("morning", "上午, 早上, 早晨, 清晨, 早間, 早"),
+    ...words("period", "一{大|}早", { value: "morning", notBefore: /[上餐午]/y }),
     ...period("noon", "中午, 正午, 午間, 午, 中"),
     ...period("afternoon", "下午, 午後"),
     ...period("evening", "晚上, 晚間, 傍晚, 夜間, 夜晚, 夜裡, 晚, 夜"),
@@ -43,12 +46,15 @@ const TIME_WORDS = [
     ...words("meal", "{下|}午茶, afternoon tea, tea time", { value: "afternoon", isExtra: true }),
     ...words("meal", "商業午餐, 商午", { value: "noon", isExtra: true }),
     // The value is the meal that is left out.
-    ...words("onlyMeal", `${ONLY}{中午|午餐|中餐|午間|上午|早上|半天}, lunch only`, { value: "evening" }),
-    ...words("onlyMeal", `${ONLY}{晚上|晚餐|晚間}, dinner only`, { value: "noon" }),
+    ...words("onlyMeal", `${ONLY}{中午|午餐|中餐|午間|上午|早上|半天}, lunch only, ${without("晚餐")}, no dinner`, {
+        value: "evening",
+    }),
+    ...words("onlyMeal", `${ONLY}{晚上|晚餐|晚間}, dinner only, ${without("午餐")}, no lunch`, { value: "noon" }),
     ...meal("evening", "晚{餐|場|市|膳|班}, dinner, supper"),
     ...meal("lateNight", "{宵|消}夜{場|}"),
     ...meal(undefined, "早午餐, 午晚餐, brunch"),
 
+    ...words("allDay", "二十四{個|}小時"),
     ...words("oclock", "點{鐘|整|}, o'clock"),
     ...words("oclock", "時", { notBefore: /[間段]/y }),
     ...words("half", "半"),
