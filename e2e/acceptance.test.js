@@ -57,7 +57,6 @@ const addAwards = (ui) => {
     return addAll(ui, "Award Entries", rows, async (year, winner) => {
         await ui.press("New edition");
         await ui.fill({ Year: year, Title: `Guide ${year}` });
-        await ui.flip("Latest edition");
         await ui.press("Save");
         await ui.press(winner);
         await ui.choose("Snack");

@@ -1,12 +1,13 @@
 import assert from "node:assert/strict";
-import { setTimeout } from "node:timers/promises";
 import { cp, readFile, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
+import { setTimeout } from "node:timers/promises";
 import { writeServiceWorker } from "../scripts/serviceWorker.js";
 import { createStandIn } from "../server/src/places/standIn.js";
 import { temporaryFolder } from "../server/test/support/database.js";
 import { browserTest, startApp, WEB_ROOT } from "./support/app.js";
 import { relaunch, untilKeptOffline, untilStored } from "./support/device.js";
+import { expectResults } from "./support/diner.js";
 import { eventually } from "./support/page.js";
 
 const BANNER = "Offline — showing saved data; open status unavailable";
@@ -69,7 +70,7 @@ browserTest("check 6: launched offline, the pins appear under the banner, all un
 
     await context.setOffline(false);
     await untilRecovered(page);
-    await page.getByTestId("result-count").getByText("1", { exact: true }).waitFor();
+    await expectResults(page, 1);
 });
 
 browserTest("a first launch with no server offers Retry, and recovers by itself", async (t) => {

@@ -8,6 +8,8 @@ const ROOT = "console";
 
 const recordKey = (kind, id) => [ROOT, recordPathOf(kind, id)];
 
+const replyQuery = (path, params) => ({ queryKey: [ROOT, path, params], queryFn: () => read(path, params) });
+
 /**
  * A GET that is repeated after every write. The last reply stays on show while `params` change.
  * @param {string} path
@@ -15,12 +17,11 @@ const recordKey = (kind, id) => [ROOT, recordPathOf(kind, id)];
  * @param {object} [options] For `useQuery`
  */
 export const useReply = (path, params, options) =>
-    useQuery({
-        queryKey: [ROOT, path, params],
-        queryFn: () => read(path, params),
-        placeholderData: keepPreviousData,
-        ...options,
-    });
+    useQuery({ ...replyQuery(path, params), placeholderData: keepPreviousData, ...options });
+
+/** The reply to a GET as it is now, which `useReply` then has at once. Undefined when it cannot be read. */
+export const fetchReply = (path, params) =>
+    queryClient.fetchQuery({ ...replyQuery(path, params), staleTime: 0 }).catch(() => undefined);
 
 const recordQuery = (kind, id) => ({ queryKey: recordKey(kind, id), queryFn: () => readRecord(kind, id) });
 

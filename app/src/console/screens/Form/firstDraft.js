@@ -1,13 +1,13 @@
 import { restoreDrafts } from "../../drafts";
 import { claimNewId } from "../../newId";
-import { fetchRecord, recallRecord } from "../../queries";
-import { pathOf, read, readRecord } from "../../requests";
+import { fetchRecord, fetchReply, recallRecord } from "../../queries";
+import { pathOf, readRecord } from "../../requests";
 import { blankDraft, draftOfRecord } from "../../saveDraft";
 import { blankValues, valuesOf } from "../../values";
 import { isNewestYear, NEWEST_EDITION } from "./newestEdition";
 
 const newDraft = async (kind, id, seed) => {
-    const page = kind === "editions" && (await read(pathOf(kind), NEWEST_EDITION).catch(() => undefined));
+    const page = kind === "editions" && (await fetchReply(pathOf(kind), NEWEST_EDITION));
     return blankDraft(kind, id, page ? { ...seed, isLatest: isNewestYear(blankValues(kind).year, page) } : seed);
 };
 
