@@ -34,6 +34,15 @@ const STYLES = {
         `🕰${hours}`,
         `📱${phone}`,
     ],
+    "letters of other scripts for bullets": (shop) => Object.values(shop).map((text) => `𖤐 ${text}`),
+    "a time limit and a price": ({ name, address, hours, phone }) => [
+        `餐廳資訊：${name}`,
+        "💰平日 600元",
+        "🕰用餐時間120分鐘",
+        address,
+        hours,
+        phone,
+    ],
     "bold marks": (shop) => Object.values(shop).map((text) => `**${text}**`),
     "HTML breaks": (shop) => [Object.values(shop).join("<br>")],
     "one bullet for every line": (shop) => Object.values(shop).map((text) => `▸ ${text}`),
@@ -64,6 +73,27 @@ const STYLES = {
         hours,
         "電話：",
         phone,
+    ],
+    "labels that say whose they are": ({ name, address, hours, phone }) => [
+        `挑戰店家：${name}`,
+        `門市地址：${address}`,
+        `餐廳訂位電話：${phone}`,
+        `店家營業時間：${hours}`,
+    ],
+    "labels before arrows": ({ name, address, hours, phone }) => [
+        `店名▸${name}`,
+        `用餐時段▸${hours}`,
+        `新址▸${address}`,
+        `電話▸${phone}`,
+    ],
+    "labels cut short": ({ name, address, hours, phone }) => [
+        name,
+        `add. ${address}`,
+        `tel. ${phone}`,
+        `open. ${hours}`,
+    ],
+    "a sentence": ({ name, address, hours, phone }) => [
+        `今天介紹的店家是${name}，地址在${address}，電話：${phone}，營業時間是${hours}，大家有空可以過去吃吃看！`,
     ],
     "labels on one line": ({ name, address, hours, phone }) => [
         `店名：${name} 地址：${address} 電話：${phone} 營業時間：${hours}`,
@@ -162,6 +192,30 @@ test("a sponsor's, a postal or a foreign address is no shop, nor is an exit", ()
         for (const description of [`${text}\n\n${shop}`, `${shop}\n\n${text}`]) assertShops(description, [NOODLES]);
     }
     assertShops(`本片無業配\n合作請寄信 me@mail.example\n山腳阿福\n${STALL.address}`, [{ name: "山腳阿福" }]);
+});
+
+test("an old address, a car park, a lodging or an event is no shop, and takes nothing from one", () => {
+    const { name, address, hours } = NOODLES;
+    for (const label of ["舊址：", "🅿️ 停車場：", "住宿：海景民宿｜", "經紀公司：範例娛樂 "]) {
+        assertShops([name, address, label + STALL.address, hours].join("\n"), [{ name, address, hours }]);
+    }
+    assertShops(`見面會來了！\n時間：14:00-16:00\n地點：${address}`, []);
+    assertShops(`${name}\n${address}（附停車場）`, [{ name }]);
+});
+
+test("a list may count by letters, stops or labels", () => {
+    const names = SHOPS.map(({ name }) => ({ name }));
+    for (const count of [(n) => `${"ABC"[n]}. `, (n) => `Stop ${n + 1} `, (n) => `店家${"①②③"[n]}：`]) {
+        assertShops(SHOPS.map(({ name, address }, n) => `${count(n)}${name}\n${address}`).join("\n"), names);
+    }
+    const unnamed = `1. 這間真的太誇張了\n${NOODLES.address}\n2. ${STALL.name}\n${STALL.address}`;
+    assertShops(unnamed, [{ name: undefined }, { name: STALL.name }]);
+});
+
+test("an address is whole when its characters are spaced, or its road is named after a county hall", () => {
+    for (const address of [[...NOODLES.address].join(" "), "新竹縣竹北市縣政範例路1號"]) {
+        assertShops(`${NOODLES.name}\n${address}`, [{ name: NOODLES.name, address }]);
+    }
 });
 
 test("a shop takes no hours from a neighbour that has no address, nor from an offer", () => {

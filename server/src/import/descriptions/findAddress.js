@@ -8,8 +8,10 @@ const DOOR = new RegExp(
     String.raw`${COUNT}(?: ?[-–之、] ?${COUNT}){0,3} ?[號号](?! ?(?:出口|線|公園|倉庫|碼頭))|(?<=[路街段巷弄] ?)\d{1,4}(?:-\d+)?$`,
     "g",
 );
-const ADDRESS_CHARACTERS = /[\p{Script=Han}\d ,\-–]{1,50}$/u;
-const COUNTY = /(?=(..[市縣])(?!場))/g;
+const ADDRESS_CHARACTERS = /[\p{Script=Han}\d ,\-–]{1,80}$/u;
+// 竹北市縣政路 holds no county.
+const COUNTY = /(?=(.[^市縣][市縣])(?!場))/g;
+const SPACED_OUT = /(?:\p{Script=Han} ){5}/u;
 const LEAD_IN = /(?:(?<!\d)\d{3}(?:-?\d{2,3})? ?)?(?:[台臺]灣省? ?)?$/;
 const BARE_STREET = /(?<=^|[ ,]|位[於在])\p{Script=Han}{2,8}(?:[路街]|大道)[\d 一二三四五六七八九十段巷弄]*$/u;
 const ABROAD =
@@ -44,6 +46,10 @@ const findDistrict = (head) => {
 
 // Where the address starts in `head`, the text before a house number.
 const findStart = (head, hasMark) => {
+    if (SPACED_OUT.test(head)) {
+        const start = findStart(head.replaceAll(" ", ""), hasMark);
+        return [...head.matchAll(/[^ ]/g)][start]?.index;
+    }
     const area = findCounty(head);
     if (area === undefined && ABROAD.test(head) && findDistrict(head) === undefined) return undefined;
     const start = area ?? findDistrict(head);

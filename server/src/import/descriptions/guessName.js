@@ -10,6 +10,7 @@ const BEFORE_TOPIC = /(?<=^|[|】 ])([^\s|】!?$\d]{2,10})(?=吃到飽!|開箱|�
 const HOTEL = /[飯酒]店$|hotel$/i;
 const QUOTED = /[「『《]([^」』》]{2,20})[」』》]/g;
 const POINTED_AT = /[這那][家間](?:位[於在].{2,8}?的|叫做?)?([^\s,。!?的是有也就真超很]{3,14})/g;
+const THANKED = /(?:感謝|謝謝) ?([^\s,。!?]{2,14}?) ?的?(?:熱情)?(?:招待|邀請)/g;
 const LATIN_NAME = /(?<=\p{Script=Han})[A-Z][A-Za-z'&-]{3,}(?: [A-Z][a-z]+)*/gu;
 
 // A title is parts between bars and marks. The shop's part is what is left of one without its topics.
@@ -47,7 +48,12 @@ const findAll = (text, pattern, score) =>
 export const guessName = (title, description) => {
     const [heading, text] = [title.slice(0, MAX_TITLE_LENGTH), description].map((each) => each.normalize("NFKC"));
     const all = `${heading}\n${text}`;
-    const named = [...findAll(all, QUOTED, 3), ...findAll(text, POINTED_AT, 3), ...findAll(all, /#([^\s#]{5,20})/g, 1)];
+    const named = [
+        ...findAll(all, QUOTED, 3),
+        ...findAll(text, POINTED_AT, 3),
+        ...findAll(text, THANKED, 3),
+        ...findAll(all, /#([^\s#]{5,20})/g, 1),
+    ];
     const candidates = [
         ...readTitle(heading),
         ...findAll(heading, LATIN_NAME, 2),

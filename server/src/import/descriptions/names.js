@@ -57,13 +57,15 @@ export const findName = (pieces, from, anchor, titleKey) => {
         if (score > best.score || isNearer) best = { score, index };
     }
     const after = pieces.findIndex((piece, index) => index > anchor && !DETAILS.has(piece.type));
-    const follows = after >= 0 && pieces[after].type === "name" && pieces[after].block === pieces[anchor].block;
+    const next = pieces[after];
+    // A numbered name starts the next shop.
+    const follows = next?.type === "name" && !next.isListed && next.block === pieces[anchor].block;
     const isLast = follows && pieces.slice(anchor + 1, after).every(({ type }) => type !== "address");
     const startsBlock = !pieces
         .slice(from, anchor)
         .some((piece) => piece.block === pieces[anchor].block && isNameLike(piece));
-    const isSure = isLast && startsBlock && (best.index === undefined || (pieces[after].isLabelled && best.score < 10));
-    return isSure && !(pieces[after].lineText.includes("#") && isTopic(pieces[after].text)) ? after : best.index;
+    const isSure = isLast && startsBlock && (best.index === undefined || (next.isLabelled && best.score < 10));
+    return isSure && !(next.lineText.includes("#") && isTopic(next.text)) ? after : best.index;
 };
 
 /**

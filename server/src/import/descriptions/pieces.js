@@ -4,8 +4,10 @@ import { tidyText } from "../../../../core/src/text.js";
 import { withoutMarkup } from "../../hours/markup.js";
 import { readSeconds } from "../cells/dates.js";
 import { findAddress } from "./findAddress.js";
+import { LABELS, labelsOtherPlace, NEXT_LABEL } from "./labels.js";
 import {
     couldBeName,
+    findChatter,
     findTimeRange,
     hasTimeRange,
     isArea,
@@ -35,28 +37,21 @@ import {
 export const DETAILS = new Set(["hours", "nearHours", "phone", "pin", "address"]);
 
 const MAX_LINE_LENGTH = 1000;
-const LABELS = Object.entries({
-    name: "店名|店家名稱|餐廳名稱|店[舖鋪]名稱|名稱|店家|餐廳|今日店家|本集店家|(?:shop |store )?name|shop|store|restaurant",
-    address: "(?:店家|餐廳)?(?:地址|住址|店址|地點|位置)|address|addr?|location|a(?= ?:)",
-    hours: "(?:營業|開放|供餐|開店)時[間段]|營業日?|時間|(?:opening |business |open )?hours|open(?: time)?|time|h(?= ?:)",
-    phone: "(?:聯絡|連絡|訂位|預約|店家)?(?:電話|專線)|手機|tel|phone|t(?= ?:)",
-    daysOff: "公休(?:日|時間)?|店休日?|休息日|休假日|closed(?: on)?",
-}).map(([type, words]) => [
-    type,
-    new RegExp(`^[【[]?(?:${words})(?: ?/? ?[a-z]{3,8}(?: hours| time)?)?(?: ?[】\\]] ?:?| ?[:|│︱/►▶→]| +|$) *`, "i"),
-]);
-const NEXT_LABEL =
-    /(?<![\p{Script=Han}a-z])(?=(?:店名|地址|(?:聯絡|訂位)?電話|(?:營業)?時間|tel|add(?:ress)?) ?:)|(?<=[號樓])(?=(?:電話|營業時間) ?:)/giu;
 const PICTURE = String.raw`[\p{Extended_Pictographic}\p{Emoji_Modifier}\ufe0f\u200d]`;
 // A bar or a picture starts a new piece, unless it follows a label.
 const SEPARATOR = new RegExp(
     String.raw`(?<!(?:店名|地址|電話|時間|公休日?) ?)[|│︱\t]|(?<!${PICTURE} *|: *)(?=\p{Extended_Pictographic})|(?<=\S) [/-] (?=\D)(?!\S{1,6}店(?: |$))(?<!\d [/-] )`,
     "gu",
 );
-const MARKER = new RegExp(String.raw`^(?:${PICTURE}|(?!\+\d)[\s\p{S}\p{Pd}*•·・‧※_.,;/:)\]】]|#(?=\s))*`, "u");
+// People borrow letters of far-off scripts, such as 𖤐 and ꕤ, as bullets.
+const ORNAMENT = String.raw`[^\P{Letter}\p{sc=Han}\p{sc=Latin}\p{sc=Common}\p{sc=Hira}\p{sc=Kana}\p{sc=Hang}\p{sc=Bopo}](?=[ \p{sc=Han}\d])`;
+const MARKER = new RegExp(
+    String.raw`^(?:${PICTURE}|${ORNAMENT}|(?!\+\d)[\s\p{S}\p{Pd}*•·・‧※_.,;/:)\]】]|#(?=\s))*`,
+    "u",
+);
 const TRAILING = /[\s\p{Extended_Pictographic}\ufe0f\p{Pd},;/:|>(*▼▲◆■★☆=]*$/u;
 const ITEM_NUMBER =
-    /^(?:\d{1,2}\ufe0f?\u20e3|[①-⑳❶-❿➀-➓]|\(\d{1,2}\)|[【[]\d{1,2}[】\]]|(?:\d{1,2}|[一二三四五六七八九十]{1,2})(?:[、)]|\.(?!\d+(?:$|[ 元倍%:~-])))|0\d (?=\D)|(?:no\.?|top) ?\d{1,2}(?![\d,號-])|#\d{1,2}(?=[ .])|第 ?[\d一二三四五六七八九十]{1,2} ?[家間站名攤]店?)[\s.:、-]*/i;
+    /^(?:\d{1,2}\ufe0f?\u20e3|[①-⑳❶-❿➀-➓]|\(\d{1,2}\)|[【[]\d{1,2}[】\]]|(?:\d{1,2}|[一二三四五六七八九十]{1,2})(?:[、)]|\.(?!\d+(?:$|[ 元倍%:~-])))|0\d (?=\D)|[a-h](?:[、)]|\.(?= |\p{Script=Han}))|(?:no\.?|top|stop|spot|part|shop) ?\d{1,2}(?![\d,號-])|#\d{1,2}(?=[ .])|第 ?[\d一二三四五六七八九十]{1,2} ?[家間站名攤]店?)[\s.:、-]*/iu;
 const STAMP = String.raw`(?:\d{1,2}:)?\d{1,2}:[0-5]\d`;
 const LEADING_STAMP = new RegExp(String.raw`^[([]?(${STAMP})(?: ?[-~–] ?(${STAMP}))?[)\]]?(?!\d)[\s\-–:]*`);
 const TRAILING_STAMP = new RegExp(String.raw`[\s([]+(${STAMP})(?:~?[)\]])?$`);
@@ -152,7 +147,8 @@ const readWords = (whole, notes) => {
     const isSaidToBeHours = label === "hours" || CLOCK_PICTURE.test(notes.marker);
     if (isSaidToBeHours && value.plain === "") return [];
     const isOtherTime = !hasTimeRange(value.plain) && NO_HOURS.test(value.plain);
-    if (isSaidToBeHours && !isOtherTime && !isHeading(value.trim().plain)) return [trimHours(value).toPiece("hours")];
+    if (isSaidToBeHours && !isOtherTime && !isHeading(value.trim().plain))
+        return [trimHours(value.slice(0, findChatter(value.plain))).toPiece("hours")];
     const isOtherLabel = /^[^\d:]*(?:活動|優惠|用餐|拍攝|直播|客服|服務|上片|更新)[^\d:]*:/.test(span.plain);
     if (isOtherLabel) return [span.toPiece("other")];
     // 阿明豆花 11:00-20:00 is a name and its hours.
@@ -179,6 +175,15 @@ const readDetails = (span, notes) => {
     const address = findAddress(span.plain);
     if (!address) return readWords(span, notes);
     const before = span.slice(0, address.start).trim();
+    if (
+        labelsOtherPlace(
+            span.line.plain
+                .slice(0, span.start + address.start)
+                .split(/[號,;]/)
+                .at(-1),
+        )
+    )
+        return [span.toPiece("other")];
     return [
         ...readWords(before.slice(0, before.plain.match(BEFORE_ADDRESS)?.index).skip(/^#$/), notes),
         span.slice(address.start, address.end).toPiece("address", { isEnglish: address.isEnglish }),

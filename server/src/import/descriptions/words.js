@@ -7,7 +7,7 @@ import { findCuisineInName } from "../cells/cuisines.js";
 const CLOCK = String.raw`(?:[0-2]? ?\d ?[:.點時] ?(?:[0-5] ?\d|半)?分?|(?:[01]\d|2[0-4]|\d)[0-5][05](?!\d)|\d{1,2}(?= ?[ap]\.?m))`;
 const DASH = "[-~–—〜至到]+|to";
 const TIME_RANGE = new RegExp(
-    String.raw`(?<![\d$/])${CLOCK} ?(?:[ap]\.?m\.?)? ?(?:(?:${DASH}) ?(?:[凌清早中下晚傍隔次翌][晨上午晚日天] ?|[ap]m ?)*(?:${CLOCK}(?! ?[元塊年人])|[售賣]完)|起?[,( ]*[售賣]完)|24 ?(?:小時|h(?:ou)?rs?\b|h\b)`,
+    String.raw`(?<![\d$/])${CLOCK} ?(?:[ap]\.?m\.?)? ?(?:(?:${DASH}) ?(?:[凌清早中下晚傍隔次翌][晨上午晚日天] ?|[ap]m ?)*(?:${CLOCK}(?! ?[元塊年人])|[售賣]完)|(?:起|開[賣始])?[,( ]*[售賣]完)|24 ?(?:小時|h(?:ou)?rs?\b|h\b)`,
     "i",
 );
 const HOURS_WITHOUT_RANGE = /[公店定排]休|無休|[一二三四五六日天]\)? ?休|休[週周]|不定期?休|closed|day off|營業[到至]/i;
@@ -34,11 +34,20 @@ export const isHours = (text) =>
         ? countOtherLetters(text) <= MAX_OTHER_LETTERS
         : HOURS_WITHOUT_RANGE.test(text) && countOtherLetters(text) <= MAX_OTHER_LETTERS / 2;
 
+/** Where a sentence that began with hours goes on to something else, or undefined. */
+export const findChatter = (text) =>
+    [...text.matchAll(/[,。!][^,。!]*/g)].find(
+        ({ 0: clause, index }) =>
+            hasTimeRange(text.slice(0, index)) &&
+            !/[\d休公售賣]/.test(clause) &&
+            countOtherLetters(clause) > MAX_OTHER_LETTERS,
+    )?.index;
+
 /** Whether a text would belong to hours beside it, as 週一至週五 and 最後點餐 20:30 do. */
 export const isPartOfHours = (text) => HOURS_HINT.test(text) && countOtherLetters(text) <= 1;
 
 const SENTENCE =
-    /[,。;!?…]|\.\.|[的了]$|[嗎呢啦喔唷哦耶欸誒囉]$|真的|今天|這[家間次集是裡個道碗]|本[片集]|我們|你們|可以|記得|歡迎|謝謝|感謝|訂閱|追蹤|按讚|分享|留言|合作|影片|頻道|只要|不[用收限能會要]|每次|居然|竟然|結果|沒有|還有|都是|因為|但是|捷運|出口|停車|步行|\b(?:subscribe|follow|thanks?|please)\b/i;
+    /[,;!?…]|。(?![a-z])|\.\.|[的了]$|[嗎呢啦喔唷哦耶欸誒囉]$|真的|今天|這[家間次集是裡個道碗]|本[片集]|我們|你們|可以|記得|歡迎|謝謝|感謝|訂閱|追蹤|按讚|分享|留言|合作|影片|頻道|只要|不[用收限能會要]|每次|居然|竟然|結果|沒有|還有|都是|因為|但是|用餐時間|\d ?分鐘|捷運|出口|停車|步行|\b(?:subscribe|follow|thanks?|please)\b/i;
 const PRAISE = /[超很太最][好讚強愛推多大級]|好[吃喝]到|一定|就是|大家|必[點吃]|推薦/;
 // 我們的食堂 has a sentence's words, but is short and ends as a name does.
 const SHOP_NAME_ONLY = /^(?!這|今天)\p{Letter}{2,7}(?:[店館屋坊舖鋪堂]|餐廳|廚房|咖啡)$/u;
