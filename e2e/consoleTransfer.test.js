@@ -29,9 +29,10 @@ browserTest("an import is previewed before it writes, its refused rows are saved
     const refused = await ui.download("Save refused rows");
     assert.match(refused.text, /^\ufeff.*店名[^]*迷路小吃/);
 
-    await ui.press("Import");
+    await ui.button("Import").dblclick();
     await ui.arriveAt("Imported");
     await ui.see("Published without a recommendation: 2");
+    assert.equal((await app.db.selectFrom("imports").select("id").execute()).length, 1);
     const { restaurants } = await app.sync();
     assert.deepEqual(
         restaurants.map(({ priceLevel, cuisine }) => `${priceLevel} ${cuisine}`),
