@@ -11,6 +11,7 @@ import { findRecord, findRecords } from "../records/read.js";
 /**
  * @typedef {object} PlaceMerge What a merge takes from the loser's place.
  * @property {string} placeId
+ * @property {string} intoPlaceId
  * @property {import("../facts/statements.js").Statement[]} statements
  * @property {string[]} reportIds
  * @property {number} mergedAt
@@ -27,17 +28,18 @@ const moveReports = async (db, ids, placeId) => {
  * What a merge will take from the loser's place. Undefined when another restaurant is there, which keeps it.
  * @param {import("../records/write.js").Writing} writing
  * @param {{ placeId: string }} loser
+ * @param {string} intoPlaceId
  * @returns {Promise<PlaceMerge | undefined>}
  */
-export const planPlaceMerge = async ({ db, stamp }, { placeId }) => {
+export const planPlaceMerge = async ({ db, stamp }, { placeId }, intoPlaceId) => {
     if ((await findRecords(db, "restaurants", [placeId], "placeId")).length > 1) return undefined;
     const reports = await db.selectFrom("reports").select("id").where("placeId", "=", placeId).execute();
     const statements = (await readStatements(db, [placeId])).of(placeId);
-    return { placeId, statements, reportIds: reports.map(({ id }) => id), mergedAt: stamp };
+    return { placeId, intoPlaceId, statements, reportIds: reports.map(({ id }) => id), mergedAt: stamp };
 };
 
 /** Carries out a `PlaceMerge`, once the loser is gone. */
-export const mergePlaces = async (writing, { placeId, reportIds }, intoPlaceId) => {
+export const mergePlaces = async (writing, { placeId, intoPlaceId, reportIds }) => {
     await movePlaceFacts(writing, placeId, intoPlaceId);
     await moveReports(writing.db, reportIds, intoPlaceId);
 };
@@ -53,7 +55,7 @@ const divideStatements = (all, { statements, mergedAt }) => {
     const moved = all.filter((each) => movedIds.has(identify(each)));
     // What was stored at `mergedAt` is the merge's own, which kept the survivor's name and spot.
     const earlier = all.filter((each) => !moved.includes(each) && each.storedAt < mergedAt);
-    const [survivors, losers] = [[...earlier], []];
+    const [survivors, losers] = [[...earlier], [...moved]];
     for (const statement of all.filter(({ storedAt }) => storedAt > mergedAt)) {
         const [loserKeys, survivorKeys] = [listRowKeys(moved, statement), listRowKeys(earlier, statement)];
         const isEdit = ["curator", "export"].includes(statement.sourceKind);
@@ -64,7 +66,7 @@ const divideStatements = (all, { statements, mergedAt }) => {
     return { survivors, losers };
 };
 
-/** Leaves the survivor's place its own statements, and gives the loser's that were stored since the merge. */
+/** Leaves the survivor's place its own statements, and gives the loser's. */
 const takeBackStatements = async (writing, placeMerge, placeId) => {
     const { db } = writing;
     const { survivors, losers } = divideStatements((await readStatements(db, [placeId])).of(placeId), placeMerge);
@@ -86,15 +88,15 @@ const takeBackStatements = async (writing, placeMerge, placeId) => {
  * Reverses `mergePlaces`.
  * @param {import("../records/write.js").Writing} writing
  * @param {PlaceMerge} placeMerge
- * @param {string} [holderPlaceId] The survivor's place, unless the survivor is gone
+ * @param {string} [lastPlaceId] Where the statements are if the survivor has itself been merged since
  */
-export const splitPlaces = async (writing, placeMerge, holderPlaceId) => {
-    const { placeId, statements, reportIds } = placeMerge;
+export const splitPlaces = async (writing, placeMerge, lastPlaceId) => {
+    const { placeId, intoPlaceId, statements, reportIds } = placeMerge;
+    const isStillThere = !lastPlaceId || (await findRecord(writing.db, "places", intoPlaceId));
+    const holderPlaceId = isStillThere ? intoPlaceId : lastPlaceId;
     await moveReports(writing.db, reportIds, placeId);
-    if (holderPlaceId) await dropInheritedLink(writing, holderPlaceId, placeMerge.mergedAt);
+    await dropInheritedLink(writing, holderPlaceId, placeMerge.mergedAt);
     if (statements.length === 0) return;
-    const later = holderPlaceId ? await takeBackStatements(writing, placeMerge, holderPlaceId) : [];
-    await restorePlace(writing, statements);
-    await insertStatements(writing.db, later);
-    await resolvePlaces(writing, [placeId]);
+    const takenBack = await takeBackStatements(writing, placeMerge, holderPlaceId);
+    await restorePlace(writing, resolvePlace(takenBack) ? takenBack : statements);
 };

@@ -65,9 +65,9 @@ export const mergeRestaurants = async (writing, id, intoId) => {
         awardEntries.map((entry) => entry.id),
     );
     const fields = { before: pickFields(survivor, Object.keys(after)), after };
-    const place = await planPlaceMerge(writing, loser);
+    const place = await planPlaceMerge(writing, loser, survivor.placeId);
     const merge = { id, intoId, movedIds, fields, place, earlierIds: await recordMerge(db, id, intoId) };
     await moveToBin(writing, "restaurants", [loser], { records: { awardEntries }, merge });
-    if (place) await mergePlaces(writing, place, survivor.placeId);
+    if (place) await mergePlaces(writing, place);
     return findRecord(db, "restaurants", intoId);
 };

@@ -130,6 +130,25 @@ test("a restored shop leaves the spot that an import, undone meanwhile, had give
     assert.equal((await all("restaurants"))[0].lat, spot(10).lat);
 });
 
+test("a shop that is restored while its survivor is in the bin takes its hours back", async (t) => {
+    const server = await testImporter(t);
+    const { run, all, curator } = server;
+    const rows = [
+        { name: "冬雪", ...spot(10), hours: "10:00-20:00" },
+        { name: "春風樓", ...spot() },
+    ];
+    await run("restaurants", rows, { price: 1 });
+    const [loser, survivor] = await all("restaurants");
+    await merge(server, loser, survivor);
+    await curator.delete(`/curator/restaurants/${survivor.id}`);
+    const { id } = (await listBin(curator)).find(({ title }) => title === loser.name);
+    await curator.post(`/curator/bin/${id}/restore`);
+    assert.deepEqual(
+        (await all("places")).map(({ hours }) => hours),
+        ["10:00-20:00", null],
+    );
+});
+
 test("a chain of merges maps every old id straight to the last survivor", async (t) => {
     const server = await testServer(t);
     const [a, b, c] = [
