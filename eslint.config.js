@@ -43,6 +43,14 @@ const APP_ZONES = [
     { target: "app/src", from: ["server", "e2e", "bench", "scripts"] },
 ];
 
+// The web draws text anywhere, so no browser test would notice.
+const BARE_TEXT = ["JSXText[value=/\\S/]", "JSXExpressionContainer > :matches(Literal, TemplateLiteral)"].map(
+    (text) => ({
+        selector: `JSXElement[openingElement.name.name=/View$|^Touchable$|Card$/] > ${text}`,
+        message: "A phone draws text only inside AppText.",
+    }),
+);
+
 export default defineConfig([
     globalIgnores(["app/dist/", "app/.expo/", "app/android/", "app/ios/", "data/"]),
     js.configs.recommended,
@@ -82,7 +90,10 @@ export default defineConfig([
     },
     {
         files: ["app/src/**/*.{js,jsx}"],
-        rules: { "import/no-restricted-paths": ["error", { basePath: import.meta.dirname, zones: APP_ZONES }] },
+        rules: {
+            "import/no-restricted-paths": ["error", { basePath: import.meta.dirname, zones: APP_ZONES }],
+            "no-restricted-syntax": ["error", ...BARE_TEXT],
+        },
     },
     { files: ["app/test/**"], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
     {
