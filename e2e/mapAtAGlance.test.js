@@ -146,6 +146,22 @@ browserTest("with no streets file, only the villages in view are loaded, and nam
     assert.ok(!requests.some((request) => request.path.includes("streets")));
 });
 
+browserTest("no district's or village's name lies under a pin, a pin's name or the diner's dot", async (t) => {
+    const { page } = await (await startGuide(t, { sample: 1000 })).open("/", { position: TAIPEI });
+    await page.locator(".village").first().waitFor();
+    const listCovered = () =>
+        page.evaluate(() => {
+            const boxes = [...document.querySelectorAll(".face, .name, .user-dot")].map((one) =>
+                one.getBoundingClientRect(),
+            );
+            const isCovered = ({ left, right, top, bottom }) =>
+                boxes.some((box) => box.left < right && box.right > left && box.top < bottom && box.bottom > top);
+            const names = [...document.querySelectorAll(".area-name")];
+            return names.filter((name) => isCovered(name.getBoundingClientRect())).map((name) => name.textContent);
+        });
+    await eventually(async () => assert.deepEqual(await listCovered(), []));
+});
+
 browserTest("a streets file is read and credited, and the pins do not wait for it", async (t) => {
     const file = path.join(await temporaryFolder(t), "streets.pmtiles");
     await writeFile(file, "PMTiles\x03");

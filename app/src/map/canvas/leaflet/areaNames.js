@@ -1,10 +1,15 @@
 import * as L from "leaflet";
+import { estimateTextWidth } from "../../../domain/geometry/textWidth";
+import { MARKER_SIZES } from "../../domain/markerSizes";
+import { createSpace } from "../../domain/space";
 import { createSpan } from "./createSpan";
 import { createLabel } from "./labels";
 
-// Names closer than this, in pixels, would run into each other.
-const ROOM = { x: 84, y: 28 };
-const ROOM_BY_MARKER = { x: 60, y: 40 };
+const TEXT_SIZES = { area: 13, village: 11 };
+// Around a name, in pixels.
+const MARGIN = { x: 6, y: 4 };
+// How far down an area's name may move to clear the markers, in the order tried.
+const SHIFTS = [0, -20, 20, -40, 40];
 
 const findMainRing = ({ type, coordinates }) =>
     (type === "Polygon" ? [coordinates] : coordinates)
@@ -45,30 +50,41 @@ const findMiddle = ({ ring, box }, view) => {
 };
 
 /**
- * Labels for as many of the areas in view as fit, then for the villages that no marker is near.
+ * Labels for the areas in view, then for the villages, wherever no marker or other name is in the way.
  * @param {L.Map} map
  * @param {{ areas: ReturnType<typeof toArea>[], villages: { zh: string, en: string, lat: number, lng: number }[] }} names
  * @param {string} language
- * @param {{ lat: number, lng: number }[]} markers
+ * @param {{ lat: number, lng: number, size?: number, nameWidth?: number }[]} markers
  */
 export const labelAreas = (map, { areas, villages }, language, markers) => {
     const view = getViewBox(map, -0.08);
-    const pins = villages.length > 0 ? markers.map(({ lat, lng }) => map.project([lat, lng])) : [];
-    const isClear = ({ lat, lng }) => {
-        if (!view.contains([lng, lat])) return false;
-        const at = map.project([lat, lng]);
-        return !pins.some(({ x, y }) => Math.abs(x - at.x) < ROOM_BY_MARKER.x && Math.abs(y - at.y) < ROOM_BY_MARKER.y);
+    const { take, isFree } = createSpace();
+    for (const marker of markers) {
+        const { size = MARKER_SIZES.pin, nameWidth = 0 } = marker;
+        const { x, y } = map.latLngToContainerPoint(marker);
+        const half = Math.max(size, nameWidth) / 2;
+        take(marker, x - half, y - size / 2, x + half, y + size / 2 + (nameWidth && MARKER_SIZES.nameHeight));
+    }
+
+    const placeName = (kind, name, place, shifts) => {
+        const { x, y } = map.latLngToContainerPoint(place);
+        const across = estimateTextWidth(name, TEXT_SIZES[kind]) / 2 + MARGIN.x;
+        const down = TEXT_SIZES[kind] / 2 + MARGIN.y;
+        const toBox = (shift) => [x - across, y + shift - down, x + across, y + shift + down];
+        const shift = shifts.find((one) => isFree(place, ...toBox(one)));
+        if (shift === undefined) return [];
+        take(place, ...toBox(shift));
+        const label = createSpan(`area-name ${kind}`, name);
+        label.style.cssText = `top: ${shift}px; font-size: ${TEXT_SIZES[kind]}px`;
+        return createLabel(place, label);
     };
-    const candidates = [
-        ...areas.map((area) => ["area-name", area, findMiddle(area, view)]),
-        ...villages.map((one) => ["area-name village", one, isClear(one) && [one.lat, one.lng]]),
+    return [
+        ...areas.flatMap((area) => {
+            const middle = findMiddle(area, view);
+            return middle ? placeName("area", area[language], middle, SHIFTS) : [];
+        }),
+        ...villages
+            .filter(({ lat, lng }) => view.contains([lng, lat]))
+            .flatMap((village) => placeName("village", village[language], village, [0])),
     ];
-    const taken = [];
-    return candidates.flatMap(([className, names, place]) => {
-        if (!place) return [];
-        const at = map.project(place);
-        if (taken.some(({ x, y }) => Math.abs(x - at.x) < ROOM.x && Math.abs(y - at.y) < ROOM.y)) return [];
-        taken.push(at);
-        return createLabel(place, createSpan(className, names[language]));
-    });
 };

@@ -8,8 +8,8 @@ const STREETS_CREDIT = "© OpenMapTiles © OpenStreetMap contributors";
 
 const addCredit = (map, text) => L.control.attribution({ prefix: createSpan("credit", text).outerHTML }).addTo(map);
 
-const addStreets = (map, { url }, { colors, language }) => {
-    const removeLand = addOutlines(map, { colors, language, hasStreets: true });
+const addStreets = (map, { url }, { colors, language, getMarkers }) => {
+    const removeLand = addOutlines(map, { colors, language, hasStreets: true, getMarkers });
     const parts = [addCredit(map, STREETS_CREDIT)];
     let isRemoved = false;
     const load = async () => {
@@ -39,7 +39,7 @@ const addTiles = (map, { url, attribution }) => {
  * @returns {() => void} Removes it
  */
 export const addBackground = (map, { config, theme: { colors }, language, getMarkers }) => {
-    if (config?.streets) return addStreets(map, config.streets, { colors, language });
+    if (config?.streets) return addStreets(map, config.streets, { colors, language, getMarkers });
     if (config?.tiles) return addTiles(map, config.tiles);
     return addOutlines(map, { colors, language, hasStreets: false, getMarkers });
 };

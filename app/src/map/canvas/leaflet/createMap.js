@@ -15,6 +15,9 @@ import { createMarkerLayer } from "./markerLayer";
 const { south, west, north, east } = TAIWAN_BOUNDS;
 const ROAMING_BOUNDS = L.latLngBounds([south, west], [north, east]).pad(1.5);
 
+// Clear of the list button.
+const SCALE_WIDTH = 72;
+
 const listVariables = ({ colors, shadows }) => [
     ...Object.entries({ font: fontFamily, "pin-shadow": shadows.pin.boxShadow, ...colors, ...MARKER_COLORS }),
     ...Object.entries({ target: sizes.target, ...MARKER_SIZES }).map(([name, size]) => [`${name}-size`, `${size}px`]),
@@ -56,7 +59,7 @@ export const createMap = (element, props) => {
         keyboard: false,
         pane: "shadowPane",
     });
-    if (!isStill) L.control.scale({ imperial: false, position: "bottomleft" }).addTo(map);
+    if (!isStill) L.control.scale({ imperial: false, maxWidth: SCALE_WIDTH, position: "bottomleft" }).addTo(map);
 
     // Leaflet stays blank if it is placed while hidden, and drops a move during a zoom, so a move waits its turn.
     let waiting = props.current.initialView;
@@ -84,6 +87,13 @@ export const createMap = (element, props) => {
     });
     resizes.observe(element);
 
+    const getMarkers = () => {
+        const { markers = [], stations = [], userLocation } = props.current;
+        // A station's name is on either side of it.
+        const signs = stations.map((one) => ({ ...one, size: MARKER_SIZES.station, nameWidth: 2 * one.nameWidth }));
+        return [...markers, ...signs, ...(userLocation ? [{ ...userLocation, size: sizes.userDot }] : [])];
+    };
+
     return {
         moveTo: (target) => {
             waiting = target;
@@ -94,7 +104,7 @@ export const createMap = (element, props) => {
         showStations: createStationLayer(map),
         showTheme: (theme) =>
             listVariables(theme).forEach(([name, value]) => element.style.setProperty(`--${name}`, value)),
-        showBackground: (options) => addBackground(map, { ...options, getMarkers: () => props.current.markers }),
+        showBackground: (options) => addBackground(map, { ...options, getMarkers }),
         showZoomButtons: (t) => {
             const buttons = L.control
                 .zoom({ position: "topright", zoomInTitle: t("canvas.zoomIn"), zoomOutTitle: t("canvas.zoomOut") })

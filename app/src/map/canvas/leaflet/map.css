@@ -229,10 +229,8 @@
 
 .food-map .area-name {
     position: absolute;
-    /* A little high, since the diner's own dot is often at the very middle. */
-    translate: -50% -170%;
+    translate: -50% -50%;
     color: var(--mapLabel);
-    font-size: 13px;
     font-weight: 600;
     white-space: nowrap;
     paint-order: stroke;
@@ -240,8 +238,6 @@
 }
 
 .food-map .area-name.village {
-    translate: -50% -50%;
-    font-size: 11px;
     font-weight: 400;
 }
 
@@ -256,9 +252,11 @@
 }
 
 .food-map .leaflet-control-scale-line {
+    padding-inline: 2px;
     border-color: var(--mapLabel);
     background: none;
     color: var(--mapLabel);
+    font-size: 10px;
     text-shadow: none;
 }
 

@@ -24,7 +24,7 @@ const loadVillages = (townCode) => fetch(`/villages/${townCode}.json`).then((rep
  * @param {Record<string, string>} options.colors
  * @param {string} options.language
  * @param {boolean} options.hasStreets Streets will lie over the land, in place of the towns' and villages' borders
- * @param {() => { lat: number, lng: number }[]} [options.getMarkers] Villages' names keep clear of them
+ * @param {() => { lat: number, lng: number }[]} options.getMarkers Names keep clear of them
  * @returns {() => void} Removes it all
  */
 export const addOutlines = (map, { colors, language, hasStreets, getMarkers }) => {
@@ -43,7 +43,7 @@ export const addOutlines = (map, { colors, language, hasStreets, getMarkers }) =
         if (zoom < FROM_ZOOM.names || (hasStreets && zoom > NAMES_OVER_STREETS_TO_ZOOM)) return;
         const loaded = zoom < FROM_ZOOM.villageNames ? [] : [...villagesByTown.values()];
         const villages = loaded.flatMap((town) => town?.villages ?? []);
-        labelAreas(map, { areas, villages }, language, getMarkers?.() ?? []).forEach((label) => names.addLayer(label));
+        labelAreas(map, { areas, villages }, language, getMarkers()).forEach((label) => names.addLayer(label));
     };
 
     const addVillages = async (townCode) => {
@@ -101,7 +101,7 @@ export const addOutlines = (map, { colors, language, hasStreets, getMarkers }) =
     };
     const avoidMarkers = async () => {
         await afterNextFrame();
-        if (villagesByTown.size > 0 && !isRemoved) drawNames();
+        if (areas.length > 0 && !isRemoved) drawNames();
     };
     const listeners = { moveend: follow, markerschange: avoidMarkers };
     map.on(listeners);
