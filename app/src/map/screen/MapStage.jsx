@@ -42,7 +42,13 @@ const MapStage = ({ mode, results, selected, cover, notice, onOpenDetail }) => {
     const view = isCovered ? null : camera.view;
     const inView = useInView({ selection, view, open, selectedId: selected?.id });
     const { shown, states } = inView;
-    const { markers, stations } = useMarkers({ selection: shown, view, open, selectedId: selected?.id });
+    const { markers, stations } = useMarkers({
+        selection: shown,
+        view,
+        open,
+        selectedId: selected?.id,
+        areAllWinners: mode === "awards",
+    });
     const findNeighbour = useNeighbours(shown, selected);
     const [spot, setSpot] = useState(null);
     const [sheetHeight, setSheetHeight] = useState(0);

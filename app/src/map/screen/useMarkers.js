@@ -9,6 +9,7 @@ import { useStatuses } from "../../data/useStatuses";
 import { oncePer } from "../../domain/collections/memo";
 import { shownState, statusPhrase } from "../../domain/status/statusPhrase";
 import { DRAWS_STATIONS, MOST_NAMES } from "../canvas/limits";
+import { isDot } from "../canvas/markerLooks";
 import { createLayout, shortenName } from "../domain/layout";
 import { isWinner, rankRestaurant } from "../domain/merit";
 import { isShut } from "../domain/openFilter";
@@ -39,8 +40,9 @@ export const describeStatus = (t, { name }, { state, headline, closingSoon }) =>
  * @param {{ bounds: object, zoom: number } | null} options.view Null while the map is not on show
  * @param {{ isOn: boolean, at: number | null }} options.open
  * @param {string | null} [options.selectedId] Has a full pin, and keeps it even when it is shut
+ * @param {boolean} [options.areAllWinners] Dots then go without the gold ring, which would only blur their status
  */
-export const useMarkers = ({ selection, view, open: { isOn, at }, selectedId }) => {
+export const useMarkers = ({ selection, view, open: { isOn, at }, selectedId, areAllWinners = false }) => {
     const { t, i18n } = useTranslation("status");
     const { language } = i18n;
     const now = useNow();
@@ -76,12 +78,27 @@ export const useMarkers = ({ selection, view, open: { isOn, at }, selectedId }) 
                 ...describeStatus(t, item, statusPhrase(statusOf(item.placeId), now, at)),
                 size,
                 cuisine: item.cuisine,
-                isWinner: isWinner(catalogue, item.id),
+                isWinner: !(areAllWinners && isDot({ size })) && isWinner(catalogue, item.id),
                 isSaved: savedIds.has(item.id),
                 name: nameWidth > 0 ? shortenName(item.name) : undefined,
                 nameWidth,
             };
         };
         return { markers: placements.map(toCanvasMarker), stations: stations.length > 0 ? stations : NONE };
-    }, [scene, layOut, statusOf, now, at, isOn, selectedId, position, catalogue, savedIds, landmarks, language, t]);
+    }, [
+        scene,
+        layOut,
+        statusOf,
+        now,
+        at,
+        isOn,
+        selectedId,
+        areAllWinners,
+        position,
+        catalogue,
+        savedIds,
+        landmarks,
+        language,
+        t,
+    ]);
 };
