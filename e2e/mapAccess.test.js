@@ -130,26 +130,29 @@ browserTest("Tab goes down a long list row by row, and back up", async (t) => {
     const { page } = await (await startGuide(t, { sample: 100 })).open("/");
     await shown(page, "list-toggle").click();
     await shown(page, "restaurant-row").first().focus();
-    const focusedTop = () =>
+    // Rows are told apart by their words, since a row's height can change when its status arrives.
+    const readFocus = () =>
         page.evaluate(async () => {
             // Two frames, for the list to mount the rows that the focus has scrolled towards.
             for (let frame = 0; frame < 2; frame++) await new Promise(requestAnimationFrame);
-            const row = document.activeElement.closest("[data-testid=restaurant-row]");
-            return row.closest("[style*='top:']").offsetTop;
+            const rows = [...document.querySelectorAll("[data-testid=restaurant-row]")].sort(
+                (a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top,
+            );
+            const at = rows.indexOf(document.activeElement);
+            const [above, focused] = [rows[at - 1], rows[at]].map((row) => row?.innerText.split("\n")[0]);
+            return { above, focused };
         });
 
-    const tops = [await focusedTop()];
+    const names = [(await readFocus()).focused];
     for (let step = 0; step < 25; step++) {
         await page.keyboard.press("Tab");
-        tops.push(await focusedTop());
+        const { above, focused } = await readFocus();
+        assert.ok(focused);
+        assert.equal(above, names.at(-1));
+        names.push(focused);
     }
-    const gaps = tops.slice(1).map((top, index) => top - tops[index]);
-    assert.ok(
-        gaps.every((gap) => gap > 0 && gap < 200),
-        gaps.join(),
-    );
-    for (const top of tops.reverse().slice(1)) {
+    for (const name of names.reverse().slice(1)) {
         await page.keyboard.press("Shift+Tab");
-        assert.equal(await focusedTop(), top);
+        assert.equal((await readFocus()).focused, name);
     }
 });
