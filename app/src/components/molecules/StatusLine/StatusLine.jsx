@@ -10,6 +10,18 @@ import { styles } from "./styles";
 const TONES = { open: "open", closed: "closed", unknown: "unknown", permanently_closed: "danger" };
 const CLOSURES = ["temporary", "moved"];
 
+// The dot hangs in the gap before the words, so it is clipped away when they start a new line.
+const Fact = ({ color, children }) => (
+    <View style={styles.fact}>
+        <AppText variant="caption" color="muted" style={styles.dot}>
+            {" · "}
+        </AppText>
+        <AppText variant="caption" color={color}>
+            {children}
+        </AppText>
+    </View>
+);
+
 /**
  * A place's status in words, such as "Open now · until 21:00", and the age of its hours once that is over a year.
  * @param {object} props
@@ -27,18 +39,12 @@ const StatusLine = ({ status, now, at = null, isPending = false }) => {
     const tone = CLOSURES.includes(phrase.headline) ? "warning" : TONES[phrase.state];
     return (
         <View style={styles.line}>
-            <Tag tone={tone} title={isPending ? t("checking") : headline} />
-            {detail !== null && (
-                <AppText variant="caption" color="muted" style={styles.detail}>
-                    {phrase.closingSoon ? " " : ` · ${detail}`}
-                </AppText>
-            )}
-            {phrase.closingSoon && <Tag tone="warning" title={detail} />}
-            {age?.unit === "years" && (
-                <AppText variant="caption" color="warning" style={styles.detail}>
-                    {` · ${t("age", { count: age.count })}`}
-                </AppText>
-            )}
+            <View style={styles.tags}>
+                <Tag tone={tone} title={isPending ? t("checking") : headline} />
+                {phrase.closingSoon && <Tag tone="warning" title={detail} />}
+            </View>
+            {detail !== null && !phrase.closingSoon && <Fact color="muted">{detail}</Fact>}
+            {age?.unit === "years" && <Fact color="warning">{t("age", { count: age.count })}</Fact>}
         </View>
     );
 };
