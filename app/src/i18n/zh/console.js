@@ -15,7 +15,7 @@ export default {
     listSeparator: "、",
     unknownPage: "沒有這個頁面",
     signIn: {
-        title: "編輯登入",
+        title: "編輯人員登入",
         username: "帳號",
         password: "密碼",
         submit: "登入",

@@ -7,7 +7,7 @@ export const useStyles = makeStyles(({ colors }) => ({
         left: spacing.lg,
         right: spacing.lg,
         // Above the tabs and the map's buttons.
-        bottom: sizes.tabBar + sizes.target + spacing.xxxl,
+        bottom: sizes.tabBar + sizes.target + spacing.xxxl + spacing.md,
         alignItems: "center",
         pointerEvents: "none",
     },

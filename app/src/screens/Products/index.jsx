@@ -33,16 +33,20 @@ const Products = () => {
     const products = useMemo(() => itemsOf(select(source, filters)), [source, filters]);
     const open = useCallback(({ id }) => navigation.navigate("ProductDetail", { id }), [navigation]);
 
+    const isEmpty = phase === "ready" && source.items.length === 0;
+
     const header = (
         <>
             <Header title={t("common:tabs.products")} hasSettings>
-                <FilterBar
-                    source={source}
-                    filters={filters}
-                    quickGroups={QUICK_GROUPS}
-                    onChange={setFilters}
-                    onOpenSheet={() => setIsFiltering(true)}
-                />
+                {!isEmpty && (
+                    <FilterBar
+                        source={source}
+                        filters={filters}
+                        quickGroups={QUICK_GROUPS}
+                        onChange={setFilters}
+                        onOpenSheet={() => setIsFiltering(true)}
+                    />
+                )}
             </Header>
             {phase === "ready" && <OfflineBanner />}
         </>
@@ -50,7 +54,7 @@ const Products = () => {
 
     const content = () => {
         if (phase !== "ready") return <CatalogueWait phase={phase} onRetry={refresh} />;
-        if (source.items.length === 0) {
+        if (isEmpty) {
             const action = { title: t("checkAgain"), onPress: refresh, isBusy: isRefreshing };
             return <EmptyState icon="basket-outline" message={t("empty")} action={action} />;
         }

@@ -35,7 +35,7 @@ const SummaryCard = ({ restaurant }) => {
     const distance = useDistance(restaurant);
 
     const status = statusOf(placeId);
-    const todayHours = hoursToday(status, now);
+    const todayHours = at === null && hoursToday(status, now);
     const facts = [
         describeCuisine(t, cuisine),
         `${priceSigns(priceLevel)} (${priceBand(t, priceLevel)})`,

@@ -31,7 +31,7 @@ const Button = ({ title, variant = "primary", icon, isBusy = false, disabled, st
             {variant === "primary" && <Gradient style={[StyleSheet.absoluteFill, styles.gradient]} />}
             {isBusy && <ActivityIndicator aria-hidden color={colors[ink]} />}
             {!isBusy && Boolean(icon) && <Icon name={icon} color={ink} style={styles.icon} />}
-            <AppText weight="bold" color={ink} style={styles.title}>
+            <AppText variant={variant === "floating" ? "field" : "body"} weight="bold" color={ink} style={styles.title}>
                 {title}
             </AppText>
             {children}
