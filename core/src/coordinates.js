@@ -9,12 +9,13 @@ const END_FORMS = [
     `[?&]route=.*(?:;|%3B)${NUMBER},${NUMBER}`,
 ].map((source) => new RegExp(source));
 
-// In order of trust: a Google link's `@` is where its map was centred, and its last `!3d` is the place itself.
+// In order of trust: a Google link's `@` or `ll` is where its map was centred, and its last `!3d` is the place itself.
 // An earlier `!3d` is a place that was looked at before.
 const LINK_FORMS = [
     `^.*!3d${NUMBER}!4d${NUMBER}`,
     `[?&]mlat=${NUMBER}&mlon=${NUMBER}`,
-    `[?&](?:q|query|ll|coordinate)=(?:loc:)?${NUMBER},[+ ]*${NUMBER}`,
+    `[?&](?:q|query|coordinate)=(?:loc:)?${NUMBER},[+ ]*${NUMBER}`,
+    `[?&]ll=${NUMBER},[+ ]*${NUMBER}`,
     `/place/${NUMBER},[+ ]*${NUMBER}`,
     `^geo:${NUMBER},${NUMBER}`,
     `@${NUMBER},${NUMBER}`,

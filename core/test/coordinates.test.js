@@ -23,6 +23,7 @@ test("coordinates are read however they are typed, pasted or linked", () => {
         "https://www.google.com/maps/dir//25.05,121.525",
         "https://maps.apple.com/?ll=25.1,121.6&daddr=25.05,121.525",
         "https://maps.apple.com/?ll=25.05,121.525&q=Stall",
+        "https://maps.google.com/maps?ll=25.1,121.6&q=25.05,121.525",
         "https://www.openstreetmap.org/#map=19/25.05/121.525",
     ];
     for (const text of texts) assert.deepEqual(parseCoordinates(text), { lat: 25.05, lng: 121.525 }, text);

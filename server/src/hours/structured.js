@@ -119,7 +119,10 @@ const readList = (list) => {
     // Seven entries with no day names are a week, but sources start it on Sunday or on Monday.
     const isUnnamedWeek = list.length === 7 && (!isText || list.every((line) => /^(\d|closed|公?休)/i.test(line)));
     if (isUnnamedWeek) return new Set(list.map(readShifts)).size === 1 ? readShifts(list[0]) : undefined;
-    return isText ? list.join("\n") : readShifts(list);
+    if (!isText) return readShifts(list);
+    const dayLines = list.map((line) => /^(\D+?)[:：](.+)$/.exec(line)?.slice(1));
+    const isPartOfWeek = list.length < 7 && dayLines.every((line) => line && readDayList(line[0])?.length === 1);
+    return isPartOfWeek ? readNamedDays(dayLines, UNKNOWN) : list.join("\n");
 };
 
 const readObject = (object) => {

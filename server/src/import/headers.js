@@ -18,7 +18,7 @@ const splitWords = (header) =>
 // Words that say how a value is written, and not what it is.
 const NEUTRAL_WORD =
     /^(gps|geo|deg|degrees?|decimal|dd|84|zh|tw|cht|hant|text|txt|value|str|info|main|primary|full|regular|usual|normal|poi)$/;
-const OWNER_WORD = /^(店家|餐廳|商店|商家|門市|業者|所在|一般|正常|固定|restaurant|store|shop|place)(?!id$)/;
+const OWNER_WORD = /^(店家|餐廳|商店|商家|門市|業者|所在|目前|一般|正常|固定|restaurant|store|shop|place)(?!id$)/;
 const HOURS_WORD = /營業時[間段]|開放時間|時間|時段|(?:(?:opening|business|open)[ _]?)?hours/g;
 const BRACKETS = /[([【].*?[)\]】]/g;
 const PUBLIC_HOLIDAYS = /[及和與、/&]?(?:國定|例)?假日$/;
@@ -30,6 +30,7 @@ const ENDINGS = Object.entries({
     名稱: /名稱?$|name$/,
     address: /[地住店]址$|address$| addr$/,
     phone: /電話(號碼)?$|phone$| tel$/,
+    公休日: /[公店定]休|休[息假業]日|(closed?|closing|rest) days?|days? off|weekly (holidays?|off)/,
     lat: /^(?!.*(經|lo?ng|lon\b)).*(緯度|latitude|\blat\b)/,
     lng: /^(?!.*(緯|lat)).*(經度|longitude|\b(lng|lon)\b)/,
 });
@@ -79,13 +80,13 @@ const findDayFields = (folded) => {
 const findParts = (header) => {
     const folded = foldText(header);
     const part = toKey(folded.replace(HOURS_WORD, ""));
-    if (/^([平假]日|[週周]末|week(days|ends?))$/.test(part)) return [part];
+    if (/^([平假]日|[週周]末|[夏冬]季|summer|winter|week(days|ends?))$/.test(part)) return [part];
     // Hours for some days only must not be taken for those of every day.
     if (/[週周][一二三四五六日]|星期|平日|假日|[春夏秋冬淡旺]季/.test(folded) && /時間/.test(folded)) return [];
     const words = splitWords(header.normalize("NFKC").replace(BRACKETS, ""));
     const key = toKey(words.filter((word) => !NEUTRAL_WORD.test(word)).join(""));
     const plain = toKey(folded.replace(BRACKETS, ""));
-    return [plain, key, key.replace(OWNER_WORD, ""), key.replace(LATIN, ""), key.replace(/(?<=hours)\d$/, "")];
+    return [plain, key, key.replace(OWNER_WORD, ""), key.replace(LATIN, ""), key.replace(/(?<=hours|time)\d$/, "")];
 };
 
 const findEndings = (header) => {

@@ -185,3 +185,16 @@ test("a file that cannot be read says why", async () => {
     for (const [content, message] of cases)
         await assert.rejects(readFileItems("places", content), { status: 422, message });
 });
+
+test("a chain's nested branches keep its name", async () => {
+    const spot = { lat: 25.04, lng: 121.52 };
+    const branches = [
+        { name: "信義店", ...spot },
+        { name: "阿甲咖啡中山店", ...spot },
+    ];
+    const items = await readFileItems("places", JSON.stringify([{ name: "阿甲咖啡", branches }]));
+    assert.deepEqual(
+        items.map(({ values }) => values.name),
+        ["阿甲咖啡 信義店", "阿甲咖啡中山店"],
+    );
+});

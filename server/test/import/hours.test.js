@@ -201,3 +201,27 @@ test("a header may name a range of weekdays, and a day's own column beats it", a
     assert.deepEqual(await weekOf({ 週一至週日: DAY, 週一: SPLIT }), mondayAndRest(SPLIT, DAY));
     assert.deepEqual(await weekOf({ 營業時間: DAY, 週六日: SPLIT }), expected);
 });
+
+test("a column of days off is known by its parts", async () => {
+    for (const header of ["每週公休日", "公休日期", "weekly_holiday", "Regular closing day"]) {
+        assert.deepEqual(
+            await weekOf({ 營業時間: "11:00-20:00", [header]: "週一" }),
+            mondayAndRest("closed", DAY),
+            header,
+        );
+    }
+});
+
+test("a second pair of times is a second shift, and a season's column holds in its season", async () => {
+    const pairs = { open_time: "11:00", close_time: "14:00", open_time2: "17:00", close_time2: "20:00" };
+    assert.deepEqual(await weekOf(pairs), Array(7).fill(SPLIT));
+    assert.deepEqual(await weekOf({ 營業時間: "09:00-22:00", "營業時間(冬季)": "11:00-20:00" }), Array(7).fill(DAY));
+});
+
+test("the days that a list of lines leaves out are unknown", async () => {
+    assert.deepEqual(await weekOfJson({ hours: ["Monday: 11 AM–8 PM"] }), mondayAndRest(DAY, "unknown"));
+});
+
+test("a column of the current state can close a shop", async () => {
+    assert.equal((await firstItem([{ 營業時間: "11:00-20:00", 目前狀況: "已歇業" }])).values.closure, "permanent");
+});

@@ -8,7 +8,14 @@ import { noteClauses } from "./plain.js";
 const DAY_NAMES = ["週一", "週二", "週三", "週四", "週五", "週六", "週日"];
 const DAYS = Object.keys(DAY_FIELDS);
 const SATURDAY = 5;
-const PARTS_OF_WEEK = { weekdays: "平日", weekends: "週六、週日", holidays: "假日", publicHolidays: "國定假日" };
+const HEADINGS = {
+    weekdays: "平日",
+    weekends: "週六、週日",
+    holidays: "假日",
+    publicHolidays: "國定假日",
+    summerHours: "夏季",
+    winterHours: "冬季",
+};
 const TIME = /^\d{1,2}(:?\d\d){0,2}( ?[ap]m)?$/i;
 const HAS_TIMES = /\d\D+\d|24|點|全天|all day/;
 const NO_DAY_OFF = /^(無休|全年無休|無公休日?|不休|no|never|否|0|false)$/i;
@@ -39,17 +46,19 @@ const readCells = ({ texts, isExport, warn }, field) =>
     });
 
 const rangeLine = (row) => {
-    const { text } = row;
-    // Lunch and dinner may each have a column.
-    const hours = readCells(row, "hours").join("\n") || undefined;
-    const opens = text("opens") ?? hours;
-    const times = text("closes") && TIME.test(opens) ? `${opens}-${text("closes")}` : (hours ?? opens);
+    const { text, texts } = row;
+    // Lunch and dinner may each have a column, or a pair of them.
+    const hours = readCells(row, "hours");
+    const [opens, closes] = [text("opens") ? texts("opens") : hours, texts("closes")];
+    const arePairs = closes.length > 0 && opens.length > 0 && opens.every((time) => TIME.test(time));
+    const shifts = arePairs ? opens.map((time, index) => `${time}-${closes[index] ?? ""}`) : hours;
+    const times = shifts.join("\n") || text("opens");
     return times && text("openDays") ? `${text("openDays").replace(/\n+/g, "、")} ${times}` : times;
 };
 
 const usualLines = (row) => [
     rangeLine(row),
-    ...Object.entries(PARTS_OF_WEEK).map(([field, name]) => row.text(field) && `${name} ${row.text(field)}`),
+    ...Object.entries(HEADINGS).map(([field, name]) => row.text(field) && `${name} ${row.text(field)}`),
 ];
 
 // A blank day is closed. A day with no column of its own or of its part of the week is not known, nor is a "?".

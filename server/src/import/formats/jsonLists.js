@@ -10,6 +10,7 @@ const SAMPLE_SIZE = 10;
 const SPOT_BONUS = 1000;
 // Lists of other things that have names, and even spots. They are searched only when nothing else is found.
 const BESIDE_SHOPS = /menu|dish|review|comment|nearby|parking|hotel|photo|停車|附近|菜單|住宿/i;
+const BRANCHES = /(branch(es)?|分店|門市)$/i;
 const WRAPPER = /(^|\.)(result|data|item|record|place|restaurant|shop|store)$/i;
 
 /**
@@ -32,6 +33,18 @@ const withoutLists = (value) => {
     if (!isObject(value)) return value;
     const kept = Object.entries(value).filter(([, item]) => !hasObjects(item));
     return Object.fromEntries(kept.map(([key, item]) => [key, withoutLists(item)]));
+};
+
+// 信義店 is no name without its chain's.
+const withChainName = (list, chain) => {
+    if (!BRANCHES.test(list.name) || typeof chain !== "string") return list;
+    const rename = (item) => {
+        const name = item?.[list.nameHeader];
+        return typeof name === "string" && !name.includes(chain)
+            ? { ...item, [list.nameHeader]: `${chain} ${name}` }
+            : item;
+    };
+    return { ...list, items: list.items.map(rename) };
 };
 
 const pickEvenly = (items) => {
@@ -82,7 +95,7 @@ class ListFinder {
             const inner = this.#inMembers(item, name, shared).filter(({ isLone }) => !isLone);
             // A shop may stand beside the groups.
             const alone = inner.length === 0 && own.rank > SPOT_BONUS ? this.find(item, name, shared) : [];
-            return [...inner, ...alone];
+            return [...inner.map((list) => withChainName(list, item[own.nameHeader])), ...alone];
         });
     }
 
