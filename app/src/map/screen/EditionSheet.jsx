@@ -6,12 +6,13 @@ import Tag from "../../components/atoms/Tag/Tag";
 import Touchable from "../../components/atoms/Touchable/Touchable";
 import Sheet from "../../components/molecules/Sheet/Sheet";
 import { useCatalogue } from "../../data/useCatalogue";
+import { nameEdition } from "../../domain/catalogue/awards";
 import { guideOf } from "../../domain/catalogue/guide";
 import { updateMap } from "./mapState";
 import { useStyles } from "./styles";
 
 /**
- * The award's editions from the newest. One tap picks one.
+ * The guides' editions from the newest. One tap picks one.
  * @param {object} props
  * @param {string} [props.chosenId]
  * @param {() => void} props.onClose
@@ -29,6 +30,7 @@ const EditionSheet = ({ chosenId, onClose }) => {
             <View role="radiogroup" aria-label={t("edition.title")}>
                 {editions.map((edition) => {
                     const isOn = edition.id === chosenId;
+                    const name = nameEdition(edition);
                     return (
                         <Touchable
                             key={edition.id}
@@ -42,8 +44,8 @@ const EditionSheet = ({ chosenId, onClose }) => {
                                 color={isOn ? "action" : "muted"}
                             />
                             <View style={styles.fill}>
-                                <AppText variant="subtitle">{edition.year}</AppText>
-                                {edition.title !== String(edition.year) && (
+                                <AppText variant="subtitle">{name}</AppText>
+                                {!name.includes(edition.title) && (
                                     <AppText variant="small" color="muted">
                                         {edition.title}
                                     </AppText>
