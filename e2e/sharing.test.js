@@ -66,3 +66,18 @@ browserTest("saves, ticks and follows move to a new phone in a file", async (t) 
     await page.getByRole("link", { name: "Slurp" }).click();
     await button(page, "Following").waitFor();
 });
+
+browserTest("a shared restaurant shows with its status before the catalogue has come", async (t) => {
+    const app = await startVideoGuide(t);
+    const { page } = await app.open("/privacy");
+    let release;
+    const held = new Promise((resolve) => (release = resolve));
+    await page.route("**/catalogue", (route) => held.then(() => route.continue()));
+    await page.goto(`/restaurant/${app.shops.rice.id}`);
+    await expectText(shown(page, "restaurant-detail"), /Shrimp Rice.*Open now.*Rice with duck egg.*Slurp/s);
+    assert.ok(await button(page, "Show on map").isDisabled());
+
+    release();
+    await button(page, "Show on map").click();
+    await expectText(shown(page, "pin-sheet"), /Shrimp Rice/);
+});

@@ -1,7 +1,8 @@
 import { oneAtATime } from "@foodmap/core/oneAtATime";
 import { useQuery } from "@tanstack/react-query";
-import { useCallback, useEffect, useState } from "react";
+import { useCallback, useContext, useEffect, useState } from "react";
 import { restoreProducts, syncCatalogue, useCatalogueStore } from "./catalogue/catalogueStore";
+import { ExcerptContext } from "./catalogue/excerpt";
 import { queryClient, retryDelay } from "./queryClient";
 import { CATALOGUE_KEY, useHasSyncFailed } from "./useIsDegraded";
 
@@ -34,6 +35,7 @@ export const useCatalogue = ({ withProducts = false } = {}) => {
     const catalogue = useCatalogueStore((state) => state.catalogue);
     const isReady = useCatalogueStore(({ kinds }) => kinds.includes(withProducts ? "products" : "restaurants"));
     const isOnDisk = useCatalogueStore(({ version }) => !isReady && version !== null);
+    const excerpt = useContext(ExcerptContext);
     const hasSyncFailed = useHasSyncFailed();
     const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -47,6 +49,7 @@ export const useCatalogue = ({ withProducts = false } = {}) => {
         setIsRefreshing(false);
     }, []);
 
+    if (excerpt) return { catalogue: excerpt, phase: "loading", refresh, isRefreshing };
     const isUnavailable = hasSyncFailed && !isOnDisk && !isRefreshing;
     return { catalogue, phase: isReady ? "ready" : isUnavailable ? "unavailable" : "loading", refresh, isRefreshing };
 };

@@ -1,4 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useIsFocused } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { noteMapShown } from "../map/chosenTime/useChosenAt";
@@ -14,7 +16,13 @@ const Tab = createBottomTabNavigator();
 // For the reason that Scene.jsx gives, Android's maps must stay on the window.
 const KEPT_ATTACHED = Platform.OS === "android" && { detachInactiveScreens: false };
 
-const RestaurantMap = () => <MapScreen mode="restaurants" />;
+/** Under a page that a link opened, the map is not built until the diner goes to it. */
+const RestaurantMap = () => {
+    const isFocused = useIsFocused();
+    const [wasShown, setWasShown] = useState(false);
+    if (isFocused && !wasShown) setWasShown(true);
+    return wasShown ? <MapScreen mode="restaurants" /> : null;
+};
 const AwardMap = () => <MapScreen mode="awards" />;
 const renderTabBar = (props) => <TabBar {...props} />;
 const renderScene = ({ children }) => <Scene>{children}</Scene>;

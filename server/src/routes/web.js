@@ -10,6 +10,7 @@ import { PUBLIC } from "../http/access.js";
 import { CACHE_FOR_GOOD } from "../http/caching.js";
 import { webHeaders } from "../http/webHeaders.js";
 import { addPreview, previewFinder } from "../web/linkPreviews.js";
+import { addExcerpt, findExcerpt } from "../web/pageExcerpt.js";
 import { privacyPage } from "../web/privacyPage.js";
 
 const BUILT_APP = fileURLToPath(new URL("../../../app/dist", import.meta.url));
@@ -25,7 +26,7 @@ const HASHED_NAME = /[.-][0-9a-f]{16,}(@\dx)?\.\w+$/;
 const PRIVACY = { summary: "The privacy policy, in Chinese and English" };
 
 const webRoutes = async (app, context) => {
-    const { settings, webRoot = BUILT_APP } = context;
+    const { db, settings, webRoot = BUILT_APP } = context;
     const root = path.resolve(webRoot);
     const findPreview = previewFinder(context);
     const privacyHtml = privacyPage(settings);
@@ -39,8 +40,11 @@ const webRoutes = async (app, context) => {
         const html = await readFile(path.join(root, PAGE), "utf8");
         // The app works from the device's copy, so the page is sent even while the database is away.
         const preview = sharedPage && (await findPreview(sharedPage).catch(() => undefined));
+        const isRestaurant = preview && sharedPage.kind === "restaurant";
+        const excerpt = isRestaurant && (await findExcerpt(db, sharedPage.id).catch(() => undefined));
+        const page = excerpt ? addExcerpt(html, excerpt) : html;
         reply.code(status).type(HTML).header("cache-control", "no-cache");
-        return preview ? addPreview(html, preview) : html;
+        return preview ? addPreview(page, preview) : page;
     };
 
     app.get("/privacy", { config: PUBLIC, schema: PRIVACY }, (_request, reply) =>

@@ -17,7 +17,8 @@ const withPreviews = async (t) => {
         [...(await pageAt(url)).matchAll(/"og:(?:title|description)" content="([^"]*)"/g)].map(([, text]) =>
             decodeHTML(text),
         );
-    return { ...server, pageAt, previewAt };
+    const excerptAt = async (url) => JSON.parse(/id="excerpt">(.*?)<\/script>/s.exec(await pageAt(url))[1]);
+    return { ...server, pageAt, previewAt, excerptAt };
 };
 
 test("a shared restaurant, video, channel or product has a title and a description", async (t) => {
@@ -68,9 +69,28 @@ test("a link to a merged restaurant has its survivor's preview", async (t) => {
 });
 
 test("a name stays text in the page", async (t) => {
-    const { create, pageAt, previewAt } = await withPreviews(t);
+    const { create, pageAt, previewAt, excerptAt } = await withPreviews(t);
     const name = `"></title><script>alert(1)</script> $& $'`;
     const { id } = await create("restaurants", { name });
-    assert.doesNotMatch(await pageAt(`/restaurant/${id}`), /<script/);
+    assert.doesNotMatch(await pageAt(`/restaurant/${id}`), /<script>/);
+    assert.equal((await excerptAt(`/restaurant/${id}`)).restaurants[0].name, name);
     assert.equal((await previewAt(`/restaurant/${id}`))[0], name);
+});
+
+test("a restaurant's page holds its records as the catalogue gives them, and no draft or other restaurant's", async (t) => {
+    const { create, diner, excerptAt } = await withPreviews(t);
+    const { id: restaurantId } = await create("restaurants");
+    await create("recommendations", { restaurantId });
+    await create("awardEntries", { restaurantId });
+    const { body: catalogue } = await diner.get("/catalogue");
+
+    const draftEdition = await create("editions", { year: 2019, published: false });
+    await create("awardEntries", { restaurantId, editionId: draftEdition.id });
+    await create("recommendations");
+
+    const excerpt = await excerptAt(`/restaurant/${restaurantId}`);
+    for (const kind of ["restaurants", "recommendations", "awardEntries", "channels", "editions"]) {
+        assert.equal(excerpt[kind].length, 1, kind);
+        assert.deepEqual(excerpt[kind], catalogue[kind]);
+    }
 });

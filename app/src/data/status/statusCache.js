@@ -5,6 +5,7 @@ import debounce from "lodash.debounce";
 import { create } from "zustand";
 import { findStatusVersions } from "../../domain/status/statusVersions";
 import { useCatalogueStore } from "../catalogue/catalogueStore";
+import { EXCERPT } from "../catalogue/excerpt";
 import { serverNow } from "../clock";
 import { storage } from "../storage";
 
@@ -46,8 +47,10 @@ const save = async () => {
 const saveSoon = debounce(save, SAVE_EVERY_MS, { leading: true, maxWait: SAVE_EVERY_MS });
 
 /** @param {Iterable<string>} placeIds */
-export const readStatusVersions = (placeIds) =>
-    findStatusVersions(useCatalogueStore.getState().catalogue.restaurants, placeIds);
+export const readStatusVersions = (placeIds) => {
+    const { catalogue, kinds } = useCatalogueStore.getState();
+    return findStatusVersions((kinds.includes("restaurants") ? catalogue : EXCERPT).restaurants, placeIds);
+};
 
 /** The places whose hours, closure or restaurant have changed since they were asked about. */
 const listOutdated = (answers) => {

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import AppText from "../../components/atoms/AppText/AppText";
 import IconButton from "../../components/atoms/IconButton/IconButton";
 import SectionCard from "../../components/molecules/SectionCard/SectionCard";
+import { useCatalogue } from "../../data/useCatalogue";
 import { localNumber } from "../../domain/catalogue/dialNumber";
 import { isMapAvailable } from "../../map/canvas/availability";
 import { useShowOnMap } from "../../map/screen/useShowOnMap";
@@ -16,6 +17,7 @@ const AddressCard = ({ restaurant }) => {
     const styles = useStyles();
     const { t } = useTranslation("restaurant");
     const showOnMap = useShowOnMap();
+    const { phase } = useCatalogue();
     const { address, county, phone } = restaurant;
     return (
         <SectionCard icon="location" title={t("address")}>
@@ -33,6 +35,7 @@ const AddressCard = ({ restaurant }) => {
                         variant="quiet"
                         icon="map-outline"
                         label={t("showOnMap")}
+                        disabled={phase !== "ready"}
                         onPress={() => showOnMap(restaurant)}
                     />
                 )}

@@ -4,7 +4,9 @@ import CatalogueWait from "../../components/molecules/CatalogueWait/CatalogueWai
 import EmptyState from "../../components/molecules/EmptyState/EmptyState";
 import Header from "../../components/molecules/Header/Header";
 import Screen from "../../components/molecules/Screen/Screen";
+import { EXCERPT, ExcerptContext } from "../../data/catalogue/excerpt";
 import { useRecord } from "../../data/useRecord";
+import { findRestaurant } from "../../domain/catalogue/merges";
 import { useGoBack } from "../../hooks/useGoBack";
 import Page from "./Page";
 
@@ -13,7 +15,8 @@ const RestaurantDetail = ({ navigation, route }) => {
     const { t } = useTranslation("restaurant");
     const goBack = useGoBack();
     const { id } = route.params;
-    const { record: restaurant, phase, refresh } = useRecord("restaurants", id);
+    const { record, phase, refresh } = useRecord("restaurants", id);
+    const restaurant = record ?? (phase === "removed" ? undefined : findRestaurant(EXCERPT, id));
     const title = restaurant?.name ?? t("title");
 
     useEffect(() => navigation.setOptions({ title }), [navigation, title]);
@@ -30,7 +33,11 @@ const RestaurantDetail = ({ navigation, route }) => {
             </Screen>
         );
     }
-    return <Page restaurant={restaurant} />;
+    return (
+        <ExcerptContext value={record ? null : EXCERPT}>
+            <Page restaurant={restaurant} />
+        </ExcerptContext>
+    );
 };
 
 export default RestaurantDetail;

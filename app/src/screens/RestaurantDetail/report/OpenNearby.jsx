@@ -24,7 +24,8 @@ const FURTHEST_METRES = 5000;
 const OpenNearby = ({ restaurant, onLeave }) => {
     const { t } = useTranslation("report");
     const navigation = useNavigation();
-    const { restaurants } = useCatalogue().catalogue;
+    const { catalogue, phase } = useCatalogue();
+    const { restaurants } = catalogue;
     const now = useNow();
     const isDegraded = useIsDegraded();
     const neighbours = useMemo(
@@ -32,6 +33,7 @@ const OpenNearby = ({ restaurant, onLeave }) => {
         [restaurants, restaurant],
     );
     const statusOf = useStatuses(neighbours.map(({ placeId }) => placeId));
+    if (phase !== "ready") return isDegraded ? null : <Spinner />;
     if (neighbours.some(({ placeId }) => statusOf.isPending(placeId))) return <Spinner />;
 
     const offered = neighbours

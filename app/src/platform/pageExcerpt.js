@@ -1,0 +1,2 @@
+/** A phone's app is not sent in a page. */
+export const pageExcerpt = null;
