@@ -1,3 +1,2 @@
-// Everything that the app takes from the gesture and animation libraries. Import it through `gestures`.
-export { default as BottomSheet, BottomSheetView } from "@gorhom/bottom-sheet";
+// The web's lazy file. Import it through `gestures`.
 export { default as Swipeable } from "react-native-gesture-handler/ReanimatedSwipeable";

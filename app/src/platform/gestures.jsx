@@ -1,5 +1,5 @@
 export { GestureHandlerRootView as GestureRoot } from "react-native-gesture-handler";
-export { BottomSheet, BottomSheetView, Swipeable } from "./gestureParts";
+export { Swipeable } from "./gestureParts";
 
-/** The phone's bundle has them already. */
+/** The phone's bundle has it already. */
 export const loadGestures = () => {};

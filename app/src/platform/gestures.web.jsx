@@ -1,31 +1,24 @@
-// These libraries are a third of the app's JavaScript, and the first pins need none of it. They load as one file,
-// because Expo puts whatever two lazy files share back into the first load.
-import { createElement, useEffect } from "react";
+// The gesture and animation libraries are large, and only a saved row's swipe needs them here, so they load later.
+import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { create } from "zustand";
 
 const useParts = create(() => ({}));
 const styles = StyleSheet.create({ root: { flex: 1 } });
 
-/** Fetches the sheets and the swipe. After a failure, the next one to be shown tries again. */
+/** Fetches the swipe. After a failure, the next row to be shown tries again. */
 export const loadGestures = () =>
     import("./gestureParts").then(
-        ({ BottomSheet, BottomSheetView, Swipeable }) => useParts.setState({ BottomSheet, BottomSheetView, Swipeable }),
+        (parts) => useParts.setState({ Swipeable: parts.Swipeable }),
         () => {},
     );
 
-const onceLoaded = (name, renderMeanwhile) => {
-    const Loaded = (props) => {
-        const Part = useParts((parts) => parts[name]);
-        useEffect(() => void (Part || loadGestures()), [Part]);
-        return Part ? createElement(Part, props) : renderMeanwhile?.(props);
-    };
-    return Loaded;
+/** The library's own once that has loaded, and until then just its children. */
+export const Swipeable = (props) => {
+    const Loaded = useParts((parts) => parts.Swipeable);
+    useEffect(() => void (Loaded || loadGestures()), [Loaded]);
+    return Loaded ? <Loaded {...props} /> : props.children;
 };
-
-export const BottomSheet = onceLoaded("BottomSheet");
-export const BottomSheetView = onceLoaded("BottomSheetView");
-export const Swipeable = onceLoaded("Swipeable", ({ children }) => children);
 
 /** A browser delivers gestures without the library's root view. */
 export const GestureRoot = ({ style = styles.root, children }) => <View style={style}>{children}</View>;

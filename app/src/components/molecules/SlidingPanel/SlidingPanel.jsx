@@ -1,10 +1,11 @@
+import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
 import { View } from "react-native";
-import { BottomSheet, BottomSheetView } from "../../../platform/gestures";
+import { DRAG_START, SLIDE_MS, SWIPE_START } from "./motion";
 import { HANDLE_HEIGHT, useStyles } from "./styles";
 
-const QUICKLY = { duration: 200 };
-const DRAG_START = [-8, 8];
-const SWIPE_START = [-24, 24];
+const QUICKLY = { duration: SLIDE_MS };
+const VERTICAL_SLACK = [-DRAG_START, DRAG_START];
+const SIDEWAYS_SLACK = [-SWIPE_START, SWIPE_START];
 
 // The library's own handle and background announce themselves as sliders, in English.
 const Handle = () => {
@@ -39,8 +40,8 @@ const SlidingPanel = ({ onClose, isDraggedByContent = true, onHeight, children, 
             overDragResistanceFactor={0}
             enableContentPanningGesture={isDraggedByContent}
             // A sideways drag is left to the content.
-            activeOffsetY={DRAG_START}
-            failOffsetX={SWIPE_START}
+            activeOffsetY={VERTICAL_SLACK}
+            failOffsetX={SIDEWAYS_SLACK}
             onClose={onClose}
             style={styles.panel}
         >
