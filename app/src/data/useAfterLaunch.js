@@ -2,6 +2,7 @@ import { useEffect } from "react";
 import { loadGestures } from "../platform/gestures";
 import { keepAppOffline } from "../platform/offlineCopy";
 import { track } from "./analytics";
+import { prepareIndexes } from "./catalogue/prepareIndexes";
 import { countyAt } from "./countyAt";
 import { useCatalogue } from "./useCatalogue";
 import { loadLandmarks } from "./useLandmarks";
@@ -28,6 +29,7 @@ const useSoonAfter = (isDue, job) =>
 export const useAfterLaunch = () => {
     const isReady = useCatalogue().phase === "ready";
     const isLocated = useLocationStore(({ phase }) => phase === "found");
+    useSoonAfter(isReady, prepareIndexes);
     useSoonAfter(isReady, loadGestures);
     useSoonAfter(isReady, keepAppOffline);
     useSoonAfter(isReady, loadLandmarks);

@@ -25,6 +25,12 @@ export const useCatalogueSync = () => {
     });
 };
 
+/** `useCatalogue().catalogue` alone, which costs a row of a list much less. */
+export const useRecords = () => {
+    const catalogue = useCatalogueStore((state) => state.catalogue);
+    return useContext(ExcerptContext) ?? catalogue;
+};
+
 /**
  * The device's copy of the catalogue. `phase` is "unavailable" when there is no copy and the sync has failed.
  * `isRefreshing` is true only during this caller's own `refresh()`.
@@ -32,7 +38,7 @@ export const useCatalogueSync = () => {
  * @returns {{ catalogue: Record<string, object[]>, phase: "loading" | "ready" | "unavailable", refresh: () => Promise<void>, isRefreshing: boolean }}
  */
 export const useCatalogue = ({ withProducts = false } = {}) => {
-    const catalogue = useCatalogueStore((state) => state.catalogue);
+    const catalogue = useRecords();
     const isReady = useCatalogueStore(({ kinds }) => kinds.includes(withProducts ? "products" : "restaurants"));
     const isOnDisk = useCatalogueStore(({ version }) => !isReady && version !== null);
     const excerpt = useContext(ExcerptContext);
@@ -49,7 +55,7 @@ export const useCatalogue = ({ withProducts = false } = {}) => {
         setIsRefreshing(false);
     }, []);
 
-    if (excerpt) return { catalogue: excerpt, phase: "loading", refresh, isRefreshing };
+    if (excerpt) return { catalogue, phase: "loading", refresh, isRefreshing };
     const isUnavailable = hasSyncFailed && !isOnDisk && !isRefreshing;
     return { catalogue, phase: isReady ? "ready" : isUnavailable ? "unavailable" : "loading", refresh, isRefreshing };
 };

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "../../components/atoms/AppText/AppText";
@@ -118,4 +119,4 @@ const MapHeader = ({
     );
 };
 
-export default MapHeader;
+export default memo(MapHeader);

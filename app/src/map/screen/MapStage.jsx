@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Button from "../../components/atoms/Button/Button";
@@ -147,4 +147,4 @@ const MapStage = ({ mode, results, selected, cover, notice, onOpenDetail }) => {
     );
 };
 
-export default MapStage;
+export default memo(MapStage);

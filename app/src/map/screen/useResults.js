@@ -32,12 +32,15 @@ export const useResults = (mode) => {
     const filtered = source.toggles.some((name) => filters[name]?.length > 0) ? source : plainSource;
     const selection = useMemo(() => select(filtered, filters), [filtered, filters]);
 
-    const changeFilters = (next) => {
-        setFilters(next);
-        if (listCounties(next) === "" || listCounties(next) === listCounties(filters)) return;
-        const bounds = findBounds(select(source, next));
-        if (bounds) updateMap(mode, { target: { bounds }, selectedId: null, origin: null });
-    };
+    const now = useNow();
+    return useMemo(() => {
+        const changeFilters = (next) => {
+            setFilters(next);
+            if (listCounties(next) === "" || listCounties(next) === listCounties(filters)) return;
+            const bounds = findBounds(select(source, next));
+            if (bounds) updateMap(mode, { target: { bounds }, selectedId: null, origin: null });
+        };
 
-    return { edition, subset, source, filters, changeFilters, selection, open: readOpenFilter(filters, useNow()) };
+        return { edition, subset, source, filters, changeFilters, selection, open: readOpenFilter(filters, now) };
+    }, [mode, edition, subset, source, filters, setFilters, selection, now]);
 };

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "../../components/atoms/AppText/AppText";
 import SectionCard from "../../components/molecules/SectionCard/SectionCard";
-import { useCatalogue } from "../../data/useCatalogue";
+import { useRecords } from "../../data/useCatalogue";
 import { nameEdition } from "../../domain/catalogue/awards";
 import { guideOf } from "../../domain/catalogue/guide";
 import { categoryOf } from "../../domain/catalogue/sources";
@@ -15,7 +15,7 @@ import { categoryName } from "../../i18n/filterText";
  */
 const AwardsCard = ({ restaurantId }) => {
     const { t } = useTranslation("restaurant");
-    const awards = guideOf(useCatalogue().catalogue).awardsOf(restaurantId);
+    const awards = guideOf(useRecords()).awardsOf(restaurantId);
     if (awards.length === 0) return null;
     return (
         <SectionCard icon="trophy" title={t("awards")}>

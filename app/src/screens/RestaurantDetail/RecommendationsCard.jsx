@@ -7,7 +7,7 @@ import Icon from "../../components/atoms/Icon/Icon";
 import Touchable from "../../components/atoms/Touchable/Touchable";
 import SectionCard from "../../components/molecules/SectionCard/SectionCard";
 import VideoLinks from "../../components/organisms/VideoLinks/VideoLinks";
-import { useCatalogue } from "../../data/useCatalogue";
+import { useRecords } from "../../data/useCatalogue";
 import { guideOf } from "../../domain/catalogue/guide";
 import { useStyles } from "./styles";
 
@@ -19,7 +19,7 @@ import { useStyles } from "./styles";
 const RecommendationsCard = ({ restaurantId }) => {
     const styles = useStyles();
     const { t } = useTranslation("restaurant");
-    const recommendations = guideOf(useCatalogue().catalogue).recommendationsOf(restaurantId);
+    const recommendations = guideOf(useRecords()).recommendationsOf(restaurantId);
     if (recommendations.length === 0) return null;
     return (
         <SectionCard icon="play-circle" title={t("recommendedBy")}>

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useCatalogue } from "../../../data/useCatalogue";
+import { useRecords } from "../../../data/useCatalogue";
 import { listCustomCategories, nameEdition } from "../../../domain/catalogue/awards";
 import { categoryOf } from "../../../domain/catalogue/sources";
 import { categoryName } from "../../../i18n/filterText";
@@ -15,7 +15,7 @@ const CUSTOM_MARKS = ["star", "ribbon", "medal", "diamond", "sparkles", "flame",
  */
 const AwardBadge = ({ award }) => {
     const { t } = useTranslation();
-    const { awardEntries } = useCatalogue().catalogue;
+    const { awardEntries } = useRecords();
     const category = categoryOf(award);
     const mark = award.categoryLabel
         ? CUSTOM_MARKS[listCustomCategories(awardEntries).indexOf(category) % CUSTOM_MARKS.length]

@@ -1,7 +1,7 @@
 import { createContext, useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useCatalogue } from "../../../data/useCatalogue";
+import { useRecords } from "../../../data/useCatalogue";
 import { countYearsInARow } from "../../../domain/catalogue/awards";
 import { guideOf } from "../../../domain/catalogue/guide";
 import Tag from "../../atoms/Tag/Tag";
@@ -21,7 +21,7 @@ export const ShownEditionContext = createContext(undefined);
  */
 const AwardBadges = ({ restaurantId, isBrief = false }) => {
     const { t } = useTranslation("discover");
-    const { catalogue } = useCatalogue();
+    const catalogue = useRecords();
     const shownId = useContext(ShownEditionContext);
     const guide = guideOf(catalogue);
     const awards = guide.awardsOf(restaurantId);

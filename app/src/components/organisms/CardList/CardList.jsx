@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useLayoutEffect, useMemo, useRef, useState } from "react";
+import { useDeferredValue, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { useCatalogue } from "../../../data/useCatalogue";
 import { useLayout } from "../../../theme/useLayout";
@@ -8,9 +8,11 @@ import { styles } from "./styles";
 import { ItemCountContext } from "./useGuardedLayout";
 
 // FlashList lays out every item that it is given, so a long list is handed over in growing parts.
-const FIRST_PART = 200;
+const FIRST_PART = 50;
 // It measures the first screenful in batches, and each batch costs a layout pass.
 const FIRST_DRAW = { initialDrawBatchSize: 8 };
+// Its default on a phone. The web's is twice this, and a change of filter redraws every row that is kept ready.
+const DRAW_DISTANCE = 250;
 
 /**
  * A page of cards from the catalogue: in two columns on a wide screen, and synced by pulling down.
@@ -25,6 +27,8 @@ const CardList = ({ data, renderCard, onEndReached, ...rest }) => {
     const { refresh, isRefreshing } = useCatalogue();
     const [limit, setLimit] = useState(FIRST_PART);
     const part = useMemo(() => data.slice(0, limit), [data, limit]);
+    // The rows on screen answer the tap, and those kept ready below them follow.
+    const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
 
     const itemCount = useRef(0);
     useLayoutEffect(() => {
@@ -36,6 +40,7 @@ const CardList = ({ data, renderCard, onEndReached, ...rest }) => {
             <FlashList
                 data={part}
                 numColumns={columns}
+                drawDistance={drawDistance}
                 overrideProps={FIRST_DRAW}
                 renderItem={({ item }) => <View style={styles.cell}>{renderCard(item)}</View>}
                 CellRendererComponent={Cell}

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useCatalogue } from "../../../data/useCatalogue";
+import { useRecords } from "../../../data/useCatalogue";
 import { guideOf } from "../../../domain/catalogue/guide";
 import AppText from "../../atoms/AppText/AppText";
 
@@ -13,7 +13,7 @@ const findDish = (records) => records.find(({ dish }) => dish)?.dish;
  */
 const DishLine = ({ restaurantId, recommendation }) => {
     const { t } = useTranslation("restaurant");
-    const guide = guideOf(useCatalogue().catalogue);
+    const guide = guideOf(useRecords());
     const dish = recommendation
         ? recommendation.dish
         : (findDish(guide.recommendationsOf(restaurantId)) ?? findDish(guide.awardsOf(restaurantId)));

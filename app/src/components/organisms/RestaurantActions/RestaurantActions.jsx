@@ -3,7 +3,7 @@ import { Children } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { callPhone, openDirections, openRecommendation } from "../../../actions/links";
-import { useCatalogue } from "../../../data/useCatalogue";
+import { useRecords } from "../../../data/useCatalogue";
 import { guideOf } from "../../../domain/catalogue/guide";
 import Button from "../../atoms/Button/Button";
 import { styles } from "./styles";
@@ -17,7 +17,7 @@ import { styles } from "./styles";
  */
 const RestaurantActions = ({ restaurant, isBrief = false, children }) => {
     const { t } = useTranslation("restaurant");
-    const [video] = guideOf(useCatalogue().catalogue).recommendationsOf(restaurant.id);
+    const [video] = guideOf(useRecords()).recommendationsOf(restaurant.id);
     const hasCall = Boolean(restaurant.phone) && !(isBrief && video);
     const hasStart = isBrief && video?.startSeconds > 0;
 

@@ -1,9 +1,10 @@
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 import { useRemoteImage } from "../../../hooks/useRemoteImage";
-import { getCuisinePicture, getCuisineTint } from "../../../theme/cuisines";
+import { getCuisineTint } from "../../../theme/cuisines";
 import { sizes } from "../../../theme/theme";
 import { useTheme } from "../../../theme/useTheme";
+import Drawing from "./Drawing";
 import { styles } from "./styles";
 
 const DRAWING_SHARE = 0.64;
@@ -23,12 +24,7 @@ const RestaurantPicture = ({ restaurant: { cuisine, imageUrl }, size = sizes.thu
             {photo ? (
                 <Image testID="restaurant-photo" accessibilityLabel="" style={StyleSheet.absoluteFill} {...photo} />
             ) : (
-                <Image
-                    source={getCuisinePicture(cuisine)}
-                    recyclingKey={cuisine}
-                    accessibilityLabel=""
-                    style={{ width: side, height: side }}
-                />
+                <Drawing cuisine={cuisine} size={side} />
             )}
         </View>
     );

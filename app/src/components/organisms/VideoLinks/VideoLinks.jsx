@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useCatalogue } from "../../../data/useCatalogue";
+import { useRecords } from "../../../data/useCatalogue";
 import { guideOf } from "../../../domain/catalogue/guide";
 import { countStops } from "../../../domain/catalogue/videos";
 import TextLink from "../../atoms/TextLink/TextLink";
@@ -16,7 +16,7 @@ import { styles } from "./styles";
 const VideoLinks = ({ record }) => {
     const { t } = useTranslation("discover");
     const navigation = useNavigation();
-    const { catalogue } = useCatalogue();
+    const catalogue = useRecords();
     const channel = guideOf(catalogue).channelById(record.channelId);
     const count = useMemo(() => countStops(catalogue, record), [catalogue, record]);
     return (
