@@ -1,5 +1,5 @@
 // The gesture and animation libraries are large, and only a saved row's swipe needs them here, so they load later.
-import { useEffect } from "react";
+import { createElement, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { create } from "zustand";
 
@@ -17,7 +17,7 @@ export const loadGestures = () =>
 export const Swipeable = (props) => {
     const Loaded = useParts((parts) => parts.Swipeable);
     useEffect(() => void (Loaded || loadGestures()), [Loaded]);
-    return Loaded ? <Loaded {...props} /> : props.children;
+    return Loaded ? createElement(Loaded, props) : props.children;
 };
 
 /** A browser delivers gestures without the library's root view. */
