@@ -2,8 +2,12 @@ import assert from "node:assert/strict";
 import { DAY_MS, MINUTE_MS } from "../core/src/taipeiTime.js";
 import { browserTest } from "./support/app.js";
 import { expectText, shown, startGuide } from "./support/diner.js";
+import { eventually } from "./support/page.js";
 
-const linesOf = (page) => shown(page, "restaurant-detail").getByRole("listitem").allTextContents();
+const expectLines = (page, lines) =>
+    eventually(async () =>
+        assert.deepEqual(await shown(page, "restaurant-detail").getByRole("listitem").allTextContents(), lines),
+    );
 
 browserTest("the hours card has the ordinary week, dated exceptions, doubtful shifts and the hours' age", async (t) => {
     const app = await startGuide(t, { at: "2025-02-01T12:00:00+08:00" });
@@ -21,15 +25,11 @@ browserTest("the hours card has the ordinary week, dated exceptions, doubtful sh
     const { page } = await app.open(`/restaurant/${ids.holiday}`);
     const detail = shown(page, "restaurant-detail");
     await expectText(detail, /Open now · until 18:00 · hours 2 years old/);
-    assert.deepEqual(await linesOf(page), [
-        "Mon–Fri09:00–18:00",
-        "Sat, Sun09:00–20:00",
-        "Mon 3/1 · Holiday09:00–20:00",
-    ]);
+    await expectLines(page, ["Mon–Fri09:00–18:00", "Sat, Sun09:00–20:00", "Mon 3/1 · Holiday09:00–20:00"]);
 
     await page.goto(`/restaurant/${ids.dinner}`);
     await expectText(detail, /The shop says: 11:30-14:00，17:00~售完為止 週一休/);
-    assert.deepEqual(await linesOf(page), ["Tue–Sun11:30–14:00, from 17:00, until sold out", "MonClosed"]);
+    await expectLines(page, ["Tue–Sun11:30–14:00, from 17:00, until sold out", "MonClosed"]);
 
     await page.goto(`/restaurant/${ids.stall}`);
     await expectText(detail, /Hours unavailable.*Every dayfrom 06:00, until sold out/);
@@ -37,7 +37,7 @@ browserTest("the hours card has the ordinary week, dated exceptions, doubtful sh
     await expectText(detail, /Temporarily closed/);
     await page.goto(`/restaurant/${ids.pausedUntil}`);
     await expectText(detail, /Temporarily closed · through 3\/10/);
-    assert.deepEqual(await linesOf(page), ["Every day11:00–21:00", "Temporarily closedthrough 3/10"]);
+    await expectLines(page, ["Every day11:00–21:00", "Temporarily closedthrough 3/10"]);
 
     const chinese = await app.open(`/restaurant/${ids.holiday}`, { locale: "zh-TW" });
     await expectText(

@@ -116,12 +116,29 @@ browserTest("the pills are one row on a phone in both languages, and a filter wi
     }
 });
 
+browserTest("on the narrowest phone the pills are still one row, each wide enough for a thumb", async (t) => {
+    const app = await startGuide(t, { sample: 200 });
+    for (const locale of ["zh-TW", "en-US"]) {
+        const { page } = await app.open("/", { locale, viewport: VIEWPORTS.small });
+        await shown(page, "price-4").waitFor();
+        const boxes = await shown(page, "open-now").evaluate(({ parentElement }) =>
+            [...parentElement.children].map((pill) => pill.getBoundingClientRect().toJSON()),
+        );
+        assert.equal(new Set(boxes.map(({ top }) => top)).size, 1);
+        assert.deepEqual(
+            boxes.filter(({ width, height }) => width < 38 || height < 44),
+            [],
+        );
+    }
+});
+
 browserTest("with Open at on, one tap passes the closed places on the way to the nearest result", async (t) => {
     const app = await startGuide(t);
     for (const km of [0, 10, 20, 30])
         await app.addShop(`Lunch ${km}`, { hours: "11:00-14:00", ...northOf(TAIPEI, -1000 * km) });
     await app.addShop("Dinner", { hours: "17:00-22:00", county: "tainan", ...TAINAN });
     const { page } = await app.open("/", { position: TAIPEI });
+    await pinOf(page, "Lunch 0").waitFor();
     await button(page, "Open at…").click();
     await page.getByRole("radio", { name: "Dinner" }).click();
     await button(page, "Apply").click();

@@ -7,6 +7,8 @@ export const ROW_PADDING = spacing.xxs;
 // The widest row is "Open now", `$$$$`, and six pills that are no more than a target.
 const WORDS_WIDTH = 74 + sizes.target;
 const NARROW_PILLS = 6;
+// Rather than be narrower than this, the last pill is left to the sheet.
+const NARROWEST = 38;
 const CHIP_ICON_WIDTH = sizes.iconSmall + spacing.xxs;
 
 const measureTitle = (title, fontScale) =>
@@ -22,7 +24,7 @@ const measureTitle = (title, fontScale) =>
  */
 export const fitPills = (groups, { rowWidth, fontScale, firstTitle }) => {
     let room = rowWidth - 2 * ROW_PADDING;
-    const narrowWidth = Math.min(sizes.target, Math.floor((room - WORDS_WIDTH) / NARROW_PILLS));
+    const narrowWidth = Math.min(sizes.target, Math.max(NARROWEST, Math.floor((room - WORDS_WIDTH) / NARROW_PILLS)));
     const measure = ({ title, isNarrow }) => (title && !isNarrow ? measureTitle(title, fontScale) : narrowWidth);
     room -= narrowWidth;
     // Large text may wrap the row, but does not take the prices away.
