@@ -80,3 +80,23 @@ browserTest("labels are right on both sides of midnight", async (t) => {
     await expectText(rowOf(page, "Late"), /Closed now · opens 09:00/);
     await expectText(rowOf(page, "Morning"), /opens 06:00/);
 });
+
+browserTest("a curator's correction shows at the next launch, and only its status is asked for again", async (t) => {
+    const app = await startGuide(t);
+    const { placeId } = await app.addShop("Noodles", { hours: "11:00-21:00" });
+    await app.addShop("Rice", { hours: "11:00-21:00", ...northOf(TAIPEI, 1600) });
+    const { page, requests, passMinutes } = await openOnClock(app);
+    await expectShown(page, "pin-open", 2);
+
+    for (const [fields, pin] of [
+        [{ hours: "17:00-21:00" }, "pin-closed"],
+        [{ permanentlyClosed: true }, "pin-permanently_closed"],
+    ]) {
+        await passMinutes(1);
+        await app.curator.put(`/curator/places/${placeId}`, { name: "Noodles", ...TAIPEI, ...fields });
+        await page.reload();
+        await expectShown(page, pin, 1);
+        await expectShown(page, "pin-open", 1);
+        assert.deepEqual(statusBatches(requests).at(-1), [placeId]);
+    }
+});
