@@ -5,9 +5,9 @@ import { median } from "../bench/support/measure.js";
 import { countyFromName } from "../core/src/counties.js";
 import { isInTaiwan, metresBetween } from "../core/src/geo.js";
 import { doorKey } from "../server/src/addresses/doorKey.js";
+import { doorsNumbered } from "../server/src/addresses/doors.js";
 import { geocode, metresFromAddress } from "../server/src/addresses/geocode.js";
 import { readAddress } from "../server/src/addresses/readAddress.js";
-import { readStreets } from "../server/src/addresses/store.js";
 import { withExistingDatabase } from "../server/src/cli/withDatabase.js";
 import { readList } from "../server/src/import/readList.js";
 
@@ -17,14 +17,23 @@ const rows = items
     .map(({ values }) => ({ ...values, hasPin: true }))
     .filter(({ address, counties }) => address && (!countyName || counties?.includes(countyFromName(countyName))));
 
+const CLOSE_METRES = 200;
+
+// This reads no street's name, so it also counts the doors that a better reading of addresses could find.
 const explainMiss = async (db, row) => {
     if (!doorKey(row.address)) return "names no street and number";
-    const { counties, districts, streetReadings } = readAddress(row.address, row.counties);
-    const streets = streetReadings.length > 0 ? await readStreets(db, counties, streetReadings) : new Map();
-    const isInDistrict = ({ district }) => districts.length === 0 || districts.some(({ code }) => code === district);
-    return [...streets.values()].flat().some(isInDistrict)
-        ? "number not in the data"
-        : "street or hamlet not in the data";
+    const { counties, numbers } = readAddress(row.address, row.counties);
+    const streets = await db
+        .selectFrom("streets")
+        .innerJoin("addressLoads", "addressLoads.loadId", "streets.loadId")
+        .select("doors")
+        .where("state", "=", "current")
+        .where((eb) => eb.or(counties.map((county) => eb("county", "=", county))))
+        .where((eb) => eb.or(numbers.map((number) => eb("doors", "like", `%\n${number},%`))))
+        .execute();
+    const doors = streets.flatMap((street) => numbers.flatMap((number) => doorsNumbered(street.doors, number)));
+    const isClose = doors.some((door) => metresBetween(door, row) <= CLOSE_METRES);
+    return `${isClose ? "some" : "no"} door of its number within ${CLOSE_METRES} m of the list's pin`;
 };
 
 await withExistingDatabase(async ({ db }) => {

@@ -148,6 +148,18 @@ export const villageNamed = (district, name) => villagesByName().get(district.co
  */
 export const liesIn = (area, point) => encloses(area.outline().rings, point);
 
+// About 200 m.
+const BORDER_DEGREES = 0.002;
+const STEPS = [-BORDER_DEGREES, 0, BORDER_DEGREES];
+
+/**
+ * Whether a point is in an area, or just over its border.
+ * @param {Area} area
+ * @param {{ lat: number, lng: number }} point
+ */
+export const liesBeside = (area, { lat, lng }) =>
+    STEPS.some((north) => STEPS.some((east) => liesIn(area, { lat: lat + north, lng: lng + east })));
+
 // The outlines are simplified, and leave out islets and reclaimed land.
 const MARGIN_DEGREES = 0.02;
 

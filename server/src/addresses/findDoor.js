@@ -1,11 +1,14 @@
 import { metresBetween } from "../../../core/src/geo.js";
-import { districtCoded, liesIn, villageNamed } from "./districts.js";
+import { districtCoded, liesBeside, liesIn, villageNamed } from "./districts.js";
 import { doorsNumbered, SAME_DOOR_METRES, unpackDoors } from "./doors.js";
 import { estimateFromNeighbours } from "./neighbours.js";
 import { inDigits, withRareFormsLost } from "./spelling.js";
 
 /** The street of a door whose file gives it no road, hamlet or village. */
 const NO_STREET = "";
+// A village is one settlement when this share of its doors lie this close to one of them.
+const SETTLEMENT_SHARE = 0.6;
+const SETTLEMENT_METRES = 500;
 
 /**
  * The one spot that some points agree on, or undefined.
@@ -41,6 +44,18 @@ const isInVillage = (door, { village }) => {
 const doorsOn = (streets, number) =>
     streets.flatMap(({ district, doors }) => doorsNumbered(doors, number).map((door) => ({ ...door, district })));
 
+// Each hamlet of a village has its own number 5, and a file without their names does not say whose it lists.
+const findInVillage = (address, streets) => {
+    const inVillage = (door) => isInVillage(door, address);
+    const spot = agreedSpot(doorsOn(streets, address.numbers[0]).filter(inVillage));
+    if (!spot) return undefined;
+    const all = streets
+        .flatMap(({ district, doors }) => unpackDoors(doors).map((door) => ({ ...door, district })))
+        .filter(inVillage);
+    const close = all.filter((door) => metresBetween(door, spot) <= SETTLEMENT_METRES);
+    return close.length >= all.length * SETTLEMENT_SHARE ? spot : undefined;
+};
+
 /**
  * Finds an address among the house numbers. Two doors that both fit give nothing.
  * @param {import("./readAddress.js").Address} address
@@ -67,8 +82,7 @@ export const findDoor = (address, streetsNamed) => {
     }
 
     if (hasOnlyVillage(address)) {
-        const doors = doorsOn(streetsNamed(NO_STREET).filter(isInDistrict), numbers[0]);
-        const spot = agreedSpot(doors.filter((door) => isInVillage(door, address)));
+        const spot = findInVillage(address, streetsNamed(NO_STREET).filter(isInDistrict));
         if (spot) return { ...spot, precision: "door" };
     }
 
@@ -78,6 +92,10 @@ export const findDoor = (address, streetsNamed) => {
         return one === other || (one.city && one.city === other.city);
     });
     const doors = isOneStreet ? streets.flatMap((street) => unpackDoors(street.doors)) : [];
-    const spot = estimateFromNeighbours(doors, numbers[0]);
-    return spot && { ...spot, precision: "near" };
+    const spot = estimateFromNeighbours(doors, numbers[0], /\d[巷弄]$/.test(address.street));
+    if (spot) return { ...spot, precision: "near" };
+
+    const isAtBorder = (door) => districts.some((district) => liesBeside(district, door));
+    const overBorder = agreedSpot(doorsOn(readings[0] ?? [], numbers[0]).filter(isAtBorder));
+    return overBorder && { ...overBorder, precision: "door" };
 };

@@ -6,7 +6,8 @@ const MAX_GAP_NUMBERS = 40;
 const MAX_STEP_METRES = 50;
 const MAX_STEP_NUMBERS = 4;
 
-const NUMBER_PARTS = /^(\d+)(?:\D(\d+))?/;
+// 臨8 is a temporary number, given where 8 would be.
+const NUMBER_PARTS = /^臨?(\d+)(?:\D(\d+))?/;
 
 const withOrder = (door) => {
     const [, main, sub = 0] = door.number.match(NUMBER_PARTS) ?? [];
@@ -32,9 +33,10 @@ const besideLast = ([last, previous], wanted) => {
  * settle it.
  * @param {import("./doors.js").Door[]} doors Those of one street
  * @param {string} number
+ * @param {boolean} isLane A lane is short, so 8-1 is beside 8 there. On a road it may be far down a track
  * @returns {{ lat: number, lng: number } | undefined}
  */
-export const estimateFromNeighbours = (doors, number) => {
+export const estimateFromNeighbours = (doors, number, isLane) => {
     const wanted = withOrder({ number });
     const side = doors
         .map(withOrder)
@@ -42,6 +44,10 @@ export const estimateFromNeighbours = (doors, number) => {
         .sort(inOrder);
     const below = side.filter((door) => inOrder(door, wanted) <= 0).reverse();
     const above = side.filter((door) => inOrder(door, wanted) > 0);
-    if (above[0]?.main - below[0]?.main <= MAX_GAP_NUMBERS) return between(below[0], above[0], wanted);
-    return besideLast(below, wanted) ?? besideLast(above, wanted);
+    const spot =
+        above[0]?.main - below[0]?.main <= MAX_GAP_NUMBERS
+            ? between(below[0], above[0], wanted)
+            : (besideLast(below, wanted) ?? besideLast(above, wanted));
+    const isBeside = below[0]?.main === wanted.main && (isLane || below[0].sub === wanted.sub);
+    return spot ?? (isBeside ? below[0] : undefined);
 };

@@ -1,8 +1,8 @@
 import { foldText } from "../../../core/src/text.js";
 
 // Registers keep old forms of these characters, and people type the common ones.
-const RARE_FORMS = "舘脚峯双塩磘廍菓梹献舖邨厦濓羗犂坂庄恒卧裏衕褔墻巿";
-const COMMON_FORMS = "館腳峰雙鹽窯部果檳獻鋪村廈濂羌犁板莊恆臥裡衖福牆市";
+const RARE_FORMS = "舘脚峯双塩磘廍菓梹献舖邨厦濓羗犂坂庄恒卧裏衕褔墻巿温竪効灔";
+const COMMON_FORMS = "館腳峰雙鹽窯部果檳獻鋪村廈濂羌犁板莊恆臥裡衖福牆市溫豎效灩";
 const SIMPLIFIED_FORMS = "区县乡镇号邻楼东义兴园华湾";
 const TRADITIONAL_FORMS = "區縣鄉鎮號鄰樓東義興園華灣";
 
