@@ -41,3 +41,24 @@ browserTest("a curator works down the hours queue without leaving it", async (t)
         ["00:00–24:00", "17:00–21:00", "00:00–24:00"],
     );
 });
+
+browserTest("the next shop's week is in sight, and one with no address is looked up in its county", async (t) => {
+    const app = await startApp(t);
+    for (const name of "ABCDEFGH") {
+        const { placeId } = await app.create("places", { name, address: "", hours: null });
+        await app.create("restaurants", { name, placeId, address: "", county: "taipei" });
+    }
+    const { page, context, ui, links } = await openConsole(app, "/console/needs-hours");
+    for (let skipped = 0; skipped < 3; skipped++) await ui.press("Skip");
+    await ui.box("Opening hours").fill("11:00-14:00");
+    const week = page.getByTestId("hours-preview").getByText("11:00–14:00").first();
+    const { y, height } = await week.boundingBox();
+    assert.ok(y > 0 && y + height < page.viewportSize().height);
+
+    const [lookUp] = await Promise.all([
+        context.waitForEvent("page"),
+        page.getByRole("link", { name: "Look it up" }).first().click(),
+    ]);
+    await lookUp.waitForURL(/query=/);
+    assert.equal(new URL(links[0]).searchParams.get("query"), "A Taipei");
+});

@@ -17,7 +17,16 @@ const selectShownRestaurants = (db) =>
         db
             .selectFrom("restaurants as r")
             .leftJoin("places as p", "p.placeId", "r.placeId")
-            .select(["r.id", "r.name", "r.address", "r.placeId", "r.searchText", "p.updatedAt", "p.reviews"])
+            .select([
+                "r.id",
+                "r.name",
+                "r.address",
+                "r.county",
+                "r.placeId",
+                "r.searchText",
+                "p.updatedAt",
+                "p.reviews",
+            ])
             .select((eb) =>
                 eb
                     .exists(eb.selectFrom("awardEntries").select("id").whereRef("restaurantId", "=", "r.id"))
@@ -98,9 +107,9 @@ export const hoursQueue = ({ db, clock, currentVersion, places, calendar }) => {
         const placeIds = rows.map(({ placeId }) => placeId);
         const stored = new Map((await findRecords(db, "places", placeIds)).map((place) => [place.placeId, place]));
         const { items: reports } = await listReports(db, { placeIds });
-        return rows.map(({ id, name, address, placeId, isWinner, reason }) => {
+        return rows.map(({ id, name, address, county, placeId, isWinner, reason }) => {
             const { hours = null, hoursUpdatedAt = null, reviews = [] } = stored.get(placeId) ?? {};
-            const restaurant = { restaurantId: id, name, address, placeId, isWinner: Boolean(isWinner) };
+            const restaurant = { restaurantId: id, name, address, county, placeId, isWinner: Boolean(isWinner) };
             const ownReports = reports.filter((report) => report.placeId === placeId);
             return { ...restaurant, reason, hours, hoursUpdatedAt, reviews, reports: ownReports };
         });

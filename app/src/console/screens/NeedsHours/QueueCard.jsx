@@ -37,17 +37,20 @@ const listEvidence = (t, { reports, reviews, hours, hoursUpdatedAt }) => [
  * @param {object} props
  * @param {object} props.item Of `GET /curator/needs-hours`
  * @param {() => void} [props.onChoose] Left out for the card that is being worked on
+ * @param {React.Ref} [props.ref]
  * @param {React.ReactNode} [props.children]
  */
-const QueueCard = ({ item, onChoose, children }) => {
+const QueueCard = ({ item, onChoose, ref, children }) => {
     const styles = useStyles();
     const { t } = useTranslation("hoursQueue");
     const { open } = useOpenForm();
-    const { name, address, placeId, restaurantId, reason, isWinner } = item;
+    const { name, county, placeId, restaurantId, reason, isWinner } = item;
+    // A place from a map's data has no address, and its name alone would find namesakes all over Taiwan.
+    const shop = { name, address: item.address || (county ? t(`common:county.${county}`) : "") };
 
     return (
-        <SectionCard style={styles.card}>
-            <RecordSummary kind="places" record={{ name, address }} />
+        <SectionCard ref={ref} style={styles.card}>
+            <RecordSummary kind="places" record={shop} />
             <View style={styles.tags}>
                 <Tag tone={REASON_TONES[reason]} title={t(`reason.${reason}`)} />
                 {isWinner && <Tag tone="award" icon="trophy" title={t("console:tags.winner")} />}
@@ -64,7 +67,7 @@ const QueueCard = ({ item, onChoose, children }) => {
                     variant="plain"
                     icon="open-outline"
                     title={t("lookUp")}
-                    onPress={() => openWebPage(lookUpUrl(item))}
+                    onPress={() => openWebPage(lookUpUrl(shop))}
                 />
                 <Button
                     variant="plain"

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { create } from "zustand";
 import AppText from "../../../components/atoms/AppText/AppText";
@@ -35,10 +35,24 @@ const ConsoleNeedsHours = () => {
 
     const items = query.data?.items ?? [];
     const current = items.find(({ restaurantId }) => restaurantId === chosenId) ?? items[0];
-    const goToNext = () => setChosenId(items[items.indexOf(current) + 1]?.restaurantId);
+    const position = items.indexOf(current);
+    const goToNext = () => setChosenId(items[position + 1]?.restaurantId);
+
+    // The chosen card goes to the top, so that its week is in sight. It moves again when a saved one leaves the list.
+    const chosenCard = useRef(null);
+    useEffect(() => {
+        const scroller = scrollRef.current;
+        chosenCard.current?.measureLayout(scroller.getInnerViewRef(), (_x, y) =>
+            scroller.scrollTo({ y, animated: false }),
+        );
+    }, [scrollRef, chosenId, position]);
 
     const renderCard = (item) => (
-        <QueueCard item={item} onChoose={item === current ? undefined : () => setChosenId(item.restaurantId)}>
+        <QueueCard
+            ref={item.restaurantId === chosenId && search === "" ? chosenCard : undefined}
+            item={item}
+            onChoose={item === current ? undefined : () => setChosenId(item.restaurantId)}
+        >
             {item === current && (
                 <HoursEntry
                     item={item}
