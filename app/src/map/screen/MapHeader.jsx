@@ -77,7 +77,7 @@ const MapHeader = ({
         title: t("open.now"),
         isOn: isOpenNow,
         onPress: () => changeFilters(withOpen(filters, isOpenNow ? null : "now")),
-        menu: { icon: "time-outline", label: t("open.at"), isOn: open.isOn, onPress: () => onOpenSheet("time") },
+        menu: { icon: "time-outline", label: t("open.at"), isOn: isOpenNow, onPress: () => onOpenSheet("time") },
     };
     const chips = [
         subset && { title: subset.label, onRemove: () => updateMap(mode, { subset: null, selectedId: null }) },
