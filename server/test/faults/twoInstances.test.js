@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import sharp from "sharp";
 import { addCurator } from "../../src/auth/curators.js";
-import { ATTEMPT_LIMITS } from "../../src/auth/signIn.js";
+import { ATTEMPT_LIMITS } from "../../src/auth/attempts.js";
 import { spawnServer } from "../support/command.js";
 import { freshEnvironment, temporaryFolder, testDatabase } from "../support/database.js";
 import { httpClient } from "../support/http.js";
