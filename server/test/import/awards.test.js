@@ -139,6 +139,18 @@ test("a county and a name are linked when exactly one fits, and other winners wa
     );
 });
 
+test("a winner's name may have or lack its closing 店, but no other word", async (t) => {
+    const { run, sync } = await testImporter(t);
+    const places = ["湖邊米糕", "山腳媽媽抄手小吃店", "河堤肉圓", "阿甲"];
+    await run(
+        "places",
+        places.map((name, index) => ({ name, ...spot(1000 * index) })),
+    );
+    const rows = ["湖邊米糕店", "山腳媽媽抄手", "河堤肉圓二店", "阿甲餐廳"].map((店名) => ({ 縣市: "台北市", 店名 }));
+    await run("awards", rows, PUBLISH);
+    assert.deepEqual((await sync()).unplacedWinners.map(({ name }) => name).sort(), ["河堤肉圓二店", "阿甲餐廳"]);
+});
+
 test("a row that gives a placeId leaves the name, address and spot, and the preview says what it does", async (t) => {
     const { run, all } = await testImporter(t);
     const shop = { name: "老牌米糕本舖", address: "臺北市大安區範例路1號", ...spot() };

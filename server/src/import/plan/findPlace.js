@@ -130,12 +130,17 @@ const matchLikeness = (plan, row, withContact) => {
     return matchOnly(fitting) ?? (listings.length > 0 ? { candidates: listings } : undefined);
 };
 
+// 王塔米糕店 is 王塔米糕. A shorter name needs its ending, since 阿明餐廳 and 阿明小吃店 are two shops.
+const withoutShopWord = (key) => key.replace(/(?<=^.{4,})(?:小吃店|餐廳|(?<![酒飯分總本])店)$/u, "");
+
 const matchCounty = ({ index }, { listing: row, values: { counties } }) => {
     const fits = (each) =>
         (counties.length === 0 || counties.includes((each.county ??= countyOf(each)))) &&
         (!row.door || !each.door || each.door === row.door);
-    const exact = onePerPlace(index.findNamed(row).filter(fits));
-    const candidates = onePerPlace([...index.findAlike(row).filter(fits), ...exact]);
+    const named = index.findNamed(row).filter(fits);
+    const candidates = onePerPlace([...index.findAlike(row).filter(fits), ...named]);
+    const isRowsName = ({ key }) => withoutShopWord(key) === withoutShopWord(row.key);
+    const exact = named.length > 0 ? onePerPlace(named) : candidates.filter(isRowsName);
     // Two sources may have put one shop a little too far apart to be joined. The one with an address knows more.
     const best = exact.find(({ address }) => address) ?? exact[0];
     const isOneShop =
