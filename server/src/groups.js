@@ -6,7 +6,8 @@ export class Groups extends Map {
     }
 
     add(key, value) {
-        if (this.has(key)) this.get(key).push(value);
+        const values = this.get(key);
+        if (values) values.push(value);
         else this.set(key, [value]);
     }
 }

@@ -25,7 +25,7 @@ export const emptyDelta = (version) => ({
 
 const membersOf = (value) => JSON.stringify(value).slice(1, -1);
 
-const recordsPart = (kind, rows) => partOf(membersOf(rows.map((row) => toRecord(kind, row, KINDS[kind].dinerFields))));
+const recordsPart = (rows) => partOf(membersOf(rows.map(toRecord)));
 
 const gzippedReply = async (head, partsByKind, tail) => {
     const lists = SYNCED_KINDS.flatMap((kind, position) => [
@@ -81,7 +81,7 @@ export const readDelta = async (snapshot, version, since) => {
     for (const kind of SYNCED_KINDS) {
         for await (const ids of inBatches(changes.changed[kind])) {
             const rows = await selectRecords(snapshot, kind).where("id", "in", ids).execute();
-            partsByKind[kind].push(recordsPart(kind, rows));
+            partsByKind[kind].push(recordsPart(rows));
         }
     }
     const merged = await readMerged(snapshot, since);
@@ -102,7 +102,7 @@ const readShelves = async (snapshot, kind, digits) => {
     for await (const rows of inPages(query, "id")) {
         for (const digit of shelvesOf(rows.map(({ id }) => id))) {
             const onShelf = rows.filter(({ id }) => id[0] === digit);
-            shelves[digit].push(recordsPart(kind, onShelf));
+            shelves[digit].push(recordsPart(onShelf));
         }
     }
     return shelves;

@@ -25,6 +25,18 @@ const whenUnlocked = async (action) => {
     }
 };
 
+// The library's own row objects are hash tables. Copies of one blank row share a shape, and are quicker to make and read.
+const readRows = (statement, parameters) => {
+    const lists = statement.raw().all(parameters);
+    const columns = lists.length > 0 ? statement.columns().map(({ name }) => name) : [];
+    const blank = Object.fromEntries(columns.map((column) => [column, null]));
+    return lists.map((values) => {
+        const row = { ...blank };
+        for (let index = 0; index < columns.length; index++) row[columns[index]] = values[index];
+        return row;
+    });
+};
+
 const openHandle = async (file) => {
     const database = new Database(file, { timeout: 0 });
     // Without FULL, WAL mode can lose an acknowledged commit to a power cut.
@@ -37,7 +49,7 @@ const openHandle = async (file) => {
     const run = (sql, parameters = []) =>
         whenUnlocked(() => {
             const statement = statements.memo(sql);
-            if (statement.reader) return { rows: statement.all(parameters) };
+            if (statement.reader) return { rows: readRows(statement, parameters) };
             return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
         });
     return { database, run };

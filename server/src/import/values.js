@@ -63,20 +63,22 @@ const place = (row) => {
     };
 };
 
-const restaurant = (row) =>
-    Object.assign(place(row), {
+const restaurant = (row) => {
+    const values = Object.assign(place(row), {
         // Another program's restaurant id is one of its own, and not one of ours.
         sourceId: row.text("sourceId") ?? (ownId(row.text("restaurantId")) ? undefined : row.text("restaurantId")),
         restaurantId: ownId(row.text("restaurantId")),
         priceLevel: readPriceLevel(row.text("price")),
         cuisine: readCuisine(row.text("cuisine")),
-        cuisineInName: findCuisineInName(row.line("name")),
         nameEn: row.line("nameEn") === row.line("name") && !row.isExport ? undefined : row.line("nameEn"),
         imageUrl: readPhoto(row),
         awardOnly: readFlag(row, "awardOnly"),
         dish: row.line("dish"),
         published: readFlag(row, "published"),
     });
+    values.cuisineInName = values.cuisine ? undefined : findCuisineInName(row.line("name"));
+    return values;
+};
 
 const channel = ({ text, line }) => ({
     channelId: ownId(text("channelId")),

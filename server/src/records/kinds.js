@@ -3,18 +3,6 @@ import { flag, instant } from "../../../core/src/fields.js";
 import { foldText } from "../../../core/src/text.js";
 import { RECORD_SCHEMAS } from "../../../core/src/records.js";
 
-const FLAGS = new Set([
-    "published",
-    "isLatest",
-    "permanentlyClosed",
-    "restaurantPublished",
-    "awardOnly",
-    "publishesWithEdition",
-    "hiddenUntilUsed",
-]);
-const INSTANTS = new Set(["updatedAt", "createdAt", "hoursUpdatedAt", "hoursStoredAt", "statusChangedAt"]);
-const LISTS = new Set(["correctedFields", "otherNames"]);
-
 // What a curator may leave out, or never sends, and a reply always has.
 const ALWAYS_SHOWN = {
     updatedAt: instant,
@@ -105,35 +93,76 @@ export const KINDS = {
 /** The kinds that diners sync, each after those that it refers to. */
 export const SYNCED_KINDS = Object.keys(KINDS).filter((kind) => kind !== "places");
 
-const toColumn = (field, value) => {
-    if (field === "awardOnly" && value === null) return null;
-    if (field === "reviews") return value?.length > 0 ? JSON.stringify(value) : null;
-    if (FLAGS.has(field)) return Number(value ?? false);
-    if (LISTS.has(field)) return JSON.stringify(value ?? []);
-    if (value == null) return null;
-    return INSTANTS.has(field) ? Date.parse(value) : value;
+// The rows of one write share their time, and writing it out or reading it costs more than the rest of a row.
+const rememberLast = (convert) => {
+    let [last, result] = [null, null];
+    return (value) => {
+        if (value == null) return null;
+        if (value !== last) [last, result] = [value, convert(value)];
+        return result;
+    };
 };
 
-const fromColumn = (field, value) => {
-    if (field === "reviews") return value ? JSON.parse(value) : [];
-    if (value === null) return null;
-    if (FLAGS.has(field)) return value === 1;
-    if (LISTS.has(field)) return JSON.parse(value);
-    return INSTANTS.has(field) ? new Date(value).toISOString() : value;
-};
+const flagColumn = () => ({
+    write: (value) => Number(value ?? false),
+    read: (value) => (value === null ? null : value === 1),
+});
+const instantColumn = () => ({
+    write: rememberLast(Date.parse),
+    read: rememberLast((ms) => new Date(ms).toISOString()),
+});
+const listColumn = () => ({
+    write: (list) => JSON.stringify(list ?? []),
+    read: (json) => (json === "[]" ? [] : JSON.parse(json)),
+});
+
+/** The fields that a table holds in another form than a record does. */
+const CONVERTED = new Map(
+    Object.entries({
+        published: flagColumn(),
+        isLatest: flagColumn(),
+        permanentlyClosed: flagColumn(),
+        restaurantPublished: flagColumn(),
+        publishesWithEdition: flagColumn(),
+        hiddenUntilUsed: flagColumn(),
+        awardOnly: { ...flagColumn(), write: (value) => (value === null ? null : Number(value ?? false)) },
+        updatedAt: instantColumn(),
+        createdAt: instantColumn(),
+        hoursUpdatedAt: instantColumn(),
+        hoursStoredAt: instantColumn(),
+        statusChangedAt: instantColumn(),
+        correctedFields: listColumn(),
+        otherNames: listColumn(),
+        reviews: {
+            write: (list) => (list?.length > 0 ? JSON.stringify(list) : null),
+            read: (json) => (json ? JSON.parse(json) : []),
+        },
+    }),
+);
+
+const BLANK_ROWS = Object.fromEntries(
+    Object.entries(KINDS).map(([kind, { fields }]) => [
+        kind,
+        Object.fromEntries(["searchText", ...fields].map((field) => [field, null])),
+    ]),
+);
 
 /** A record as its table holds it. */
 export const toRow = (kind, record) => {
     const { fields, searched } = KINDS[kind];
-    const row = { searchText: foldText(searched.flatMap((field) => record[field] ?? "").join("\n")) };
-    for (const field of fields) row[field] = toColumn(field, record[field]);
+    const row = { ...BLANK_ROWS[kind] };
+    row.searchText = foldText([].concat(...searched.map((field) => record[field] ?? "")).join("\n"));
+    for (const field of fields) {
+        const column = CONVERTED.get(field);
+        row[field] = column ? column.write(record[field]) : (record[field] ?? null);
+    }
     return row;
 };
 
-/** A row as a record. */
-export const toRecord = (kind, row, fields = KINDS[kind].fields) => {
-    const record = {};
-    for (const field of fields) record[field] = fromColumn(field, row[field]);
+/** A row as a record, with a field for each of its columns. */
+export const toRecord = (row) => {
+    const record = { ...row };
+    for (const field in row) if (CONVERTED.has(field)) record[field] = CONVERTED.get(field).read(row[field]);
     return record;
 };
 

@@ -1,6 +1,6 @@
 import { CATEGORY_LABELS, COUNTY_LABELS } from "../../../core/src/labels.js";
 import { foldText } from "../../../core/src/text.js";
-import { KINDS, toRecord } from "./kinds.js";
+import { KINDS, pickFields, toRecord } from "./kinds.js";
 import { holdsWord, wordsOf } from "./search.js";
 
 const parent = (kind, field, column) => (eb) =>
@@ -79,7 +79,7 @@ const matchesWord = (kind, word) => (eb) =>
 const withExtras = (kind, page) =>
     page.selectAll("page").select((eb) => Object.entries(EXTRAS[kind]).map(([name, select]) => select(eb).as(name)));
 
-const toListed = (kind, row) => toRecord(kind, row, [...KINDS[kind].apiFields, ...Object.keys(EXTRAS[kind])]);
+const toListed = (kind, row) => pickFields(toRecord(row), [...KINDS[kind].apiFields, ...Object.keys(EXTRAS[kind])]);
 
 /**
  * One page of records as `{items, total}`, last changed first, and editions by year.

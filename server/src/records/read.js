@@ -13,7 +13,7 @@ export const findRecords = async (db, kind, values, field = KINDS[kind].key) => 
     const records = [];
     for await (const batch of inBatches([...new Set(values)])) {
         const rows = await selectRecords(db, kind).where(field, "in", batch).execute();
-        for (const row of rows) records.push(toRecord(kind, row));
+        for (const row of rows) records.push(toRecord(row));
     }
     return records;
 };
@@ -25,7 +25,7 @@ export const findRecord = async (db, kind, id) => (await findRecords(db, kind, [
 export const allRecords = async (db, kind) => {
     const records = [];
     for await (const rows of inPages(selectRecords(db, kind), KINDS[kind].key)) {
-        for (const row of rows) records.push(toRecord(kind, row));
+        for (const row of rows) records.push(toRecord(row));
     }
     return records;
 };

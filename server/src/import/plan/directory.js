@@ -50,7 +50,7 @@ export class Directory {
     /** The place with this id, or undefined. */
     find(placeId) {
         const row = this.placeRows.get(placeId);
-        return this.#places.get(placeId) ?? (row && toRecord("places", row));
+        return this.#places.get(placeId) ?? (row && toRecord(row));
     }
 
     /** The stored statements about a place, in the order stored. */

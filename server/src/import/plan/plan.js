@@ -12,7 +12,7 @@ import { matchPlaces } from "./matchPlaces.js";
 import { PlaceIndex } from "./placeIndex.js";
 import { productStager } from "./products.js";
 import { restaurantStager } from "./restaurants.js";
-import { onlyRepeats, showSpot, stagePlace, warnOfRepeat } from "./stagePlace.js";
+import { stagePlace, warnOfRepeat } from "./stagePlace.js";
 import { stageVanished } from "./vanished.js";
 
 /**
@@ -42,10 +42,7 @@ import { stageVanished } from "./vanished.js";
  * @property {number} vanishedCount
  */
 
-const placeStager = (plan) => (item) =>
-    onlyRepeats(plan, item)
-        ? showSpot(item, plan.directory.placeRows.get(item.placeId))
-        : warnOfRepeat(item, stagePlace(plan, item).earlierRow);
+const placeStager = (plan) => (item) => warnOfRepeat(item, stagePlace(plan, item).earlierRow);
 
 const STAGING = {
     places: { mainKinds: ["places"], stager: placeStager, needs: [] },

@@ -1,6 +1,7 @@
+import { compile } from "zod";
 import { labelField } from "../../../../core/src/fieldLabels.js";
 import { problem } from "../../../../core/src/problems.js";
-import { checkRecord } from "../../../../core/src/records.js";
+import { fieldProblems, RECORD_SCHEMAS } from "../../../../core/src/records.js";
 import { excerpt, RowRefusal } from "../errors.js";
 
 /** The refusal of a row, by a code of core's `problems/imports.js`. */
@@ -9,11 +10,13 @@ export const refusal = (code, params) => new RowRefusal(problem(code, params));
 /** Points something out about a row that is accepted. */
 export const warn = (item, code, params) => item.warnings.push(problem(code, params));
 
+const compiledSchemas = {};
+
 /** A record in its stored form. Refuses the row when the record breaks its schema. */
 export const checkOrRefuse = (kind, record) => {
-    const { value, problems } = checkRecord(kind, record);
-    if (value) return Object.assign(record, value);
-    const [name, reason] = Object.entries(problems).at(-1);
+    const { data, error } = (compiledSchemas[kind] ??= compile(RECORD_SCHEMAS[kind])).safeParse(record);
+    if (data) return Object.assign(record, data);
+    const [name, reason] = Object.entries(fieldProblems(error.issues)).at(-1);
     const field = labelField(kind === "channels" && name === "name" ? "channel" : name);
     if (record[name] === undefined) throw refusal("fieldMissing", { field });
     throw refusal("fieldNotAccepted", { field, value: excerpt(record[name]), reason });

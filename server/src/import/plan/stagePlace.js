@@ -123,12 +123,9 @@ const warnOfEarlierRow = (item, earlier, place) => {
     }
 };
 
-/** Whether a row is its place's only one, and says just what its source said last time. */
-export const onlyRepeats = ({ itemsByPlace }, { match, placeId }) =>
-    match.isRepeat && itemsByPlace.of(placeId).length === 1;
+const onlyRepeats = ({ itemsByPlace }, { placeId }) => itemsByPlace.of(placeId).every(({ match }) => match.isRepeat);
 
-/** Notes for the preview where a row's place is. */
-export const showSpot = (item, { address, lat, lng }) => {
+const showSpot = (item, { address, lat, lng }) => {
     item.spot = { lat, lng };
     item.detail = address || `${lat}, ${lng}`;
 };
