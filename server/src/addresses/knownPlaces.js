@@ -1,9 +1,10 @@
 import { inBatches, inPages } from "../db/batches.js";
+import { Groups } from "../groups.js";
 import { countyOf } from "../places/county.js";
 import { liesAround } from "./districts.js";
 import { keyOfDoor } from "./doorKey.js";
 import { agreedSpot } from "./findDoor.js";
-import { readAddress } from "./readAddress.js";
+import { readAddress, readHouseNumber } from "./readAddress.js";
 import { unvaryingPart } from "./spelling.js";
 
 const MAX_STREETS_IN_QUERY = 10;
@@ -17,13 +18,17 @@ async function* readPlaces(db, parts) {
     );
 }
 
-// Reading an address is slow beside looking for its street's name, which rules out nearly every place.
+// Reading an address is slow beside looking for its street's name and its number, which rules out nearly every place.
 const placesByDoor = async (db, addresses) => {
     const byDoor = new Map(addresses.map((address) => [keyOfDoor(address), []]));
     const parts = [...new Set([...byDoor.keys()].map(unvaryingPart))];
     const holdsPart = new RegExp(parts.join("|"));
+    const partsByNumber = new Groups();
+    for (const address of addresses) partsByNumber.add(address.numbers[0], unvaryingPart(keyOfDoor(address)));
+    const mayBeWanted = ({ address }) =>
+        holdsPart.test(address) && partsByNumber.of(readHouseNumber(address)).some((part) => address.includes(part));
     for await (const places of readPlaces(db, parts)) {
-        for (const place of places.filter(({ address }) => holdsPart.test(address))) {
+        for (const place of places.filter(mayBeWanted)) {
             const read = readAddress(place.address);
             byDoor.get(keyOfDoor(read))?.push({ ...place, read });
         }

@@ -122,7 +122,9 @@ const readStreet = (rest) => {
     const named = before.match(VILLAGE)?.[0];
     const village = named && !STARTS_WITH_ROAD_ENDING.test(before.slice(named.length)) ? named : undefined;
     const street = whole.slice(village?.length ?? 0);
-    const readings = [street, whole, whole.slice(named?.length ?? 0), after].filter(Boolean).map(inDigits);
+    const readings = [...new Set([street, whole, whole.slice(named?.length ?? 0), after])]
+        .filter(Boolean)
+        .map(inDigits);
     return { village, street: inDigits(street), streetReadings: [...new Set(readings)], roads: roadsEnding(street) };
 };
 
@@ -161,6 +163,27 @@ const readEnglish = (text, countyHints) => {
     };
 };
 
+const foldStart = (text) => foldAddress(text.slice(0, MAX_LENGTH));
+
+const splitAddress = (folded) => {
+    // Spaces mean nothing, even inside a number, but the one before a floor ends the number.
+    const compact = inChineseOrder(folded)
+        .replace(/\s(?=\d+\s?[樓f])/g, ";")
+        .replace(/\s/g, "");
+    const outsideBrackets = compact.replace(BRACKETED, "");
+    const bracketedAddress = compact.match(BRACKETED)?.find((remark) => /[路街].*號/.test(remark)) ?? "";
+    return (
+        splitAtNumbers(outsideBrackets) ?? splitAtNumbers(bracketedAddress) ?? { head: outsideBrackets, numbers: [] }
+    );
+};
+
+/**
+ * An address's first house number, which is several times quicker to read than all of it.
+ * @param {string} text
+ * @returns {string | undefined}
+ */
+export const readHouseNumber = (text) => splitAddress(foldStart(text)).numbers[0];
+
 /**
  * Reads an address as people write it.
  * @param {string} text
@@ -168,17 +191,10 @@ const readEnglish = (text, countyHints) => {
  * @returns {Address}
  */
 export const readAddress = (text, countyHints = []) => {
-    const folded = foldAddress(text.slice(0, MAX_LENGTH));
+    const folded = foldStart(text);
     if (!/[縣市區鄉鎮路街村里號]/.test(folded)) return readEnglish(folded, countyHints);
 
-    // Spaces mean nothing, even inside a number, but the one before a floor ends the number.
-    const compact = inChineseOrder(folded)
-        .replace(/\s(?=\d+\s?[樓f])/g, ";")
-        .replace(/\s/g, "");
-    const outsideBrackets = compact.replace(BRACKETED, "");
-    const bracketedAddress = compact.match(BRACKETED)?.find((remark) => /[路街].*號/.test(remark)) ?? "";
-    const { head, numbers } = splitAtNumbers(outsideBrackets) ??
-        splitAtNumbers(bracketedAddress) ?? { head: outsideBrackets, numbers: [] };
+    const { head, numbers } = splitAddress(folded);
     const areas = readAreas(head, countyHints);
     const { counties, districts, rest } = (areas.districts.length === 0 && readBareDistrict(areas)) || areas;
     return { counties, districts, ...readStreet(rest), numbers };

@@ -2,7 +2,7 @@ import { metresBetween } from "../../../core/src/geo.js";
 import { doorKey } from "../addresses/doorKey.js";
 import { inBatches, inPages, inSnapshot } from "../db/batches.js";
 import { Groups } from "../groups.js";
-import { nameLikeness } from "../places/names.js";
+import { Name, nameLikeness } from "../places/names.js";
 
 /**
  * @typedef {object} Twins
@@ -13,6 +13,9 @@ import { nameLikeness } from "../places/names.js";
 const NEAR_METRES = 30;
 // A little over NEAR_METRES, in both directions, anywhere in Taiwan.
 const NEAR_DEGREES = 0.00032;
+// More than span Taiwan, and few enough that a cell's number stays a small integer, which a Map finds quickly.
+const CELLS_IN_ROW = 25_000;
+const STEPS_AROUND = [-1, 0, 1].flatMap((north) => [-1, 0, 1].map((east) => north * CELLS_IN_ROW + east));
 // Road names repeat across a county, so a door also needs pins that roughly agree.
 const SAME_DOOR_METRES = 1000;
 // Hundreds of shops can share a market's pin. In the order of their names, each is compared with the last few.
@@ -27,7 +30,7 @@ const readRestaurants = (db) =>
         const restaurants = new Map();
         const query = snapshot.selectFrom("restaurants").select(["id", "name", "address", "lat", "lng", "searchText"]);
         for await (const rows of inPages(query, "id")) {
-            for (const row of rows) restaurants.set(row.id, { ...row, editionIds: [] });
+            for (const row of rows) restaurants.set(row.id, Object.assign(row, { editionIds: [] }));
         }
         const entries = snapshot.selectFrom("awardEntries").select(["id", "restaurantId", "editionId"]);
         for await (const rows of inPages(entries, "id")) {
@@ -40,10 +43,7 @@ const isUnchanged = (now, before) =>
     ["searchText", "lat", "lng"].every((field) => now[field] === before?.[field]) &&
     now.editionIds.join() === before.editionIds.join();
 
-const toCell = ({ lat, lng }, north = 0, east = 0) =>
-    (Math.floor(lat / NEAR_DEGREES) + north) * 1_000_000 + Math.floor(lng / NEAR_DEGREES) + east;
-
-const listCellsAround = (point) => [-1, 0, 1].flatMap((north) => [-1, 0, 1].map((east) => toCell(point, north, east)));
+const toCell = ({ lat, lng }) => Math.floor(lat / NEAR_DEGREES) * CELLS_IN_ROW + Math.floor(lng / NEAR_DEGREES);
 
 const areTogether = (a, b) => metresBetween(a, b) <= (a.door && a.door === b.door ? SAME_DOOR_METRES : NEAR_METRES);
 
@@ -53,8 +53,7 @@ const hasChinese = ({ name }) => /\p{Script=Han}/u.test(name);
 const mayBeTranslation = (a, b) =>
     hasChinese(a) !== hasChinese(b) && !a.editionIds.some((id) => b.editionIds.includes(id));
 
-const toPair = (a, b) => {
-    const likeness = nameLikeness(a.name, b.name);
+const toPair = (a, b, likeness) => {
     const rank = likeness >= TELLING_LIKENESS ? 1 + likeness : Number(mayBeTranslation(a, b));
     return { restaurants: [a, b], likeness, metres: Math.round(metresBetween(a, b)), rank };
 };
@@ -74,24 +73,34 @@ export const findTwins = async (db, last = NO_TWINS) => {
         byCellAndDoor.add(toCell(restaurant), restaurant);
         if (restaurant.door) byCellAndDoor.add(restaurant.door, restaurant);
     };
-    const findAround = (restaurant) =>
-        [...listCellsAround(restaurant), restaurant.door]
-            .flatMap((key) => byCellAndDoor.of(key).slice(-MAX_COMPARED))
-            .filter((other) => areTogether(restaurant, other));
+    const findAround = (restaurant) => {
+        const [cell, found] = [toCell(restaurant), new Set()];
+        for (const key of [...STEPS_AROUND.map((step) => cell + step), restaurant.door]) {
+            if (!byCellAndDoor.has(key)) continue;
+            for (const other of byCellAndDoor.get(key).slice(-MAX_COMPARED)) {
+                if (areTogether(restaurant, other)) found.add(other);
+            }
+        }
+        return found;
+    };
+    const names = new Map();
+    const readName = ({ name }) => names.get(name) ?? names.set(name, new Name(name)).get(name);
 
     const changed = [];
     for await (const batch of inBatches(await readRestaurants(db))) {
         for (const row of batch) {
             const before = last.restaurants.get(row.id);
             if (isUnchanged(row, before)) add(before);
-            else changed.push({ ...row, door: doorKey(row.address) });
+            else changed.push(Object.assign(row, { door: doorKey(row.address) }));
         }
     }
 
     const pairs = last.pairs.filter((pair) => pair.restaurants.every(({ id }) => restaurants.has(id)));
     for await (const batch of inBatches(changed.sort((a, b) => (a.name > b.name) - (a.name < b.name)))) {
         for (const restaurant of batch) {
-            for (const other of new Set(findAround(restaurant))) pairs.push(toPair(other, restaurant));
+            for (const other of findAround(restaurant)) {
+                pairs.push(toPair(other, restaurant, nameLikeness(readName(other), readName(restaurant))));
+            }
             add(restaurant);
         }
     }

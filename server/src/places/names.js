@@ -123,10 +123,38 @@ export const differByTranslation = (...keys) => {
 
 const withoutGenericWords = (name) => wordKey(fold(name).replace(GENERIC_ENGLISH, "")).replace(GENERIC_ENDING, "");
 
-const letterPairs = (key) => new Set(Array.from({ length: key.length - 1 }, (_, start) => key.slice(start, start + 2)));
+const letterPairs = (key) => {
+    const pairs = new Set();
+    for (let end = 2; end <= key.length; end++) pairs.add(key.slice(end - 2, end));
+    return pairs;
+};
 
-const sharedPairs = (...keys) => {
-    const [a, b] = keys.map(letterPairs);
+/** A name that may be compared many times. Each of its forms is made once, when first needed. */
+export class Name {
+    #key;
+    #forms;
+    #bare;
+
+    /** @param {string} text */
+    constructor(text) {
+        this.text = text;
+    }
+
+    get key() {
+        return (this.#key ??= nameKey(this.text));
+    }
+
+    get forms() {
+        return (this.#forms ??= splitName(this.text));
+    }
+
+    get bare() {
+        return (this.#bare ??= withoutGenericWords(this.text));
+    }
+}
+
+const sharedPairs = (key, otherKey) => {
+    const [a, b] = [letterPairs(key), letterPairs(otherKey)];
     return (2 * [...a].filter((pair) => b.has(pair)).length) / (a.size + b.size || 1);
 };
 
@@ -134,18 +162,15 @@ const LIKENESS = { equal: 1, agreeing: 0.9, respelt: 0.7, sharingLetters: 0.49 }
 
 /**
  * How likely two names are to be one shop's, from 0 to 1. Under 0.5, they only share some letters.
- * @param {string} a
- * @param {string} b
+ * @param {(string | Name)[]} names
  */
-export const nameLikeness = (a, b) => {
-    const keys = [a, b].map(nameKey);
-    if (keys[0] === keys[1]) return LIKENESS.equal;
-    const forms = [a, b].map(splitName);
-    if (namesAgree(...forms)) return LIKENESS.agreeing;
-    const [bare, otherBare] = [a, b].map(withoutGenericWords);
-    const isRespelt = keys.every(({ length }) => length > LONGEST_INSERT) && differByInsert(...keys);
-    if (isRespelt || differByTranslation(...keys) || (bare && bare === otherBare)) return LIKENESS.respelt;
-    return sharedPairs(...keys) * LIKENESS.sharingLetters;
+export const nameLikeness = (...names) => {
+    const [a, b] = names.map((name) => (name instanceof Name ? name : new Name(name)));
+    if (a.key === b.key) return LIKENESS.equal;
+    if (namesAgree(a.forms, b.forms)) return LIKENESS.agreeing;
+    const isRespelt = Math.min(a.key.length, b.key.length) > LONGEST_INSERT && differByInsert(a.key, b.key);
+    if (isRespelt || differByTranslation(a.key, b.key) || (a.bare && a.bare === b.bare)) return LIKENESS.respelt;
+    return sharedPairs(a.key, b.key) * LIKENESS.sharingLetters;
 };
 
 /**

@@ -48,7 +48,7 @@ const STATUS = {
 // A full reply of 40 KB still shrinks to 6 KB, for a fraction of what the default levels and a stream would cost.
 const QUICKLY = {
     syncThreshold: 128 * 1024,
-    zlibOptions: { level: 1 },
+    zlibOptions: { level: 1, memLevel: 5 },
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
 };
 
