@@ -6,7 +6,6 @@ import { readCsv } from "./csv.js";
 import { readJson } from "./json.js";
 import { readKml } from "./kml.js";
 import { decodeText } from "./text.js";
-import { readSheets } from "./workbook.js";
 
 /**
  * @typedef {object} Table What every format is read into.
@@ -38,7 +37,7 @@ const tablesInText = (bytes, options) => {
 
 const tablesInArchive = async (bytes, options) => {
     const parts = await unpack(bytes);
-    if (parts["xl/workbook.xml"]) return readSheets(parts, options.scoreHeaders);
+    if (parts["xl/workbook.xml"]) return (await import("./workbook.js")).readSheets(parts, options.scoreHeaders);
     const names = Object.keys(parts);
     // A KMZ file may hold a document for each layer, and one that links to them.
     const documents = names.filter((name) => /\.kml$/i.test(name));
