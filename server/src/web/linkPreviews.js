@@ -8,6 +8,7 @@ import { findSurvivors } from "../merge/survivors.js";
 // Previews are in Chinese: a chat app fetches one for all its readers, and says nothing of their language.
 const SITE_NAME = "美食地圖指南";
 const NAMES_LISTED = 6;
+const KINDS_WITH_VIDEOS = ["recommendations", "products"];
 
 const joinParts = (...parts) => parts.filter(Boolean).join(" · ");
 
@@ -50,7 +51,7 @@ const channelPreview = async (db, id) => {
 /** By a video's key, the ids of its first few recommendations, or of its products when it has none. */
 const listVideos = async (db) => {
     const videos = new Map();
-    for (const kind of ["recommendations", "products"]) {
+    for (const kind of KINDS_WITH_VIDEOS) {
         for await (const rows of inPages(selectShown(db, kind).select(["id", "videoUrl"]), "id")) {
             for (const { id, videoUrl } of rows) {
                 const key = videoKey(videoUrl);
@@ -61,6 +62,13 @@ const listVideos = async (db) => {
         }
     }
     return videos;
+};
+
+/** A text that changes whenever diners have to fetch or drop a record with a video. */
+const readVideosVersion = async (db) => {
+    const latest = (table, column) => db.selectFrom(table).select(db.fn.max(column).as("stamp")).executeTakeFirst();
+    const changes = KINDS_WITH_VIDEOS.map((kind) => latest(kind, "syncedAt"));
+    return JSON.stringify(await Promise.all([...changes, latest("removals", "removedAt")]));
 };
 
 const videoPreview = async (db, { kind, ids }) => {
@@ -82,10 +90,10 @@ const videoPreview = async (db, { kind, ids }) => {
 export const previewFinder = ({ db, currentVersion }) => {
     let videos;
 
-    // A key cannot be turned back into its links, so the keys are listed once for each version of the database.
+    // A key cannot be turned back into its links, so the keys are listed, and again after one may have changed.
     const findVideo = async (key) => {
-        const { stamp, epoch } = await currentVersion();
-        if (videos?.stamp !== stamp || videos.epoch !== epoch) videos = { stamp, epoch, byKey: listVideos(db) };
+        const version = `${(await currentVersion()).epoch} ${await readVideosVersion(db)}`;
+        if (videos?.version !== version) videos = { version, byKey: listVideos(db) };
         const byKey = await videos.byKey.catch((error) => {
             videos = undefined;
             throw error;

@@ -7,7 +7,7 @@ const readShown = async (db, kind, field, values) => {
     const { dinerFields } = KINDS[kind];
     const query = db.selectFrom(kind).select(dinerFields).where("syncedAt", "is not", null);
     const rows = await query.where(field, "in", [...new Set(values)]).execute();
-    return rows.map((row) => toRecord(kind, row, dinerFields));
+    return rows.map(toRecord);
 };
 
 const listField = (records, field) => records.map((record) => record[field]);
