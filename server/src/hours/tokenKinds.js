@@ -111,6 +111,7 @@ export const TOKEN_KINDS = {
     manyDays: "days that take in more",
     bracketedDays: "days alone in brackets: (平日)",
     newYearDays: "除夕至初五",
+    unsettled: "days that the text leaves in doubt",
     qualifier: "narrows the days after it: 每月第二個, 隔週",
     season: "months, or a long run of dates: 4-9月, 夏季",
     range: "a start, and perhaps an end: 11:00-14:00, 17:00~",

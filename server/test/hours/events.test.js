@@ -25,6 +25,17 @@ testWeeks("a real shift stands, whatever words follow it", {
     "平日11:00-21:00 假日10:00-13:00 學生優惠": "Mo-Fr 11:00–21:00; Sa-Su 10:00–13:00",
 });
 
+testWeeks("words after the days, or a telephone number before the hours, do not move them", {
+    "17:00-23:00 週二、三、四、五、六、日 不定休": "Mo closed; Tu-Su 17:00–23:00",
+    "11:00-20:30(二~六) 11:00-18:30(日) 公休日：每週一公休 歡迎光臨": "Mo closed; Tu-Sa 11:00–20:30; Su 11:00–18:30",
+    "11:00-19:00 公休日：每週一公休 假日人潮多": "Mo closed; Tu-Su 11:00–19:00",
+    "訂位電話 0912345678 午餐11:30-14:30；晚餐18:00-22:00": "11:30–14:30, 18:00–22:00",
+    "每日現做 週二至週日 11:00-19:00": "Mo closed; Tu-Su 11:00–19:00",
+    "11:00-19:00 每週休星期一 二樓有座位": "Mo closed; Tu-Su 11:00–19:00",
+    "18:00-23:00 週五、六 可刷卡": "unknown",
+    "訂房專線時間:08:00~22:00": "unknown",
+});
+
 testWeek("days inside a sentence do not close the other days", "Mo-Fr unknown; Sa-Su 11:00–20:00", [
     "11:00-20:00 肉圓只有週末才有",
     "假日限定草莓蛋糕 11:00-20:00",

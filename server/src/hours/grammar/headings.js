@@ -1,5 +1,14 @@
 // Whether days belong to the range before them or to the range after them.
-import { countNamedDays, EVERY_DAY, FEW_DAYS, namedWeekdays, SOME_DAYS, weekdays, WHOLE_WEEK } from "../selectors.js";
+import {
+    countNamedDays,
+    EVERY_DAY,
+    FEW_DAYS,
+    namedWeekdays,
+    SOME_DAYS,
+    weekdays,
+    WEEKEND,
+    WHOLE_WEEK,
+} from "../selectors.js";
 import { areJoined } from "./productions.js";
 
 const DAYS = new Set(["fewDays", "manyDays", "bracketedDays", "season"]);
@@ -16,8 +25,19 @@ const followsRange = (tokens, index) =>
 const endsClause = ({ kind, meaning }, next, { isOneOfSeveral, isJoined }) => {
     if (!REMARKS.has(next.kind)) return isOneOfSeveral && next.kind === "noDaysOff";
     if (next.meaning.isHarmless && !isJoined) return true;
-    if (kind !== "bracketedDays") return isOneOfSeveral && !isJoined;
+    // Most of the week with a weekend day in it is a shop's days, which a warning is not about.
+    const isOpeningDays = kind === "manyDays" && namedWeekdays(meaning.selectors) & WEEKEND;
+    if (kind !== "bracketedDays") return (isOneOfSeveral || isOpeningDays) && !isJoined;
     return isOneOfSeveral || countNamedDays(meaning.selectors) > (isJoined ? FEW_DAYS : 1);
+};
+
+/** In `18:00-23:00 週五、六 可刷卡` the days may belong to the hours, so the other days are in doubt. */
+const doubtOtherDays = (token, next) => {
+    const { selectors, word } = token.meaning;
+    const isUnrelated = !areJoined(token, next) && ["other", "caveat", "otherService"].includes(next.kind);
+    if (word || !isUnrelated || countNamedDays(selectors) < 2) return [];
+    const meaning = { kind: "unsettled", days: [weekdays(WHOLE_WEEK & ~namedWeekdays(selectors))] };
+    return [{ ...token, kind: meaning.kind, meaning }];
 };
 
 /**
@@ -40,9 +60,9 @@ export const partTrailingDays = (tokens) => {
         const isParted = startsList
             ? token.kind === "bracketedDays" || (token.kind === "manyDays" && next.kind === "comma")
             : endsClause(token, next, { isOneOfSeveral: trailing.length > 1, isJoined: areJoined(token, next) });
-        return isParted
-            ? [token, { kind: "stop", start: token.end, end: token.end, meaning: { kind: "stop" } }]
-            : token;
+        if (isParted) return [token, { kind: "stop", start: token.end, end: token.end, meaning: { kind: "stop" } }];
+        const endsText = tokens.findLastIndex(({ kind }) => kind === "range") < index;
+        return endsText ? [...doubtOtherDays(token, next), token] : token;
     });
 };
 

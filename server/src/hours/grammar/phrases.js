@@ -134,10 +134,20 @@ const joinPhrases = rewriter(
         ],
         // 19:00-21:00有爵士演出
         ["(?<= range) (filler | other){1,3} advice", eventAlone],
+        // Before any hours, 訂位電話 with its number is not their label.
+        [
+            "(?<! range .{0,30}) otherService colon? other (?! .{0,3} range (and | comma | stop)? filler)",
+            (tokens) => (tokens.at(-1).meaning.isHarmless ? tokens.at(-1).meaning : null),
+        ],
         // 訂位時間10:00-18:00 營業時間17:00-23:00
         [
             "(?<= otherService .{0,8} range (and | comma | stop)?) filler",
             ([{ meaning }]) => (meaning.isHoursLabel ? [{ kind: "stop" }, { kind: "open" }] : null),
+        ],
+        // 每日現做 sets no day apart.
+        [
+            "days other",
+            ([day, word]) => (day.meaning.selectors[0] === EVERY_DAY && areJoined(day, word) ? word.meaning : null),
         ],
         // 以前週一公休
         ["(?<= ^ | stop | comma | left | range) before (?= quiet days)", () => ({ kind: "hedge" })],

@@ -113,7 +113,7 @@ const DAYS_OFF = [
     ["offList (?= and doubt (and (when | doubt)){0,6} off)", daysOff],
     // 週一、二公休
     [
-        `(hedge | irregular)? offList (noBreak | doubt){0,3} (closed | dayOff (?! stop? (spareDays | days closed (?= end))) | cross)
+        `(hedge | irregular)? offList (noBreak | doubt){0,3} (closed | dayOff (?! stop? (spareDays | days closed)) | cross)
             (closed (?! days) | dayCount | hedge (?! off) | left (hedge | irregular) right)?`,
         daysOff,
     ],
@@ -130,7 +130,7 @@ const DAYS_OFF = [
     // 公休日：週一、二
     [
         `(dayOff (stop | (and | comma) (?= spareDays))? closed? | closed | cross) (hedge | irregular | dayCount (?= spareDays))? (?! days staysOpen) (fewDays | season (?! hoursAhead) | (manyDays | bracketedDays) (?! gap? hoursAhead))
-            ((and | or) when (?! hoursAhead) | comma? fewDays (?! gap? hoursAhead | word | at)){0,12} (closed (?! days))?`,
+            ((and | or) when (?! hoursAhead) | comma? fewDays (?! gap? hoursAhead | word | at)){0,12} (closed (?! days (?! word)))?`,
         daysOff,
     ],
 ];

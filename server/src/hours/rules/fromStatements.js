@@ -10,8 +10,6 @@ const unsettled = ({ days }) => each(days, "unknown", RANK.adjustment);
 const commented = ({ days, hasOnlyUnknownWords, block }, { lastDaysOff }) => {
     const mask = namedWeekdays(days);
     if (!hasOnlyUnknownWords || !block || mask === 0) return unsettled({ days });
-    // 每日現做 sets no day apart.
-    if (days[0] === EVERY_DAY) return [];
     // 假日9:00-21:00(假日有早茶): the hours just given for those very days stand.
     if (block.days) return mask === namedWeekdays(block.days) ? [] : unsettled({ days });
     // Several days and an unknown verb, after hours with no days, may be the only days that it opens.
