@@ -129,7 +129,8 @@ browserTest("checks 3 to 9 and 11, on what a curator enters in an empty database
     await context.setOffline(true);
     const offline = await relaunch(page);
     await shown(offline, "offline-banner").waitFor();
-    await expectShown(offline, "pin-unknown", 1);
+    // The saved filters leave the two ramen shops, and the map starts on their counties.
+    await expectShown(offline, "pin-unknown", 2);
     await offline.getByRole("tab", { name: "Saved" }).click();
     await shown(offline, "product-row").getByText("Milk pudding").waitFor();
 });
