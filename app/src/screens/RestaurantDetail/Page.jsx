@@ -20,6 +20,9 @@ const SHORT_PICTURE_HEIGHT = 120;
 // The drawing of a cuisine is sharp in a square of up to this size.
 const DRAWING_SIZE = 160;
 
+/** The picture and the summary answer the tap, and the cards in this follow at once. */
+const AfterFirstFrame = ({ children }) => (useDeferredValue(true, false) ? children : null);
+
 /**
  * A restaurant's picture, and the cards under it.
  * @param {{ restaurant: object }} props
@@ -29,8 +32,6 @@ const Page = ({ restaurant }) => {
     const { isWide, isShort } = useLayout();
     const { top } = useSafeAreaInsets();
     const [isOverPicture, setIsOverPicture] = useState(true);
-    // The picture and the summary answer the tap, and the other cards follow at once.
-    const hasAllCards = useDeferredValue(true, false);
     const height = isShort ? SHORT_PICTURE_HEIGHT : restaurant.imageUrl ? sizes.picture : PICTURE_HEIGHT;
     const noteScroll = ({ nativeEvent }) =>
         setIsOverPicture(nativeEvent.contentOffset.y < height - sizes.header - sizes.target / 2);
@@ -52,18 +53,18 @@ const Page = ({ restaurant }) => {
                     <View style={[styles.cards, isWide && styles.columns]}>
                         <View style={[styles.cards, isWide && styles.fill]}>
                             <SummaryCard restaurant={restaurant} />
-                            {hasAllCards && <RecommendationsCard restaurantId={restaurant.id} />}
+                            <AfterFirstFrame>
+                                <RecommendationsCard restaurantId={restaurant.id} />
+                            </AfterFirstFrame>
                         </View>
                         <View style={[styles.cards, isWide && styles.fill]}>
-                            {hasAllCards && (
-                                <>
-                                    <HoursCard restaurant={restaurant}>
-                                        <ReportLink restaurant={restaurant} />
-                                    </HoursCard>
-                                    <AddressCard restaurant={restaurant} />
-                                    <AwardsCard restaurantId={restaurant.id} />
-                                </>
-                            )}
+                            <AfterFirstFrame>
+                                <HoursCard restaurant={restaurant}>
+                                    <ReportLink restaurant={restaurant} />
+                                </HoursCard>
+                                <AddressCard restaurant={restaurant} />
+                                <AwardsCard restaurantId={restaurant.id} />
+                            </AfterFirstFrame>
                         </View>
                     </View>
                 </View>
