@@ -176,6 +176,7 @@ testWeek("a day off is found however its date is written", "Mo-Tu 11:00–21:00;
 
 testWeeks("a change holds from its date, or on it", {
     "11:00-21:00 單月週一休、雙月週二休": "Mo closed; Tu-Su 11:00–21:00",
+    "11:00-21:00 過年期間休到初五": "11:00–21:00",
     "11:00-21:00 2月起週一公休": "11:00–21:00",
     "11:00-21:00 1月起每週一公休": "Mo closed; Tu-Su 11:00–21:00",
     "11:00-21:00 1/13營業時間改為17:00-21:00": "Mo-Tu 11:00–21:00; We 17:00–21:00; Th-Su 11:00–21:00",

@@ -81,7 +81,7 @@ const closedFromOrUntil = (tokens, previous) => {
     const selectors = selectorsIn(tokens, "days", "season", "newYear", "newYearDays", "qualifier");
     if (namedWeekdays(selectors) !== 0) return null;
     const named = anyOf(...selectors);
-    const longest = previous?.meaning.selectors ? NEARBY_DAYS : LONG_PAUSE_DAYS;
+    const longest = previous?.meaning.selectors || firstIn(tokens, "newYearDays") ? NEARBY_DAYS : LONG_PAUSE_DAYS;
     const beyond = tokens[0].meaning.selectors ? after(named, 1, NEARBY_DAYS) : after(named, -longest, -1);
     return [days([named, someOf(beyond)]), ...allIn(tokens, "closed", "ceased").map(() => ({ kind: "closed" }))];
 };
