@@ -13,12 +13,15 @@ import { APP, ROOT } from "./run.js";
 
 const DATABASE_SUPPORT = path.join(ROOT, "server/test/support/database.js");
 
-/** Largest first, since a long file that starts last would leave the other cores idle. */
+// The fault tests are short files that start many servers.
+const guessDuration = (file) => statSync(file).size * (path.basename(path.dirname(file)) === "faults" ? 10 : 1);
+
+/** Longest first, since a long file that starts last would leave the other cores idle. */
 const listTestFiles = (dir) =>
     readdirSync(path.join(ROOT, dir), { recursive: true })
         .filter((file) => file.endsWith(".test.js"))
         .map((file) => path.join(ROOT, dir, file))
-        .sort((a, b) => statSync(b).size - statSync(a).size);
+        .sort((a, b) => guessDuration(b) - guessDuration(a));
 
 const usesDatabase = (file) =>
     file === DATABASE_SUPPORT ||
