@@ -46,12 +46,12 @@ const runsIn = (tokens) => {
 const datesIn = (tokens) =>
     runsIn(tokens).flatMap(([from, to]) => Array.from({ length: Math.min(to, 31) - from + 1 }, (_, i) => from + i));
 
-/** 初一、十五 comes round every month, and 除夕至初五 once a year. A bare 初一 could be either. */
-export const lunarDates = (tokens) => {
+/** 初一、十五 comes round every month, and 除夕至初五 or 休到初五 once a year. A bare 初一 could be either. */
+export const lunarDates = (tokens, previous) => {
     const dates = datesIn(tokens);
     const atNewYear = anyOf(...runsIn(tokens).map(([from, to]) => newYearDays(from, to)));
     const isRun = dates.length > 1 && dates.at(-1) - dates[0] === dates.length - 1;
-    const isFestival = firstIn(tokens, "eve", "newYear", "firstMonth");
+    const isFestival = firstIn(tokens, "eve", "newYear", "firstMonth") || previous?.meaning.word === "到";
     if (firstIn(tokens, "monthly") || (!isFestival && (firstIn(tokens, "every") || dates[0] > 5)))
         return withVerb(tokens, "days", [lunarDays(dates)]);
     if (isRun || isFestival) return withVerb(tokens, "newYearDays", [atNewYear]);
