@@ -26,6 +26,7 @@ const assertServesTheMap = async (t, source) => {
     const { url } = await spawnServer(t, { PORT: "0" }, ["demo", "--size", SIZE], installed(".bin/foodmap"));
     const { page, requests } = await openPage(t, url);
     await page.getByTestId("cluster").first().waitFor();
+    await page.getByTestId("list-toggle").click();
     assert.ok(Number(await page.getByTestId("result-count").textContent()) > SIZE * 0.9);
 
     // npm leaves some paths out of a package, so every file that the page asked for must be there.
