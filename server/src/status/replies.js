@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { STATUS_TTL_MS } from "../../../core/src/limits.js";
 import { oneAtATime } from "../../../core/src/oneAtATime.js";
 import { placeId as placeIdSchema } from "../../../core/src/records.js";
@@ -32,12 +33,12 @@ const findShownRestaurants = (db, placeIds) => {
  * Null when they should start afresh.
  */
 const findChangedRestaurants = async (db, stamp) => {
-    const since = (query, column) => query.where(column, ">", stamp).limit(MOST_CHANGES).execute();
-    const removals = db.selectFrom("removals").select(["kind", "id"]).where("kind", "in", ["restaurants", EVERYTHING]);
-    const changed = [
-        ...(await since(db.selectFrom("restaurants").select(["id", "placeId"]), "syncedAt")),
-        ...(await since(removals, "removedAt")),
-    ];
+    // A diner waits for this after every edit, so it is one query, and written out to save building it.
+    const { rows: changed } = await sql`
+        select 'restaurants' as kind, id, "placeId" from restaurants where "syncedAt" > ${stamp}
+        union all
+        select kind, id, null from removals where "removedAt" > ${stamp} and kind in ('restaurants', ${EVERYTHING})
+        limit ${MOST_CHANGES}`.execute(db);
     return changed.length < MOST_CHANGES && changed.every(({ kind }) => kind !== EVERYTHING) ? changed : null;
 };
 
