@@ -15,7 +15,7 @@ import { CURATOR, inStoredOrder, readStatements } from "./statements.js";
  * @param {string} placeId
  * @param {import("./statements.js").Said} said
  */
-export const addCuratorStatement = async (writing, placeId, said) => {
+const addCuratorStatement = async (writing, placeId, said) => {
     if (Object.keys(said).length > 0) {
         await addStatements(writing, [{ ...CURATOR, placeId, said, observedAt: writing.stamp }]);
     }

@@ -52,16 +52,7 @@ export const toStatement = ({ placeId, source, sourceKind, said, rowKeys, observ
 });
 
 /** A `Statement` as its table holds it. */
-export const toStatementRow = ({
-    placeId,
-    source,
-    sourceKind,
-    said,
-    rowKeys = [],
-    observedAt,
-    storedAt,
-    importId,
-}) => ({
+const toStatementRow = ({ placeId, source, sourceKind, said, rowKeys = [], observedAt, storedAt, importId }) => ({
     placeId,
     source,
     sourceKind,

@@ -135,21 +135,21 @@ export class Name {
     #forms;
     #bare;
 
-    /** @param {string} text */
-    constructor(text) {
-        this.text = text;
+    /** @param {string} name */
+    constructor(name) {
+        this.name = name;
     }
 
     get key() {
-        return (this.#key ??= nameKey(this.text));
+        return (this.#key ??= nameKey(this.name));
     }
 
     get forms() {
-        return (this.#forms ??= splitName(this.text));
+        return (this.#forms ??= splitName(this.name));
     }
 
     get bare() {
-        return (this.#bare ??= withoutGenericWords(this.text));
+        return (this.#bare ??= withoutGenericWords(this.name));
     }
 }
 

@@ -77,7 +77,7 @@ const HEADING =
 export const isHeading = (text) => HEADING.test(text);
 
 /** Whether a word is a county or a district, with or without its 市 or 區. */
-export const isAreaName = (word) => {
+const isAreaName = (word) => {
     const split = countiesNamed(word.slice(0, 2)).length > 0 ? word.replace(/^..[市縣]?/, "") : word;
     return (
         countiesNamed(word).length > 0 ||

@@ -1,7 +1,7 @@
 import { metresBetween } from "../../../../core/src/geo.js";
 import { doorKey } from "../../addresses/doorKey.js";
 import { Groups } from "../../groups.js";
-import { contactKey, nameKey, namesAgree, splitName } from "../../places/names.js";
+import { contactKey, Name, namesAgree } from "../../places/names.js";
 
 /** Two listings of one name this close together are one place. */
 export const SAME_PLACE_METRES = 100;
@@ -40,15 +40,13 @@ class KeyIndex {
 }
 
 /** A name and spot under which we know a place: its own, its restaurant's or a row's. Its keys are made when needed. */
-export class Listing {
-    #key;
+export class Listing extends Name {
     #door;
-    #forms;
 
     /** @param {{ placeId?: string, name: string, address?: string, phone?: string, lat?: number, lng?: number }} record */
     constructor({ placeId, name, address, phone, lat, lng, county }, isMatchedLoosely = false) {
+        super(name);
         this.placeId = placeId;
-        this.name = name;
         this.address = address;
         this.phone = phone;
         this.lat = lat;
@@ -57,16 +55,8 @@ export class Listing {
         this.isMatchedLoosely = isMatchedLoosely;
     }
 
-    get key() {
-        return (this.#key ??= nameKey(this.name));
-    }
-
     get door() {
         return (this.#door ??= doorKey(this.address) ?? "");
-    }
-
-    get forms() {
-        return (this.#forms ??= splitName(this.name));
     }
 }
 
