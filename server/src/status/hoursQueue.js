@@ -2,6 +2,7 @@ import { nextChange } from "../../../core/src/status.js";
 import { DAY_MS, MINUTE_MS } from "../../../core/src/taipeiTime.js";
 import { inPages } from "../db/batches.js";
 import { isReadable } from "../hours/parse.js";
+import { pickFields } from "../records/kinds.js";
 import { findRecords } from "../records/read.js";
 import { wordsOf } from "../records/search.js";
 import { listReports } from "../reports/store.js";
@@ -11,6 +12,7 @@ import { statusFromAnswer } from "./fromAnswer.js";
 export const QUEUE_REASONS = ["reported", "conflict", "unknown", "old"];
 
 const YEAR_MS = 365 * DAY_MS;
+const HOURS_FIELDS = ["hours", "hoursUpdatedAt", "hoursStoredAt", "permanentlyClosed", "closure", "closedUntil"];
 
 const selectShownRestaurants = (db) =>
     db.selectFrom(
@@ -44,9 +46,19 @@ const readHours = (place, now, calendar) => {
         hasStatus: !isUnknown,
         // Readable hours with a doubtful moment, such as "until sold out", are not for a curator to mend.
         reason: isUnknown && !isReadable(place.hours) ? "unknown" : isOld ? "old" : undefined,
-        updatedAt: Date.parse(place.updatedAt),
         from: now,
         until: Math.min(nextChange(status, now)?.at ?? Infinity, now + DAY_MS),
+    };
+};
+
+/** Makes `read(place)` for one instant. Places with the same hours, dates and closure share one reading. */
+const hoursReader = (now, calendar) => {
+    const known = new Map();
+    return (place) => {
+        const facts = pickFields(place, HOURS_FIELDS);
+        const key = JSON.stringify(facts);
+        if (!known.has(key)) known.set(key, readHours(facts, now, calendar));
+        return { ...known.get(key), updatedAt: Date.parse(place.updatedAt) };
     };
 };
 
@@ -70,7 +82,7 @@ export const hoursQueue = ({ db, clock, currentVersion, places, calendar }) => {
     const readings = new Map();
     let kept;
 
-    const readPage = async (page, now) => {
+    const readPage = async (page, now, read) => {
         const isStale = ({ placeId, updatedAt }) => {
             const reading = readings.get(placeId);
             return (
@@ -79,7 +91,7 @@ export const hoursQueue = ({ db, clock, currentVersion, places, calendar }) => {
         };
         const stale = page.filter(isStale).map(({ placeId }) => placeId);
         for (const place of await findRecords(db, "places", stale)) {
-            readings.set(place.placeId, readHours(place, now, calendar));
+            readings.set(place.placeId, read(place));
         }
         const provided = await places.findProvided(page.map(({ placeId }) => placeId));
         return page.map((row) => {
@@ -94,9 +106,9 @@ export const hoursQueue = ({ db, clock, currentVersion, places, calendar }) => {
         const now = clock();
         const key = `${epoch} ${stamp} ${Math.floor(now / MINUTE_MS)}`;
         if (kept?.key === key) return kept.rows;
-        const rows = [];
+        const [rows, read] = [[], hoursReader(now, calendar)];
         for await (const page of inPages(selectShownRestaurants(db).selectAll(), "id")) {
-            rows.push(...(await readPage(page, now)));
+            rows.push(...(await readPage(page, now, read)));
         }
         kept = { key, rows };
         return rows;
