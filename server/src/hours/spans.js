@@ -31,10 +31,16 @@ export const unite = (first, second) => {
 };
 
 /** The minutes that are in both lists. */
-export const intersect = (first, second) =>
-    first
-        .flatMap(([from, to]) => second.map((span) => [Math.max(from, span[0]), Math.min(to, span[1])]))
-        .filter(([from, to]) => from < to);
+export const intersect = (first, second) => {
+    const shared = [];
+    for (const a of first) {
+        for (const b of second) {
+            const [from, to] = [Math.max(a[0], b[0]), Math.min(a[1], b[1])];
+            if (from < to) shared.push([from, to]);
+        }
+    }
+    return shared;
+};
 
 /** The minutes of the first list that are not in the second. */
 export const subtract = (first, second) => {

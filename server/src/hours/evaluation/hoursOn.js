@@ -21,7 +21,7 @@ const applyRules = (rules, day, context) => {
 };
 
 /** In spring and autumn nobody knows which of 夏季 and 冬季 applies, so both are tried. */
-const inEitherSeason = (rules, day, context) => {
+const inEitherSeason = (rules, day, { isHoliday, ordinaryAsOf }) => {
     let isInDoubt = false;
     const assuming = (guess) => (onDay) => {
         const { month } = toDate(onDay);
@@ -29,8 +29,9 @@ const inEitherSeason = (rules, day, context) => {
         isInDoubt = true;
         return guess;
     };
-    const hours = applyRules(rules, day, { ...context, isWarm: assuming(true) });
-    return isInDoubt ? either(hours, applyRules(rules, day, { ...context, isWarm: assuming(false) })) : hours;
+    const applyAssuming = (guess) => applyRules(rules, day, { isHoliday, ordinaryAsOf, isWarm: assuming(guess) });
+    const hours = applyAssuming(true);
+    return isInDoubt ? either(hours, applyAssuming(false)) : hours;
 };
 
 const areSame = (first, second) => covers(first, second) && covers(second, first);

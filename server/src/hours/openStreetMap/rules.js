@@ -56,6 +56,8 @@ const readRule = ({ times, state, comment }, when, isAdditional) => {
     return { when, effect: isAdditional ? "add" : "replace", hours: isUnknown ? possibly(hours.possible) : hours };
 };
 
+const BETWEEN_RULES = new RegExp(`(?<=:\\d\\d) (?=${WEEKDAY}\\b)`, "g");
+
 /** The value in the one spelling that the patterns know, and whether all its words are OpenStreetMap's. */
 const normalize = (value) => {
     let hasOtherWords = false;
@@ -68,12 +70,11 @@ const normalize = (value) => {
             .normalize("NFKC")
             .replace(/\p{L}+/gu, respell)
             .replace(/[~–—]/g, "-")
-            .replace(/\s*\n\s*/g, ";")
-            .replace(/\s+/g, " ")
+            .replace(/\s+/g, (space) => (space.includes("\n") ? ";" : " "))
             .replace(/ ?([-,;]) ?/g, "$1")
             // Mappers leave out the mark between two shifts, and between two rules.
             .replace(/(?<=:\d\d) (?=\d\d?:)/g, ",")
-            .replace(new RegExp(`(?<=:\\d\\d) (?=${WEEKDAY}\\b)`, "g"), ";");
+            .replace(BETWEEN_RULES, ";");
     const text = value.replace(/("[^"]*")|[^"]+/g, (part, comment) => comment ?? tidy(part));
     return { text, hasOtherWords };
 };
