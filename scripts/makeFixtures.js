@@ -36,15 +36,19 @@ const picture = await sharp({ create: { width: 8, height: 8, channels: 3, backgr
     .png()
     .toBuffer();
 const { url: imageUrl } = await send("post", "/curator/images", upload(picture, "picture.png"));
-const [product, draft] = sample.products.map(({ updatedAt, ...fields }) => fields);
+const [product, draft, deletedProduct] = sample.products.map(({ updatedAt, ...fields }) => fields);
 const [{ updatedAt, ...place }] = sample.places;
 await send("put", `/curator/products/${product.id}`, { ...product, imageUrl });
 await send("put", `/curator/products/${draft.id}`, { ...draft, published: false });
 await send("put", `/curator/places/${place.placeId}`, { ...place, hours: "24小時", permanentlyClosed: false });
+const list = "name,lat,lng,hours\n樣本麵攤,25.05,121.52,11:00-21:00\n樣本麵攤二店,25.06,121.53,暫停營業";
+const { importId } = await send("post", "/curator/import/restaurants?price=1&publish=true", upload(list, "shops.csv"));
+await send("delete", `/curator/products/${deletedProduct.id}`);
+await send("post", "/reports", { placeId: place.placeId, kind: "was_closed" });
 await send("post", "/auth/logout");
 
-const { cursor, epoch, full, deleted, ...catalogue } = await send("get", "/catalogue");
-const expected = { login, imageUrl, draftProductId: draft.id, alwaysOpenPlaceId: place.placeId, catalogue };
+const { cursor, epoch, full, deleted, merged, ...catalogue } = await send("get", "/catalogue");
+const expected = { login, imageUrl, draftProductId: draft.id, alwaysOpenPlaceId: place.placeId, importId, catalogue };
 await mkdir(out, { recursive: true });
 await writeFile(path.join(out, "expected.json"), `${JSON.stringify(expected, null, 1)}\n`);
 await backUp({ db, settings, clock: Date.now }, path.join(out, "guide.backup"));

@@ -26,6 +26,11 @@ const assertHolds = async ({ app, diner, sync, create }, expected) => {
 
     const curator = clientOf(app, (await diner.post("/auth/login", expected.login)).body.token);
     assert.equal((await curator.get(`/curator/products/${expected.draftProductId}`)).body.published, false);
+    // Fixtures from 1.1.0 on hold an import, a deleted record and a report.
+    if (expected.importId) {
+        const totalOf = async (list) => (await curator.get(`/curator/${list}`)).body.total;
+        assert.deepEqual(await Promise.all(["imports", "bin", "reports"].map(totalOf)), [1, 1, 1]);
+    }
     const added = await create("restaurants");
     assert.deepEqual((await sync(catalogue)).restaurants, [added]);
 };
