@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Screen from "../../components/molecules/Screen/Screen";
@@ -19,9 +19,6 @@ const PICTURE_HEIGHT = 180;
 const SHORT_PICTURE_HEIGHT = 120;
 // The drawing of a cuisine is sharp in a square of up to this size.
 const DRAWING_SIZE = 160;
-
-/** The picture and the summary answer the tap, and the cards in this follow at once. */
-const AfterFirstFrame = ({ children }) => (useDeferredValue(true, false) ? children : null);
 
 /**
  * A restaurant's picture, and the cards under it.
@@ -53,18 +50,14 @@ const Page = ({ restaurant }) => {
                     <View style={[styles.cards, isWide && styles.columns]}>
                         <View style={[styles.cards, isWide && styles.fill]}>
                             <SummaryCard restaurant={restaurant} />
-                            <AfterFirstFrame>
-                                <RecommendationsCard restaurantId={restaurant.id} />
-                            </AfterFirstFrame>
+                            <RecommendationsCard restaurantId={restaurant.id} />
                         </View>
                         <View style={[styles.cards, isWide && styles.fill]}>
-                            <AfterFirstFrame>
-                                <HoursCard restaurant={restaurant}>
-                                    <ReportLink restaurant={restaurant} />
-                                </HoursCard>
-                                <AddressCard restaurant={restaurant} />
-                                <AwardsCard restaurantId={restaurant.id} />
-                            </AfterFirstFrame>
+                            <HoursCard restaurant={restaurant}>
+                                <ReportLink restaurant={restaurant} />
+                            </HoursCard>
+                            <AddressCard restaurant={restaurant} />
+                            <AwardsCard restaurantId={restaurant.id} />
                         </View>
                     </View>
                 </View>
