@@ -9,6 +9,7 @@ import { DAY_MINUTES } from "../../../core/src/taipeiTime.js";
 
 export const HOUR = 60;
 export const NOON = 12 * HOUR;
+export const LONGEST_MEAL = 7 * HOUR;
 
 /** A night of unknown length is taken to be over by 06:00. */
 export const END_OF_NIGHT = DAY_MINUTES + 6 * HOUR;

@@ -90,6 +90,7 @@ export const TOKEN_KINDS = {
     advice: "建議訂位, 人多",
     booking: "採預約制",
     caveat: "售完為止, 見粉專",
+    denial: "takes back the words before it: 其實有開, 已取消",
     hedge: "可能, 不一定",
     irregular: "不定期",
     lastOrder: "最後點餐",

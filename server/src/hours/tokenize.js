@@ -38,7 +38,7 @@ const DIGIT_SHAPES = [
     [/24 ?(?:個?小時|h(?:ou)?rs?|h(?![a-z]))(?! ?[前內網客])|24[/x]7(?!\d)/y, () => ({ kind: "allDay" })],
     [/(20\d\d|1[01]\d) ?[-/.年] ?(1[0-2]|0?[1-9]) ?[-/.月] ?([0-3]?\d)(?![\d:]) ?[日號]?/y, date],
     [
-        /(20\d\d|1[01]\d) ?年|(20\d\d) (?=jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)/y,
+        /(20\d\d|1[01]\d)(?: ?年|[/.](?=\d\d? ?[月起]))|(20\d\d) (?=jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)/y,
         ([, han, latin]) => ({ kind: "year", value: fullYear(han ?? latin) }),
     ],
     // Telephone numbers: nine digits or more, so that 0900-2100 is not one.

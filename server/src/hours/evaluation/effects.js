@@ -6,6 +6,7 @@ import {
     either,
     END_OF_NIGHT,
     HOUR,
+    LONGEST_MEAL,
     overlaps,
     possibly,
     subtract,
@@ -24,8 +25,6 @@ const MEALS = {
     midday: { doubt: [11 * HOUR, 17 * HOUR] },
     lateNight: { doubt: [21 * HOUR, END_OF_NIGHT] },
 };
-
-const LONGEST_MEAL = 7 * HOUR;
 
 const reshape = (day, change) => {
     const open = change(day.open);

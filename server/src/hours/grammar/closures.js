@@ -1,5 +1,5 @@
-import { once } from "../selectors.js";
-import { allIn, firstIn, rewriter } from "./productions.js";
+import { countNamedDays, EVERY_DAY, FEW_DAYS, once } from "../selectors.js";
+import { allIn, areJoined, firstIn, rewriter } from "./productions.js";
 
 const NAMES = {
     reason: "(filler | colon | other | forNow | left | right | irregular){0,5}",
@@ -22,7 +22,7 @@ const fromDate = (tokens, _previous, next) => {
     const dates = firstIn(tokens, "dates");
     if (firstIn(tokens, "opens")?.isOpening && dates.isExact) return { kind: "reopening", day: dates.from };
     // 4月起 may be every April's, unless the shop shuts then or changes its days.
-    const isChange = firstIn(tokens, "closed", "ceased", "gone") || ["days", "every"].includes(next?.kind);
+    const isChange = firstIn(tokens, "closed", "ceased", "gone", "postponed") || ["days", "every"].includes(next?.kind);
     if (!dates.isExact && !isChange) return null;
     return [widened(dates, { to: Infinity, earliestTo: Infinity }), ...allIn(tokens, "closed", "ceased", "gone")];
 };
@@ -68,6 +68,30 @@ const datedClosure = (tokens) => {
 const conditional = (tokens) =>
     tokens[0].meaning.isCondition ? [{ kind: "irregular" }, { kind: "closed", isWholeDay: true }] : null;
 
+/** In 週二消毒，暫停營業 the pause is for those days, and not for good. */
+const pauseOnDays = (tokens) => {
+    const isReason = areJoined(tokens[0], tokens[1]) && allIn(tokens, "closed").every(({ isPause }) => isPause);
+    const isDayOff =
+        countNamedDays(tokens[0].meaning.selectors) <= FEW_DAYS && tokens.at(-1).meaning.closure === "temporary";
+    return isReason && isDayOff
+        ? [...tokens.filter(({ kind }) => kind === "days"), { kind: "other" }, { kind: "closed" }]
+        : null;
+};
+
+/** A day off that the text takes back is in doubt. So is the whole week, when it takes back a closure. */
+const denied = ([word, ...rest]) => [
+    ...(word.kind === "closed" ? [word, { kind: "hedge" }] : [{ kind: "unsettled", days: [EVERY_DAY] }]),
+    ...rest.filter(({ kind }) => kind === "left" || kind === "right"),
+];
+
+const readDenials = rewriter(NAMES, [
+    // 週一公休(其實有開)
+    ["shut right? (comma | left)? (filler | other){0,3} denial", denied],
+    // 聽說已歇業
+    ["(?<= hedge filler?) gone", denied],
+    ["denial", () => ({ kind: "other" })],
+]);
+
 const openEnds = rewriter(NAMES, [
     // 即日起至1/20, 休到1/20, 1/20前
     ["forNow opens? dash dates closes? | shut reason dash dates closes? | dates before (?! dayCount)", upToDate],
@@ -82,6 +106,8 @@ const openEnds = rewriter(NAMES, [
     ],
     // 3/1起
     ["dates filler? (opens | later) (filler? postponed | shut (?! reason (days | qualifier | every)))?", fromDate],
+    // 7/1至8/31止
+    ["dates closes", ([dates, end]) => (end.meaning.word.endsWith("止") ? dates : null)],
 ]);
 
 const closures = rewriter(NAMES, [
@@ -92,6 +118,10 @@ const closures = rewriter(NAMES, [
     ],
     ["(ceased | gone) reason dates (?! reason (reopens | range))", datedClosure],
     ["filler (filler | other | booking | caveat | forNow){1,5} comma? filler? (closed | ceased)", conditional],
+    [
+        "days (?! filler{1,5} ceased) (filler | other | irregular | dayMark | days | oclock | closed){1,5} comma? ceased",
+        pauseOnDays,
+    ],
     // 外送暫停服務
     ["(takeaway | otherService) filler? ceased", () => ({ kind: "other", isHarmless: true })],
 ]);
@@ -107,4 +137,4 @@ const plainWords = rewriter({}, [
  * The other dates become days or seasons.
  * @param {import("../tokenize.js").Token[]} tokens
  */
-export const readClosures = (tokens) => plainWords(closures(openEnds(tokens)));
+export const readClosures = (tokens) => plainWords(closures(openEnds(readDenials(tokens))));

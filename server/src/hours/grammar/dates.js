@@ -26,7 +26,7 @@ const rewriteDates = rewriter(
         dateList: "n (dateUnit? (listed | dash) n notTime){0,15}",
         markedDates: "dateList dateMark | number (and number){1,15} dayMark",
         inMonth: "monthPart | first n? | period (?! n | clock) | n dateUnit",
-        dated: `(date | year? (n month | monthName) n dateUnit) (weekday | left weekday right)? | year? n month inMonth?
+        dated: `(date | year? (n month | monthName) n dateUnit) (weekday | left weekday right)? | year? n month inMonth? | year number (?= opens)
             | (?<= closed) monthName number notTime | year? monthName (number notTime (?! dash number))?`,
         position: "(ordinal n (listed? n){0,4} | last n? | nth) (counter | week){0,2}",
     },

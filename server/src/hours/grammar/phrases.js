@@ -5,6 +5,7 @@ import {
     countNamedDays,
     EVERY_DAY,
     FEW_DAYS,
+    HOLIDAY,
     namedWeekdays,
     newYearDays,
     not,
@@ -148,6 +149,16 @@ const joinPhrases = rewriter(
         [
             "days other",
             ([day, word]) => (day.meaning.selectors[0] === EVERY_DAY && areJoined(day, word) ? word.meaning : null),
+        ],
+        // 週六或國定假日10:00-22:00
+        [
+            "(?<= days) or (?= days quiet range)",
+            (_, _previous, next) => (next.meaning.selectors.includes(HOLIDAY) ? { kind: "and" } : null),
+        ],
+        // 只有假日才開
+        [
+            "(?<= days quiet) opens (?= right | stop | comma | $)",
+            ([{ meaning }]) => (meaning.word === "開" ? { kind: "open" } : null),
         ],
         // 以前週一公休
         ["(?<= ^ | stop | comma | left | range) before (?= quiet days)", () => ({ kind: "hedge" })],

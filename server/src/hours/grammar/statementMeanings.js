@@ -4,6 +4,7 @@ import { allIn, areJoined, firstIn } from "./productions.js";
 
 const DAYS = ["fewDays", "manyDays", "bracketedDays"];
 const CAVEATS = ["hedge", "irregular", "caveat"];
+const BREAK_PERIODS = { morning: "morning", noon: "midday", afternoon: "siesta", evening: "evening" };
 export const DOUBTS = [...CAVEATS, "other", "takeaway", "booking", "mustBook", "dayCount", "or"];
 
 /** The days of a list. A season right before some days narrows them: 7~8月週一. */
@@ -140,6 +141,12 @@ export const looseTime = ([{ kind, meaning }]) => ({
     isUntil: kind === "until",
 });
 
+/** A time with no days that says when the shop opens or closes, after hours that may disagree. */
+export const rivalTime = (moves) => (tokens) => ({
+    ...looseTime(tokens.filter(({ meaning }) => meaning.time)),
+    moves,
+});
+
 export const postponed = (tokens) => {
     const verb = tokens.findIndex(({ kind }) => kind === "postponed" || kind === "nextDay");
     const isNextDay = firstIn(tokens, "nextDay") !== undefined || firstIn(tokens, "dayCount")?.count === 1;
@@ -155,7 +162,8 @@ export const closedWithoutDays = (tokens) => {
         isUnknown(token) && (areJoined(tokens[index - 1], token) || areJoined(token, tokens[index + 1]));
     const isExplained = firstIn(tokens, ...CAVEATS, "dayCount", "meal", "time", "until", "booking");
     const isPause = firstIn(tokens, "closed")?.isPause;
-    if (isPause && !isCaveatIn(tokens)) return { kind: "untimedBreak" };
+    const period = tokens.length === 2 ? BREAK_PERIODS[firstIn(tokens, "meal")?.value] : undefined;
+    if ((isPause || period) && !isCaveatIn(tokens)) return { kind: "untimedBreak", period };
     if (!isExplained && firstIn(tokens, "closed") && tokens.some(isUnread))
         return { kind: "daysOff", days: [someOf(EVERY_DAY)] };
     return { kind: "remark", isCaveat: !firstIn(tokens, "meal", "time", "until") };

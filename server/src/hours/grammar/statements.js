@@ -16,6 +16,7 @@ import {
     movedTime,
     postponed,
     remark,
+    rivalTime,
     takeawayHours,
 } from "./statementMeanings.js";
 import { partTrailingDays } from "./headings.js";
@@ -30,6 +31,7 @@ const NAMES = {
     off: "closed | dayOff",
     gap: "and | comma | stop",
     end: "gap | left | right | $",
+    afterHours: "(?<= range (gap | left)) forNow? postponed?",
     at: "time | until",
     doubt: DOUBTS.join("|"),
     word: `doubt | meal | open | opens | closes | extended | advice | lastOrder | forNow | noBreak | nextDay
@@ -95,6 +97,10 @@ const MOVED_TIMES = [
     ["list meal? (open | extended){0,2} time (closes | closed | (?= end))", movedTime("closesAt")],
     // 週日提早打烊18:00
     ["list meal? (closes | closed | caveat) at (closes | closed)?", movedTime("closesAt")],
+    // 11:00-21:00(其實17:00才開)
+    ["afterHours time (opens | open) (?= end)", rivalTime("opensAt")],
+    // 11:00-21:00(目前營業到20:00)
+    ["afterHours (open? until | time closes) (?= end)", rivalTime("closesAt")],
 ];
 
 const DAYS_OFF = [

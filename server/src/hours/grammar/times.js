@@ -106,7 +106,10 @@ export const readTimes = rewriter(
             range,
         ],
         ["(?<! lastOrder colon? dash?) lead? (clock | n oclock) lead? (clock | n oclock) (?! dash)", dashlessRange],
-        ["(clearTime | lead number) dash", (tokens) => ({ kind: "range", from: readTime(tokens) })],
+        [
+            "(clearTime | lead number) dash | (?<! dash) number colon? dash (?= caveat)",
+            (tokens) => ({ kind: "range", from: readTime(tokens) }),
+        ],
         ["dash{1,2} (clearTime | (?<! (number | compact) dash) compact (?! other)) (?! dash)", single("until")],
         ["clearTime (or clearTime)?", single("time")],
     ],

@@ -88,10 +88,10 @@ export const buildUnnamedDayRules = (blocks, others) => {
     const allYear = blocks.filter(({ season }) => !season);
     const headed = (allYear.length > 0 ? allYear : blocks).flatMap(({ days }) => days ?? [EVERY_DAY]);
     const off = others.flatMap(({ kind, days }) => (kind === "daysOff" ? days : []));
-    // 平日 beside a day off on Monday, or hours for Friday, may not mean Monday to Friday.
+    // 平日 beside a day off on Monday, or hours for Friday or 假日前一天, may not mean Monday to Friday.
+    const takesWorkday = (days) => days.kind === "after" || (isWeekly(days) && weekdaysWithin(days) & WORKING_WEEK);
     const workdaysAreLoose =
-        headed.some(isWorkdays) &&
-        [...headed, ...off].some((days) => !isWorkdays(days) && isWeekly(days) && weekdaysWithin(days) & WORKING_WEEK);
+        headed.some(isWorkdays) && [...headed, ...off].some((days) => !isWorkdays(days) && takesWorkday(days));
     const isInDoubt =
         blocks.every(({ hours }) => hours.possible.length === 0) ||
         blocks.some(({ hasRivals }) => hasRivals) ||

@@ -1,6 +1,6 @@
 import { DAY_MINUTES } from "../../../../core/src/taipeiTime.js";
 import { after, allOf, anyOf, countNamedDays, EVERY_DAY, isWeekly, namedWeekdays, not, someOf } from "../selectors.js";
-import { END_OF_NIGHT, HOUR, possibly, UNKNOWN_DAY, withoutGaps } from "../spans.js";
+import { END_OF_NIGHT, HOUR, LONGEST_MEAL, possibly, UNKNOWN_DAY, withoutGaps } from "../spans.js";
 import { readRange, minutesNear } from "./clockReading.js";
 import { daysOff, listNamedDays, findShiftsOff } from "./fromDaysOff.js";
 import { each, orElse, RANK } from "./rule.js";
@@ -57,12 +57,24 @@ const movedTime = (statement) => {
     return [...orElse(when, block.hours), ...each(when, kind, RANK.adjustment, details)];
 };
 
-/** In `11:00-14:00，17:00起` the lone time lies outside the hours, so they are not the whole story. */
-const looseTime = ({ time, isUntil, block }) => {
+/**
+ * In `11:00-14:00，17:00起` the lone time lies outside the hours, so they are not the whole story.
+ * In `11:00-21:00(17:00才開)` it lies inside them, and may move one end.
+ */
+const looseTime = (statement) => {
+    const { time, isUntil, moves, block } = statement;
     const spans = block?.hours.possible ?? [];
     if (spans.length === 0) return [];
     const [[opens, closes]] = withoutGaps(spans);
     const minutes = minutesNear(time, opens);
+    if (moves && spans.some(([from, to]) => from < minutes && minutes < to)) {
+        return movedTime({
+            ...statement,
+            kind: moves,
+            days: (block.days ?? [EVERY_DAY]).map(someOf),
+            isOneShift: true,
+        });
+    }
     if (!(minutes > closes) || minutes >= opens + DAY_MINUTES) return [];
     const isLaterEnd = isUntil || minutes <= closes + HOUR;
     const hours = possibly([isLaterEnd ? [closes, minutes] : [minutes, Math.max(END_OF_NIGHT, minutes + HOUR)]]);
@@ -70,14 +82,17 @@ const looseTime = ({ time, isUntil, block }) => {
 };
 
 /** 10:00-20:00 午休兩小時 has a break that its one range does not show. */
-const untimedBreak = ({ block }) => {
-    const isHidden = block?.shifts.length === 1;
-    return isHidden ? each(block.days ?? [EVERY_DAY], "mealOff", RANK.adjustment, { period: "midday" }) : [];
+const untimedBreak = ({ block, period }) => {
+    // A short shift is one meal, and 晚上休息 beside it only says so.
+    const isOneMeal = ([from, to]) => period && to - from <= LONGEST_MEAL;
+    if (block?.shifts.length !== 1 || block.hours.open.some(isOneMeal)) return [];
+    return each((block.days ?? [EVERY_DAY]).map(someOf), "mealOff", RANK.adjustment, { period: period ?? "midday" });
 };
 
-/** With no days, 僅供應晚餐 changes only hours that have several shifts. */
+/** With no days, 僅供應晚餐 drops one of several shifts, or puts part of a single one in doubt. */
 const mealOff = ({ days, period, block }, { onlyHours }) => {
-    const ownDays = days.length === 0 && block?.shifts.length > 1 ? (block.days ?? [EVERY_DAY]) : days;
+    if (days.length === 0 && block?.shifts.length === 1) return untimedBreak({ block, period });
+    const ownDays = days.length === 0 && block ? (block.days ?? [EVERY_DAY]) : days;
     return [...orElse(days, onlyHours), ...each(ownDays, "mealOff", RANK.adjustment, { period })];
 };
 

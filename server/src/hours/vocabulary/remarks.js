@@ -27,6 +27,8 @@ const REMARK_WORDS = [
         isWholeDay: true,
         notBefore: BEFORE_TIME,
     }),
+    // Without its colon, 休日 may be "closed on Sunday".
+    ...words("dayOff", "休日", { isWholeDay: true, notBefore: /(?!:)|:\s*\d\d?:/y }),
     ...words("ceased", "歇業, {結束|停止|終止}營業, 收店了", { closure: "permanent" }),
     ...words(
         "ceased",
@@ -127,9 +129,11 @@ const REMARK_WORDS = [
         "hedge",
         "不一定, 可能, 有時{候|}, {通|經|}常, 大多, 多{為|半}, 原{本|訂|先}, 未知, 未定, 不詳, 看{心情|天氣|情況}, unknown, sometimes",
     ),
-    ...words("hedge", "取消, 並非, 不是, 過去"),
+    ...words("irregular", "{不定|不固定|無固定|沒有固定}休日", { notBefore: /[期:]/y }),
+    ...words("hedge", "取消, 並非, 不是, 過去, {聽|據}說, 好像, 似乎, 疑似"),
+    ...words("denial", "{其實|實際|實際上}{有|還有|也有|照常|正常|還在}{開|營業}, 已{經|}取消, {寫|標}錯, 是錯的"),
     ...words("hedge", "原", { notBefore: /[^週星禮每為]|$/y }),
-    ...words("caveat", "{售|賣}{完|光|罄}{為止|即止|}, 完售{為止|}, sold{ |-}out, {sell|sells|selling} out", {
+    ...words("caveat", "{售|賣|用}{完|光|罄}{為止|即止|即|}, 完售{為止|}, sold{ |-}out, {sell|sells|selling} out", {
         isSoldOut: true,
     }),
     ...words("caveat", "限量"),
@@ -153,7 +157,7 @@ const REMARK_WORDS = [
         "filler",
         "的, 才, 為, 於, 在, 從, 自, 皆, 均, 都, 則, 會, 有, 各, 僅, 只{有|}, 限, 但, 另{外|}, 並, 逢, 就, 將",
     ),
-    ...words("filler", "其中, 左右, 喔, 唷, 哦, 呦, 啦, 中{間|場}, 預{計|定於}"),
+    ...words("filler", "其中, 其實, 實際{上|}, 現在, 左右, 喔, 唷, 哦, 呦, 啦, 中{間|場}, 預{計|定於}"),
     ...words("filler", "是", { isCopula: true }),
     ...words("filler", "如{果|}, 若, 遇{到|上|}, if", { isCondition: true }),
     ...words("filler", "{大|}約, 大概, about, around", { isEstimate: true }),

@@ -1,0 +1,73 @@
+// Texts whose later words correct, doubt or narrow the earlier ones.
+import { test } from "node:test";
+import { assertStates, testWeek, testWeeks } from "./support.js";
+
+const testStates = (name, states, texts) => test(name, () => texts.forEach((text) => assertStates(text, states)));
+
+testStates(
+    "a day off that is hearsay, or is taken back, is unknown",
+    { "2027-01-11 12:00": "unknown", "2027-01-12 12:00": "open" },
+    [
+        "10:00-19:00 (地圖寫週一休，其實有開)",
+        "10:00-19:00 週一公休(已取消)",
+        "10:00-19:00 週一店休是錯的",
+        "10:00-19:00 聽說週一公休",
+    ],
+);
+
+testWeek("so is a closure", "unknown", ["10:00-19:00 (地圖顯示已歇業，其實還有開)", "10:00-19:00 好像已歇業"]);
+
+testWeek("a disclaimer takes nothing back", "Mo closed; Tu-Su 10:00–19:00", [
+    "10:00-19:00 週一公休，實際營業時間以公告為準",
+    "10:00-19:00 週一公休，如有誤請留言",
+]);
+
+testStates(
+    "a pause for a reason on some days does not close the shop for good",
+    { "2027-01-12 12:00": "unknown", "2027-01-13 12:00": "open" },
+    [
+        "10:00-19:00 每月第二個週二為清潔日暫停營業",
+        "10:00-19:00 週二消毒，暫停營業",
+        "10:00-19:00 每月12號盤點暫停營業",
+    ],
+);
+
+testStates(
+    "a later start with no days puts the time before it in doubt",
+    { "2027-01-12 12:00": "unknown", "2027-01-12 18:00": "open" },
+    [
+        "10:00-21:00 (其實17:00才開)",
+        "10:00-21:00，現在改17:00開始營業",
+        "10:00-21:00 (目前只做晚上)",
+        "10:00-21:00 (中午不營業)",
+    ],
+);
+
+testStates(
+    "an earlier end with no days puts the time after it in doubt",
+    { "2027-01-12 12:00": "open", "2027-01-12 20:00": "unknown" },
+    ["10:00-21:00 (目前營業到19:00)", "10:00-21:00，19:00打烊", "10:00-21:00 (晚上沒開)"],
+);
+
+testWeeks("words that agree with the hours leave them standing", {
+    "11:00-15:00 (晚上不營業)": "11:00–15:00",
+    "10:00-19:00 (19:00打烊)": "10:00–19:00",
+    "10:00-19:00 食材用完即暫停營業": "10:00–19:00",
+    "10:00-19:00 沒有固定休日": "10:00–19:00",
+});
+
+testWeeks("later words narrow or replace the hours", {
+    "10:00-19:00 (現在只有週末才開)": "Mo-Fr closed; Sa-Su 10:00–19:00",
+    "10:00-19:00 休日：週三": "Mo-Tu 10:00–19:00; We closed; Th-Su 10:00–19:00",
+    "10:00-19:00 (2026/11起改為16:00-22:00)": "16:00–22:00",
+    "平日12:00-19:00 週六或國定假日10:00-19:00": "Mo-Fr 12:00–19:00; Sa 10:00–19:00; Su closed",
+});
+
+test("hours that are given in part leave the rest unknown", () => {
+    assertStates("於6/10~7/20止\n16:00-20:00", { "2027-01-12 17:00": "unknown" });
+    assertStates("11:00-14:00、17~賣完", { "2027-01-12 12:00": "open", "2027-01-12 18:00": "unknown" });
+    assertStates("平日11:00-21:00 假日前一天11:00-23:00", {
+        "2027-01-15 22:00": "open",
+        "2027-01-17 12:00": "unknown",
+    });
+});
