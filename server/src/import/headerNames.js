@@ -53,7 +53,7 @@ const PLACE = {
     summerHours: "夏季 summer",
     winterHours: "冬季 winter",
     businessStatus: "businessstatus 營業狀態 營業狀況 營運狀態 營運狀況 經營狀態 是否營業 operatingstatus",
-    status: "| status 狀態 狀況 現況 servicestatus",
+    status: "| status 狀態 狀況 現況 servicestatus isactive",
     isGone: "permanentlyclosed 已歇業 歇業 是否歇業 永久停業 永久歇業",
     goneSince: "歇業日 歇業日期 結束營業日 結束營業日期 closedsince",
     closure: "closure",

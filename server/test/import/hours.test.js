@@ -225,3 +225,8 @@ test("the days that a list of lines leaves out are unknown", async () => {
 test("a column of the current state can close a shop", async () => {
     assert.equal((await firstItem([{ 營業時間: "11:00-20:00", 目前狀況: "已歇業" }])).values.closure, "permanent");
 });
+
+test("a shop that is marked as not active is refused, since that may or may not be a closure", async () => {
+    assert.equal((await firstItem([{ 營業時間: "11:00-20:00", is_active: false }])).refusal.code, "unclearStatus");
+    assert.equal((await firstItem([{ 營業時間: "11:00-20:00", is_active: true }])).refusal, undefined);
+});

@@ -62,7 +62,8 @@ const readState = (row) => {
     const status = written && statusIn(written);
     if (status) return status;
     // "Closed" alone could mean today, for a while, or for good.
-    const isUnsure = /^(closed|關閉|休息中?|已關)$/i.test(written) || /^(true|yes|y|1)$/i.test(text("closed"));
+    const isUnsure =
+        /^(closed|inactive|false|關閉|休息中?|已關)$/i.test(written) || /^(true|yes|y|1)$/i.test(text("closed"));
     if (text("businessStatus") || isUnsure) {
         throw new RowRefusal(problem("unclearStatus", { value: excerpt(written ?? "closed") }));
     }
