@@ -71,3 +71,20 @@ test("hours that are given in part leave the rest unknown", () => {
         "2027-01-17 12:00": "unknown",
     });
 });
+
+testWeek("the date of an update is not the hours' own", "10:00–19:00", [
+    "2025年3月更新：10:00-19:00",
+    "2025/3/8更新：10:00-19:00",
+]);
+
+test("time off that starts within a day takes in every day that it reaches", () => {
+    assertStates("17:00-23:00 公休日：週三中午至週五中午", {
+        "2027-01-12 18:00": "open",
+        "2027-01-13 18:00": "unknown",
+        "2027-01-14 18:00": "unknown",
+    });
+    assertStates("10:00-19:00 公休日：週二晚上及週三全天", {
+        "2027-01-12 11:00": "open",
+        "2027-01-13 11:00": "closed",
+    });
+});

@@ -106,6 +106,8 @@ const openEnds = rewriter(NAMES, [
     ],
     // 3/1起
     ["dates filler? (opens | later) (filler? postponed | shut (?! reason (days | qualifier | every)))?", fromDate],
+    // 2026年5月更新
+    ["dates filler", ([, word]) => (word.meaning.isDateStamp ? { kind: "other", isHarmless: true } : null)],
     // 7/1至8/31止
     ["dates closes", ([dates, end]) => (end.meaning.word.endsWith("止") ? dates : null)],
 ]);

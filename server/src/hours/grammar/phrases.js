@@ -9,6 +9,7 @@ import {
     namedWeekdays,
     newYearDays,
     not,
+    runOfWeekdays,
     SATURDAY,
     SOME_DAYS,
     someOf,
@@ -77,6 +78,12 @@ const runOfNamedDays = (tokens) => {
     return days([firstIn(tokens, "newYear", "newYearDays") ? AROUND_NEW_YEAR : SOME_DAYS]);
 };
 
+/** 週日中午至週一中午 starts or ends within a day, so its days are in doubt. */
+const runOfPartDays = (tokens) => {
+    const ends = allIn(tokens, "days").map(({ selectors }) => Math.log2(selectors[0].mask));
+    return days([ends.every(Number.isInteger) ? someOf(weekdays(runOfWeekdays(...ends))) : SOME_DAYS]);
+};
+
 /** 除夕起休 and 過年休到初五 give one end of a few days off, so the days near it are in doubt. 休到過年 may be long. */
 const closedFromOrUntil = (tokens, previous) => {
     const selectors = selectorsIn(tokens, "days", "season", "newYear", "newYearDays", "qualifier");
@@ -114,6 +121,7 @@ const joinPhrases = rewriter(
         ],
         ["season quiet (season | left season right)", (tokens) => allIn(tokens, "season").at(-1)],
         ["days (left quiet days right | quiet days (?! quiet closed))", defined],
+        ["days period dash days period?", runOfPartDays],
         ["dated (before | later)? other? dayCount? opens? dash nextYear? quiet dated", runOfNamedDays],
         ["dated opens (?= quiet (closed | ceased)) | (closed | ceased) dash (dated | qualifier)", closedFromOrUntil],
         ["(days | newYear | newYearDays) (before | later | nextDay (?! closed quiet days)) dayCount?", nearby],

@@ -66,6 +66,8 @@ const OTHER_TIMES = [
 ];
 
 const EXCEPTIONS = [
+    // 公休日：週日晚上及週一全天
+    ["(?<= off stop? when meal and) offList noBreak? (?= end) (?! gap? hoursAhead)", daysOff],
     // 週二公休改為週三公休
     ["offList off gap? postponed offList off", about("unsettled")],
     // 遇假日順延一天

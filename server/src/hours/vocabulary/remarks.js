@@ -158,6 +158,7 @@ const REMARK_WORDS = [
         "的, 才, 為, 於, 在, 從, 自, 皆, 均, 都, 則, 會, 有, 各, 僅, 只{有|}, 限, 但, 另{外|}, 並, 逢, 就, 將",
     ),
     ...words("filler", "其中, 其實, 實際{上|}, 現在, 左右, 喔, 唷, 哦, 呦, 啦, 中{間|場}, 預{計|定於}"),
+    ...words("filler", "更新, {到|造}訪", { isDateStamp: true }),
     ...words("filler", "是", { isCopula: true }),
     ...words("filler", "如{果|}, 若, 遇{到|上|}, if", { isCondition: true }),
     ...words("filler", "{大|}約, 大概, about, around", { isEstimate: true }),
