@@ -151,3 +151,11 @@ test("a note in a name tells of a closure", () => {
     };
     for (const [text, closure] of Object.entries(closures)) assert.equal(findClosure(text)?.closure, closure, text);
 });
+
+test("the closure of a branch or a floor, beside the hours, does not close the shop", () => {
+    for (const text of ["11:00-20:00 信義店已歇業", "二樓整修中 11:00-20:00", "11:00-20:00（中山門市暫停營業）"]) {
+        assert.equal(statusAt(text, "2027-01-12 12:00").state, "unknown", text);
+    }
+    assert.equal(statusAt("11:00-20:00 本店已歇業").state, "permanently_closed");
+    assert.equal(statusAt("二樓 11:00-20:00", "2027-01-12 12:00").state, "open");
+});

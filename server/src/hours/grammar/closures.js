@@ -6,6 +6,8 @@ const NAMES = {
     shut: "closed | ceased | gone",
 };
 
+const PART_CLOSED = "other (already | filler | forNow){0,2} (ceased | gone)";
+
 /** Opens one end of some dates. If they bound no closure, they are a season for the words after them. */
 const widened = (dates, ends) => {
     const { from, to } = { ...dates, ...ends };
@@ -84,11 +86,16 @@ const denied = ([word, ...rest]) => [
     ...rest.filter(({ kind }) => kind === "left" || kind === "right"),
 ];
 
+/** Beside opening hours, the closure of a named branch or floor may or may not be this shop's. */
+const closureOfPart = ([part, ...rest]) => (part.meaning.isBranch && areJoined(part, rest[0]) ? denied(rest) : null);
+
 const readDenials = rewriter(NAMES, [
     // 週一公休(其實有開)
     ["shut right? (comma | left)? (filler | other){0,3} denial", denied],
     // 聽說已歇業
     ["(?<= hedge filler?) gone", denied],
+    // 11:00-20:00 信義店已歇業
+    [`(?<= range .{0,30}) ${PART_CLOSED} | ${PART_CLOSED} (?= .{0,30} range)`, closureOfPart],
     ["denial", () => ({ kind: "other" })],
 ]);
 

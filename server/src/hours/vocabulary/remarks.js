@@ -167,6 +167,7 @@ const REMARK_WORDS = [
 
     ...words("place", "路, 街, 大道, 巷, 弄, 段, 區, 鄉, 鎮, 村, 里, 潭, 夜市, 公園, 廣場, 大樓, 國{小|中}, 商圈"),
     ...words("place", "{分|總|}店, 門市", { isBranch: true }),
+    ...words("other", "{一|二|三|四|五|六}樓, 樓{上|下}, 地下室", { isBranch: true }),
     ...words("other", "搬{到|至}{這|此|現址}, 假日{飯店|酒店}, holiday inn, sun moon lake", { isHarmless: true }),
     ...words(
         "other",
@@ -179,7 +180,7 @@ const REMARK_WORDS = [
     // Everyday words that would otherwise be taken for one of the above.
     ...words(
         "other",
-        "休{閒|憩|旅}, 停歇, 休息{站|區|室}, 退休, {消毒|清潔}日, 吃到飽, 報到, {一|二|三|四|五|六}樓, 一{起|定|般|位|人|份|律不}, 日{式|本|落|出|期|夜}, 點心, 甜點",
+        "休{閒|憩|旅}, 停歇, 休息{站|區|室}, 退休, {消毒|清潔}日, 吃到飽, 報到, 一{起|定|般|位|人|份|律不}, 日{式|本|落|出|期|夜}, 點心, 甜點",
     ),
     ...words(
         "other",
