@@ -99,6 +99,23 @@ const STYLES = {
         `店名：${name} 地址：${address} 電話：${phone} 營業時間：${hours}`,
     ],
     "a numbered list": ({ name, address, hours, phone }, n) => [`${n + 1}. ${name}`, "招牌乾麵", address, phone, hours],
+    "a headline and a story before each shop": ({ name, address, hours, phone }, n) => [
+        `Part ${n + 1}：【凌晨熬湯 三代守一味】`,
+        "他辭掉工作回到家鄉，花了五年才學會母親的手藝。",
+        "店家資訊：",
+        name,
+        `地址：${address}`,
+        phone,
+        hours,
+    ],
+    "a numbered name, a story and a heading": ({ name, address, hours, phone }, n) => [
+        `${n + 1}. ${name}`,
+        "他辭掉工作回到家鄉，花了五年才學會母親的手藝。",
+        "店家資訊：",
+        `地址：${address}`,
+        phone,
+        hours,
+    ],
     "keycap numbers": ({ name, address, hours, phone }, n) => [
         `${n + 1}️⃣ ${name}`,
         `📍${address}`,

@@ -5,8 +5,13 @@ import { hasPraise, isTopic, soundsLikeShop } from "./words.js";
 
 const MIN_NAME_SCORE = 3;
 const BRANCH = /^.{1,5}[店館]$/;
+const DETAILS_HEADING = /資[訊料]|info/i;
 
 const isNameLike = ({ type }) => type === "name" || type === "area";
+
+// Where 店家資訊 announces a name, a numbered line above it is the headline of that shop's story.
+const announcesName = (piece, index, pieces) =>
+    piece.type === "heading" && DETAILS_HEADING.test(piece.text) && pieces[index + 1]?.type === "name";
 
 const scoreName = (pieces, index, anchor, titleKey) => {
     const [piece, previous, target] = [pieces[index], pieces[index - 1], pieces[anchor]];
@@ -16,11 +21,13 @@ const scoreName = (pieces, index, anchor, titleKey) => {
         !isInBlock && [pieces[index - 3], pieces[index + 1]].some((each) => each?.type === "chapter");
     const startsBlock = previous?.block !== piece.block;
     const isAdjacent = between.every(({ type }) => DETAILS.has(type)) && (isInBlock || startsBlock);
+    const startsItem = piece.isListed && !isInChapterList && between.every(({ isListed }) => !isListed);
+    const isHeadline = between.some(({ type }) => type === "other") && between.some(announcesName);
     const isHashtag = piece.lineText.includes("#");
     return (
         (piece.isLabelled ? 10 : 0) +
         (piece.line === target.line ? 5 : 0) +
-        (piece.isListed && !isInChapterList && between.every(({ isListed }) => !isListed) ? 5 : 0) +
+        (startsItem && !isHeadline ? 5 : 0) +
         (isInBlock ? 1 : 0) +
         (isAdjacent ? 3 : Number(isInBlock && !between.some(isNameLike))) +
         (startsBlock && isInBlock && between.length < 8
